@@ -31,7 +31,21 @@ apart:
   - [white-asparagus, cauliflower]
   - [white-asparagus, kale]
   - [white-asparagus, pumpkin]
+  - [onion, onion]
+  - [onion, shallot]
+  - [mixed-vegetables, veg]
+  - [asparagus, green-bean]
+  - [broccoli, white-asparagus]
+  - [filled, ground-lamb]
+  - [filled, ground-chicken]
+  - [filled, merguez]
+  - [fishy, white-asparagus]
+  - [rich, merguez]
+  - [paprika, chorizo]
+  - [paprika, fresh-chorizo]
+  - [radicchio, hard]
 palettes: [italian, french, german, british, nordic, american, argentine, brazilian]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
@@ -66,6 +80,13 @@ slots:
       tomato: 300 g, diced, 4 min, as quick
       artichoke-heart: 200 g, quartered, 2 min, as quick
       sweetcorn: 200 g, drained, 2 min, as quick
+  # The sauce needs one of these. With garlic here, an onion goes to `base`.
+  allium:
+    pick: 1
+    role: minor
+    from:
+      garlic: 2 clove, chopped-fine, as cloves
+    use: [saute-base]
   base:
     pick: 0-1
     role: minor
@@ -102,78 +123,78 @@ en:
   title: "{?rich}Creamy {shape}[ with {veg} and {raw.sg}// with {raw.sg}// with {protein+veg}// with {topping}]"
   blanch: "Bring a large pan of salted water to the boil. Cook {the hard} in it until just tender, about {time}, then lift out with a slotted spoon."
   boil: "[{!hard}Bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet, aiming to finish at the same time as the sauce. Save a cup of the cooking water, then drain."
-  sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
-  last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
-  wilt: "[{!raw+seared+sea+firm+quick}Meanwhile, heat {the oil} in a large frying pan. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ][{?raw+seared+sea+firm+quick+leafy+aromatic+spice}Lower the heat, stir in//Over a low heat, stir in] {the rich} with a splash of the cooking water and warm for {time}, without boiling.[ Add {the topping} and stir until melted.]"
+  sear: "Meanwhile, heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
+  last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+firm+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+spice} and stir for a minute. ]Lower the heat, stir in {the rich} with a splash of the cooking water and warm for {time}, without boiling.[ Add {the topping} and stir until melted.]"
   toss: "[Stir in {the hard+protein} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper}.[ Scatter with {the herb}.]"
-  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "Leave the sauce a little runny: it thickens quickly on the plate."]
+  tips: ["{!cloves+aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "Leave the sauce a little runny: it thickens quickly on the plate."]
   serve: "Straight away, in warm bowls."
 es:
   aka: ["pasta cremosa", "pasta con nata", "pasta a la crema"]
   title: "{shape} en salsa cremosa[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping}]"
   blanch: "Pon a hervir abundante agua con sal. Cuece {el hard} hasta que {hard=esté} en su punto, unos {time}, y saca con una espumadera."
   boil: "[{!hard}Pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete, procurando terminar a la vez que la salsa. Reserva una taza del agua de cocción y escurre."
-  sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
-  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén grande. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ][{?raw+seared+sea+firm+quick+leafy+aromatic+spice}Baja el fuego, incorpora//A fuego suave, incorpora] {el rich} con un poco del agua de cocción y calienta {time} sin que hierva.[ Añade {el topping} y remueve.]"
+  sear: "Mientras tanto, calienta {el oil} en una sartén honda. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
+  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+spice} y remueve un minuto. ]Baja el fuego, incorpora {el rich} con un poco del agua de cocción y calienta {time} sin que hierva.[ Añade {el topping} y remueve.]"
   toss: "[Agrega {el hard+protein} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Deja la salsa algo ligera: espesa enseguida en el plato."]
+  tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Deja la salsa algo ligera: espesa enseguida en el plato."]
   serve: "Al momento, en platos calientes."
 pt:
   aka: ["macarrão cremoso"]
   title: "{shape} ao molho cremoso[ com {protein+veg.sg}// com {topping}]"
   blanch: "Ferva bastante água com sal. Cozinhe {o hard} até {hard=ficar} no ponto, cerca de {time}, e retire com uma escumadeira."
   boil: "[{!hard}Ferva bastante água com sal. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem, de modo a terminar junto com o molho. Reserve uma xícara da água do cozimento e escorra."
-  sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
-  last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][{?raw+seared+sea+firm+quick+leafy+aromatic+spice}Abaixe o fogo, misture//Em fogo baixo, misture] {o rich} com um pouco da água reservada e aqueça por {time}, sem ferver.[ Incorpore {o topping}.]"
+  sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
+  last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+spice} e mexa por um minuto. ]Abaixe o fogo, misture {o rich} com um pouco da água reservada e aqueça por {time}, sem ferver.[ Incorpore {o topping}.]"
   toss: "[Acrescente {o hard+protein} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada, até o molho envolver tudo. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Deixe o molho um pouco mais líquido: ele engrossa depressa no prato."]
+  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Deixe o molho um pouco mais líquido: ele engrossa depressa no prato."]
   serve: "Na hora, em pratos aquecidos."
 fr:
   aka: ["pâtes à la crème"]
   title: "{shape} [{shape|crémeux|crémeuse|crémeux|crémeuses} {au protein+veg}//{shape|crémeux|crémeuse|crémeux|crémeuses} {au topping}//à la crème]"
   blanch: "Portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} jusqu'à ce {hard=qu'il soit} juste {hard=tendre}, environ {time}, puis retirez avec une écumoire."
   boil: "[{!hard}Portez à ébullition une grande casserole d'eau salée. ]Faites cuire {le shape}[{?hard} dans la même eau] le temps minimal indiqué sur le paquet, de façon à finir en même temps que la sauce. Gardez une tasse d'eau de cuisson, puis égouttez."
-  sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ][{?raw+seared+sea+firm+quick+leafy+aromatic+spice}Baissez le feu, ajoutez//À feu doux, ajoutez] {le rich} avec un peu d'eau de cuisson et chauffez {time} sans faire bouillir.[ Incorporez {le topping}.]"
+  sear: "Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+spice} et remuez une minute. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et chauffez {time} sans faire bouillir.[ Incorporez {le topping}.]"
   toss: "[Incorporez {le hard+protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."]
+  tips: ["{!cloves+aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."]
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   aka: ["Sahnenudeln", "Rahmnudeln"]
-  title: "{shape} in cremiger Soße[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {topping}]"
+  title: "{shape} in cremiger Sauce[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {topping}]"
   blanch: "Reichlich Salzwasser aufkochen. {Den hard} darin etwa {time} bissfest garen und mit einem Schaumlöffel herausheben."
-  boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen, möglichst zeitgleich mit der Soße. Eine Tasse Kochwasser abnehmen, dann abgießen."
-  sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
-  last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
-  wilt: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{?raw+seared+sea+firm+quick+leafy+aromatic+spice}Die Hitze reduzieren, {den rich}//Bei kleiner Hitze {den rich}] mit etwas Kochwasser einrühren und {time} erwärmen, nicht kochen.[ {Den topping} unterrühren.]"
+  boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen, möglichst zeitgleich mit der Sauce. Eine Tasse Kochwasser abnehmen, dann abgießen."
+  sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
+  last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
+  wilt: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+spice} zugeben und eine Minute rühren. ]Die Hitze reduzieren, {den rich} mit etwas Kochwasser einrühren und {time} erwärmen, nicht kochen.[ {Den topping} unterrühren.]"
   toss: "[{Den hard+protein} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Die Soße eher flüssig lassen, sie dickt auf dem Teller schnell nach."]
+  tips: ["{!cloves+aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Die Sauce eher flüssig lassen, sie dickt auf dem Teller schnell nach."]
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   aka: ["pasta cremosa", "pasta alla panna"]
   title: "{shape} {shape=cremoso}[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping}]"
   blanch: "Portate a bollore abbondante acqua salata. Lessatevi {il hard} finché {hard=è} appena {hard=tenero}, circa {time}, poi scolate con una schiumarola."
   boil: "[{!hard}Portate a bollore abbondante acqua salata. ]Cuocete {il shape}[{?hard} nella stessa acqua] per il tempo minimo indicato sulla confezione, in modo da finire insieme al condimento. Tenete da parte una tazza d'acqua di cottura e scolate."
-  sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
-  last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ][{?raw+seared+sea+firm+quick+leafy+aromatic+spice}Abbassate la fiamma, stemperate//A fuoco dolce, stemperate] {il rich} con poca acqua di cottura e scaldate per {time} senza far bollire.[ Incorporate {il topping}.]"
+  sear: "Intanto scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
+  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella dai bordi alti. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
+  last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Intanto scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+spice} e mescolate per un minuto. ]Abbassate la fiamma, stemperate {il rich} con poca acqua di cottura e scaldate per {time} senza far bollire.[ Incorporate {il topping}.]"
   toss: "[Aggiungete {il hard+protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
+  tips: ["{!cloves+aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
   serve: "Subito, in piatti caldi."
 pt-PT:
   title: "{shape} em molho cremoso[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {topping}]"

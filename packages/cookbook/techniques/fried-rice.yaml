@@ -23,11 +23,13 @@ apart:
   - [canned-pineapple, leek]
   - [canned-pineapple, asparagus]
   - [pineapple, canned-pineapple]
+  - [mixed-vegetables, veg]
+  - [mixed-vegetables, more]
 palettes: [chinese, japanese, korean, thai]
 fewest: 3
 items:
   oil: 3 tbsp, minor
-  soy-sauce: or tamari 3 tbsp, optional
+  soy-sauce: or tamari 2.5 tbsp
   salt: to-taste
   pepper: to-taste
 slots:
@@ -139,73 +141,73 @@ steps:
 en:
   title: "[{protein+veg.sg} fried rice//{eggs.sg} fried rice//Simple fried rice]"
   boil: "Rinse {the uncooked} and boil in plenty of salted water for about {time}, until just tender. Drain well, spread out on a tray and leave to steam dry for {time2}."
-  sear: "Heat half of {the oil} in a wok or large frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
-  steam: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the hard} for a couple of minutes. Add a good splash of water, cover and steam for {time}, until almost tender, then uncover and let the water cook off."
-  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything catches."
-  last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or large frying pan until very hot. //{?hard+firm+quick+leafy}Push everything to one side. ]Pour in {the eggs} and stir until just set."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Heat {the oil} in a wok or large frying pan until very hot. ][Add {the aromatic} and stir for a minute. ]Add {the grain+protein} and toss over a high heat for {time}, breaking up any lumps, until piping hot. [Stir in {the soy-sauce+sauce}. ]Taste and season with {salt+pepper}.[ Scatter with {the herb}.]"
+  sear: "Heat half of {the oil} in a wok or frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
+  steam: "[{!raw+seared+sea}Heat {the oil} in a wok or frying pan until very hot. ]Stir-fry {the hard} for a couple of minutes. Add a good splash of water, cover and steam for {time}, until almost tender, then uncover and let the water cook off.[{?firm} Transfer to a plate, and add a little more {oil} if the pan is dry.]"
+  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything catches.[ Return {the hard} to the pan.]"
+  last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or frying pan until very hot. //{?hard+firm+quick+leafy}Push everything to one side. ]Pour in {the eggs} and stir until just set."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Heat {the oil} in a wok or frying pan until very hot. ][Add {the aromatic} and stir for a minute. ]Add {the grain+protein} and toss over a high heat for {time}, breaking up any lumps, until piping hot. [Stir in {the soy-sauce+sauce}. ]Taste and season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!aromatic}For more flavour, fry a little {garlic+ginger} in the pan for the last minute.", "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."]
   serve: "With sliced {cucumber.sg} and something spicy on the side."
 es:
   title: "Arroz frito[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   boil: "Lava {el uncooked} y cuécelo en abundante agua con sal unos {time}, hasta que esté en su punto. Escúrrelo, extiéndelo en una bandeja y déjalo secar {time2}."
-  sear: "Calienta muy bien la mitad {del oil} en un wok o una sartén grande. Saltea {el protein} {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato y añade a la sartén el resto {del oil}."
-  steam: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el hard} un par de minutos. Añade un buen chorro de agua, tapa y cocina {time}, hasta que {hard=esté} casi en su punto. Destapa y deja que se evapore el agua."
-  fry: "[{!raw+seared+sea+hard}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el firm} y saltea {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
-  last: "[{!raw+seared+sea+hard+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Calienta muy bien {el oil} en un wok o una sartén grande. //{?hard+firm+quick+leafy}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Calienta muy bien {el oil} en un wok o una sartén grande. ][Añade {el aromatic} y remueve un minuto. ]Agrega {el grain+protein} y saltea {time} a fuego fuerte, soltando los granos, hasta que todo esté muy caliente. [Incorpora {el soy-sauce+sauce}. ]Prueba y sazona con {salt+pepper}.[ Termina con {el herb}.]"
+  sear: "Calienta muy bien la mitad {del oil} en un wok o una sartén. Saltea {el protein} {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato y añade a la sartén el resto {del oil}."
+  steam: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén. ]Saltea {el hard} un par de minutos. Añade un buen chorro de agua, tapa y cocina {time}, hasta que {hard=esté} casi en su punto. Destapa y deja que se evapore el agua.[{?firm} Reserva en un plato y añade un poco más de {oil} si hace falta.]"
+  fry: "[{!raw+seared+sea+hard}Calienta muy bien {el oil} en un wok o una sartén. ]Añade {el firm} y saltea {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua.[ Incorpora de nuevo {el hard}.]"
+  last: "[{!raw+seared+sea+hard+firm}Calienta muy bien {el oil} en un wok o una sartén. ]Añade {el quick} y cocina {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Calienta muy bien {el oil} en un wok o una sartén. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Calienta muy bien {el oil} en un wok o una sartén. //{?hard+firm+quick+leafy}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Calienta muy bien {el oil} en un wok o una sartén. ][Añade {el aromatic} y remueve un minuto. ]Agrega {el grain+protein} y saltea {time} a fuego fuerte, soltando los granos, hasta que todo esté muy caliente. [Incorpora {el soy-sauce+sauce}. ]Prueba y sazona con {salt+pepper}.[ Termina con {el herb}.]"
   tips: ["{!aromatic}Para darle más sabor, saltea un poco de {garlic+ginger} en el último minuto.", "El arroz del día anterior queda más suelto. Refrigéralo antes de una hora y recaliéntalo solo una vez."]
   serve: "Con {cucumber.sg} en rodajas y un toque de picante."
 pt:
   title: "Arroz frito[ com {protein+veg.sg}// com {eggs.sg}]"
   boil: "Lave {o uncooked} e cozinhe em bastante água com sal por cerca de {time}, até ficar al dente. Escorra, espalhe em uma travessa e deixe secar por {time2}."
-  sear: "Aqueça bem metade {do oil} em um wok ou frigideira grande. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
-  steam: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o hard} por uns dois minutos. Junte um pouco de água, tampe e cozinhe por {time}, até {hard=ficar} quase no ponto. Depois deixe a água secar sem a tampa."
-  fry: "[{!raw+seared+sea+hard}Aqueça bem {o oil} em um wok ou frigideira grande. ]Junte {o firm} e salteie por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
-  last: "[{!raw+seared+sea+hard+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} em um wok ou frigideira grande. //{?hard+firm+quick+leafy}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} em um wok ou frigideira grande. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Prove e tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  sear: "Aqueça bem metade {do oil} em um wok ou frigideira. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
+  steam: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira. ]Salteie {o hard} por uns dois minutos. Junte um pouco de água, tampe e cozinhe por {time}, até {hard=ficar} quase no ponto. Depois deixe a água secar sem a tampa.[{?firm} Reserve em um prato e junte mais um pouco de {oil}, se precisar.]"
+  fry: "[{!raw+seared+sea+hard}Aqueça bem {o oil} em um wok ou frigideira. ]Junte {o firm} e salteie por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água.[ Junte de novo {o hard}.]"
+  last: "[{!raw+seared+sea+hard+firm}Aqueça bem {o oil} em um wok ou frigideira. ]Acrescente {o quick} e cozinhe por {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} em um wok ou frigideira. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} em um wok ou frigideira. //{?hard+firm+quick+leafy}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} em um wok ou frigideira. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Prove e tempere com {salt+pepper}.[ Finalize com {o herb}.]"
   tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Leve-o à geladeira em até uma hora e requente só uma vez."]
   serve: "Com {cucumber.sg} em rodelas e um toque picante."
 fr:
   title: "Riz sauté[ {au protein+veg}// {au eggs}]"
   boil: "Rincez {le uncooked} et faites-le cuire environ {time} dans beaucoup d'eau salée. Égouttez-le, étalez-le sur un plateau et laissez-le sécher {time2}."
-  sear: "Faites chauffer la moitié {du oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time}, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette et ajoutez le reste {du oil} dans la poêle."
-  steam: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le hard} deux minutes. Ajoutez un bon filet d'eau, couvrez et laissez cuire {time}, jusqu'à ce {hard=qu'il soit} presque {hard=tendre}. Découvrez et laissez l'eau s'évaporer."
-  fry: "[{!raw+seared+sea+hard}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le firm} et faites sauter {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
-  last: "[{!raw+seared+sea+hard+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?hard+firm+quick+leafy}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrenant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Goûtez et assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  sear: "Faites chauffer la moitié {du oil} à feu vif dans un wok ou une poêle. Faites-y revenir {le protein} {time}, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette et ajoutez le reste {du oil} dans la poêle."
+  steam: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une poêle. ]Faites sauter {le hard} deux minutes. Ajoutez un bon filet d'eau, couvrez et laissez cuire {time}, jusqu'à ce {hard=qu'il soit} presque {hard=tendre}. Découvrez et laissez l'eau s'évaporer.[{?firm} Réservez sur une assiette et ajoutez un peu {de oil} si nécessaire.]"
+  fry: "[{!raw+seared+sea+hard}Faites chauffer {le oil} à feu vif dans un wok ou une poêle. ]Ajoutez {le firm} et faites sauter {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache.[ Remettez {le hard}.]"
+  last: "[{!raw+seared+sea+hard+firm}Faites chauffer {le oil} à feu vif dans un wok ou une poêle. ]Ajoutez {le quick} et laissez cuire {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une poêle. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Faites chauffer {le oil} à feu vif dans un wok ou une poêle. //{?hard+firm+quick+leafy}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrenant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Goûtez et assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: ["{!aromatic}Pour plus de goût, ajoutez un peu {de garlic+ginger} à la dernière minute de cuisson.", "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."]
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
 de:
   title: "Gebratener Reis[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
   boil: "{Den uncooked} waschen und in reichlich Salzwasser etwa {time} bissfest kochen. Abgießen, auf einem Blech ausbreiten und {time2} ausdampfen lassen."
-  sear: "Die Hälfte {vom oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
-  steam: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den hard} unter Rühren kurz anbraten. Einen guten Schuss Wasser zugeben und zugedeckt {time} knapp gar dünsten. Dann das Wasser offen verdampfen lassen."
-  fry: "[{!raw+seared+sea+hard}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} zugeben und bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
-  last: "[{!raw+seared+sea+hard+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?hard+firm+quick+leafy}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} abschmecken.[ Mit {herb} bestreuen.]"
+  sear: "Die Hälfte {vom oil} im Wok oder in einer Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
+  steam: "[{!raw+seared+sea}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den hard} unter Rühren kurz anbraten. Einen guten Schuss Wasser zugeben und zugedeckt {time} knapp gar dünsten. Dann das Wasser offen verdampfen lassen.[{?firm} Herausnehmen und bei Bedarf noch etwas {oil} zugeben.]"
+  fry: "[{!raw+seared+sea+hard}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den firm} zugeben und bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben.[ {Den hard} wieder zugeben.]"
+  last: "[{!raw+seared+sea+hard+firm}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}{Den oil} im Wok oder in einer Pfanne stark erhitzen. //{?hard+firm+quick+leafy}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} abschmecken.[ Mit {herb} bestreuen.]"
   tips: ["{!aromatic}Würziger wird es mit etwas {garlic+ginger}: in der letzten Minute mitbraten.", "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."]
   serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
 it:
   title: "Riso saltato[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
   boil: "Sciacquate {il uncooked} e lessatelo al dente in abbondante acqua salata per circa {time}. Scolatelo, allargatelo su un vassoio e fatelo asciugare per {time2}."
-  sear: "Scaldate bene metà {del oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto e mettete in padella il resto {del oil}."
-  steam: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il hard} per un paio di minuti. Unite un po' d'acqua, coprite e cuocete per {time}, finché {hard=è} quasi {hard=tenero}. Scoprite e fate evaporare l'acqua."
-  fry: "[{!raw+seared+sea+hard}Scaldate bene {il oil} in un wok o in una padella ampia. ]Unite {il firm} e saltate per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
-  last: "[{!raw+seared+sea+hard+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Scaldate bene {il oil} in un wok o in una padella ampia. //{?hard+firm+quick+leafy}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Scaldate bene {il oil} in un wok o in una padella ampia. ][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il grain+protein} e saltate per {time} a fuoco alto, sgranando bene, finché tutto è bollente. [Condite con {il soy-sauce+sauce}. ]Assaggiate e regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  sear: "Scaldate bene metà {del oil} in un wok o in una padella. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto e mettete in padella il resto {del oil}."
+  steam: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella. ]Saltate {il hard} per un paio di minuti. Unite un po' d'acqua, coprite e cuocete per {time}, finché {hard=è} quasi {hard=tenero}. Scoprite e fate evaporare l'acqua.[{?firm} Tenete da parte in un piatto e, se serve, aggiungete un po' di {oil}.]"
+  fry: "[{!raw+seared+sea+hard}Scaldate bene {il oil} in un wok o in una padella. ]Unite {il firm} e saltate per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua.[ Unite di nuovo {il hard}.]"
+  last: "[{!raw+seared+sea+hard+firm}Scaldate bene {il oil} in un wok o in una padella. ]Aggiungete {il quick} e cuocete per {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Scaldate bene {il oil} in un wok o in una padella. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Scaldate bene {il oil} in un wok o in una padella. //{?hard+firm+quick+leafy}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Scaldate bene {il oil} in un wok o in una padella. ][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il grain+protein} e saltate per {time} a fuoco alto, sgranando bene, finché tutto è bollente. [Condite con {il soy-sauce+sauce}. ]Assaggiate e regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Il riso del giorno prima è l'ideale. Mettetelo in frigo entro un'ora e riscaldatelo una volta sola."]
   serve: "Con {cucumber.sg} a fettine e un tocco piccante."
 pt-PT:

@@ -41,6 +41,22 @@ apart:
   - [tuna, sweet-potato]
   - [chilli, chilli-flakes]
   - [chilli, cayenne]
+  - [mixed-vegetables, veg]
+  - [plantain, potato]
+  - [plantain, boiled-potato]
+  - [plantain, sweet-potato]
+  - [plantain, pumpkin]
+  - [plantain, processed-cheese]
+  - [plantain, brie]
+  - [carrot, tuna]
+  - [carrot, smoked-salmon]
+  - [cabbage, crab-meat]
+  - [cabbage, surimi]
+  - [cabbage, smoked-salmon]
+  - [palm-heart, eggplant]
+  - [salt-cod, sweetcorn]
+  - [rosemary, herb]
+  - [sage, herb]
 palettes: [italian, spanish, french, portuguese, german, british, nordic, greek, levantine, american, mexican, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
@@ -126,7 +142,7 @@ en:
   last: "[{!raw+seared+sea+firm+hard}Heat {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
   wilt: "[{!raw+seared+sea+firm+hard+quick}Heat {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
   beat: "In a bowl, beat {the eggs+dairy} with {salt+pepper+spice}.[ Stir in {the protein+topping+herb}.]"
-  set: "[Add {the aromatic} to the pan and stir for a minute. ]Pour in the egg mixture and stir once. Cover and cook over a low heat for {time}, until almost set on top."
+  set: "[Add {the aromatic} to the pan and stir for a minute. Pour in the egg mixture//Pour the egg mixture into the pan] and stir once. Cover and cook over a low heat for {time}, until almost set on top."
   flip: "Put a large plate over the pan and turn the frittata out onto it. Slide it back in and cook for {time} more, until firm in the centre."
   tips: ["A pan about {pan 26} across gives the right thickness.", "If the pan is ovenproof, skip the turning and brown the top under the grill."]
   serve: "With a crisp green salad."

@@ -42,6 +42,23 @@ apart:
   - [white-asparagus, cauliflower]
   - [white-asparagus, kale]
   - [white-asparagus, pumpkin]
+  - [onion, onion]
+  - [onion, shallot]
+  - [mixed-vegetables, veg]
+  - [asparagus, green-bean]
+  - [broccoli, white-asparagus]
+  - [filled, ground-lamb]
+  - [filled, ground-chicken]
+  - [filled, merguez]
+  - [fishy, white-asparagus]
+  - [lime-juice, topping]
+  - [lime-juice, seared]
+  - [lime-juice, ready]
+  - [lime-juice, filled]
+  - [acid, blue-cheese]
+  - [topping, beef-steak]
+  - [topping, thin-beef-steak]
+  - [lime-juice, white-asparagus]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 4 tbsp, minor
@@ -77,6 +94,13 @@ slots:
       rocket: 100 g, washed, 1 min, as quick
       sun-dried-tomato: 80 g, strips, 1 min, as quick
       broad-bean: 200 g, shelled, 4 min, as hard
+  # The sauce needs one of these. With garlic here, an onion goes to `base`.
+  allium:
+    pick: 1
+    role: minor
+    from:
+      garlic: 4 clove, sliced-thin, as cloves
+    use: [saute-base]
   base:
     pick: 0-1
     role: minor
@@ -84,9 +108,8 @@ slots:
   aromatic:
     pick: 0-2
     seasoning: true
-    usually: 1
     from:
-      garlic: 4 clove, sliced-thin, as cloves
+      garlic: 4 clove, sliced-thin
       chilli-flakes: 0.5 tsp
       chilli: 1, seeded-chopped
       sage: 6 leaf
@@ -111,88 +134,88 @@ steps:
   boil: 15
   sear: protein, during, if raw seared sea
   fry: firm, during, if firm
-  scent: 1, during, if aromatic melting briny
+  scent: 1, during, if cloves aromatic melting briny
   coat: 3, during, if hard
   last: quick, during, if quick
   wilt: leafy, during, if leafy
   toss: 2
 en:
-  title: "{shape} with [{veg} and {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{base.pl}//{?herb}{herb+oil}//{oil+pepper}]"
+  title: "{shape} with [{veg} and {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{allium.pl}]"
   blanch: "Bring a large pan of salted water to the boil. Cook {the hard} in it until just tender, about {time}, then lift out with a slotted spoon."
   boil: "[{!hard}Bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet, aiming to finish at the same time as the sauce. Save a cup of the cooking water, then drain."
-  sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned].[{?firm+hard+quick+leafy} Transfer to a plate.]"
-  fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
-  scent: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+melting+briny} and stir over a low heat for a minute, until fragrant.]"
-  coat: "[{!raw+seared+sea+firm+aromatic+melting+briny}Meanwhile, heat {the oil} in a large frying pan. ]Add {the hard} and cook for {time}, stirring now and then."
-  last: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard}Meanwhile, heat {the oil} in a large frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
-  wilt: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick}Meanwhile, heat {the oil} in a large frying pan. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
-  toss: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick+leafy}Heat {the oil} in a large frying pan. ][{?firm+hard+quick+leafy}Stir in {the raw+seared+sea+ready+fishy+pulse} and heat through. //Stir in {the ready+fishy+pulse} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the topping+herb}.]"
+  sear: "Meanwhile, heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned].[{?firm+hard+quick+leafy} Transfer to a plate.]"
+  fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
+  scent: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+melting+briny} and stir over a low heat for a minute, until fragrant.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the hard} and cook for {time}, stirring now and then."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Heat {the oil} in a deep frying pan. ][{?firm+hard+quick+leafy}Stir in {the raw+seared+sea+ready+fishy+pulse} and heat through. //Stir in {the ready+fishy+pulse} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the topping+herb}.]"
   tips: "Toss hard: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
 es:
-  title: "{shape} con [{veg} y {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{base.sg}//{?herb}{herb+oil}//{oil+pepper}]"
+  title: "{shape} con [{veg} y {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{allium.sg}]"
   blanch: "Pon a hervir abundante agua con sal. Cuece {el hard} hasta que {hard=esté} en su punto, unos {time}, y saca con una espumadera."
   boil: "[{!hard}Pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete, procurando terminar a la vez que la salsa. Reserva una taza del agua de cocción y escurre."
-  sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}].[{?firm+hard+quick+leafy} Reserva en un plato.]"
-  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
-  scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+melting+briny} y remueve un minuto a fuego suave, sin que nada se queme.]"
-  coat: "[{!raw+seared+sea+firm+aromatic+melting+briny}Mientras tanto, calienta {el oil} en una sartén grande. ]Agrega {el hard} y cocina {time}, removiendo de vez en cuando."
-  last: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard}Mientras tanto, calienta {el oil} en una sartén grande. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick}Mientras tanto, calienta {el oil} en una sartén grande. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
-  toss: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick+leafy}Calienta {el oil} en una sartén grande. ][{?firm+hard+quick+leafy}Agrega {el raw+seared+sea+ready+fishy+pulse} y calienta bien. //Agrega {el ready+fishy+pulse} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper+acid}.[ Termina con {el topping+herb}.]"
+  sear: "Mientras tanto, calienta {el oil} en una sartén honda. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}].[{?firm+hard+quick+leafy} Reserva en un plato.]"
+  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
+  scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+briny} y remueve un minuto a fuego suave, sin que nada se queme.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el hard} y cocina {time}, removiendo de vez en cuando."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Calienta {el oil} en una sartén honda. ][{?firm+hard+quick+leafy}Agrega {el raw+seared+sea+ready+fishy+pulse} y calienta bien. //Agrega {el ready+fishy+pulse} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper+acid}.[ Termina con {el topping+herb}.]"
   tips: "Remueve con energía: el almidón del agua de cocción es lo que liga la salsa."
   serve: "Al momento, en platos calientes."
 pt:
-  title: "{shape} com [{protein+veg.sg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{base.sg}//{?herb}{herb+oil}//{oil+pepper}]"
+  title: "{shape} com [{protein+veg.sg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{allium.sg}]"
   blanch: "Ferva bastante água com sal. Cozinhe {o hard} até {hard=ficar} no ponto, cerca de {time}, e retire com uma escumadeira."
   boil: "[{!hard}Ferva bastante água com sal. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem, de modo a terminar junto com o molho. Reserve uma xícara da água do cozimento e escorra."
-  sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar].[{?firm+hard+quick+leafy} Reserve em um prato.]"
-  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
-  scent: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+melting+briny} e mexa por um minuto em fogo baixo, sem deixar queimar.]"
-  coat: "[{!raw+seared+sea+firm+aromatic+melting+briny}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Adicione {o hard} e cozinhe por {time}, mexendo de vez em quando."
-  last: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
-  toss: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} em uma frigideira grande. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada, até o molho envolver tudo. Tempere com {salt+pepper+acid}.[ Finalize com {o topping+herb}.]"
+  sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar].[{?firm+hard+quick+leafy} Reserve em um prato.]"
+  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
+  scent: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+briny} e mexa por um minuto em fogo baixo, sem deixar queimar.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o hard} e cozinhe por {time}, mexendo de vez em quando."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} em uma frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada, até o molho envolver tudo. Tempere com {salt+pepper+acid}.[ Finalize com {o topping+herb}.]"
   tips: "Mexa com vigor: é o amido da água que dá liga ao molho."
   serve: "Na hora, em pratos aquecidos."
 fr:
-  title: "{shape} [{au protein+veg}//{au briny}//{?cloves}{au garlic+oil}//{?topping}{au topping+pepper}//{au base.pl}//{?herb}{au herb+oil}//{au oil+pepper}]"
+  title: "{shape} [{au protein+veg}//{au briny}//{?cloves}{au garlic+oil}//{?topping}{au topping+pepper}//{au allium.pl}]"
   blanch: "Portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} jusqu'à ce {hard=qu'il soit} juste {hard=tendre}, environ {time}, puis retirez avec une écumoire."
   boil: "[{!hard}Portez à ébullition une grande casserole d'eau salée. ]Faites cuire {le shape}[{?hard} dans la même eau] le temps minimal indiqué sur le paquet, de façon à finir en même temps que la sauce. Gardez une tasse d'eau de cuisson, puis égouttez."
-  sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}].[{?firm+hard+quick+leafy} Réservez sur une assiette.]"
-  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  scent: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+melting+briny} et remuez une minute à feu doux, sans laisser brunir.]"
-  coat: "[{!raw+seared+sea+firm+aromatic+melting+briny}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le hard} et laissez cuire {time} en remuant de temps en temps."
-  last: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
-  toss: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une grande poêle. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse} et réchauffez bien. //Incorporez {le ready+fishy+pulse} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
+  sear: "Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}].[{?firm+hard+quick+leafy} Réservez sur une assiette.]"
+  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  scent: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+briny} et remuez une minute à feu doux, sans laisser brunir.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le hard} et laissez cuire {time} en remuant de temps en temps."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse} et réchauffez bien. //Incorporez {le ready+fishy+pulse} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
-  title: "{shape} mit [{veg} und {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{base.pl}//{?herb}{herb+oil}//{oil+pepper}]"
+  title: "{shape} mit [{veg} und {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{allium.pl}]"
   blanch: "Reichlich Salzwasser aufkochen. {Den hard} darin etwa {time} bissfest garen und mit einem Schaumlöffel herausheben."
-  boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen, möglichst zeitgleich mit der Soße. Eine Tasse Kochwasser abnehmen, dann abgießen."
-  sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten].[{?firm+hard+quick+leafy} Herausnehmen.]"
-  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
-  scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+melting+briny} zugeben und bei kleiner Hitze eine Minute ziehen lassen.]"
-  coat: "[{!raw+seared+sea+firm+aromatic+melting+briny}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den hard} zugeben und {time} garen, dabei ab und zu umrühren."
-  last: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
-  wilt: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
-  toss: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick+leafy}{Den oil} in einer großen Pfanne erhitzen. ][{?firm+hard+quick+leafy}{Den raw+seared+sea+ready+fishy+pulse} untermischen und heiß werden lassen. //{Den ready+fishy+pulse} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper+acid} abschmecken.[ Mit {topping+herb} bestreuen.]"
-  tips: "Kräftig schwenken: Erst das Kochwasser verbindet alles zu einer Soße."
+  boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen, möglichst zeitgleich mit der Sauce. Eine Tasse Kochwasser abnehmen, dann abgießen."
+  sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten].[{?firm+hard+quick+leafy} Herausnehmen.]"
+  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
+  scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+briny} zugeben und bei kleiner Hitze eine Minute ziehen lassen.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den hard} zugeben und {time} garen, dabei ab und zu umrühren."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}{Den oil} in einer tiefen Pfanne erhitzen. ][{?firm+hard+quick+leafy}{Den raw+seared+sea+ready+fishy+pulse} untermischen und heiß werden lassen. //{Den ready+fishy+pulse} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper+acid} abschmecken.[ Mit {topping+herb} bestreuen.]"
+  tips: "Kräftig schwenken: Erst das Kochwasser verbindet alles zu einer Sauce."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "{shape} con [{veg} e {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{base.pl}//{?herb}{herb+oil}//{oil+pepper}]"
+  title: "{shape} con [{veg} e {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{allium.pl}]"
   blanch: "Portate a bollore abbondante acqua salata. Lessatevi {il hard} finché {hard=è} appena {hard=tenero}, circa {time}, poi scolate con una schiumarola."
   boil: "[{!hard}Portate a bollore abbondante acqua salata. ]Cuocete {il shape}[{?hard} nella stessa acqua] per il tempo minimo indicato sulla confezione, in modo da finire insieme al condimento. Tenete da parte una tazza d'acqua di cottura e scolate."
-  sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}].[{?firm+hard+quick+leafy} Tenete da parte in un piatto.]"
-  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
-  scent: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+melting+briny} e fate insaporire un minuto a fuoco dolce.]"
-  coat: "[{!raw+seared+sea+firm+aromatic+melting+briny}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il hard} e cuocete per {time}, mescolando ogni tanto."
-  last: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
-  toss: "[{!raw+seared+sea+firm+aromatic+melting+briny+hard+quick+leafy}Scaldate {il oil} in una padella ampia. ][{?firm+hard+quick+leafy}Aggiungete {il raw+seared+sea+ready+fishy+pulse} e fate scaldare bene. //Aggiungete {il ready+fishy+pulse} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}[ e profumate con {il acid}].[ Completate con {il topping+herb}.]"
+  sear: "Intanto scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}].[{?firm+hard+quick+leafy} Tenete da parte in un piatto.]"
+  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella dai bordi alti. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
+  scent: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+melting+briny} e fate insaporire un minuto a fuoco dolce.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il hard} e cuocete per {time}, mescolando ogni tanto."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Scaldate {il oil} in una padella dai bordi alti. ][{?firm+hard+quick+leafy}Aggiungete {il raw+seared+sea+ready+fishy+pulse} e fate scaldare bene. //Aggiungete {il ready+fishy+pulse} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}[ e profumate con {il acid}].[ Completate con {il topping+herb}.]"
   tips: "Saltate con energia: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "{shape} com [{veg} e {protein.sg}//{protein.sg}//{veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{base.sg}//{?herb}{herb+oil}//{oil+pepper}]"
+  title: "{shape} com [{veg} e {protein.sg}//{protein.sg}//{veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{allium.sg}]"

@@ -21,6 +21,14 @@ apart:
   - [soy-sauce, dill]
   - [soy-sauce, basil]
   - [tofu, topping]
+  - [soy-sauce, artichoke-heart]
+  - [soy-sauce, roasted-pepper]
+  - [soy-sauce, chorizo]
+  - [soy-sauce, salami]
+  - [soy-sauce, salt-cod]
+  - [blue-cheese, basil]
+  - [blue-cheese, cilantro]
+  - [blue-cheese, dill]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, japanese, chinese]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor

@@ -23,7 +23,30 @@ apart:
   - [garlic, garlic-powder]
   - [chilli, chilli-flakes]
   - [rich, butter]
+  - [mixed-vegetables, hard]
+  - [mixed-vegetables, quick]
+  - [mixed-vegetables, leafy]
+  - [mixed-vegetables, mushroom]
+  - [mixed-vegetables, bell-pepper]
+  - [mixed-vegetables, zucchini]
+  - [mixed-vegetables, cabbage]
+  - [mixed-vegetables, leek]
+  - [mixed-vegetables, fennel]
+  - [mixed-vegetables, eggplant]
+  - [mixed-vegetables, poblano]
+  - [pumpkin, potato]
+  - [pumpkin, turnip]
+  - [rich, squid]
+  - [protein, sesame-seed]
+  - [whole, basil]
+  - [mustard, lime-juice]
+  - [paprika, cajun-seasoning]
+  - [paprika, smoked-paprika]
+  - [cajun-seasoning, garlic-powder]
+  - [mixed-herbs, oregano]
+  - [mixed-herbs, thyme]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
+fewest: 3
 items:
   oil: olive-oil or oil 3 tbsp, minor
   salt: to-taste
@@ -73,10 +96,11 @@ slots:
       garlic: 2 clove, chopped-fine
       chilli: 1, seeded-chopped
   spice:
-    pick: 0-1
+    pick: 0-2
     seasoning: true
     from:
       paprika: 1 tsp
+      smoked-paprika: 0.5 tsp
       cajun-seasoning: 1 tsp
       oregano: 1 tsp, dried
       thyme: 1 tsp, leaves
@@ -132,102 +156,102 @@ en:
   title: "Pan-fried {protein}[ with {veg}//{?rich} in a creamy sauce// with {base.pl}// with {aromatic}]"
   parboil: "Bring a pan of salted water to the boil and cook {the root} for {time}, until almost tender.[{?hard} Lift out with a slotted spoon and leave to steam dry.// Drain and leave to steam dry.]"
   blanch: "Cook {the hard} in [{?root}the same water//boiling salted water] until almost tender, about {time}. Drain well."
-  crisp: "Heat half of {the oil} in a large frying pan. Fry {the root+boiled} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{!tender+hard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  soften: "[{!root+boiled}Heat half of {the oil} in a large frying pan. ]Add {the tender} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.[{!hard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  toss: "[{!root+boiled+tender}Heat half of {the oil} in a large frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned.[{!quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  last: "[{!root+boiled+tender+hard}Heat half of {the oil} in a large frying pan. ]Add {the quick} and cook for {time}, stirring now and then.[{!leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  wilt: "[{!root+boiled+tender+hard+quick}Heat half of {the oil} in a large frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off. Season with {salt+pepper}, transfer to a dish and keep warm."
+  crisp: "Heat half of {the oil} in a non-stick frying pan. Fry {the root+boiled} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{!tender+hard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  soften: "[{!root+boiled}Heat half of {the oil} in a non-stick frying pan. ]Add {the tender} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.[{!hard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  toss: "[{!root+boiled+tender}Heat half of {the oil} in a non-stick frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned.[{!quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  last: "[{!root+boiled+tender+hard}Heat half of {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then.[{!leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  wilt: "[{!root+boiled+tender+hard+quick}Heat half of {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off. Season with {salt+pepper}, transfer to a dish and keep warm."
   season: "Pat {the protein} dry and season with [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Dust with {the flour} and shake off the excess.]"
-  fry: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a large frying pan. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?meaty}just cooked through//easy to flake]. Transfer to a warm plate."
-  turn: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a large frying pan. ]Fry {the protein} over a high heat for about {time}, turning often, until lightly golden and just cooked through. Transfer to a warm plate."
+  fry: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a non-stick frying pan. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?meaty}just cooked through//easy to flake]. Transfer to a warm plate."
+  turn: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a non-stick frying pan. ]Fry {the protein} over a high heat for about {time}, turning often, until lightly golden and just cooked through. Transfer to a warm plate."
   sauce: "[Lower the heat and fry {the aromatic} for a minute. ]Pour [{the wine}//a good splash of water] into the pan and simmer for {time}, scraping up the browned bits.[ Stir in {the rich+tang}[{?rich} and simmer gently until the sauce coats a spoon].]"
-  plate: "Spoon the [{?rich+wine}sauce//pan juices] over {the protein}[ and sprinkle with {the acid+herb}].[ Serve with {the veg+base}.][{?salted}{!veg+base} Taste before adding any {salt}.]"
-  tips: "{!shell}Dry the fish well and let the pan get properly hot, so that nothing sticks. Turn each piece only once."
+  plate: "Spoon the [{?rich+wine}sauce//pan juices] over {the protein}[ and finish with {the acid+herb}].[ Serve with {the veg+base}.][{?salted}{!veg+base} Taste before adding any {salt}.]"
+  tips: ["{!acid+rich}A squeeze of {lemon.sg} at the table brightens the whole dish.", "{!shell}Dry the fish well and let the pan get properly hot, so that nothing sticks. Turn each piece only once."]
   serve: "[{?root+boiled}With a green salad.//{?veg}With rice or {bread}.//With rice or {bread}, and a green salad.]"
 es:
   aka: ["a la plancha", "a la sartén"]
   title: "{protein} [{?rich+wine}a la sartén//a la plancha][ con {veg}//{?rich} con salsa cremosa// con {base.sg}// con {aromatic.sg}]"
   parboil: "Cuece {el root} {time} en agua hirviendo con sal, hasta que {root=esté} casi {root=tierno}.[{?hard} Saca con una espumadera y deja escurrir.// Escurre bien.]"
   blanch: "Cuece {el hard} en [{?root}la misma agua//agua hirviendo con sal] hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
-  crisp: "Calienta la mitad {del oil} en una sartén grande. Saltea {el root+boiled} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {root+boiled=esté dorado}, unos {time}.[{!tender+hard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  soften: "[{!root+boiled}Calienta la mitad {del oil} en una sartén grande. ]Añade {el tender} y saltea a fuego medio-alto, removiendo a menudo, hasta que {tender=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.[{!hard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  toss: "[{!root+boiled+tender}Calienta la mitad {del oil} en una sartén grande. ]Incorpora {el hard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y con algo de color.[{!quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  last: "[{!root+boiled+tender+hard}Calienta la mitad {del oil} en una sartén grande. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando.[{!leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  wilt: "[{!root+boiled+tender+hard+quick}Calienta la mitad {del oil} en una sartén grande. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total. Sazona con {salt+pepper}, pasa a una fuente y reserva al calor."
+  crisp: "Calienta la mitad {del oil} en una sartén antiadherente. Saltea {el root+boiled} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {root+boiled=esté dorado}, unos {time}.[{!tender+hard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  soften: "[{!root+boiled}Calienta la mitad {del oil} en una sartén antiadherente. ]Añade {el tender} y saltea a fuego medio-alto, removiendo a menudo, hasta que {tender=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.[{!hard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  toss: "[{!root+boiled+tender}Calienta la mitad {del oil} en una sartén antiadherente. ]Incorpora {el hard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y con algo de color.[{!quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  last: "[{!root+boiled+tender+hard}Calienta la mitad {del oil} en una sartén antiadherente. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando.[{!leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  wilt: "[{!root+boiled+tender+hard+quick}Calienta la mitad {del oil} en una sartén antiadherente. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total. Sazona con {salt+pepper}, pasa a una fuente y reserva al calor."
   season: "Seca {el protein} con papel de cocina y sazona con [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Pasa por {el flour} y sacude el exceso.]"
-  fry: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén grande. ]Cocina {el protein} a fuego medio-alto, más o menos {time} por cada lado, hasta que {protein=esté dorado} y [{?meaty}en su punto//{protein=se separe/separen} en lascas]. Pasa a un plato caliente."
-  turn: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén grande. ]Cocina {el protein} a fuego fuerte unos {time}, volteando a menudo, hasta que {protein=esté dorado} y en su punto. Pasa a un plato caliente."
+  fry: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén antiadherente. ]Cocina {el protein} a fuego medio-alto, más o menos {time} por cada lado, hasta que {protein=esté dorado} y [{?meaty}en su punto//{protein=se separe/separen} en lascas]. Pasa a un plato caliente."
+  turn: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén antiadherente. ]Cocina {el protein} a fuego fuerte unos {time}, volteando a menudo, hasta que {protein=esté dorado} y en su punto. Pasa a un plato caliente."
   sauce: "[Baja el fuego y rehoga {el aromatic} un minuto en la misma sartén. ]Vierte [{el wine}//un buen chorro de agua] en la sartén y deja reducir {time}, raspando el fondo.[ Incorpora {el rich+tang}[{?rich} y cocina a fuego suave hasta que la salsa espese un poco].]"
   plate: "Riega {el protein} con [{?rich+wine}la salsa//los jugos de la sartén][ y termina con {el acid+herb}].[ Sirve con {el veg+base}.][{?salted}{!veg+base} Prueba antes de añadir {salt}.]"
-  tips: "{!shell}Para que no se pegue, seca bien la superficie y espera a que la sartén esté muy caliente. Voltea una sola vez."
+  tips: ["{!acid+rich}Unas gotas de {lemon.sg} al servir realzan el sabor.", "{!shell}Para que no se pegue, seca bien la superficie y espera a que la sartén esté muy caliente. Voltea una sola vez."]
   serve: "[{?root+boiled}Con una ensalada verde.//{?veg}Con arroz o {bread}.//Con arroz o {bread} y una ensalada verde.]"
 pt:
   aka: ["na frigideira", "grelhado", "grelhada"]
   title: "{protein} na frigideira[ com {veg.sg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"
   parboil: "Cozinhe {o root} por {time} em água fervente com sal, até {root=ficar} quase {root=macio}.[{?hard} Retire com uma escumadeira e deixe escorrer.// Escorra bem.]"
   blanch: "Cozinhe {o hard} [{?root}na mesma água//em água fervente com sal] até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
-  crisp: "Aqueça metade {do oil} em uma frigideira grande. Frite {o root+boiled} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{!tender+hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  soften: "[{!root+boiled}Aqueça metade {do oil} em uma frigideira grande. ]Junte {o tender} e refogue em fogo médio-alto, mexendo, até {tender=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.[{!hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  toss: "[{!root+boiled+tender}Aqueça metade {do oil} em uma frigideira grande. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ganhar cor.[{!quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  last: "[{!root+boiled+tender+hard}Aqueça metade {do oil} em uma frigideira grande. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando.[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  wilt: "[{!root+boiled+tender+hard+quick}Aqueça metade {do oil} em uma frigideira grande. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total. Tempere com {salt+pepper}, passe para uma travessa e mantenha quente."
+  crisp: "Aqueça metade {do oil} em uma frigideira antiaderente. Frite {o root+boiled} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{!tender+hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  soften: "[{!root+boiled}Aqueça metade {do oil} em uma frigideira antiaderente. ]Junte {o tender} e refogue em fogo médio-alto, mexendo, até {tender=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.[{!hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  toss: "[{!root+boiled+tender}Aqueça metade {do oil} em uma frigideira antiaderente. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ganhar cor.[{!quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  last: "[{!root+boiled+tender+hard}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando.[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  wilt: "[{!root+boiled+tender+hard+quick}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total. Tempere com {salt+pepper}, passe para uma travessa e mantenha quente."
   season: "Seque {o protein} com papel-toalha e tempere com [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Passe {no flour} e retire o excesso.]"
-  fry: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira grande. ]Frite {o protein} em fogo médio-alto por cerca de {time} de cada lado, até dourar e [{?meaty}chegar ao ponto//se separar em lascas]. Passe para um prato aquecido."
-  turn: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira grande. ]Frite {o protein} em fogo alto por cerca de {time}, virando sempre, até dourar e chegar ao ponto. Passe para um prato aquecido."
+  fry: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira antiaderente. ]Frite {o protein} em fogo médio-alto por cerca de {time} de cada lado, até dourar e [{?meaty}chegar ao ponto//se separar em lascas]. Passe para um prato aquecido."
+  turn: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira antiaderente. ]Frite {o protein} em fogo alto por cerca de {time}, virando sempre, até dourar e chegar ao ponto. Passe para um prato aquecido."
   sauce: "[Abaixe o fogo e refogue {o aromatic} por um minuto na mesma frigideira. ]Despeje [{o wine}//um pouco de água] na frigideira e deixe reduzir por {time}, raspando o fundo.[ Misture {o rich+tang}[{?rich} e cozinhe em fogo baixo até o molho encorpar].]"
   plate: "Regue {o protein} com o molho da frigideira[ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.][{?salted}{!veg+base} Prove antes de acrescentar {salt}.]"
-  tips: "{!shell}Para não grudar, seque bem a superfície e espere a frigideira aquecer. Vire uma única vez."
+  tips: ["{!acid+rich}Umas gotas de {lemon.sg} na hora de servir realçam o sabor.", "{!shell}Para não grudar, seque bem a superfície e espere a frigideira aquecer. Vire uma única vez."]
   serve: "Com arroz ou {bread} e uma salada verde."
 fr:
   aka: ["poêlé", "poêlée", "à la poêle"]
   title: "{protein} {protein=poêlé}[ {au veg}//{?rich} à la crème// {au base.pl}// {au aromatic}]"
   parboil: "Faites cuire {le root} {time} à l'eau bouillante salée, jusqu'à ce {root=qu'il soit} presque {root=tendre}.[{?hard} Retirez avec une écumoire et laissez égoutter.// Égouttez bien.]"
   blanch: "Faites cuire {le hard} [{?root}dans la même eau//à l'eau bouillante salée] jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
-  crisp: "Faites chauffer la moitié {du oil} dans une grande poêle. Faites sauter {le root+boiled} à feu assez vif, sans trop remuer, jusqu'à ce {root+boiled=qu'il soit doré}, environ {time}.[{!tender+hard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  soften: "[{!root+boiled}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le tender} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {tender=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.[{!hard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  toss: "[{!root+boiled+tender}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le hard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}.[{!quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  last: "[{!root+boiled+tender+hard}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps.[{!leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  wilt: "[{!root+boiled+tender+hard+quick}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout. Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud."
+  crisp: "Faites chauffer la moitié {du oil} dans une poêle antiadhésive. Faites sauter {le root+boiled} à feu assez vif, sans trop remuer, jusqu'à ce {root+boiled=qu'il soit doré}, environ {time}.[{!tender+hard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  soften: "[{!root+boiled}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le tender} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {tender=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.[{!hard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  toss: "[{!root+boiled+tender}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le hard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}.[{!quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  last: "[{!root+boiled+tender+hard}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps.[{!leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  wilt: "[{!root+boiled+tender+hard+quick}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout. Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud."
   season: "Épongez {le protein} et assaisonnez [{?salted}{de pepper+spice}//{de salt+pepper+spice}].[ Passez dans {le flour} et tapotez pour ôter l'excédent.]"
-  fry: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une grande poêle. ]Saisissez {le protein} à feu assez vif, environ {time} par face, jusqu'à ce {protein=qu'il soit doré} et [{?meaty}juste {protein=cuit}//que la chair se détache facilement]. Réservez sur une assiette chaude."
-  turn: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une grande poêle. ]Faites cuire {le protein} environ {time} à feu vif, en retournant souvent, jusqu'à ce {protein=qu'il soit doré} et juste {protein=cuit}. Réservez sur une assiette chaude."
+  fry: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle antiadhésive. ]Saisissez {le protein} à feu assez vif, environ {time} par face, jusqu'à ce {protein=qu'il soit doré} et [{?meaty}juste {protein=cuit}//que la chair se détache facilement]. Réservez sur une assiette chaude."
+  turn: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle antiadhésive. ]Faites cuire {le protein} environ {time} à feu vif, en retournant souvent, jusqu'à ce {protein=qu'il soit doré} et juste {protein=cuit}. Réservez sur une assiette chaude."
   sauce: "[Baissez le feu et faites revenir {le aromatic} une minute dans la même poêle. ]Versez [{le wine}//un bon filet d'eau] dans la poêle et laissez réduire {time} en grattant les sucs.[ Incorporez {le rich+tang}[{?rich} et laissez frémir jusqu'à ce que la sauce nappe la cuillère].]"
   plate: "Arrosez {le protein} [{?rich+wine}de sauce//du jus de cuisson][ et terminez par {le acid+herb}].[ Servez avec {le veg+base}.][{?salted}{!veg+base} Goûtez avant d'ajouter {du salt}.]"
-  tips: "{!shell}Pour que rien n'attache, il faut une surface sèche et une poêle bien chaude. Ne retournez qu'une fois."
+  tips: ["{!acid+rich}Un filet de jus {de lemon.sg} au moment de servir relève le plat.", "{!shell}Pour que rien n'attache, il faut une surface sèche et une poêle bien chaude. Ne retournez qu'une fois."]
   serve: "[{?root+boiled}Avec une salade verte.//{?veg}Avec du riz ou {du bread}.//Avec du riz ou {du bread}, et une salade verte.]"
 de:
   aka: ["gebraten", "aus der Pfanne"]
-  title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Soße// mit {base.pl}// mit {aromatic}]"
+  title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Sauce// mit {base.pl}// mit {aromatic}]"
   parboil: "{Den root} in kochendem Salzwasser {time} vorgaren.[{?hard} Mit einem Schaumlöffel herausheben und ausdampfen lassen.// Abgießen und ausdampfen lassen.]"
   blanch: "{Den hard} [{?root}im selben Wasser//in kochendem Salzwasser] bissfest garen, etwa {time}. Gut abtropfen lassen."
-  crisp: "Die Hälfte {vom oil} in einer großen Pfanne erhitzen. {Den root+boiled} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{!tender+hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  soften: "[{!root+boiled}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den tender} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.[{!hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  toss: "[{!root+boiled+tender}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den hard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist.[{!quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  last: "[{!root+boiled+tender+hard}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren.[{!leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  wilt: "[{!root+boiled+tender+hard+quick}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}. Mit {salt+pepper} würzen, herausnehmen und warm halten."
+  crisp: "Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. {Den root+boiled} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{!tender+hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  soften: "[{!root+boiled}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den tender} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.[{!hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  toss: "[{!root+boiled+tender}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den hard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist.[{!quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  last: "[{!root+boiled+tender+hard}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren.[{!leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  wilt: "[{!root+boiled+tender+hard+quick}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}. Mit {salt+pepper} würzen, herausnehmen und warm halten."
   season: "{Den protein} trocken tupfen und mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen.[ In {dem flour} wenden und leicht abklopfen.]"
-  fry: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer großen Pfanne erhitzen. ]{Den protein} bei kräftiger Hitze pro Seite etwa {time} goldbraun [{?meaty}und gerade eben gar braten//braten, bis das Innere leicht zerfällt]. Auf einen warmen Teller legen."
-  turn: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer großen Pfanne erhitzen. ]{Den protein} bei starker Hitze etwa {time} unter häufigem Wenden goldbraun und gerade eben gar braten. Auf einen warmen Teller legen."
-  sauce: "[Die Hitze reduzieren und {den aromatic} in derselben Pfanne eine Minute andünsten. ][{Den wine}//Einen guten Schuss Wasser] in die Pfanne gießen und {time} einkochen, dabei den Bratensatz lösen.[ {Den rich+tang} einrühren[{?rich} und sanft köcheln lassen, bis die Soße sämig ist].]"
-  plate: "{Den protein} mit [{?rich+wine}der Soße//dem Bratfond] beträufeln[ und mit {acid+herb} verfeinern].[ Mit {dem veg+base} anrichten.][{?salted}{!veg+base} Erst probieren, dann bei Bedarf mit {salt} würzen.]"
-  tips: "{!shell}Gut abgetrocknet und in einer richtig heißen Pfanne klebt nichts an. Nur einmal wenden."
+  fry: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den protein} bei kräftiger Hitze pro Seite etwa {time} goldbraun [{?meaty}und gerade eben gar braten//braten, bis das Innere leicht zerfällt]. Auf einen warmen Teller legen."
+  turn: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den protein} bei starker Hitze etwa {time} unter häufigem Wenden goldbraun und gerade eben gar braten. Auf einen warmen Teller legen."
+  sauce: "[Die Hitze reduzieren und {den aromatic} in derselben Pfanne eine Minute andünsten. ][{Den wine}//Einen guten Schuss Wasser] in die Pfanne gießen und {time} einkochen, dabei den Bratensatz lösen.[ {Den rich+tang} einrühren[{?rich} und sanft köcheln lassen, bis die Sauce sämig ist].]"
+  plate: "{Den protein} mit [{?rich+wine}der Sauce//dem Bratfond] beträufeln[ und mit {acid+herb} verfeinern].[ Mit {dem veg+base} anrichten.][{?salted}{!veg+base} Erst probieren, dann bei Bedarf mit {salt} würzen.]"
+  tips: ["{!acid+rich}Ein Spritzer {lemon.sg} bei Tisch bringt Frische.", "{!shell}Gut abgetrocknet und in einer richtig heißen Pfanne klebt nichts an. Nur einmal wenden."]
   serve: "[{?root+boiled}Dazu passt ein grüner Salat.//{?veg}Mit Reis oder {bread}.//Mit Reis oder {bread} und grünem Salat.]"
 it:
   aka: ["in padella", "alla piastra"]
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {base.pl}// con {aromatic}]"
   parboil: "Lessate {il root} per {time} in acqua bollente salata, finché {root=è} quasi {root=tenero}.[{?hard} Scolate con una schiumarola e lasciate asciugare.// Scolate bene.]"
   blanch: "Lessate {il hard} [{?root}nella stessa acqua//in acqua bollente salata] finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
-  crisp: "Scaldate metà {del oil} in una padella ampia. Rosolate {il root+boiled} a fuoco vivace, mescolando solo ogni tanto, finché {root+boiled=è dorato}, circa {time}.[{!tender+hard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  soften: "[{!root+boiled}Scaldate metà {del oil} in una padella ampia. ]Unite {il tender} e cuocete a fuoco vivace, mescolando spesso, finché {tender=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.[{!hard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  toss: "[{!root+boiled+tender}Scaldate metà {del oil} in una padella ampia. ]Aggiungete {il hard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}.[{!quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  last: "[{!root+boiled+tender+hard}Scaldate metà {del oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto.[{!leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  wilt: "[{!root+boiled+tender+hard+quick}Scaldate metà {del oil} in una padella ampia. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto. Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo."
+  crisp: "Scaldate metà {del oil} in una padella antiaderente. Rosolate {il root+boiled} a fuoco vivace, mescolando solo ogni tanto, finché {root+boiled=è dorato}, circa {time}.[{!tender+hard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  soften: "[{!root+boiled}Scaldate metà {del oil} in una padella antiaderente. ]Unite {il tender} e cuocete a fuoco vivace, mescolando spesso, finché {tender=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.[{!hard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  toss: "[{!root+boiled+tender}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il hard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}.[{!quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  last: "[{!root+boiled+tender+hard}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto.[{!leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  wilt: "[{!root+boiled+tender+hard+quick}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto. Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo."
   season: "Tamponate {il protein} e condite con [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Passate {nel flour} e scuotete l'eccesso.]"
-  fry: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella ampia. ]Cuocete {il protein} a fuoco vivace per circa {time} per lato, finché {protein=è dorato} e [{?meaty}appena {protein=cotto}//la polpa si sfalda facilmente]. Trasferite su un piatto caldo."
-  turn: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella ampia. ]Cuocete {il protein} a fuoco alto per circa {time}, girando spesso, finché {protein=è dorato} e appena {protein=cotto}. Trasferite su un piatto caldo."
+  fry: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella antiaderente. ]Cuocete {il protein} a fuoco vivace per circa {time} per lato, finché {protein=è dorato} e [{?meaty}appena {protein=cotto}//la polpa si sfalda facilmente]. Trasferite su un piatto caldo."
+  turn: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella antiaderente. ]Cuocete {il protein} a fuoco alto per circa {time}, girando spesso, finché {protein=è dorato} e appena {protein=cotto}. Trasferite su un piatto caldo."
   sauce: "[Abbassate la fiamma e fate soffriggere {il aromatic} per un minuto nella stessa padella. ]Versate in padella [{il wine}//un po' d'acqua] e fate ridurre per {time}, raschiando il fondo.[ Incorporate {il rich+tang}[{?rich} e fate sobbollire finché la salsa vela il cucchiaio].]"
   plate: "Irrorate {il protein} con [{?rich+wine}la salsa//il fondo di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.][{?salted}{!veg+base} Assaggiate prima di aggiungere {salt}.]"
-  tips: "{!shell}Perché non attacchi servono una superficie asciutta e una padella ben calda. Girate una volta sola."
+  tips: ["{!acid+rich}Qualche goccia di {lemon.sg} al momento di servire ravviva il sapore.", "{!shell}Perché non attacchi servono una superficie asciutta e una padella ben calda. Girate una volta sola."]
   serve: "[{?root+boiled}Con un'insalata verde.//{?veg}Con riso o {bread}.//Con riso o {bread} e un'insalata verde.]"
 pt-PT:
   title: "{protein} na frigideira[ com {veg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"

@@ -48,6 +48,38 @@ apart:
   - [garlic, garlic-powder]
   - [rich, butter]
   - [rich, herb-butter]
+  - [mixed-vegetables, hard]
+  - [mixed-vegetables, quick]
+  - [mixed-vegetables, leafy]
+  - [mixed-vegetables, mushroom]
+  - [mixed-vegetables, bell-pepper]
+  - [mixed-vegetables, zucchini]
+  - [mixed-vegetables, cabbage]
+  - [mixed-vegetables, leek]
+  - [mixed-vegetables, fennel]
+  - [mixed-vegetables, eggplant]
+  - [mixed-vegetables, poblano]
+  - [pumpkin, potato]
+  - [pumpkin, turnip]
+  - [links, aromatic]
+  - [cured, aromatic]
+  - [pink, basil]
+  - [pink, dill]
+  - [pink, turmeric]
+  - [pink, ground-ginger]
+  - [lamb-chop, rich]
+  - [lamb-chop, spring-onion]
+  - [lamb-chop, lime-juice]
+  - [lamb-fillet, rich]
+  - [lamb-fillet, spring-onion]
+  - [lamb-fillet, lime-juice]
+  - [mustard, lime-juice]
+  - [protein, nutmeg]
+  - [protein, sesame-seed]
+  - [paprika, cajun-seasoning]
+  - [paprika, smoked-paprika]
+  - [paprika, taco-seasoning]
+  - [garlic-powder, cajun-seasoning]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -59,7 +91,7 @@ slots:
     role: core
     from:
       chicken-breast: 600 g, pounded, 4 min, as white
-      chicken-thigh: 600 g, boneless, 7 min, as white
+      chicken-thigh: 600 g, 7 min, as white
       pork-chop: 4, 5 min, as white
       pork-loin: 600 g, sliced, 4 min, as white
       pork-neck: 600 g, sliced, 5 min, as white
@@ -149,109 +181,109 @@ steps:
   season: 1, if white pink small
   fry: protein + protein, if white pink cured
   turn: protein, if links small
-  sauce: 3, if wine rich tang aromatic
+  sauce: 2-3, if wine rich tang aromatic
   plate: 3
 en:
   aka: ["pan-fried", "seared", "steak", "chop"]
   title: "Pan-fried {protein}[ with {veg}//{?rich} in a creamy sauce// with {base.pl}// with {aromatic}]"
   parboil: "Bring a pan of salted water to the boil and cook {the root} for {time}, until almost tender.[{?hard} Lift out with a slotted spoon and leave to steam dry.// Drain and leave to steam dry.]"
   blanch: "Cook {the hard} in [{?root}the same water//boiling salted water] until almost tender, about {time}. Drain well."
-  crisp: "Heat half of {the oil} in a large frying pan. Fry {the root+boiled} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{!tender+hard+orchard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  soften: "[{!root+boiled}Heat half of {the oil} in a large frying pan. ]Add {the tender} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.[{!hard+orchard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  toss: "[{!root+boiled+tender}Heat half of {the oil} in a large frying pan. ]Add {the hard+orchard} and fry for about {time}, turning now and then, until tender and lightly browned.[{!quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  last: "[{!root+boiled+tender+hard+orchard}Heat half of {the oil} in a large frying pan. ]Add {the quick} and cook for {time}, stirring now and then.[{!leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  wilt: "[{!root+boiled+tender+hard+orchard+quick}Heat half of {the oil} in a large frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off. Season with {salt+pepper}, transfer to a dish and keep warm."
+  crisp: "Heat half of {the oil} in a frying pan. Fry {the root+boiled} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{!tender+hard+orchard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  soften: "[{!root+boiled}Heat half of {the oil} in a frying pan. ]Add {the tender} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.[{!hard+orchard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  toss: "[{!root+boiled+tender}Heat half of {the oil} in a frying pan. ]Add {the hard+orchard} and fry for about {time}, turning now and then, until tender and lightly browned.[{!quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  last: "[{!root+boiled+tender+hard+orchard}Heat half of {the oil} in a frying pan. ]Add {the quick} and cook for {time}, stirring now and then.[{!leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  wilt: "[{!root+boiled+tender+hard+orchard+quick}Heat half of {the oil} in a frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off. Season with {salt+pepper}, transfer to a dish and keep warm."
   season: "Pat {the protein} dry and season with {salt+pepper+spice}."
-  fry: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a large frying pan. ]Fry {the protein} [{?cured}over a medium heat//over a medium-high heat] for about {time} on each side, until [{?pink}well browned but still pink inside, or longer if you prefer//golden and cooked through]. Transfer to a warm plate and leave to rest for a few minutes."
-  turn: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a large frying pan. ]Fry {the protein} over a medium heat for about {time}, turning often, until golden and cooked through. Transfer to a warm plate."
+  fry: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a frying pan. ]Fry {the protein} [{?cured}over a medium heat//over a medium-high heat] for about {time} on each side, until [{?pink}well browned but still pink inside, or longer if you prefer//golden and cooked through]. Transfer to a warm plate and leave to rest for a few minutes."
+  turn: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a frying pan. ]Fry {the protein} over a medium heat for about {time}, turning often, until golden and cooked through. Transfer to a warm plate."
   sauce: "Spoon off any excess fat. [Lower the heat and fry {the aromatic} for a minute. ][{?dash}Off the heat, pour in {the dash} and a good splash of water, then simmer//Pour [{the wine}//a good splash of water] into the pan and simmer] for {time}, scraping up the browned bits.[ Stir in {the rich+tang}[{?rich} and simmer gently until the sauce coats a spoon].]"
-  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Serve {the protein} hot[, with {the veg+base}].[ Scatter with {the herb}.]//Spoon the [{?rich+wine}sauce//pan juices] over {the protein}[ and sprinkle with {the acid+herb}].[ Serve with {the veg+base}.]][{?links+cured}{!veg+base} Taste before adding any {salt+pepper}.]"
-  tips: "{?white+pink}Leave space between the pieces and don't move them until a crust forms. Cook in batches if needed."
+  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Serve {the protein} hot[, with {the veg+base}].[ Scatter with {the herb}.]//Spoon the [{?rich+wine}sauce//{?wine+rich+tang+aromatic}pan juices//resting juices] over {the protein}[ and finish with {the acid+herb}].[ Serve with {the veg+base}.]][{?links+cured}{!veg+base} Taste before adding any {salt+pepper}.]"
+  tips: ["{?white+pink}{!aromatic+spice+wine+rich+tang}For more flavour, add a little crushed {garlic} to the pan for the last minute.", "{?white+pink}Leave space between the pieces and don't move them until a crust forms. Cook in batches if needed."]
   serve: "[{?root+boiled}With a green salad.//{?veg}With rice or {bread}.//With rice or {bread}, and a green salad.]"
 es:
   aka: ["a la plancha", "a la sartén", "filete", "bistec"]
   title: "{protein} [{?rich+wine}a la sartén//a la plancha][ con {veg}//{?rich} con salsa cremosa// con {base.sg}// con {aromatic.sg}]"
   parboil: "Cuece {el root} {time} en agua hirviendo con sal, hasta que {root=esté} casi {root=tierno}.[{?hard} Saca con una espumadera y deja escurrir.// Escurre bien.]"
   blanch: "Cuece {el hard} en [{?root}la misma agua//agua hirviendo con sal] hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
-  crisp: "Calienta la mitad {del oil} en una sartén grande. Saltea {el root+boiled} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {root+boiled=esté dorado}, unos {time}.[{!tender+hard+orchard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  soften: "[{!root+boiled}Calienta la mitad {del oil} en una sartén grande. ]Añade {el tender} y saltea a fuego medio-alto, removiendo a menudo, hasta que {tender=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.[{!hard+orchard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  toss: "[{!root+boiled+tender}Calienta la mitad {del oil} en una sartén grande. ]Incorpora {el hard+orchard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard+orchard=esté tierno} y con algo de color.[{!quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  last: "[{!root+boiled+tender+hard+orchard}Calienta la mitad {del oil} en una sartén grande. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando.[{!leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
-  wilt: "[{!root+boiled+tender+hard+orchard+quick}Calienta la mitad {del oil} en una sartén grande. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total. Sazona con {salt+pepper}, pasa a una fuente y reserva al calor."
+  crisp: "Calienta la mitad {del oil} en una sartén. Saltea {el root+boiled} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {root+boiled=esté dorado}, unos {time}.[{!tender+hard+orchard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  soften: "[{!root+boiled}Calienta la mitad {del oil} en una sartén. ]Añade {el tender} y saltea a fuego medio-alto, removiendo a menudo, hasta que {tender=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.[{!hard+orchard+quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  toss: "[{!root+boiled+tender}Calienta la mitad {del oil} en una sartén. ]Incorpora {el hard+orchard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard+orchard=esté tierno} y con algo de color.[{!quick+leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  last: "[{!root+boiled+tender+hard+orchard}Calienta la mitad {del oil} en una sartén. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando.[{!leafy} Sazona con {salt+pepper}, pasa a una fuente y reserva al calor.]"
+  wilt: "[{!root+boiled+tender+hard+orchard+quick}Calienta la mitad {del oil} en una sartén. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total. Sazona con {salt+pepper}, pasa a una fuente y reserva al calor."
   season: "Seca {el protein} con papel de cocina y sazona con {salt+pepper+spice}."
-  fry: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén grande. ]Cocina {el protein} a fuego [{?cured}medio//medio-alto], más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]. Pasa a un plato caliente y deja reposar unos minutos."
-  turn: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén grande. ]Cocina {el protein} a fuego medio unos {time}, volteando a menudo, hasta que {protein=esté dorado} y bien {protein=hecho} por dentro. Pasa a un plato caliente."
+  fry: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén. ]Cocina {el protein} a fuego [{?cured}medio//medio-alto], más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]. Pasa a un plato caliente y deja reposar unos minutos."
+  turn: "[{?veg+base}Limpia la sartén con papel y calienta el resto {del oil}. //Calienta {el oil} en una sartén. ]Cocina {el protein} a fuego medio unos {time}, volteando a menudo, hasta que {protein=esté dorado} y bien {protein=hecho} por dentro. Pasa a un plato caliente."
   sauce: "Retira el exceso de grasa. [Baja el fuego y rehoga {el aromatic} un minuto en la misma sartén. ][{?dash}Fuera del fuego, vierte {el dash} y un buen chorro de agua; después deja reducir//Vierte [{el wine}//un buen chorro de agua] en la sartén y deja reducir] {time}, raspando el fondo.[ Incorpora {el rich+tang}[{?rich} y cocina a fuego suave hasta que la salsa espese un poco].]"
-  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Sirve {el protein} enseguida[, con {el veg+base}].[ Termina con {el herb}.]//Riega {el protein} con [{?rich+wine}la salsa//los jugos de la sartén][ y termina con {el acid+herb}].[ Sirve con {el veg+base}.]][{?links+cured}{!veg+base} Prueba antes de añadir {salt+pepper}.]"
-  tips: "{?white+pink}Deja espacio entre las piezas y no las muevas hasta que se doren. Si no caben, hazlas por tandas."
+  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Sirve {el protein} enseguida[, con {el veg+base}].[ Termina con {el herb}.]//Riega {el protein} con [{?rich+wine}la salsa//{?wine+rich+tang+aromatic}los jugos de la sartén//los jugos del plato][ y termina con {el acid+herb}].[ Sirve con {el veg+base}.]][{?links+cured}{!veg+base} Prueba antes de añadir {salt+pepper}.]"
+  tips: ["{?white+pink}{!aromatic+spice+wine+rich+tang}Para darle más sabor, añade un poco de {garlic} a la sartén en el último minuto.", "{?white+pink}Deja espacio entre las piezas y no las muevas hasta que se doren. Si no caben, hazlas por tandas."]
   serve: "[{?root+boiled}Con una ensalada verde.//{?veg}Con arroz o {bread}.//Con arroz o {bread} y una ensalada verde.]"
 pt:
   aka: ["na frigideira", "grelhado", "bife", "filé"]
   title: "{protein} na frigideira[ com {veg.sg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"
   parboil: "Cozinhe {o root} por {time} em água fervente com sal, até {root=ficar} quase {root=macio}.[{?hard} Retire com uma escumadeira e deixe escorrer.// Escorra bem.]"
   blanch: "Cozinhe {o hard} [{?root}na mesma água//em água fervente com sal] até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
-  crisp: "Aqueça metade {do oil} em uma frigideira grande. Frite {o root+boiled} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{!tender+hard+orchard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  soften: "[{!root+boiled}Aqueça metade {do oil} em uma frigideira grande. ]Junte {o tender} e refogue em fogo médio-alto, mexendo, até {tender=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.[{!hard+orchard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  toss: "[{!root+boiled+tender}Aqueça metade {do oil} em uma frigideira grande. ]Acrescente {o hard+orchard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard+orchard=ficar macio} e ganhar cor.[{!quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  last: "[{!root+boiled+tender+hard+orchard}Aqueça metade {do oil} em uma frigideira grande. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando.[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
-  wilt: "[{!root+boiled+tender+hard+orchard+quick}Aqueça metade {do oil} em uma frigideira grande. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total. Tempere com {salt+pepper}, passe para uma travessa e mantenha quente."
+  crisp: "Aqueça metade {do oil} em uma frigideira. Frite {o root+boiled} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{!tender+hard+orchard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  soften: "[{!root+boiled}Aqueça metade {do oil} em uma frigideira. ]Junte {o tender} e refogue em fogo médio-alto, mexendo, até {tender=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.[{!hard+orchard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  toss: "[{!root+boiled+tender}Aqueça metade {do oil} em uma frigideira. ]Acrescente {o hard+orchard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard+orchard=ficar macio} e ganhar cor.[{!quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  last: "[{!root+boiled+tender+hard+orchard}Aqueça metade {do oil} em uma frigideira. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando.[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e mantenha quente.]"
+  wilt: "[{!root+boiled+tender+hard+orchard+quick}Aqueça metade {do oil} em uma frigideira. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total. Tempere com {salt+pepper}, passe para uma travessa e mantenha quente."
   season: "Seque {o protein} com papel-toalha e tempere com {salt+pepper+spice}."
-  fry: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira grande. ]Frite {o protein} em fogo [{?cured}médio//médio-alto] por cerca de {time} de cada lado, até dourar [{?pink}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]. Passe para um prato aquecido e deixe descansar por alguns minutos."
-  turn: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira grande. ]Frite {o protein} em fogo médio por cerca de {time}, virando sempre, até dourar e cozinhar bem por dentro. Passe para um prato aquecido."
+  fry: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira. ]Frite {o protein} em fogo [{?cured}médio//médio-alto] por cerca de {time} de cada lado, até dourar [{?pink}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]. Passe para um prato aquecido e deixe descansar por alguns minutos."
+  turn: "[{?veg+base}Limpe a frigideira com papel e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira. ]Frite {o protein} em fogo médio por cerca de {time}, virando sempre, até dourar e cozinhar bem por dentro. Passe para um prato aquecido."
   sauce: "Retire o excesso de gordura. [Abaixe o fogo e refogue {o aromatic} por um minuto na mesma frigideira. ][{?dash}Fora do fogo, junte {o dash} e um pouco de água; depois deixe reduzir//Despeje [{o wine}//um pouco de água] na frigideira e deixe reduzir] por {time}, raspando o fundo.[ Misture {o rich+tang}[{?rich} e cozinhe em fogo baixo até o molho encorpar].]"
-  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Sirva {o protein} na hora[, com {o veg+base}].[ Finalize com {o herb}.]//Regue {o protein} com o molho da frigideira[ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.]][{?links+cured}{!veg+base} Prove antes de acrescentar {salt+pepper}.]"
-  tips: "{?white+pink}Deixe espaço entre os pedaços e não mexa até formar uma crosta. Se não couberem, frite aos poucos."
+  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Sirva {o protein} na hora[, com {o veg+base}].[ Finalize com {o herb}.]//Regue {o protein} com [{?wine+rich+tang+aromatic}o molho da frigideira//o caldo que ficou no prato][ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.]][{?links+cured}{!veg+base} Prove antes de acrescentar {salt+pepper}.]"
+  tips: ["{?white+pink}{!aromatic+spice+wine+rich+tang}Para dar mais sabor, junte um pouco de {garlic} à frigideira no último minuto.", "{?white+pink}Deixe espaço entre os pedaços e não mexa até formar uma crosta. Se não couberem, frite aos poucos."]
   serve: "Com arroz ou {bread} e uma salada verde."
 fr:
   aka: ["poêlé", "à la poêle", "escalope", "pavé"]
   title: "{protein} {protein=poêlé}[ {au veg}//{?rich} à la crème// {au base.pl}// {au aromatic}]"
   parboil: "Faites cuire {le root} {time} à l'eau bouillante salée, jusqu'à ce {root=qu'il soit} presque {root=tendre}.[{?hard} Retirez avec une écumoire et laissez égoutter.// Égouttez bien.]"
   blanch: "Faites cuire {le hard} [{?root}dans la même eau//à l'eau bouillante salée] jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
-  crisp: "Faites chauffer la moitié {du oil} dans une grande poêle. Faites sauter {le root+boiled} à feu assez vif, sans trop remuer, jusqu'à ce {root+boiled=qu'il soit doré}, environ {time}.[{!tender+hard+orchard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  soften: "[{!root+boiled}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le tender} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {tender=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.[{!hard+orchard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  toss: "[{!root+boiled+tender}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le hard+orchard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard+orchard=qu'il soit tendre} et légèrement {hard+orchard=doré}.[{!quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  last: "[{!root+boiled+tender+hard+orchard}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps.[{!leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
-  wilt: "[{!root+boiled+tender+hard+orchard+quick}Faites chauffer la moitié {du oil} dans une grande poêle. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout. Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud."
+  crisp: "Faites chauffer la moitié {du oil} dans une poêle. Faites sauter {le root+boiled} à feu assez vif, sans trop remuer, jusqu'à ce {root+boiled=qu'il soit doré}, environ {time}.[{!tender+hard+orchard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  soften: "[{!root+boiled}Faites chauffer la moitié {du oil} dans une poêle. ]Ajoutez {le tender} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {tender=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.[{!hard+orchard+quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  toss: "[{!root+boiled+tender}Faites chauffer la moitié {du oil} dans une poêle. ]Ajoutez {le hard+orchard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard+orchard=qu'il soit tendre} et légèrement {hard+orchard=doré}.[{!quick+leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  last: "[{!root+boiled+tender+hard+orchard}Faites chauffer la moitié {du oil} dans une poêle. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps.[{!leafy} Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud.]"
+  wilt: "[{!root+boiled+tender+hard+orchard+quick}Faites chauffer la moitié {du oil} dans une poêle. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout. Assaisonnez {de salt+pepper}, versez dans un plat et gardez au chaud."
   season: "Épongez {le protein} et assaisonnez {de salt+pepper+spice}."
-  fry: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une grande poêle. ]Saisissez {le protein} à feu [{?cured}moyen//assez vif], environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]. Laissez reposer quelques minutes sur une assiette chaude."
-  turn: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une grande poêle. ]Faites cuire {le protein} environ {time} à feu moyen, en retournant souvent, jusqu'à ce {protein=qu'il soit doré} et {protein=cuit} à cœur. Réservez sur une assiette chaude."
+  fry: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle. ]Saisissez {le protein} à feu [{?cured}moyen//assez vif], environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]. Laissez reposer quelques minutes sur une assiette chaude."
+  turn: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle. ]Faites cuire {le protein} environ {time} à feu moyen, en retournant souvent, jusqu'à ce {protein=qu'il soit doré} et {protein=cuit} à cœur. Réservez sur une assiette chaude."
   sauce: "Ôtez l'excédent de gras. [Baissez le feu et faites revenir {le aromatic} une minute dans la même poêle. ][{?dash}Hors du feu, versez {le dash} et un bon filet d'eau, puis laissez réduire//Versez [{le wine}//un bon filet d'eau] dans la poêle et laissez réduire] {time} en grattant les sucs.[ Incorporez {le rich+tang}[{?rich} et laissez frémir jusqu'à ce que la sauce nappe la cuillère].]"
-  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Servez {le protein} aussitôt[, avec {le veg+base}].[ Parsemez {de herb}.]//Arrosez {le protein} [{?rich+wine}de sauce//du jus de cuisson][ et terminez par {le acid+herb}].[ Servez avec {le veg+base}.]][{?links+cured}{!veg+base} Goûtez avant d'ajouter {du salt+pepper}.]"
-  tips: "{?white+pink}Espacez les morceaux et n'y touchez pas avant qu'ils soient dorés. Procédez en deux fois si besoin."
+  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Servez {le protein} aussitôt[, avec {le veg+base}].[ Parsemez {de herb}.]//Arrosez {le protein} [{?rich+wine}de sauce//{?wine+rich+tang+aromatic}du jus de cuisson//du jus rendu dans l'assiette][ et terminez par {le acid+herb}].[ Servez avec {le veg+base}.]][{?links+cured}{!veg+base} Goûtez avant d'ajouter {du salt+pepper}.]"
+  tips: ["{?white+pink}{!aromatic+spice+wine+rich+tang}Pour plus de goût, ajoutez un peu {de garlic} dans la poêle à la dernière minute.", "{?white+pink}Espacez les morceaux et n'y touchez pas avant qu'ils soient dorés. Procédez en deux fois si besoin."]
   serve: "[{?root+boiled}Avec une salade verte.//{?veg}Avec du riz ou {du bread}.//Avec du riz ou {du bread}, et une salade verte.]"
 de:
   aka: ["gebraten", "Steak", "Schnitzel natur"]
-  title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Soße// mit {base.pl}// mit {aromatic}]"
+  title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Sauce// mit {base.pl}// mit {aromatic}]"
   parboil: "{Den root} in kochendem Salzwasser {time} vorgaren.[{?hard} Mit einem Schaumlöffel herausheben und ausdampfen lassen.// Abgießen und ausdampfen lassen.]"
   blanch: "{Den hard} [{?root}im selben Wasser//in kochendem Salzwasser] bissfest garen, etwa {time}. Gut abtropfen lassen."
-  crisp: "Die Hälfte {vom oil} in einer großen Pfanne erhitzen. {Den root+boiled} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{!tender+hard+orchard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  soften: "[{!root+boiled}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den tender} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.[{!hard+orchard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  toss: "[{!root+boiled+tender}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den hard+orchard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist.[{!quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  last: "[{!root+boiled+tender+hard+orchard}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren.[{!leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  wilt: "[{!root+boiled+tender+hard+orchard+quick}Die Hälfte {vom oil} in einer großen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}. Mit {salt+pepper} würzen, herausnehmen und warm halten."
+  crisp: "Die Hälfte {vom oil} in einer Pfanne erhitzen. {Den root+boiled} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{!tender+hard+orchard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  soften: "[{!root+boiled}Die Hälfte {vom oil} in einer Pfanne erhitzen. ]{Den tender} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.[{!hard+orchard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  toss: "[{!root+boiled+tender}Die Hälfte {vom oil} in einer Pfanne erhitzen. ]{Den hard+orchard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist.[{!quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  last: "[{!root+boiled+tender+hard+orchard}Die Hälfte {vom oil} in einer Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren.[{!leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  wilt: "[{!root+boiled+tender+hard+orchard+quick}Die Hälfte {vom oil} in einer Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}. Mit {salt+pepper} würzen, herausnehmen und warm halten."
   season: "{Den protein} trocken tupfen und mit {salt+pepper+spice} würzen."
-  fry: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer großen Pfanne erhitzen. ]{Den protein} bei [{?cured}mittlerer//kräftiger] Hitze pro Seite etwa {time} [{?pink}braten, bis der Kern noch rosa ist, nach Wunsch auch länger//goldbraun braten und ganz durchgaren]. Auf einem warmen Teller einige Minuten ruhen lassen."
-  turn: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer großen Pfanne erhitzen. ]{Den protein} bei mittlerer Hitze etwa {time} unter häufigem Wenden goldbraun braten und ganz durchgaren. Auf einen warmen Teller legen."
-  sauce: "Überschüssiges Fett abgießen. [Die Hitze reduzieren und {den aromatic} in derselben Pfanne eine Minute andünsten. ][{?dash}Abseits vom Herd {den dash} und einen guten Schuss Wasser angießen, dann//[{Den wine}//Einen guten Schuss Wasser] in die Pfanne gießen und] {time} einkochen, dabei den Bratensatz lösen.[ {Den rich+tang} einrühren[{?rich} und sanft köcheln lassen, bis die Soße sämig ist].]"
-  plate: "[{?links+cured}{!wine+rich+tang+aromatic}{Den protein} heiß[ mit {dem veg+base}] servieren.[ Mit {herb} bestreuen.]//{Den protein} mit [{?rich+wine}der Soße//dem Bratensaft] beträufeln[ und mit {acid+herb} verfeinern].[ Mit {dem veg+base} anrichten.]][{?links+cured}{!veg+base} Erst probieren, dann bei Bedarf mit {salt+pepper} würzen.]"
-  tips: "{?white+pink}Die Stücke mit Abstand einlegen und erst wenden, wenn sie eine Kruste haben. Notfalls portionsweise braten."
+  fry: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer Pfanne erhitzen. ]{Den protein} bei [{?cured}mittlerer//kräftiger] Hitze pro Seite etwa {time} [{?pink}braten, bis der Kern noch rosa ist, nach Wunsch auch länger//goldbraun braten und ganz durchgaren]. Auf einem warmen Teller einige Minuten ruhen lassen."
+  turn: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer Pfanne erhitzen. ]{Den protein} bei mittlerer Hitze etwa {time} unter häufigem Wenden goldbraun braten und ganz durchgaren. Auf einen warmen Teller legen."
+  sauce: "Überschüssiges Fett abgießen. [Die Hitze reduzieren und {den aromatic} in derselben Pfanne eine Minute andünsten. ][{?dash}Abseits vom Herd {den dash} und einen guten Schuss Wasser angießen, dann//[{Den wine}//Einen guten Schuss Wasser] in die Pfanne gießen und] {time} einkochen, dabei den Bratensatz lösen.[ {Den rich+tang} einrühren[{?rich} und sanft köcheln lassen, bis die Sauce sämig ist].]"
+  plate: "[{?links+cured}{!wine+rich+tang+aromatic}{Den protein} heiß[ mit {dem veg+base}] servieren.[ Mit {herb} bestreuen.]//{Den protein} mit [{?rich+wine}der Sauce//{?wine+rich+tang+aromatic}dem Bratensaft//dem ausgetretenen Fleischsaft] beträufeln[ und mit {acid+herb} verfeinern].[ Mit {dem veg+base} anrichten.]][{?links+cured}{!veg+base} Erst probieren, dann bei Bedarf mit {salt+pepper} würzen.]"
+  tips: ["{?white+pink}{!aromatic+spice+wine+rich+tang}Würziger wird es mit etwas {garlic}: in der letzten Minute mitbraten.", "{?white+pink}Die Stücke mit Abstand einlegen und erst wenden, wenn sie eine Kruste haben. Notfalls portionsweise braten."]
   serve: "[{?root+boiled}Dazu passt ein grüner Salat.//{?veg}Mit Reis oder {bread}.//Mit Reis oder {bread} und grünem Salat.]"
 it:
   aka: ["in padella", "alla piastra", "scaloppina", "bistecca"]
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {base.pl}// con {aromatic}]"
   parboil: "Lessate {il root} per {time} in acqua bollente salata, finché {root=è} quasi {root=tenero}.[{?hard} Scolate con una schiumarola e lasciate asciugare.// Scolate bene.]"
   blanch: "Lessate {il hard} [{?root}nella stessa acqua//in acqua bollente salata] finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
-  crisp: "Scaldate metà {del oil} in una padella ampia. Rosolate {il root+boiled} a fuoco vivace, mescolando solo ogni tanto, finché {root+boiled=è dorato}, circa {time}.[{!tender+hard+orchard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  soften: "[{!root+boiled}Scaldate metà {del oil} in una padella ampia. ]Unite {il tender} e cuocete a fuoco vivace, mescolando spesso, finché {tender=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.[{!hard+orchard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  toss: "[{!root+boiled+tender}Scaldate metà {del oil} in una padella ampia. ]Aggiungete {il hard+orchard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard+orchard=è tenero} e leggermente {hard+orchard=dorato}.[{!quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  last: "[{!root+boiled+tender+hard+orchard}Scaldate metà {del oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto.[{!leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
-  wilt: "[{!root+boiled+tender+hard+orchard+quick}Scaldate metà {del oil} in una padella ampia. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto. Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo."
+  crisp: "Scaldate metà {del oil} in una padella. Rosolate {il root+boiled} a fuoco vivace, mescolando solo ogni tanto, finché {root+boiled=è dorato}, circa {time}.[{!tender+hard+orchard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  soften: "[{!root+boiled}Scaldate metà {del oil} in una padella. ]Unite {il tender} e cuocete a fuoco vivace, mescolando spesso, finché {tender=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.[{!hard+orchard+quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  toss: "[{!root+boiled+tender}Scaldate metà {del oil} in una padella. ]Aggiungete {il hard+orchard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard+orchard=è tenero} e leggermente {hard+orchard=dorato}.[{!quick+leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  last: "[{!root+boiled+tender+hard+orchard}Scaldate metà {del oil} in una padella. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto.[{!leafy} Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo.]"
+  wilt: "[{!root+boiled+tender+hard+orchard+quick}Scaldate metà {del oil} in una padella. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto. Regolate di {salt+pepper}, trasferite in un piatto e tenete in caldo."
   season: "Tamponate {il protein} e condite con {salt+pepper+spice}."
-  fry: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella ampia. ]Cuocete {il protein} a fuoco [{?cured}medio//vivace] per circa {time} per lato, finché {protein=è dorato} [{?pink}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]. Fate riposare per qualche minuto su un piatto caldo."
-  turn: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella ampia. ]Cuocete {il protein} a fuoco medio per circa {time}, girando spesso, finché {protein=è dorato} e ben {protein=cotto} all'interno. Trasferite su un piatto caldo."
+  fry: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella. ]Cuocete {il protein} a fuoco [{?cured}medio//vivace] per circa {time} per lato, finché {protein=è dorato} [{?pink}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]. Fate riposare per qualche minuto su un piatto caldo."
+  turn: "[{?veg+base}Pulite la padella con carta da cucina e scaldate il resto {del oil}. //Scaldate {il oil} in una padella. ]Cuocete {il protein} a fuoco medio per circa {time}, girando spesso, finché {protein=è dorato} e ben {protein=cotto} all'interno. Trasferite su un piatto caldo."
   sauce: "Eliminate il grasso in eccesso. [Abbassate la fiamma e fate soffriggere {il aromatic} per un minuto nella stessa padella. ][{?dash}Fuori dal fuoco versate {il dash} e un po' d'acqua, poi fate ridurre//Versate in padella [{il wine}//un po' d'acqua] e fate ridurre] per {time}, raschiando il fondo.[ Incorporate {il rich+tang}[{?rich} e fate sobbollire finché la salsa vela il cucchiaio].]"
-  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Servite subito {il protein}[, con {il veg+base}].[ Completate con {il herb}.]//Irrorate {il protein} con [{?rich+wine}la salsa//il fondo di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.]][{?links+cured}{!veg+base} Assaggiate prima di aggiungere {salt+pepper}.]"
-  tips: "{?white+pink}Distanziate i pezzi e non muoveteli finché non si forma la crosticina. Se serve, cuoceteli in più riprese."
+  plate: "[{?links+cured}{!wine+rich+tang+aromatic}Servite subito {il protein}[, con {il veg+base}].[ Completate con {il herb}.]//Irrorate {il protein} con [{?rich+wine}la salsa//{?wine+rich+tang+aromatic}il fondo di cottura//i succhi raccolti nel piatto][ e completate con {il acid+herb}].[ Servite con {il veg+base}.]][{?links+cured}{!veg+base} Assaggiate prima di aggiungere {salt+pepper}.]"
+  tips: ["{?white+pink}{!aromatic+spice+wine+rich+tang}Per dare più sapore, unite un po' di {garlic} nell'ultimo minuto di cottura.", "{?white+pink}Distanziate i pezzi e non muoveteli finché non si forma la crosticina. Se serve, cuoceteli in più riprese."]
   serve: "[{?root+boiled}Con un'insalata verde.//{?veg}Con riso o {bread}.//Con riso o {bread} e un'insalata verde.]"
 pt-PT:
   title: "{protein} na frigideira[ com {veg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"

@@ -21,6 +21,11 @@ apart:
   - [soy-sauce, dairy]
   - [tofu, topping]
   - [chilli, chilli-flakes]
+  - [paprika, chorizo]
+  - [paprika, salami]
+  - [mint, protein]
+  - [nopal, basil]
+  - [nopal, dill]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, indian, japanese, chinese]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -93,7 +98,7 @@ en:
   toss: "[{!raw+seared+sea+firm}Heat {the oil} in a non-stick frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned."
   last: "[{!raw+seared+sea+firm+hard}Heat {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
   wilt: "[{!raw+seared+sea+firm+hard+quick}Heat {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
-  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Heat {the oil} in a non-stick frying pan. ][Add {the aromatic} and stir for a minute. ]Pour in the egg mixture and stir slowly over a low heat for {time}, until softly set.[ Fold in {the protein+topping}.][ Scatter with {the herb}.]"
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Heat {the oil} in a non-stick frying pan. ][Add {the aromatic} and stir for a minute. ]Turn the heat to low, pour in the egg mixture and stir slowly for {time}, until softly set.[ Fold in {the protein+topping}.][ Scatter with {the herb}.]"
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
 es:

@@ -43,7 +43,23 @@ apart:
   - [white-asparagus, kale]
   - [white-asparagus, pumpkin]
   - [tomatoes, white-asparagus]
+  - [onion, onion]
+  - [onion, shallot]
+  - [mixed-vegetables, veg]
+  - [asparagus, green-bean]
+  - [broccoli, white-asparagus]
+  - [filled, ground-lamb]
+  - [filled, ground-chicken]
+  - [filled, merguez]
+  - [fishy, white-asparagus]
+  - [paprika, cajun-seasoning]
+  - [paprika, smoked-paprika]
+  - [paprika, taco-seasoning]
+  - [garlic-powder, cajun-seasoning]
+  - [tomatoes, turmeric]
+  - [tomatoes, ground-annatto]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste
@@ -81,6 +97,13 @@ slots:
   veg:
     pick: 0-2
     use: [pasta-greens, saute-veg, saute-veg-pasta]
+  # The sauce needs one of these. With garlic here, an onion goes to `base`.
+  allium:
+    pick: 1
+    role: minor
+    from:
+      garlic: 2 clove, chopped-fine, as cloves
+    use: [saute-base]
   base:
     pick: 0-1
     role: minor
@@ -117,75 +140,75 @@ steps:
   toss: 2
 en:
   title: "{?tomatoes}{shape}[ with {veg} and {raw.sg}// with {raw.sg}// with {protein+veg}] in tomato sauce"
-  sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+stewed}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+stewed+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
-  sauce: "[{!raw+stewed+seared+sea+firm}Heat {the oil} in a large frying pan. ][Add {the aromatic+melting+spice} and stir for a minute. ]Add {the tomatoes+stewed+pulse+briny} and simmer gently for {time}, stirring now and then, until thick. Season with {salt+pepper}."
+  sear: "Heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+stewed}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+stewed+seared+sea}Heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
+  sauce: "[{!raw+stewed+seared+sea+firm}Heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+melting+spice} and stir for a minute. ]Add {the tomatoes+stewed+pulse+briny} and simmer gently for {time}, stirring now and then, until thick. Season with {salt+pepper}."
   blanch: "Meanwhile, bring a large pan of salted water to the boil. Cook {the hard} in it until just tender, about {time}, then lift out with a slotted spoon."
   boil: "[{!hard}Meanwhile, bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet. Save a cup of the cooking water, then drain."
   last: "Stir {the quick} into the sauce and cook for {time}."
   wilt: "Add {the leafy} to the sauce a handful at a time and stir until wilted and tender, about {time}."
-  toss: "[Stir in {the hard+raw+seared+sea+ready+fishy} and heat through. ]Add {the shape} and toss for a minute, loosening the sauce with a little of the cooking water if needed.[ Scatter with {the topping+herb}.]"
-  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "If the sauce tastes sharp, add a pinch of sugar and simmer a little longer."]
+  toss: "[Stir in {the hard+raw+seared+sea+ready+fishy} and heat through. ]Toss {the shape} in the sauce for a minute, loosening it with a little of the cooking water if needed.[ Scatter with {the topping+herb}.]"
+  tips: ["{!cloves+aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "If the sauce tastes sharp, add a pinch of sugar and simmer a little longer."]
   serve: "With a crisp green salad."
 es:
   title: "{shape} en salsa de {tomato.sg}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
-  sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+stewed}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+stewed+seared+sea}Calienta {el oil} en una sartén grande. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
-  sauce: "[{!raw+stewed+seared+sea+firm}Calienta {el oil} en una sartén grande. ][Añade {el aromatic+melting+spice} y remueve un minuto. ]Incorpora {el tomatoes+stewed+pulse+briny} y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que espese. Sazona con {salt+pepper}."
+  sear: "Calienta {el oil} en una sartén honda. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+stewed}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  fry: "[{!raw+stewed+seared+sea}Calienta {el oil} en una sartén honda. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
+  sauce: "[{!raw+stewed+seared+sea+firm}Calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+spice} y remueve un minuto. ]Incorpora {el tomatoes+stewed+pulse+briny} y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que espese. Sazona con {salt+pepper}."
   blanch: "Mientras tanto, pon a hervir abundante agua con sal. Cuece {el hard} hasta que {hard=esté} en su punto, unos {time}, y saca con una espumadera."
   boil: "[{!hard}Mientras tanto, pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete. Reserva una taza del agua de cocción y escurre."
   last: "Añade {el quick} a la salsa y cocina {time}."
   wilt: "Agrega {el leafy} a la salsa a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
   toss: "[Agrega {el hard+raw+seared+sea+ready+fishy} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con un poco del agua de cocción si la salsa está muy espesa.[ Termina con {el topping+herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."]
+  tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."]
   serve: "Con una ensalada verde."
 pt:
   title: "{shape} ao molho de tomate[ com {protein+veg.sg}]"
-  sear: "Aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+stewed}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+stewed+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
-  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+melting+spice} e mexa por um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny} e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até encorpar. Tempere com {salt+pepper}."
+  sear: "Aqueça {o oil} em uma frigideira funda. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+stewed}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+stewed+seared+sea}Aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
+  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+spice} e mexa por um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny} e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até encorpar. Tempere com {salt+pepper}."
   blanch: "Enquanto isso, ferva bastante água com sal. Cozinhe {o hard} até {hard=ficar} no ponto, cerca de {time}, e retire com uma escumadeira."
   boil: "[{!hard}Enquanto isso, ferva bastante água com sal. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem. Reserve uma xícara da água do cozimento e escorra."
   last: "Junte {o quick} ao molho e cozinhe por {time}."
   wilt: "Adicione {o leafy} ao molho aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
   toss: "[Acrescente {o hard+raw+seared+sea+ready+fishy} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada se o molho estiver muito grosso.[ Finalize com {o topping+herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."]
+  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."]
   serve: "Com uma salada verde."
 fr:
   title: "{shape}[ {au protein+veg}, sauce tomate// à la tomate]"
-  sear: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+stewed}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+stewed+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+melting+spice} et remuez une minute. ]Incorporez {le tomatoes+stewed+pulse+briny} et laissez mijoter {time} en remuant de temps en temps, jusqu'à épaississement. Assaisonnez {de salt+pepper}."
+  sear: "Faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+stewed}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  fry: "[{!raw+stewed+seared+sea}Faites chauffer {le oil} dans une poêle à bords hauts. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+spice} et remuez une minute. ]Incorporez {le tomatoes+stewed+pulse+briny} et laissez mijoter {time} en remuant de temps en temps, jusqu'à épaississement. Assaisonnez {de salt+pepper}."
   blanch: "Pendant ce temps, portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} jusqu'à ce {hard=qu'il soit} juste {hard=tendre}, environ {time}, puis retirez avec une écumoire."
   boil: "[{!hard}Pendant ce temps, portez à ébullition une grande casserole d'eau salée. ]Faites cuire {le shape}[{?hard} dans la même eau] le temps minimal indiqué sur le paquet. Gardez une tasse d'eau de cuisson, puis égouttez."
   last: "Ajoutez {le quick} à la sauce et laissez cuire {time}."
   wilt: "Ajoutez {le leafy} à la sauce par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
   toss: "[Incorporez {le hard+raw+seared+sea+ready+fishy} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec un peu d'eau de cuisson si la sauce est trop épaisse.[ Parsemez {de topping+herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."]
+  tips: ["{!cloves+aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."]
   serve: "Avec une salade verte."
 de:
   title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
-  sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+stewed}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+stewed+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
-  sauce: "[{!raw+stewed+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+melting+spice} zugeben und eine Minute rühren. ]{Den tomatoes+stewed+pulse+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."
+  sear: "{Den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+stewed}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+stewed+seared+sea}{Den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
+  sauce: "[{!raw+stewed+seared+sea+firm}{Den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+spice} zugeben und eine Minute rühren. ]{Den tomatoes+stewed+pulse+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."
   blanch: "Inzwischen reichlich Salzwasser aufkochen. {Den hard} darin etwa {time} bissfest garen und mit einem Schaumlöffel herausheben."
   boil: "[{!hard}Inzwischen reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen. Eine Tasse Kochwasser abnehmen, dann abgießen."
-  last: "{Den quick} in die Soße geben und {time} garen."
-  wilt: "{Den leafy} portionsweise in die Soße geben und unter Rühren zusammenfallen lassen, etwa {time}."
-  toss: "[{Den hard+raw+seared+sea+ready+fishy} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und die Soße bei Bedarf mit etwas Kochwasser verdünnen.[ Mit {topping+herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Schmeckt die Soße zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."]
+  last: "{Den quick} in die Sauce geben und {time} garen."
+  wilt: "{Den leafy} portionsweise in die Sauce geben und unter Rühren zusammenfallen lassen, etwa {time}."
+  toss: "[{Den hard+raw+seared+sea+ready+fishy} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und die Sauce bei Bedarf mit etwas Kochwasser verdünnen.[ Mit {topping+herb} bestreuen.]"
+  tips: ["{!cloves+aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Schmeckt die Sauce zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."]
   serve: "Dazu passt ein grüner Salat."
 it:
   title: "{shape} al pomodoro[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
-  sear: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+stewed}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+stewed+seared+sea}Scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Scaldate {il oil} in una padella ampia. ][Unite {il aromatic+melting+spice} e mescolate per un minuto. ]Aggiungete {il tomatoes+stewed+pulse+briny} e fate restringere per {time} a fuoco dolce, mescolando ogni tanto. Regolate di {salt+pepper}."
+  sear: "Scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+stewed}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
+  fry: "[{!raw+stewed+seared+sea}Scaldate {il oil} in una padella dai bordi alti. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+melting+spice} e mescolate per un minuto. ]Aggiungete {il tomatoes+stewed+pulse+briny} e fate restringere per {time} a fuoco dolce, mescolando ogni tanto. Regolate di {salt+pepper}."
   blanch: "Intanto portate a bollore abbondante acqua salata. Lessatevi {il hard} finché {hard=è} appena {hard=tenero}, circa {time}, poi scolate con una schiumarola."
   boil: "[{!hard}Intanto portate a bollore abbondante acqua salata. ]Cuocete {il shape}[{?hard} nella stessa acqua] per il tempo minimo indicato sulla confezione. Tenete da parte una tazza d'acqua di cottura e scolate."
   last: "Unite {il quick} al sugo e cuocete per {time}."
   wilt: "Aggiungete {il leafy} al sugo una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
   toss: "[Aggiungete {il hard+raw+seared+sea+ready+fishy} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con poca acqua di cottura se il sugo è troppo denso.[ Completate con {il topping+herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."]
+  tips: ["{!cloves+aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."]
   serve: "Con un'insalata verde."
 pt-PT:
   title: "{shape} em molho de tomate[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"

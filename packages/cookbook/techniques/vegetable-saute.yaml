@@ -169,7 +169,69 @@ apart:
   - [reblochon, plantain]
   - [brussels-sprout, asparagus]
   - [brussels-sprout, white-asparagus]
+  - [cassava, potato]
+  - [cassava, sweet-potato]
+  - [cassava, parsnip]
+  - [cassava, celeriac]
+  - [cassava, turnip]
+  - [cassava, swede]
+  - [yam, potato]
+  - [yam, sweet-potato]
+  - [yam, parsnip]
+  - [yam, celeriac]
+  - [yam, turnip]
+  - [yam, swede]
+  - [beetroot, potato]
+  - [beetroot, sweet-potato]
+  - [beetroot, parsnip]
+  - [beetroot, celeriac]
+  - [beetroot, turnip]
+  - [beetroot, swede]
+  - [beetroot, cassava]
+  - [beetroot, yam]
+  - [cassava, eggplant]
+  - [cassava, asparagus]
+  - [yam, eggplant]
+  - [yam, asparagus]
+  - [broccoli, kohlrabi]
+  - [broccoli, chayote]
+  - [broccoli, artichoke]
+  - [broccoli, brussels-sprout]
+  - [mixed-vegetables, firm]
+  - [mixed-vegetables, hard]
+  - [mixed-vegetables, sturdy]
+  - [mixed-vegetables, quick]
+  - [mixed-vegetables, leafy]
+  - [mixed-vegetables, fungi]
+  - [red-cabbage, leek]
+  - [red-cabbage, cabbage]
+  - [melting, beef-steak]
+  - [melting, thin-beef-steak]
+  - [melting, pork-tenderloin]
+  - [melting, beetroot]
+  - [eggs, acid]
+  - [eggs, walnut]
+  - [eggs, almond]
+  - [eggs, hazelnut]
+  - [eggs, pine-nut]
+  - [sweetcorn, hazelnut]
+  - [sweetcorn, walnut]
+  - [dark, leek]
+  - [nutmeg, acid]
+  - [nutmeg, chorizo]
+  - [nutmeg, fresh-chorizo]
+  - [nutmeg, merguez]
+  - [nutmeg, bell-pepper]
+  - [nutmeg, dark]
+  - [nutmeg, chilli]
+  - [nutmeg, chilli-flakes]
+  - [beetroot, asparagus]
+  - [paprika, cajun-seasoning]
+  - [paprika, smoked-paprika]
+  - [paprika, taco-seasoning]
+  - [garlic-powder, cajun-seasoning]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste
@@ -190,20 +252,20 @@ slots:
       kohlrabi: 700 g, peeled-diced, 7 min, as hard
       chayote: 700 g, peeled-diced, 7 min, as hard
       beetroot: 600 g, peeled-diced, 20 min, as starchy
-      zucchini: 800 g, half-moons, 12 min, as firm
+      zucchini: 800 g, half-moons, 10 min, as firm
       mushroom: 600 g, sliced, 12 min, as fungi
-      bell-pepper: 700 g, strips, 15 min, as firm
+      bell-pepper: 700 g, strips, 12 min, as firm
       eggplant: 700 g, diced, 15 min, as firm
       broccoli: 700 g, florets, 3 min, as hard
       cauliflower: 700 g, florets, 5 min, as hard
-      green-bean: 600 g, trimmed, 6 min, as hard
+      green-bean: 600 g, trimmed, 5 min, as hard
       cabbage: 700 g, shredded, 10 min, as sturdy
       red-cabbage: 700 g, shredded, 18 min, as sturdy
       brussels-sprout: 600 g, halved, 6 min, as hard
       carrot: 600 g, peeled-sliced-thin, 4 min, as hard
       leek: 700 g, sliced, 8 min, as sturdy
       fennel: 700 g, sliced-thin, 4 min, as hard
-      asparagus: 600 g, trimmed, bite-size, 2 min, as hard
+      asparagus: 600 g, trimmed, bite-size, 7 min, as quick
       white-asparagus: 700 g, peeled, bite-size, 5 min, as hard
       pumpkin: 800 g, peeled-diced, 4 min, as hard
       boiled-potato: 800 g, sliced, 12 min, as golden
@@ -224,7 +286,7 @@ slots:
       maultaschen: 800 g, sliced-thick, 8 min, as golden
       spinach: 600 g, washed, 6 min, as leafy
       chard: 600 g, shredded, 10 min, as leafy
-      pea: 500 g, 4 min, as sturdy
+      pea: 500 g, 6 min, as quick
       broad-bean: 500 g, shelled, 4 min, as hard
       sweetcorn: 450 g, drained, 4 min, as quick
       artichoke-heart: 400 g, quartered, 4 min, as quick
@@ -320,7 +382,7 @@ steps:
   soften: base, if base
   fry: firm, if firm
   cover: sturdy, if sturdy
-  toss: 5, if hard
+  toss: 4, if hard
   sour: 8, if kraut
   last: quick, if quick
   wilt: leafy, if leafy
@@ -331,124 +393,124 @@ en:
   title: "[{?starchy}{!pulse}{veg+kraut+protein.sg} hash[ with {eggs}]//[{?starchy}{veg.sg} hash//Sautéed {veg+kraut}][ with {pulse} and {raw.sg}//{?raw} with {raw+eggs.sg}// with {pulse+protein+eggs}// with {topping}]]"
   parboil: "Bring a pan of salted water to the boil and cook {the starchy} for {time}, until almost tender.[{?hard} Lift out with a slotted spoon and leave to steam dry.// Drain and leave to steam dry.]"
   blanch: "Cook {the hard} in [{?starchy}the same water//boiling salted water] until almost tender, about {time}. Drain well."
-  sear: "Heat half of {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
-  brown: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the fungi} over a high heat, in batches if the pan is crowded, until golden and dry, about {time} in all.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
-  crisp: "[{!raw+seared+sea+fungi}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{?firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
-  sizzle: "[{!raw+seared+sea+fungi+starchy}Heat {the oil} in a large frying pan. ]Fry {the golden} over a medium heat, turning now and then, until golden on all sides, about {time}.[{?firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
-  soften: "[{!raw+seared+sea+fungi+starchy+golden}Heat {the oil} in a large frying pan. ]Add {the base} and cook over a medium heat for {time}, until softened."
-  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Heat {the oil} in a large frying pan. ][{?sturdy}Add {the firm} and fry over a medium-high heat for a few minutes, until starting to brown.//Add {the firm} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.]"
-  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Heat {the oil} in a large frying pan. ]Add {the sturdy} and a good splash of water. Cover and cook over a medium heat until tender, about {time}. Uncover, raise the heat and fry briefly, until the water has gone."
-  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Heat {the oil} in a large frying pan. ]Add {the hard} and fry over a medium-high heat until tender and lightly browned, about {time}."
+  sear: "Heat half of {the oil} in a frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
+  brown: "[{!raw+seared+sea}Heat {the oil} in a frying pan. ]Fry {the fungi} over a high heat, in batches if the pan is crowded, until golden and dry, about {time} in all.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
+  crisp: "[{!raw+seared+sea+fungi}Heat {the oil} in a frying pan. ]Fry {the starchy} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{?firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Heat {the oil} in a frying pan. ]Fry {the golden} over a medium heat, turning now and then, until golden on all sides, about {time}.[{?firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Heat {the oil} in a frying pan. ]Add {the base} and cook over a medium heat for {time}, until softened."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Heat {the oil} in a frying pan. ][{?sturdy}Add {the firm} and fry over a medium-high heat for a few minutes, until starting to brown.//Add {the firm} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Heat {the oil} in a frying pan. ]Add {the sturdy} and a good splash of water. Cover and cook over a medium heat until tender, about {time}. Uncover, raise the heat and fry briefly, until the water has gone."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Heat {the oil} in a frying pan. ]Add {the hard} and fry over a medium-high heat until tender and lightly browned, about {time}."
   sour: "Stir in {the kraut} and fry for {time}, until hot and starting to brown."
-  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Heat {the oil} in a large frying pan. ][Stir in {the aromatic+spice} and cook for a minute. ]Add {the quick} and cook for {time}, stirring now and then."
-  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Heat {the oil} in a large frying pan. ][{!quick}Stir in {the aromatic+spice} and cook for a minute. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
-  finish: "[{!quick+leafy}Stir in {the aromatic+spice} and cook for a minute. ][{?firm+sturdy+hard+leafy}Stir in {the starchy+golden+fungi+protein+pulse} and heat through. //{?starchy+golden+base+kraut}Stir in {the fungi+protein+pulse} and heat through. //Stir in {the protein+pulse} and heat through. ][{!eggs}Season with {salt+pepper+grating+acid}.[ Top with {the melting}, cover and leave for a couple of minutes to melt.][ Scatter with {the garnish+herb}.]]"
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Heat {the oil} in a frying pan. ][Stir in {the aromatic+spice} and cook for a minute. ]Add {the quick} and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Heat {the oil} in a frying pan. ][{!quick}Stir in {the aromatic+spice} and cook for a minute. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
+  finish: "[{!quick+leafy}Add {the aromatic+spice} and fry for a minute. ][{?firm+sturdy+hard+leafy}Stir in {the starchy+golden+fungi+protein+pulse} and heat through. //{?starchy+golden+base+kraut}Stir in {the fungi+protein+pulse} and heat through. //Stir in {the protein+pulse} and heat through. ][{!eggs}Season with {salt+pepper+grating+acid}.[ Top with {the melting}, cover and leave for a couple of minutes to melt.][ Scatter with {the garnish+herb}.]]"
   nest: "Season with {salt+pepper+grating+acid}. Make {eggs|a hollow|a hollow|hollows|hollows} in the mixture and crack in {the eggs}.[ Top with {the melting}.] Cover and cook over a low heat for {time}, until the {eggs|white is|white is|whites are|whites are} set.[ Scatter with {the garnish+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan for the last minute.", "Use your widest pan: crowded vegetables steam instead of browning."]
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}With a green salad.//{?starchy+golden}As a side dish, or as a light meal with a green salad.//{?protein+eggs+pulse}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}With a green salad.//{?starchy+golden}As a side dish, or as a light meal with a green salad.//{?protein+eggs+pulse}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
 es:
   aka: ["salteado", "rehogado"]
   title: "Salteado de {veg+kraut}[ con {pulse} y {raw+seared.sg}//{?raw+seared} con {raw+seared+eggs.sg}// con {pulse+protein+eggs}// con {topping}]"
   parboil: "Cuece {el starchy} {time} en agua hirviendo con sal, hasta que {starchy=esté} casi {starchy=tierno}.[{?hard} Saca con una espumadera y deja escurrir.// Escurre bien.]"
   blanch: "Cuece {el hard} en [{?starchy}la misma agua//agua hirviendo con sal] hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
-  sear: "Calienta la mitad {del oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato y añade a la sartén el resto {del oil}."
-  brown: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Saltea {el fungi} a fuego fuerte, por tandas si hace falta, hasta que {fungi=esté dorado} y no quede líquido, unos {time} en total.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
-  crisp: "[{!raw+seared+sea+fungi}Calienta {el oil} en una sartén grande. ]Saltea {el starchy} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {starchy=esté dorado}, unos {time}.[{?firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
-  sizzle: "[{!raw+seared+sea+fungi+starchy}Calienta {el oil} en una sartén grande. ]Dora {el golden} a fuego medio por todos los lados, unos {time}.[{?firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
-  soften: "[{!raw+seared+sea+fungi+starchy+golden}Calienta {el oil} en una sartén grande. ]Añade {el base} y sofríe {time} a fuego medio, hasta que {base=esté tierno}."
-  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Calienta {el oil} en una sartén grande. ][{?sturdy}Añade {el firm} y saltea unos minutos a fuego medio-alto, hasta que {firm=tome/tomen} color.//Añade {el firm} y saltea a fuego medio-alto, removiendo a menudo, hasta que {firm=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.]"
-  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Calienta {el oil} en una sartén grande. ]Añade {el sturdy} y un buen chorro de agua. Tapa y cocina a fuego medio hasta que {sturdy=esté tierno}, unos {time}. Destapa, sube el fuego y saltea hasta que se evapore el agua."
-  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Calienta {el oil} en una sartén grande. ]Incorpora {el hard} y saltea a fuego medio-alto hasta que {hard=esté tierno} y con algo de color, unos {time}."
+  sear: "Calienta la mitad {del oil} en una sartén. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato y añade a la sartén el resto {del oil}."
+  brown: "[{!raw+seared+sea}Calienta {el oil} en una sartén. ]Saltea {el fungi} a fuego fuerte, por tandas si hace falta, hasta que {fungi=esté dorado} y no quede líquido, unos {time} en total.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
+  crisp: "[{!raw+seared+sea+fungi}Calienta {el oil} en una sartén. ]Saltea {el starchy} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {starchy=esté dorado}, unos {time}.[{?firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Calienta {el oil} en una sartén. ]Dora {el golden} a fuego medio por todos los lados, unos {time}.[{?firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Calienta {el oil} en una sartén. ]Añade {el base} y sofríe {time} a fuego medio, hasta que {base=esté tierno}."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Calienta {el oil} en una sartén. ][{?sturdy}Añade {el firm} y saltea unos minutos a fuego medio-alto, hasta que {firm=tome/tomen} color.//Añade {el firm} y saltea a fuego medio-alto, removiendo a menudo, hasta que {firm=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Calienta {el oil} en una sartén. ]Añade {el sturdy} y un buen chorro de agua. Tapa y cocina a fuego medio hasta que {sturdy=esté tierno}, unos {time}. Destapa, sube el fuego y saltea hasta que se evapore el agua."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Calienta {el oil} en una sartén. ]Incorpora {el hard} y saltea a fuego medio-alto hasta que {hard=esté tierno} y con algo de color, unos {time}."
   sour: "Incorpora {el kraut} y saltea {time}, hasta que {kraut=empiece/empiecen} a dorarse."
-  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Calienta {el oil} en una sartén grande. ][{!quick}Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Calienta {el oil} en una sartén. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Calienta {el oil} en una sartén. ][{!quick}Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total."
   finish: "[{!quick+leafy}Añade {el aromatic+spice} y remueve un minuto. ][{?firm+sturdy+hard+leafy}Agrega {el starchy+golden+fungi+protein+pulse} y calienta bien. //{?starchy+golden+base+kraut}Agrega {el fungi+protein+pulse} y calienta bien. //Agrega {el protein+pulse} y calienta bien. ][{!eggs}Sazona con {salt+pepper+grating+acid}.[ Reparte por encima {el melting}, tapa y deja fundir un par de minutos.][ Termina con {el garnish+herb}.]]"
   nest: "Sazona con {salt+pepper+grating+acid}. Haz {eggs|un hueco|un hueco|unos huecos|unos huecos} y casca dentro {el eggs}.[ Reparte por encima {el melting}.] Tapa y cocina {time} a fuego suave, hasta que cuaje la clara.[ Termina con {el garnish+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, saltea un poco de {garlic} en el último minuto.", "Usa la sartén más ancha que tengas: amontonadas, las verduras se cuecen en vez de dorarse."]
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Con una ensalada verde.//{?starchy+golden}Como guarnición o como plato ligero, con una ensalada verde.//{?protein+eggs+pulse}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}Con una ensalada verde.//{?starchy+golden}Como guarnición o como plato ligero, con una ensalada verde.//{?protein+eggs+pulse}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
 pt:
   aka: ["refogado", "refogada"]
   title: "Refogado de {veg+kraut.sg}[ com {pulse+protein+eggs.sg}// com {topping}]"
   parboil: "Cozinhe {o starchy} por {time} em água fervente com sal, até {starchy=ficar} quase {starchy=macio}.[{?hard} Retire com uma escumadeira e deixe escorrer.// Escorra bem.]"
   blanch: "Cozinhe {o hard} [{?starchy}na mesma água//em água fervente com sal] até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
-  sear: "Aqueça metade {do oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
-  brown: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Frite {o fungi} em fogo alto, em várias vezes se for preciso, até dourar e o líquido secar, cerca de {time} no total.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
-  crisp: "[{!raw+seared+sea+fungi}Aqueça {o oil} em uma frigideira grande. ]Frite {o starchy} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{?firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
-  sizzle: "[{!raw+seared+sea+fungi+starchy}Aqueça {o oil} em uma frigideira grande. ]Doure {o golden} de todos os lados em fogo médio, por cerca de {time}.[{?firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
-  soften: "[{!raw+seared+sea+fungi+starchy+golden}Aqueça {o oil} em uma frigideira grande. ]Junte {o base} e refogue por {time} em fogo médio, até murchar."
-  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Aqueça {o oil} em uma frigideira grande. ][{?sturdy}Junte {o firm} e refogue por alguns minutos em fogo médio-alto, até começar a dourar.//Junte {o firm} e refogue em fogo médio-alto, mexendo, até {firm=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.]"
-  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Aqueça {o oil} em uma frigideira grande. ]Junte {o sturdy} e um pouco de água. Tampe e cozinhe em fogo médio até {sturdy=ficar macio}, cerca de {time}. Tire a tampa, aumente o fogo e refogue até a água secar."
-  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Aqueça {o oil} em uma frigideira grande. ]Acrescente {o hard} e refogue em fogo médio-alto até {hard=ficar macio} e ganhar cor, cerca de {time}."
+  sear: "Aqueça metade {do oil} em uma frigideira. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
+  brown: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira. ]Frite {o fungi} em fogo alto, em várias vezes se for preciso, até dourar e o líquido secar, cerca de {time} no total.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
+  crisp: "[{!raw+seared+sea+fungi}Aqueça {o oil} em uma frigideira. ]Frite {o starchy} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{?firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Aqueça {o oil} em uma frigideira. ]Doure {o golden} de todos os lados em fogo médio, por cerca de {time}.[{?firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Aqueça {o oil} em uma frigideira. ]Junte {o base} e refogue por {time} em fogo médio, até murchar."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Aqueça {o oil} em uma frigideira. ][{?sturdy}Junte {o firm} e refogue por alguns minutos em fogo médio-alto, até começar a dourar.//Junte {o firm} e refogue em fogo médio-alto, mexendo, até {firm=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Aqueça {o oil} em uma frigideira. ]Junte {o sturdy} e um pouco de água. Tampe e cozinhe em fogo médio até {sturdy=ficar macio}, cerca de {time}. Tire a tampa, aumente o fogo e refogue até a água secar."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Aqueça {o oil} em uma frigideira. ]Acrescente {o hard} e refogue em fogo médio-alto até {hard=ficar macio} e ganhar cor, cerca de {time}."
   sour: "Misture {o kraut} e refogue por {time}, até começar a dourar."
-  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Aqueça {o oil} em uma frigideira grande. ][{!quick}Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Aqueça {o oil} em uma frigideira. ][Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Aqueça {o oil} em uma frigideira. ][{!quick}Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total."
   finish: "[{!quick+leafy}Junte {o aromatic+spice} e mexa por um minuto. ][{?firm+sturdy+hard+leafy}Acrescente {o starchy+golden+fungi+protein+pulse} e deixe aquecer bem. //{?starchy+golden+base+kraut}Acrescente {o fungi+protein+pulse} e deixe aquecer bem. //Acrescente {o protein+pulse} e deixe aquecer bem. ][{!eggs}Tempere com {salt+pepper+grating+acid}.[ Espalhe {o melting} por cima, tampe e deixe derreter por uns dois minutos.][ Finalize com {o garnish+herb}.]]"
   nest: "Tempere com {salt+pepper+grating+acid}. Abra {eggs|uma cavidade|uma cavidade|cavidades|cavidades} e quebre ali {o eggs}.[ Espalhe {o melting} por cima.] Tampe e cozinhe por {time} em fogo baixo, até a clara firmar.[ Finalize com {o garnish+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, junte um pouco de {garlic} no último minuto.", "Use a frigideira mais larga que tiver: amontoados, os legumes soltam água em vez de dourar."]
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Com uma salada verde.//{?starchy+golden}Como acompanhamento ou como refeição leve, com uma salada verde.//{?protein+eggs+pulse}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}Com uma salada verde.//{?starchy+golden}Como acompanhamento ou como refeição leve, com uma salada verde.//{?protein+eggs+pulse}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 fr:
   aka: ["poêlée"]
   title: "Poêlée {de veg+kraut}[ {au pulse+protein+eggs}// {au topping}]"
   parboil: "Faites cuire {le starchy} {time} à l'eau bouillante salée, jusqu'à ce {starchy=qu'il soit} presque {starchy=tendre}.[{?hard} Retirez avec une écumoire et laissez égoutter.// Égouttez bien.]"
   blanch: "Faites cuire {le hard} [{?starchy}dans la même eau//à l'eau bouillante salée] jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
-  sear: "Faites chauffer la moitié {du oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette et ajoutez le reste {du oil} dans la poêle."
-  brown: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites sauter {le fungi} à feu vif, en plusieurs fois si besoin, jusqu'à ce {fungi=qu'il soit doré} et que l'eau soit évaporée, environ {time} en tout.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
-  crisp: "[{!raw+seared+sea+fungi}Faites chauffer {le oil} dans une grande poêle. ]Faites sauter {le starchy} à feu assez vif, sans trop remuer, jusqu'à ce {starchy=qu'il soit doré}, environ {time}.[{?firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
-  sizzle: "[{!raw+seared+sea+fungi+starchy}Faites chauffer {le oil} dans une grande poêle. ]Faites dorer {le golden} de tous côtés à feu moyen, environ {time}.[{?firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
-  soften: "[{!raw+seared+sea+fungi+starchy+golden}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Faites chauffer {le oil} dans une grande poêle. ][{?sturdy}Ajoutez {le firm} et faites colorer quelques minutes à feu assez vif.//Ajoutez {le firm} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.]"
-  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le sturdy} et un bon filet d'eau. Couvrez et laissez cuire à feu moyen jusqu'à ce {sturdy=qu'il soit tendre}, environ {time}. Découvrez, augmentez le feu et faites sauter jusqu'à ce que l'eau soit évaporée."
-  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le hard} et faites sauter à feu assez vif jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}, environ {time}."
+  sear: "Faites chauffer la moitié {du oil} dans une poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette et ajoutez le reste {du oil} dans la poêle."
+  brown: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle. ]Faites sauter {le fungi} à feu vif, en plusieurs fois si besoin, jusqu'à ce {fungi=qu'il soit doré} et que l'eau soit évaporée, environ {time} en tout.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
+  crisp: "[{!raw+seared+sea+fungi}Faites chauffer {le oil} dans une poêle. ]Faites sauter {le starchy} à feu assez vif, sans trop remuer, jusqu'à ce {starchy=qu'il soit doré}, environ {time}.[{?firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Faites chauffer {le oil} dans une poêle. ]Faites dorer {le golden} de tous côtés à feu moyen, environ {time}.[{?firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Faites chauffer {le oil} dans une poêle. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Faites chauffer {le oil} dans une poêle. ][{?sturdy}Ajoutez {le firm} et faites colorer quelques minutes à feu assez vif.//Ajoutez {le firm} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Faites chauffer {le oil} dans une poêle. ]Ajoutez {le sturdy} et un bon filet d'eau. Couvrez et laissez cuire à feu moyen jusqu'à ce {sturdy=qu'il soit tendre}, environ {time}. Découvrez, augmentez le feu et faites sauter jusqu'à ce que l'eau soit évaporée."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Faites chauffer {le oil} dans une poêle. ]Ajoutez {le hard} et faites sauter à feu assez vif jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}, environ {time}."
   sour: "Incorporez {le kraut} et faites revenir {time}, jusqu'à légère coloration."
-  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Faites chauffer {le oil} dans une grande poêle. ][{!quick}Ajoutez {le aromatic+spice} et remuez une minute. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Faites chauffer {le oil} dans une poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Faites chauffer {le oil} dans une poêle. ][{!quick}Ajoutez {le aromatic+spice} et remuez une minute. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout."
   finish: "[{!quick+leafy}Ajoutez {le aromatic+spice} et remuez une minute. ][{?firm+sturdy+hard+leafy}Incorporez {le starchy+golden+fungi+protein+pulse} et réchauffez bien. //{?starchy+golden+base+kraut}Incorporez {le fungi+protein+pulse} et réchauffez bien. //Incorporez {le protein+pulse} et réchauffez bien. ][{!eggs}Assaisonnez {de salt+pepper+grating+acid}.[ Répartissez {le melting} dessus, couvrez et laissez fondre deux minutes.][ Parsemez {de garnish+herb}.]]"
   nest: "Assaisonnez {de salt+pepper+grating+acid}. Creusez {eggs|un puits|un puits|des puits|des puits} et cassez-y {le eggs}.[ Parsemez {de melting}.] Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le blanc soit pris.[ Parsemez {de garnish+herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, ajoutez un peu {de garlic} à la dernière minute de cuisson.", "Prenez votre plus grande poêle : entassés, les légumes rendent de l'eau au lieu de dorer."]
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Avec une salade verte.//{?starchy+golden}En accompagnement, ou en plat léger avec une salade verte.//{?protein+eggs+pulse}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
+  tips: ["{!aromatic+spice}Pour plus de goût, ajoutez un peu {de garlic} à la dernière minute de cuisson.", "Prenez votre plus poêle : entassés, les légumes rendent de l'eau au lieu de dorer."]
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}Avec une salade verte.//{?starchy+golden}En accompagnement, ou en plat léger avec une salade verte.//{?protein+eggs+pulse}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
 de:
   aka: ["Pfanne"]
   title: "{veg+kraut~pfanne}[ mit {raw.sg} und {pulse}//{?raw} mit {raw+eggs.sg}// mit {pulse+protein+eggs}// mit {topping}]"
   parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren.[{?hard} Mit einem Schaumlöffel herausheben und ausdampfen lassen.// Abgießen und ausdampfen lassen.]"
   blanch: "{Den hard} [{?starchy}im selben Wasser//in kochendem Salzwasser] bissfest garen, etwa {time}. Gut abtropfen lassen."
-  sear: "Die Hälfte {vom oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
-  brown: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den fungi} bei starker Hitze braten, bei Bedarf portionsweise, bis alles goldbraun und die Flüssigkeit verdampft ist, insgesamt etwa {time}.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
-  crisp: "[{!raw+seared+sea+fungi}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{?firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
-  sizzle: "[{!raw+seared+sea+fungi+starchy}{Den oil} in einer großen Pfanne erhitzen. ]{Den golden} bei mittlerer Hitze rundum goldbraun braten, etwa {time}.[{?firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
-  soften: "[{!raw+seared+sea+fungi+starchy+golden}{Den oil} in einer großen Pfanne erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} glasig dünsten."
-  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}{Den oil} in einer großen Pfanne erhitzen. ][{?sturdy}{Den firm} zugeben und bei kräftiger Hitze einige Minuten anbraten.//{Den firm} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.]"
-  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}{Den oil} in einer großen Pfanne erhitzen. ]{Den sturdy} und einen guten Schuss Wasser zugeben. Zugedeckt bei mittlerer Hitze weich dünsten, etwa {time}. Dann offen bei stärkerer Hitze braten, bis das Wasser verdampft ist."
-  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}{Den oil} in einer großen Pfanne erhitzen. ]{Den hard} zugeben und bei kräftiger Hitze braten, bis alles gar und leicht gebräunt ist, etwa {time}."
+  sear: "Die Hälfte {vom oil} in einer Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
+  brown: "[{!raw+seared+sea}{Den oil} in einer Pfanne erhitzen. ]{Den fungi} bei starker Hitze braten, bei Bedarf portionsweise, bis alles goldbraun und die Flüssigkeit verdampft ist, insgesamt etwa {time}.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
+  crisp: "[{!raw+seared+sea+fungi}{Den oil} in einer Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{?firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}{Den oil} in einer Pfanne erhitzen. ]{Den golden} bei mittlerer Hitze rundum goldbraun braten, etwa {time}.[{?firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}{Den oil} in einer Pfanne erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} glasig dünsten."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}{Den oil} in einer Pfanne erhitzen. ][{?sturdy}{Den firm} zugeben und bei kräftiger Hitze einige Minuten anbraten.//{Den firm} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}{Den oil} in einer Pfanne erhitzen. ]{Den sturdy} und einen guten Schuss Wasser zugeben. Zugedeckt bei mittlerer Hitze weich dünsten, etwa {time}. Dann offen bei stärkerer Hitze braten, bis das Wasser verdampft ist."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}{Den oil} in einer Pfanne erhitzen. ]{Den hard} zugeben und bei kräftiger Hitze braten, bis alles gar und leicht gebräunt ist, etwa {time}."
   sour: "{Den kraut} untermischen und {time} mitbraten, bis alles heiß und leicht gebräunt ist."
-  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
-  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}{Den oil} in einer großen Pfanne erhitzen. ][{!quick}{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}{Den oil} in einer Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}{Den oil} in einer Pfanne erhitzen. ][{!quick}{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}."
   finish: "[{!quick+leafy}{Den aromatic+spice} zugeben und eine Minute rühren. ][{?firm+sturdy+hard+leafy}{Den starchy+golden+fungi+protein+pulse} untermischen und heiß werden lassen. //{?starchy+golden+base+kraut}{Den fungi+protein+pulse} untermischen und heiß werden lassen. //{Den protein+pulse} untermischen und heiß werden lassen. ][{!eggs}Mit {salt+pepper+grating+acid} abschmecken.[ {Den melting} darauf verteilen und zugedeckt kurz schmelzen lassen.][ Mit {garnish+herb} bestreuen.]]"
   nest: "Mit {salt+pepper+grating+acid} abschmecken. {eggs|Eine Mulde|Eine Mulde|Eine Mulde|Mulden} formen und {den eggs} hineinschlagen.[ Mit {melting} bestreuen.] Zugedeckt bei kleiner Hitze {time} stocken lassen.[ Mit {garnish+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: in der letzten Minute mitbraten.", "Die größte Pfanne nehmen: Liegt das Gemüse zu dicht, dünstet es, statt zu bräunen."]
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Mit einem grünen Salat.//{?starchy+golden}Als Beilage oder mit grünem Salat als leichtes Hauptgericht.//{?protein+eggs+pulse}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}Mit einem grünen Salat.//{?starchy+golden}Als Beilage oder mit grünem Salat als leichtes Hauptgericht.//{?protein+eggs+pulse}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
 it:
   aka: ["in padella"]
   title: "{veg+kraut} in padella[ con {raw.sg} e {pulse}// con {raw.sg}// con {pulse+protein+eggs}// con {topping}]"
   parboil: "Lessate {il starchy} per {time} in acqua bollente salata, finché {starchy=è} quasi {starchy=tenero}.[{?hard} Scolate con una schiumarola e lasciate asciugare.// Scolate bene.]"
   blanch: "Lessate {il hard} [{?starchy}nella stessa acqua//in acqua bollente salata] finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
-  sear: "Scaldate metà {del oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto e mettete in padella il resto {del oil}."
-  brown: "[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]Rosolate {il fungi} a fuoco alto, in più volte se serve, finché {fungi=è dorato} e l'acqua è evaporata, circa {time} in tutto.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
-  crisp: "[{!raw+seared+sea+fungi}Scaldate {il oil} in una padella ampia. ]Rosolate {il starchy} a fuoco vivace, mescolando solo ogni tanto, finché {starchy=è dorato}, circa {time}.[{?firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
-  sizzle: "[{!raw+seared+sea+fungi+starchy}Scaldate {il oil} in una padella ampia. ]Fate dorare {il golden} su tutti i lati a fuoco medio, per circa {time}.[{?firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
-  soften: "[{!raw+seared+sea+fungi+starchy+golden}Scaldate {il oil} in una padella ampia. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Scaldate {il oil} in una padella ampia. ][{?sturdy}Unite {il firm} e fate rosolare per qualche minuto a fuoco vivace.//Unite {il firm} e cuocete a fuoco vivace, mescolando spesso, finché {firm=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.]"
-  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Scaldate {il oil} in una padella ampia. ]Unite {il sturdy} e un po' d'acqua. Coprite e cuocete a fuoco medio finché {sturdy=è tenero}, circa {time}. Scoprite, alzate la fiamma e fate saltare finché l'acqua è evaporata."
-  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Scaldate {il oil} in una padella ampia. ]Aggiungete {il hard} e fate saltare a fuoco vivace finché {hard=è tenero} e leggermente {hard=dorato}, circa {time}."
+  sear: "Scaldate metà {del oil} in una padella. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto e mettete in padella il resto {del oil}."
+  brown: "[{!raw+seared+sea}Scaldate {il oil} in una padella. ]Rosolate {il fungi} a fuoco alto, in più volte se serve, finché {fungi=è dorato} e l'acqua è evaporata, circa {time} in tutto.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
+  crisp: "[{!raw+seared+sea+fungi}Scaldate {il oil} in una padella. ]Rosolate {il starchy} a fuoco vivace, mescolando solo ogni tanto, finché {starchy=è dorato}, circa {time}.[{?firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Scaldate {il oil} in una padella. ]Fate dorare {il golden} su tutti i lati a fuoco medio, per circa {time}.[{?firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Scaldate {il oil} in una padella. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Scaldate {il oil} in una padella. ][{?sturdy}Unite {il firm} e fate rosolare per qualche minuto a fuoco vivace.//Unite {il firm} e cuocete a fuoco vivace, mescolando spesso, finché {firm=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Scaldate {il oil} in una padella. ]Unite {il sturdy} e un po' d'acqua. Coprite e cuocete a fuoco medio finché {sturdy=è tenero}, circa {time}. Scoprite, alzate la fiamma e fate saltare finché l'acqua è evaporata."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Scaldate {il oil} in una padella. ]Aggiungete {il hard} e fate saltare a fuoco vivace finché {hard=è tenero} e leggermente {hard=dorato}, circa {time}."
   sour: "Unite {il kraut} e fate rosolare per {time}, fino a leggera doratura."
-  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Scaldate {il oil} in una padella ampia. ][{!quick}Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Scaldate {il oil} in una padella. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Scaldate {il oil} in una padella. ][{!quick}Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto."
   finish: "[{!quick+leafy}Unite {il aromatic+spice} e mescolate per un minuto. ][{?firm+sturdy+hard+leafy}Aggiungete {il starchy+golden+fungi+protein+pulse} e fate scaldare bene. //{?starchy+golden+base+kraut}Aggiungete {il fungi+protein+pulse} e fate scaldare bene. //Aggiungete {il protein+pulse} e fate scaldare bene. ][{!eggs}Regolate di {salt+pepper}[ e profumate con {il grating+acid}].[ Distribuite sopra {il melting}, coprite e lasciate fondere un paio di minuti.][ Completate con {il garnish+herb}.]]"
   nest: "Regolate di {salt+pepper}[ e profumate con {il grating+acid}]. Formate {eggs|un incavo|un incavo|degli incavi|degli incavi} e rompetevi {il eggs}.[ Distribuite sopra {il melting}.] Coprite e cuocete per {time} a fuoco basso, finché l'albume è rappreso.[ Completate con {il garnish+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, unite un po' di {garlic} nell'ultimo minuto di cottura.", "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."]
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Con un'insalata verde.//{?starchy+golden}Come contorno o come piatto leggero, con un'insalata verde.//{?protein+eggs+pulse}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}Con un'insalata verde.//{?starchy+golden}Come contorno o come piatto leggero, con un'insalata verde.//{?protein+eggs+pulse}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
 pt-PT:
   title: "Salteado de {veg+kraut}[ com {pulse+protein+eggs}// com {topping}]"
-  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Com uma salada verde.//{?starchy+golden}Como acompanhamento ou como refeição leve, com uma salada verde.//{?protein+eggs+pulse}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+melting}Com uma salada verde.//{?starchy+golden}Como acompanhamento ou como refeição leve, com uma salada verde.//{?protein+eggs+pulse}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 es-MX:
   title: "Salteado de {veg+kraut}[ con {pulse} y {raw+seared.sg}//{?raw+seared} con {raw+seared+eggs.sg}// con {pulse+protein+eggs}// con {topping}]"
   serve: "Con tortillas calientes y salsa."

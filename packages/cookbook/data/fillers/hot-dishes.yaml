@@ -56,7 +56,7 @@ saute-veg-pasta:
 pasta-greens:
   broccoli: 350 g, florets, 4 min, as hard
   spinach: 250 g, washed, 3 min, as leafy
-  green-bean: 250 g, bite-size, 7 min, as hard
+  green-bean: 250 g, bite-size, 6 min, as hard
   asparagus: 300 g, bite-size, 3 min, as hard
   white-asparagus: 400 g, peeled, bite-size, 8 min, as hard
   cauliflower: 400 g, florets, 6 min, as hard
@@ -362,7 +362,7 @@ saute-side:
   green-bean: 500 g, trimmed, 5 min, as hard
   broccoli: 500 g, florets, 3 min, as hard
   cauliflower: 500 g, florets, 4 min, as hard
-  asparagus: 500 g, trimmed, bite-size, 7 min, as tender
+  asparagus: 500 g, trimmed, bite-size, 7 min, as quick
   spinach: 500 g, washed, 5 min, as leafy
   chard: 450 g, shredded, 7 min, as leafy
   kale: 300 g, shredded, 7 min, as leafy
@@ -376,7 +376,7 @@ saute-side:
   sweet-potato: 700 g, peeled-diced, 4 min, as root
   pumpkin: 700 g, peeled-diced, 3 min, as root
   tomato: 500 g, wedges, 4 min, as quick
-  pea: 400 g, 4 min, as quick
+  pea: 400 g, 5 min, as quick
   mixed-vegetables: 500 g, 3 min, as hard
   eggplant: 500 g, diced, 15 min, as tender
   pak-choi: 500 g, sliced, 4 min, as leafy
