@@ -46,3 +46,8 @@ test("an adjective joins its food's name, which the phone still knows", () => {
   expect(herb).toMatchObject({ name: "orégano seco", note: null });
   expect(identify(generator.lexicon, herb.name, "es").food.id).toBe("oregano");
 });
+
+test("a note never repeats what the name says", () => {
+  const [plantains] = linesOf(first("kelewele", {}, "es/CO"));
+  expect(plantains.match(/maduro/g)).toHaveLength(1);
+});

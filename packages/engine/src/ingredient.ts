@@ -1,12 +1,9 @@
 import {
   type Food,
   fold,
-  forLocale,
   formOf,
   type Gender,
-  identify,
   type Language,
-  type Locale,
   localeOf,
   nameOf,
   type Place,
@@ -14,12 +11,11 @@ import {
   takesPlural,
   unitName,
 } from "@finder/core";
-import type { Kitchen } from "./kitchen";
 import { type Amount, measure, weight } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
 import { isSeveral } from "./plural";
+import { ADJECTIVES, joinPreps, prepFor, withAdjective } from "./preps";
 import { about, brandNote, productName } from "./product";
-import { hasAnd, joinList } from "./text/articles";
 import { type Scope, writePhrase } from "./text/sentence";
 
 // A note agrees with these units, not with the food: "2 dientes de ajo, picados".
@@ -52,16 +48,6 @@ function amountOf(choice: Choice, { batch, place }: Scope): Amount {
   return weight(amount.quantity * food.pieceG, food, place.country);
 }
 
-/** A prep's wording, which may depend on the food: French onions are "émincés", not "en tranches". */
-function prepFor({ cookbook, lineage }: Kitchen, id: string, food: Food, locale: Locale): string {
-  const isFor = (kind: string): boolean =>
-    kind === food.group || lineage(food.id).some((it) => it.id === kind);
-  const special = cookbook.prepWording[id]?.find(
-    (wording) => forLocale(wording, locale) !== undefined && wording.for.some(isFor),
-  );
-  return forLocale(special ?? cookbook.preps[id] ?? {}, locale) ?? "";
-}
-
 /** "3 branches de céleri", not "de céleri branche". */
 function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Place): string {
   if (!unit || !SHAPES.includes(unit)) return name;
@@ -69,23 +55,6 @@ function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Plac
   return namesUnit(name, unit, place)
     ? name.replace(formOf(full, false), formOf(short, false))
     : name;
-}
-
-// Preps that say what to have ready, not what to do to it.
-const ADJECTIVES = "dried stale ripe very-ripe cold ice-cold lukewarm hot boiling".split(" ");
-
-/** "Dried thyme" and not "thyme, dried", where the phone reads that as the same food. */
-function withAdjective(
-  { lexicon }: Kitchen,
-  name: string,
-  adjective: string,
-  place: Place,
-): string | undefined {
-  // German lists put it after a comma.
-  if (place.language === "de") return undefined;
-  const joined = place.language === "en" ? `${adjective} ${name}` : `${name} ${adjective}`;
-  const foodOf = (text: string) => identify(lexicon, text, localeOf(place))?.food;
-  return foodOf(joined) === foodOf(name) ? joined : undefined;
 }
 
 /** One line of the ingredient list. */
@@ -104,41 +73,38 @@ export function writeIngredient(
     : isSeveral(amount, product.food, place.language);
   const noun = nameOf(product.food, localeOf(place)).full;
 
-  const prepText = (id: string, subject: Scope): string | undefined =>
-    writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject);
-  const name = withoutUnitWord(
-    productName(product, several && !piece, scope),
-    amount,
-    product.food,
-    place,
-  );
+  const prepText = (id: string, subject: Scope): string =>
+    writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject) ?? "";
+  const nameFor = (plural: boolean): string =>
+    withoutUnitWord(productName(product, plural && !piece, scope), amount, product.food, place);
   // A counted name changes with the servings on the phone, and its adjective would not follow.
   const adjective = count ? undefined : item.preps.find((id) => ADJECTIVES.includes(id));
   const described =
     adjective &&
-    withAdjective(kitchen, name, prepText(adjective, about(noun, several, scope)) ?? "", place);
+    withAdjective(
+      kitchen,
+      nameFor(several),
+      prepText(adjective, about(noun, several, scope)),
+      place,
+    );
+  const name = described || nameFor(several);
 
+  // Half a tomato is not halved again.
+  const wanted = item.preps.filter((id) => !(id.startsWith("halved") && (count ?? 1) < 1));
   const noteFor = (plural: boolean): string | null => {
     const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
-    // Half a tomato is not halved again.
-    const isMoot = (id: string): boolean =>
-      (id.startsWith("halved") && (count ?? 1) < 1) || (id === adjective && Boolean(described));
-    const ids = item.preps.filter((id) => !isMoot(id));
-    const preps = ids.flatMap((id) => prepText(id, subject) || []);
-    const isPair =
-      preps.length === 2 &&
-      ids.every((id) => !/^(?:for|to)-/.test(id)) &&
-      preps.every((prep) => !hasAnd(prep, place.language));
-    return (
-      [...(isPair ? [joinList(preps, place.language)] : preps), brandNote(product, diets, subject)]
-        .filter(Boolean)
-        .join(", ") || null
+    const preps = joinPreps(
+      wanted.map((id) => ({ id, text: prepText(id, subject) })),
+      plural === several ? name : nameFor(plural),
+      place.language,
     );
+    const brand = brandNote(product, diets, subject);
+    return preps && brand ? `${preps} (${brand})` : preps || brand;
   };
   const note = noteFor(several);
   const other = count && note ? noteFor(!several) : null;
   return {
-    name: described || name,
+    name,
     ...amount,
     note,
     fromPantry: choice.entry !== undefined,

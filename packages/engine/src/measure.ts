@@ -126,7 +126,9 @@ export function measure(
 ): Amount {
   if (item.quantity === null) return { quantity: null, unit: null };
   const { food } = product;
-  const value = item.quantity * share * batch;
+  // One egg glazes far more than one batch.
+  const isGlaze = item.unit === null && item.preps.includes("for-brushing");
+  const value = item.quantity * share * (isGlaze ? Math.sqrt(batch) : batch);
   if (item.unit === null && food !== asked && asked.pieceG) {
     // Two tomatoes are not two cherry tomatoes.
     const grams = value * asked.pieceG;
