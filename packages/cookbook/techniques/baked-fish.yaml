@@ -2,6 +2,7 @@ family: roast
 serves: 4
 prep: 3
 needs: [protein]
+fewest: 3
 apart:
   - [asparagus, root]
   - [asparagus, firm]
@@ -28,6 +29,14 @@ apart:
   - [mustard, cajun-seasoning]
   - [mustard, cumin]
   - [mustard, salted]
+  - [light, veg]
+  - [light, base]
+  - [butter, fresh-sardine]
+  - [butter, salted]
+  - [wine, shell]
+  - [paprika, smoked-paprika]
+  - [marjoram, mixed-herbs]
+  - [marjoram, oregano]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   salt: to-taste
@@ -92,18 +101,22 @@ slots:
     seasoning: true
     from:
       paprika: 1 tsp
+      smoked-paprika: 1 tsp
       mixed-herbs: 1 tsp
       cajun-seasoning: 1 tsp
       ras-el-hanout: 1 tsp
       oregano: 1 tsp, dried
       thyme: 1 tsp, leaves
       rosemary: 1 tsp, chopped-fine
+      marjoram: 0.5 tsp, dried
       cumin: 0.5 tsp
       garlic-powder: 0.5 tsp
+  # Fish that is baked alone needs less oil.
   fat:
     pick: 1
     role: minor
     from:
+      light: olive-oil or oil 2 tbsp
       olive-oil: or oil 3 tbsp
       butter: 40 g, melted
   wine:
@@ -135,8 +148,8 @@ en:
   title: "Baked {protein}[ with {veg}]"
   bed: "Toss [{?root}{the root+firm+dense+base}//{the veg+base}] with half of {the fat} in an ovenproof dish and season lightly.[{?root+firm} Add just enough water to cover the bottom of the dish.][{?root+firm+dense} Bake for {time}, until almost tender.//{!whole} Bake for {time}.][{?root} Add {the tender} [{?whole}at the end//halfway through].]"
   onions: "[{!veg}Toss {the base} with half of {the fat} in an ovenproof dish, season lightly and bake for {time}, until starting to soften.]"
-  season: "Pat {the protein} dry[{?whole}, slash the skin a few times on each side] and season[{?whole} inside and out] with [{?salted}{pepper+spice}//{salt+pepper+spice}]. Coat with [{?veg+base}the rest of ]{the fat}[, mixed with {the aromatic}]."
-  bake: "Lay {the protein} [{?veg+base}on top//in an ovenproof dish][, add {the wine+briny}] and bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
+  season: "Pat {the protein} dry[{?whole}, slash the skin a few times on each side] and season[{?whole} inside and out] with [{?salted}{pepper+spice}//{salt+pepper+spice}]. [{?aromatic}Stir {the aromatic} into [{?veg+base}the rest of ]{the fat} and spoon it over.//Brush all over with [{?veg+base}the rest of ]{the fat}.]"
+  bake: "Lay {the protein} [{?veg+base}on top//in an ovenproof dish][ and add {the wine+briny}]. Bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
   finish: "Spoon the juices over the top[ and sprinkle with {the acid+herb}]."
   tips: ["{!acid}A squeeze of {lemon.sg} at the table brings out the flavour.", "{!shell}The time depends on thickness, so check thin pieces a few minutes early."]
   serve: "[{?root}With a green salad.//With rice or {bread}[{!veg}, and a green salad].]"

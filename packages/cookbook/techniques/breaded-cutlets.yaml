@@ -14,7 +14,6 @@ palettes: [italian, french, spanish, portuguese, german, british, greek, america
 items:
   egg: 2
   crumbs: breadcrumbs 150 g, for-coating
-  flour: or cornstarch or gluten-free-flour 50 g, optional
   oil: 150 ml, for-frying
   sour: lemon or lime 1, optional, wedges
   salt: to-taste
@@ -25,13 +24,14 @@ slots:
     role: core
     from:
       boneless-chicken: chicken-breast 600 g, 4 min, as meat
-      pork-escalope: 600 g, 3 min, as meat
+      pork-escalope: 600 g, 3 min, as chop
       pork-loin: or pork-tenderloin 600 g, 3 min, as meat
       pork-chop: 600 g, boneless, 4 min, as chop
-      veal-escalope: 550 g, 2 min, as meat
-      thin-beef-steak: or beef-steak 550 g, 2 min, as meat
+      veal-escalope: 550 g, 2 min, as chop
+      thin-beef-steak: 550 g, 2 min, as chop
+      beef-steak: 550 g, sliced, 2 min, as chop
       white-fish: 600 g, skinless, 3 min, as fish
-      salmon: 550 g, skinless, 3 min, as fish
+      salmon: 550 g, skinless, 4 min, as fish
       fresh-sardine: or fresh-anchovy 550 g, cleaned, boneless, 2 min, as fish
       shrimp: 500 g, peeled, 2 min, as fish
       eggplant: 600 g, 4 min, as slab
@@ -40,8 +40,9 @@ slots:
       halloumi: 450 g, 2 min, as slab
       celeriac: or kohlrabi 600 g, peeled, 3 min, as root
       mushroom: oyster-mushroom 400 g, cleaned, 3 min
+  flour: { pick: 0-1, usually: 1, role: minor, from: { flour: "or cornstarch or gluten-free-flour 50 g, for-dusting" } }
   cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated-fine" } }
-  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", parsley: "2 tbsp, chopped-fine", paprika: 1 tsp, oregano: "1 tsp, dried", thyme: "1 tsp, leaves", mustard: 2 tsp, garlic-powder: 0.5 tsp, mixed-herbs: 1 tsp, soy-sauce: 2 tsp } }
+  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", parsley: "2 tbsp, chopped-fine", chives: "2 tbsp, chopped-fine", cilantro: "2 tbsp, chopped-fine", paprika: 1 tsp, oregano: "1 tsp, dried", thyme: "1 tsp, leaves", mustard: 2 tsp, garlic-powder: 0.5 tsp, mixed-herbs: 1 tsp, soy-sauce: 2 tsp } }
   side: { pick: 0-1, from: { potato: "800 g, peeled-chunks, as spuds", rice: "280 g, as steamed" } }
   salad: { pick: 0-2, role: minor, from: { lettuce: "or rocket 150 g, to-serve", tomato: "300 g, sliced, to-serve", cucumber: "300 g, sliced, to-serve" } }
 steps: { boil-until-tender: "20, of spuds, if spuds", cook-rice: "12 + 5, of steamed, if steamed", parboil: "6, if root, during", prepare: "5, during", coat: "6, during", fry: star, drain: 10 }
@@ -49,9 +50,9 @@ en:
   title: "Breaded [{meat.sg} cutlets//{star}][ with {side}]"
   aka: [breaded, crumbed, schnitzel]
   parboil: "Cut {the root} into slices {1 cm} thick and boil for {time}, until nearly tender. Drain."
-  prepare: "[{?side}{!root}Meanwhile, ][pound {the meat+chop} to {1 cm} thick[{?meat}, first slicing any thick pieces into cutlets].//cut {the slab} into slices {1 cm} thick and pat dry.//pat {the star} dry.] Season[{?halloumi} very lightly] with {salt+pepper}."
+  prepare: "[{?side}{!root}Meanwhile, ][slice {the meat} into cutlets and pound them to {1 cm} thick.//pound {the chop} to {1 cm} thick.//cut {the slab} into slices {1 cm} thick and pat dry.//pat {the star} dry.] Season[{?halloumi} very lightly] with {salt+pepper}."
   coat: "Beat {the egg}[ with {the spice}] in a shallow dish, and [mix {the crumbs} with {the cheese}//spread {the crumbs}] in another. [Dust each piece with {the flour}, dip it//Dip each piece] in the beaten {egg.sg}, then press it into {the crumbs} to coat."
-  fry: "Heat {the oil} in a frying pan until a crumb sizzles at once. Fry the pieces over a medium heat, in batches if needed, for about {time} on each side, until golden and [{?halloumi+tofu}crisp//cooked through]."
+  fry: "Heat {the oil} in a frying pan until a crumb sizzles at once. Fry the pieces over a medium heat, in batches if needed, for about {time} on each side, until golden and [{?halloumi+tofu+mushroom}crisp//{?slab+root}tender//cooked through]."
   drain: "Drain on a rack or kitchen paper.[ Serve with {the side+salad}[, and {sour.sg} wedges for squeezing].// Serve with {sour.sg} wedges for squeezing.]"
   tips: "Ten minutes in the fridge before frying helps the coating to stay on."
   serve: "{!side+salad}With rice or {potato.pl}, and a green salad."

@@ -1,5 +1,6 @@
 family: fritter
 serves: 4
+least: 2
 prep: 3
 needs: [star]
 apart:
@@ -24,6 +25,18 @@ apart:
   - [meat, baharat]
   - [parmesan, curry-powder]
   - [parmesan, garam-masala]
+  - [fish, white-bean]
+  - [fish, cooked-lentil]
+  - [white-bean, parsnip]
+  - [white-bean, kohlrabi]
+  - [rosemary, mint]
+  - [rosemary, dill]
+  - [rosemary, cilantro]
+  - [sage, mint]
+  - [sage, dill]
+  - [sage, cilantro]
+  - [sage, basil]
+  - [turmeric, ground-annatto]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, greek, levantine, indian, american, mexican, caribbean, argentine, brazilian]
 items:
   egg: 2
@@ -73,7 +86,7 @@ en:
   title: "{star.sg} fritters[ with {cheese}]"
   wring: "Toss {the wrung} with {the salt} and leave for {time}. Wrap in a clean cloth and squeeze out as much liquid as you can."
   parboil: "Boil {the parboiled} for {time}, until tender. Drain and leave to cool for {time2}, then press out the water and chop."
-  mix: "[Roughly crush {the crushed} with a fork. ][Flake {the tuna+sardine}. ]Beat {the egg} in a large bowl and stir in {the star+cheese+meat+allium+spice+herb}. Mix in {the flour} and season with [{!wrung}{salt+pepper}//{pepper}].[{!wrung} If the mixture is too dry to hold together, add a spoonful or two of water.]"
+  mix: "[Roughly crush {the crushed} with a fork. ][Flake {the tuna+sardine}. ]Beat {the egg} in a bowl and stir in {the star+cheese+meat+allium+spice+herb}. Mix in {the flour} and season with [{!wrung}{salt+pepper}//{pepper}].[{!wrung} If the mixture is too dry to hold together, add a spoonful or two of water.]"
   fry: "Heat half of {the oil} in a frying pan over a medium heat. Drop in heaped spoonfuls of the mixture, flatten them to {1 cm} thick and fry for {time} on each side, until golden and cooked through."
   repeat: "Drain the fritters on kitchen paper, and fry the rest of the mixture in the remaining {oil}.[ Serve with {the dip}.]"
   tips: "Fry a small one first. If it falls apart, stir in another spoonful of {flour}."

@@ -30,9 +30,31 @@ apart:
   - [tuna, brussels-sprout]
   - [tuna, belgian-endive]
   - [mixed-herbs, thyme]
+  - [evaporated-milk, starch]
+  - [thick, water]
+  - [thin, thinner]
+  - [light, fried]
+  - [medley, boiled]
+  - [medley, quick]
+  - [medley, leafy]
+  - [medley, zucchini]
+  - [medley, eggplant]
+  - [medley, mushroom]
+  - [medley, boiled-potato]
+  - [eggplant, belgian-endive]
+  - [eggplant, brussels-sprout]
+  - [eggplant, swede]
+  - [eggplant, turnip]
+  - [eggplant, parsnip]
+  - [eggplant, celeriac]
+  - [eggplant, kohlrabi]
+  - [eggplant, asparagus]
+  - [eggplant, white-asparagus]
+  - [eggplant, cabbage]
+  - [feta, salmon]
+  - [feta, smoked-haddock]
 palettes: [french, italian, german, british, nordic, spanish, portuguese, american, argentine, brazilian]
 items:
-  oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -58,7 +80,7 @@ slots:
       brussels-sprout: 750 g, halved, 6 min, as boiled
       belgian-endive: 750 g, halved, 6 min, as boiled
       cabbage: 750 g, shredded, as quick
-      chard: 750 g, shredded, as quick
+      chard: 750 g, shredded, as leafy
       asparagus: 700 g, bite-size, as quick
       white-asparagus: 800 g, peeled, 8 min, as boiled
       green-bean: 700 g, trimmed, 6 min, as boiled
@@ -67,7 +89,7 @@ slots:
       zucchini: 900 g, sliced, 10 min, as fried
       eggplant: 800 g, diced, 12 min, as fried
       mushroom: 600 g, sliced, 10 min, as fried
-      spinach: 800 g, washed, as quick
+      spinach: 800 g, washed, as leafy
       boiled-potato: 900 g, sliced
   protein:
     pick: 0-1
@@ -102,6 +124,7 @@ slots:
     role: minor
     from:
       water: 3 tbsp
+      thinner: water 120 ml
       egg: 2
       flour: 3 tbsp, as starch
       cornstarch: 1.5 tbsp, as starch
@@ -124,6 +147,13 @@ slots:
     role: minor
     from:
       onion: 1, sliced-thin, 5 min, as fried
+  # Only frying vegetables takes more than a spoonful.
+  oil:
+    pick: 1
+    role: minor
+    from:
+      light: olive-oil or oil or butter 1 tbsp
+      olive-oil: or oil 2 tbsp
   aromatic:
     pick: 0-1
     seasoning: true
@@ -144,6 +174,7 @@ steps:
   heat-oven: 200C
   blanch: boiled + 5, if boiled
   scald: 3 + 5, during, if quick medley
+  wilt: 2 + 5, during, if leafy
   brown: meaty, during, if meaty
   fry: fried, during, if fried
   thicken: 3, if starch
@@ -151,73 +182,79 @@ steps:
   bake: 25-30
   stand: 5
 en:
-  title: "[{?medley}Vegetable gratin[ with {protein}]//{veg+protein.sg} gratin]"
-  blanch: "Cook {the boiled} in boiling salted water for {time}, until almost tender[, adding {the quick+medley} for the last three minutes]. Drain very well[ and squeeze {the spinach+chard} dry]."
-  scald: "[{!boiled}Blanch {the quick+medley} in a large pan of boiling salted water for {time}. Drain very well[ and squeeze {the spinach+chard} dry].]"
-  brown: "Heat {the oil} in a large frying pan. Fry {the meaty} for {time}, until browned and cooked through.[{?fried} Lift out, leaving the fat in the pan.]"
-  fry: "[{!meaty}Heat {the oil} in a large frying pan. ]Add {the fried} and fry[{?zucchini+mushroom} over a fairly high heat] for {time}, until soft[{?zucchini+mushroom} and all the liquid has evaporated]."
+  title: "{veg+protein.sg} gratin"
+  blanch: "Cook {the boiled} in boiling salted water for {time}, until almost tender[, adding {the quick} for the last three minutes]. Drain very well."
+  scald: "[{!boiled}Blanch {the quick+medley} in plenty of boiling salted water for {time}. Drain very well.]"
+  wilt: "Blanch {the leafy} [{?boiled+quick}separately in//in plenty of] boiling salted water for {time}. Drain, leave to cool a little and squeeze dry."
+  brown: "Heat {the oil} in a frying pan. Fry {the meaty} for {time}, until browned and cooked through.[{?fried} Lift out, leaving the fat in the pan.]"
+  fry: "[{!meaty}Heat {the oil} in a frying pan. ]Add {the fried} and fry[{?zucchini+mushroom} over a fairly high heat] for {time}, until soft.[{?zucchini+mushroom} Let all the liquid cook away.]"
   thicken: "Whisk {the starch} into {the sauce} in a saucepan, off the heat. Bring to a simmer and cook for {time}, whisking, until thickened. Season with {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Whisk {the sauce} with {the binder} and season with {salt+pepper+aromatic+spice}. ][{!meaty+fried}Toss {the veg} with {the oil} in an ovenproof dish[ and tuck in {the protein}]//Spread {the veg+protein+base} in an ovenproof dish]. Pour the sauce over and top with {the topping}."
+  mix: "[{!starch}[{?thinner}Whisk {the binder} into {the sauce} until smooth and pourable,//Whisk {the sauce} with {the binder}] and season with {salt+pepper+aromatic+spice}. ][{!meaty+fried}Grease an ovenproof dish with {the oil} and spread {the veg+protein} in it//Spread {the veg+protein+base} in an ovenproof dish]. Pour the sauce over and top with {the topping}."
   bake: "Bake for {time}, until golden, bubbling and tender all the way through."
   stand: "Leave to stand for {time} before serving."
   tips: "If the top browns too fast, cover it loosely with foil."
   serve: "[{?protein}With a crisp green salad.//As a side dish, or as a light meal with a green salad.]"
 es:
   title: "Gratinado de {veg}[ con {protein}]"
-  blanch: "Cuece {el boiled} {time} en agua hirviendo con sal, hasta que {boiled=esté} casi {boiled=tierno}[, y añade {el quick+medley} en los últimos tres minutos]. Escurre muy bien[ y exprime {el spinach+chard}]."
-  scald: "[{!boiled}Escalda {el quick+medley} {time} en abundante agua hirviendo con sal. Escurre muy bien[ y exprime {el spinach+chard}].]"
-  brown: "Calienta {el oil} en una sartén grande. Saltea {el meaty} {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}.[{?fried} Retira y deja la grasa en la sartén.]"
-  fry: "[{!meaty}Calienta {el oil} en una sartén grande. ]Añade {el fried} y saltea {time}[{?zucchini+mushroom} a fuego vivo], hasta que {fried=esté tierno}[{?zucchini+mushroom} y no quede líquido]."
+  blanch: "Cuece {el boiled} {time} en agua hirviendo con sal, hasta que {boiled=esté} casi {boiled=tierno}[, y añade {el quick} en los últimos tres minutos]. Escurre muy bien."
+  scald: "[{!boiled}Escalda {el quick+medley} {time} en abundante agua hirviendo con sal. Escurre muy bien.]"
+  wilt: "Escalda {el leafy} {time} en [{?boiled+quick}otra olla con//abundante] agua hirviendo con sal. Escurre, deja templar y exprime bien."
+  brown: "Calienta {el oil} en una sartén. Saltea {el meaty} {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}.[{?fried} Retira y deja la grasa en la sartén.]"
+  fry: "[{!meaty}Calienta {el oil} en una sartén. ]Añade {el fried} y saltea {time}[{?zucchini+mushroom} a fuego vivo], hasta que {fried=esté tierno}[{?zucchini+mushroom} y no quede líquido]."
   thicken: "Disuelve {el starch} en {el sauce} en una cacerola, en frío. Lleva a ebullición y cocina {time} sin dejar de batir, hasta que espese. Sazona con {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Bate {el sauce} con {el binder} y sazona con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Mezcla {el veg} con {el oil} en una fuente de horno[ y añade {el protein}]//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la salsa encima y cubre con {el topping}."
+  mix: "[{!starch}Bate {el sauce} con {el binder} y sazona con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte en ella {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la salsa encima y cubre con {el topping}."
   bake: "Hornea {time}, hasta que esté dorado, burbujee y el interior esté tierno."
   stand: "Deja reposar {time} antes de servir."
   tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
   serve: "[{?protein}Con una ensalada verde.//Como guarnición o como plato ligero, con una ensalada verde.]"
 pt:
   title: "Gratinado de {veg.sg}[ com {protein.sg}]"
-  blanch: "Cozinhe {o boiled} por {time} em água fervente com sal, até {boiled=ficar} quase {boiled=macio}[, juntando {o quick+medley} nos últimos três minutos]. Escorra muito bem[ e esprema {o spinach+chard}]."
-  scald: "[{!boiled}Afervente {o quick+medley} por {time} em bastante água com sal. Escorra muito bem[ e esprema {o spinach+chard}].]"
-  brown: "Aqueça {o oil} em uma frigideira grande. Frite {o meaty} por {time}, até dourar e cozinhar por dentro.[{?fried} Retire, deixando a gordura na frigideira.]"
-  fry: "[{!meaty}Aqueça {o oil} em uma frigideira grande. ]Junte {o fried} e refogue por {time}[{?zucchini+mushroom} em fogo alto], até amaciar[{?zucchini+mushroom} e secar]."
+  blanch: "Cozinhe {o boiled} por {time} em água fervente com sal, até {boiled=ficar} quase {boiled=macio}[, juntando {o quick} nos últimos três minutos]. Escorra muito bem."
+  scald: "[{!boiled}Afervente {o quick+medley} por {time} em bastante água com sal. Escorra muito bem.]"
+  wilt: "Afervente {o leafy} por {time} em [{?boiled+quick}outra panela de//bastante] água com sal. Escorra, deixe amornar e esprema bem."
+  brown: "Aqueça {o oil} em uma frigideira. Frite {o meaty} por {time}, até dourar e cozinhar por dentro.[{?fried} Retire, deixando a gordura na frigideira.]"
+  fry: "[{!meaty}Aqueça {o oil} em uma frigideira. ]Junte {o fried} e refogue por {time}[{?zucchini+mushroom} em fogo alto], até amaciar[{?zucchini+mushroom} e secar]."
   thicken: "Dissolva {o starch} {no sauce} em uma panela, fora do fogo. Deixe ferver e cozinhe por {time}, mexendo sempre, até engrossar. Tempere com {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Bata {o sauce} com {o binder} e tempere com {salt+pepper+aromatic+spice}. ][{!meaty+fried}Misture {o veg} com {o oil} em um refratário[ e junte {o protein}]//Distribua {o veg+protein+base} em um refratário]. Regue com o molho e cubra com {o topping}."
+  mix: "[{!starch}Bata {o sauce} com {o binder} e tempere com {salt+pepper+aromatic+spice}. ][{!meaty+fried}Unte um refratário com {o oil} e distribua {o veg+protein}//Distribua {o veg+protein+base} em um refratário]. Regue com o molho e cubra com {o topping}."
   bake: "Asse por {time}, até dourar, borbulhar e ficar macio por dentro."
   stand: "Deixe descansar por {time} antes de servir."
   tips: "Se dourar depressa demais, cubra com papel-alumínio."
   serve: "[{?protein}Com uma salada verde.//Como acompanhamento ou como refeição leve, com uma salada verde.]"
 fr:
   title: "Gratin {de veg}[ {au protein}]"
-  blanch: "Faites cuire {le boiled} {time} à l'eau bouillante salée, jusqu'à ce {boiled=qu'il soit} presque {boiled=tendre}[, en ajoutant {le quick+medley} trois minutes avant la fin]. Égouttez soigneusement[ et pressez {le spinach+chard}]."
-  scald: "[{!boiled}Faites blanchir {le quick+medley} {time} dans une grande casserole d'eau bouillante salée. Égouttez soigneusement[ et pressez {le spinach+chard}].]"
-  brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le meaty} {time}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur.[{?fried} Réservez en laissant le gras dans la poêle.]"
-  fry: "[{!meaty}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le fried} et faites revenir {time}[{?zucchini+mushroom} à feu assez vif], jusqu'à ce {fried=qu'il soit fondant}[{?zucchini+mushroom}, sans jus dans la poêle]."
+  blanch: "Faites cuire {le boiled} {time} à l'eau bouillante salée, jusqu'à ce {boiled=qu'il soit} presque {boiled=tendre}[, en ajoutant {le quick} trois minutes avant la fin]. Égouttez soigneusement."
+  scald: "[{!boiled}Faites blanchir {le quick+medley} {time} dans une casserole d'eau bouillante salée. Égouttez soigneusement.]"
+  wilt: "Faites blanchir {le leafy} {time} dans une[{?boiled+quick} autre] casserole d'eau bouillante salée. Égouttez, laissez tiédir et pressez bien."
+  brown: "Faites chauffer {le oil} dans une poêle. Faites-y revenir {le meaty} {time}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur.[{?fried} Réservez en laissant le gras dans la poêle.]"
+  fry: "[{!meaty}Faites chauffer {le oil} dans une poêle. ]Ajoutez {le fried} et faites revenir {time}[{?zucchini+mushroom} à feu assez vif], jusqu'à ce {fried=qu'il soit fondant}[{?zucchini+mushroom}, sans jus dans la poêle]."
   thicken: "Dans une casserole, délayez à froid {le starch} dans {le sauce}. Portez à frémissement et laissez épaissir {time} en fouettant. Assaisonnez {de salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Fouettez {le sauce} avec {le binder} et assaisonnez {de salt+pepper+aromatic+spice}. ][{!meaty+fried}Mélangez {le veg} avec {le oil} dans un plat à gratin[ et ajoutez {le protein}]//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez de sauce et couvrez {de topping}."
+  mix: "[{!starch}Fouettez {le sauce} avec {le binder} et assaisonnez {de salt+pepper+aromatic+spice}. ][{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez de sauce et couvrez {de topping}."
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré, bouillonnant et fondant à cœur."
   stand: "Laissez reposer {time} avant de servir."
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
   serve: "[{?protein}Avec une salade verte.//En accompagnement, ou en plat léger avec une salade verte.]"
 de:
   title: "{veg~gratin}[ mit {protein}]"
-  blanch: "{Den boiled} in kochendem Salzwasser {time} vorgaren[, dabei {den quick+medley} für die letzten drei Minuten zugeben]. Sehr gut abtropfen lassen[ und {den spinach+chard} ausdrücken]."
-  scald: "[{!boiled}{Den quick+medley} in reichlich kochendem Salzwasser {time} blanchieren. Sehr gut abtropfen lassen[ und {den spinach+chard} ausdrücken].]"
-  brown: "{Den oil} in einer großen Pfanne erhitzen. {Den meaty} darin {time} goldbraun braten und durchgaren.[{?fried} Herausnehmen und das Fett in der Pfanne lassen.]"
-  fry: "[{!meaty}{Den oil} in einer großen Pfanne erhitzen. ]{Den fried} zugeben und {time} weich braten.[{?zucchini+mushroom} Austretende Flüssigkeit bei kräftiger Hitze verdampfen lassen.]"
+  blanch: "{Den boiled} in kochendem Salzwasser {time} vorgaren[, dabei {den quick} für die letzten drei Minuten zugeben]. Sehr gut abtropfen lassen."
+  scald: "[{!boiled}{Den quick+medley} in reichlich kochendem Salzwasser {time} blanchieren. Sehr gut abtropfen lassen.]"
+  wilt: "{Den leafy} in [{?boiled+quick}einem zweiten Topf in//reichlich] kochendem Salzwasser {time} blanchieren. Abgießen, etwas abkühlen lassen und gut ausdrücken."
+  brown: "{Den oil} in einer Pfanne erhitzen. {Den meaty} darin {time} goldbraun braten und durchgaren.[{?fried} Herausnehmen und das Fett in der Pfanne lassen.]"
+  fry: "[{!meaty}{Den oil} in einer Pfanne erhitzen. ]{Den fried} zugeben und {time} weich braten.[{?zucchini+mushroom} Austretende Flüssigkeit bei kräftiger Hitze verdampfen lassen.]"
   thicken: "{Den starch} in einem Topf kalt mit {dem sauce} glatt rühren. Aufkochen und unter Rühren {time} eindicken lassen. Mit {salt+pepper+aromatic+spice} würzen."
-  mix: "[{!starch}{Den sauce} mit {dem binder} glatt rühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}{Den veg} in einer Auflaufform mit {dem oil} mischen[ und {den protein} dazwischen verteilen]//{Den veg+protein+base} in eine Auflaufform schichten]. Die Sauce darübergießen und {den topping} darauf verteilen."
+  mix: "[{!starch}{Den sauce} mit {dem binder} glatt rühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}Eine Auflaufform mit {dem oil} fetten und {den veg+protein} hineinschichten//{Den veg+protein+base} in eine Auflaufform schichten]. Die Sauce darübergießen und {den topping} darauf verteilen."
   bake: "{time} backen, bis die Oberfläche goldbraun und alles weich ist."
   stand: "Vor dem Servieren {time} ruhen lassen."
   tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
   serve: "[{?protein}Dazu passt ein grüner Salat.//Als Beilage oder mit grünem Salat als leichtes Hauptgericht.]"
 it:
   title: "Gratin di {veg}[ con {protein}]"
-  blanch: "Sbollentate {il boiled} per {time} in acqua salata, finché {boiled=è} quasi {boiled=tenero}[, unendo {il quick+medley} negli ultimi tre minuti]. Scolate molto bene[ e strizzate {il spinach+chard}]."
-  scald: "[{!boiled}Sbollentate {il quick+medley} per {time} in abbondante acqua salata. Scolate molto bene[ e strizzate {il spinach+chard}].]"
-  brown: "Scaldate {il oil} in una padella ampia. Rosolate {il meaty} per {time}, finché {meaty=è dorato} e ben {meaty=cotto}.[{?fried} Tenete da parte, lasciando il grasso in padella.]"
-  fry: "[{!meaty}Scaldate {il oil} in una padella ampia. ]Unite {il fried} e cuocete per {time}[{?zucchini+mushroom} a fuoco vivace], finché {fried=è tenero}[{?zucchini+mushroom} e ben {fried=asciutto}]."
+  blanch: "Sbollentate {il boiled} per {time} in acqua salata, finché {boiled=è} quasi {boiled=tenero}[, unendo {il quick} negli ultimi tre minuti]. Scolate molto bene."
+  scald: "[{!boiled}Sbollentate {il quick+medley} per {time} in abbondante acqua salata. Scolate molto bene.]"
+  wilt: "Sbollentate {il leafy} per {time} in [{?boiled+quick}un'altra pentola di//abbondante] acqua salata. Scolate, lasciate intiepidire e strizzate bene."
+  brown: "Scaldate {il oil} in una padella. Rosolate {il meaty} per {time}, finché {meaty=è dorato} e ben {meaty=cotto}.[{?fried} Tenete da parte, lasciando il grasso in padella.]"
+  fry: "[{!meaty}Scaldate {il oil} in una padella. ]Unite {il fried} e cuocete per {time}[{?zucchini+mushroom} a fuoco vivace], finché {fried=è tenero}[{?zucchini+mushroom} e ben {fried=asciutto}]."
   thicken: "In un pentolino stemperate a freddo {il starch} con {il sauce}. Portate a bollore e fate addensare per {time}, mescolando con la frusta. Condite con {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Sbattete {il sauce} con {il binder} e condite con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Mescolate {il veg} con {il oil} in una pirofila[ e unite {il protein}]//Disponete {il veg+protein+base} in una pirofila]. Versate sopra la salsa e coprite con {il topping}."
+  mix: "[{!starch}Sbattete {il sauce} con {il binder} e condite con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Ungete una pirofila con {il oil} e disponetevi {il veg+protein}//Disponete {il veg+protein+base} in una pirofila]. Versate sopra la salsa e coprite con {il topping}."
   bake: "Infornate per {time}, finché la superficie è dorata e l'interno è tenero."
   stand: "Fate riposare per {time} prima di servire."
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."

@@ -2,6 +2,7 @@ family: grill
 serves: 4
 prep: 3
 needs: [protein]
+fewest: 3
 apart:
   - [garlic, garlic-powder]
   - [protein, nutmeg]
@@ -24,6 +25,13 @@ apart:
   - [tzatziki, lime-juice]
   - [steak, turmeric]
   - [steak, curry-powder]
+  - [mustard, sauce]
+  - [mustard, sea]
+  - [mixed-herbs, thyme]
+  - [mixed-herbs, oregano]
+  - [mixed-herbs, marjoram]
+  - [mixed-herbs, herbes-de-provence]
+  - [herbes-de-provence, thyme]
 palettes: [french, italian, spanish, portuguese, german, british, greek, levantine, maghreb, american, mexican, caribbean, andean, argentine, brazilian, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -34,12 +42,13 @@ slots:
     pick: 1
     role: core
     from:
-      chicken-breast: 600 g, pounded, 5 min
+      chicken-breast: 600 g, pounded, 4 min
       chicken-thigh: 650 g, 7 min
       pork-chop: 4, 5 min
       pork-neck: 650 g, sliced, 6 min
       pork-loin: 600 g, sliced, 4 min
       beef-steak: 700 g, 3 min, as steak
+      beef-fillet: 700 g, sliced-thick, 3 min, as steak
       lamb-chop: 8, 3 min, as pink
       salmon: 600 g, 4 min, as sea
       tuna-steak: 600 g, 3 min, as sea
@@ -53,16 +62,16 @@ slots:
       asparagus: 500 g, trimmed, 7 min
       mushroom: 400 g, halved, 8 min
   acid: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: 2 tbsp, lime-juice: 2 tbsp } }
-  aromatic: { pick: 0-1, usually: 1, seasoning: true, from: { garlic: "2 clove, grated-fine" } }
+  aromatic: { pick: 0-2, usually: 1, seasoning: true, from: { garlic: "2 clove, grated-fine", chilli: "1, seeded-chopped", mustard: 2 tsp } }
   spice: { pick: 0-2, usually: 1, seasoning: true, use: [spices] }
   sauce: { pick: 0-1, role: minor, from: { chimichurri: "4 tbsp, to-serve", barbecue-sauce: "4 tbsp, to-serve", tzatziki: "150 g, to-serve", herb-butter: "40 g, to-serve" } }
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps: { marinate: 15, side: "veg, during, if veg", grill: protein + protein, rest: 4 }
 en:
   title: "Grilled [{?steak}steak//{protein}][ with {veg}]"
-  marinate: "Mix [{?veg}half of ]{the oil} with {salt+pepper+aromatic+spice+acid}. Rub over {the protein} and leave to marinate for {time}."
+  marinate: "[{?aromatic+spice+acid}Mix [{?veg}half of ]{the oil} with {the aromatic+spice+acid}, and season with {salt+pepper}. Rub the mixture over {the protein} and leave to marinate for {time}.//Rub {the protein} with [{?veg}half of ]{the oil}, season with {salt+pepper} and set aside for {time}.]"
   side: "Meanwhile, heat a griddle pan or barbecue. Toss {the veg} with the rest of {the oil}, season lightly and grill in a single layer for {time}, turning once, until tender. Keep warm."
-  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until browned and [{?pink+steak}still pink inside, or longer if you prefer//cooked through]."
+  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until [{?pink+steak}well browned but still pink inside. If you prefer your meat well done, allow a little longer//lightly charred and cooked through]."
   rest: "[{!sea}Leave to rest on a warm plate for {time}.][ Scatter with {the herb}.][ Serve with {the veg+sauce}.]"
   tips: ["{!aromatic+spice+sauce+steak}For more flavour, add a little {garlic+paprika} to the oil.", "Wait until the pieces come away by themselves before you turn them."]
   serve: "With rice or {bread}, and a green salad."

@@ -6,19 +6,19 @@ apart:
 items:
   flour: or wholemeal-flour or spelt-flour or self-raising-flour 300 g, core
   liquid: water or milk or buttermilk or kefir 180 ml, minor, lukewarm
-  baking-powder: 1 tsp, optional
   salt: 0.75 tsp
 slots:
   cheese: { pick: 0-1, from: { cheese: "120 g, grated", mozzarella: "125 g, grated", feta: "120 g, crumbled", parmesan: "50 g, grated" } }
   herb: { pick: 0-1, from: { rosemary: "2 tsp, chopped-fine", garlic: "2 clove, grated-fine", spring-onion: "3, chopped-fine", parsley: "3 tbsp, chopped-fine", chives: "3 tbsp, chopped-fine", cilantro: "3 tbsp, chopped-fine", oregano: "2 tsp, dried", thyme: "2 tsp, leaves", mixed-herbs: 2 tsp, zaatar: 1 tbsp, olive: "50 g, chopped-fine" }, role: minor }
   seed: { pick: 0-1, role: minor, from: { sesame-seed: 2 tbsp, flaxseed: or chia-seed 2 tbsp, nigella-seed: 2 tsp, cumin-seed: 1 tsp, poppy-seed: 1 tbsp, sunflower-seed: 3 tbsp } }
+  raising: { pick: 0-1, usually: 1, role: minor, from: { baking-powder: 1 tsp } }
   fat: { pick: 1, role: minor, from: { olive-oil: or oil 2 tbsp, butter: "or ghee or lard 2 tbsp, melted" } }
 steps: { knead: 5, rest: 15, roll: 6, cook: 2, repeat: 10 }
 en:
   title: "[Pan flatbreads with {cheese+herb}//Pan flatbreads with {seed}//Quick pan flatbreads]"
-  knead: "Mix {the flour+baking-powder+salt+herb+seed} in a bowl. Add {the liquid} and half of {the fat}, and knead for {time}, until soft and smooth. If the dough feels dry, add another spoonful of water."
+  knead: "Mix {the flour+raising+salt+herb+seed} in a bowl. Add {the liquid} and half of {the fat}, and knead for {time}, until soft and smooth. If the dough feels dry, add another spoonful of water."
   rest: "Cover the dough and leave it to rest for {time}."
-  roll: "Shape the dough into balls about {5 cm} across.[ Flatten each one, put some of {the cheese} in the middle and pinch it shut.] Roll them out on a floured surface to [{?cheese}{5 mm} thick//{3 mm} thick]."
+  roll: "Shape the dough into balls about {5 cm} across.[ Flatten each one, put a share of {the cheese} in the middle and pinch it shut.] Roll them out on a floured surface to [{?cheese}{5 mm} thick//{3 mm} thick]."
   cook: "Heat a dry frying pan over a medium-high heat. Cook the flatbreads one at a time for about {time} on each side, until puffed and spotted brown."
   repeat: "As each one is done, brush it with some of the remaining {fat} and keep it warm under a cloth."
   tips: "If the dough springs back as you roll, give it five more minutes of rest."
@@ -26,7 +26,7 @@ en:
 es:
   title: "Pan de sartén[ con {cheese+herb}// con {seed}]"
   aka: [pan de sartén, pan a la sartén]
-  knead: "Mezcla {el flour+baking-powder+salt+herb+seed}. Añade {el liquid} y la mitad {del fat}, y amasa {time}, hasta tener una masa suave y lisa. Si queda seca, añade una cucharada de agua."
+  knead: "Mezcla {el flour+raising+salt+herb+seed}. Añade {el liquid} y la mitad {del fat}, y amasa {time}, hasta tener una masa suave y lisa. Si queda seca, añade una cucharada de agua."
   rest: "Tapa la masa y déjala reposar {time}."
   roll: "Forma bolas de unos {5 cm}[, rellena con {el cheese} y cierra bien]. Estira sobre la mesa enharinada hasta [{?cheese}{5 mm}//{3 mm}] de grosor."
   cook: "Calienta una sartén sin grasa a fuego medio-alto. Cocina cada pieza {time} por lado, hasta que se infle y tenga manchas doradas."
@@ -35,7 +35,7 @@ es:
   serve: "Caliente, con una sopa o algo para untar."
 pt:
   title: "Pão de frigideira[ com {cheese+herb}// com {seed}]"
-  knead: "Misture {o flour+baking-powder+salt+herb+seed}. Junte {o liquid} e metade {do fat} e sove por {time}, até a massa ficar lisa e macia. Se ficar seca, junte uma colher de água."
+  knead: "Misture {o flour+raising+salt+herb+seed}. Junte {o liquid} e metade {do fat} e sove por {time}, até a massa ficar lisa e macia. Se ficar seca, junte uma colher de água."
   rest: "Cubra a massa e deixe descansar por {time}."
   roll: "Faça bolas de cerca de {5 cm}[, recheie com {o cheese} e feche bem]. Abra em superfície enfarinhada até [{?cheese}{5 mm}//{3 mm}] de espessura."
   cook: "Aqueça uma frigideira seca em fogo médio-alto. Cozinhe um disco por vez, cerca de {time} de cada lado, até estufar e ganhar manchas douradas."
@@ -45,7 +45,7 @@ pt:
 fr:
   title: "Pains plats [{au cheese+herb}//{au seed}//à la poêle]"
   aka: [pain à la poêle]
-  knead: "Mélangez {le flour+baking-powder+salt+herb+seed}. Ajoutez {le liquid} et la moitié {du fat}, puis pétrissez {time}, jusqu'à obtenir une pâte souple et lisse. Si elle est sèche, ajoutez une cuillerée d'eau."
+  knead: "Mélangez {le flour+raising+salt+herb+seed}. Ajoutez {le liquid} et la moitié {du fat}, puis pétrissez {time}, jusqu'à obtenir une pâte souple et lisse. Si elle est sèche, ajoutez une cuillerée d'eau."
   rest: "Couvrez la pâte et laissez-la reposer {time}."
   roll: "Formez des boules d'environ {5 cm}[, glissez-y {le cheese} et refermez bien]. Étalez sur un plan fariné à [{?cheese}{5 mm}//{3 mm}] d'épaisseur."
   cook: "Faites chauffer une poêle à sec, à feu assez vif. Faites cuire chaque disque environ {time} par face, jusqu'à ce qu'il gonfle et se tache de brun."
@@ -55,7 +55,7 @@ fr:
 de:
   title: "Pfannenbrot[ mit {cheese+herb}// mit {seed}]"
   aka: [Pfannenbrot]
-  knead: "{Den flour+baking-powder+salt+herb+seed} mischen. {Den liquid} und die Hälfte {vom fat} zugeben und {time} zu einem weichen, glatten Teig kneten. Ist er zu trocken, noch einen Löffel Wasser zugeben."
+  knead: "{Den flour+raising+salt+herb+seed} mischen. {Den liquid} und die Hälfte {vom fat} zugeben und {time} zu einem weichen, glatten Teig kneten. Ist er zu trocken, noch einen Löffel Wasser zugeben."
   rest: "Den Teig abdecken und {time} ruhen lassen."
   roll: "Kugeln von etwa {5 cm} formen[, mit {dem cheese} füllen und gut verschließen]. Auf bemehlter Fläche [{?cheese}{5 mm}//{3 mm}] dünn ausrollen."
   cook: "Eine Pfanne ohne Fett gut erhitzen. Die Fladen einzeln je Seite etwa {time} backen, bis sie Blasen werfen und braune Flecken haben."
@@ -65,7 +65,7 @@ de:
 it:
   title: "Focaccine in padella[ con {cheese+herb}// con {seed}]"
   aka: [pane in padella, focaccina]
-  knead: "Mescolate {il flour+baking-powder+salt+herb+seed}. Unite {il liquid} e metà {del fat} e impastate per {time}, fino a ottenere un panetto morbido e liscio. Se è troppo asciutto, aggiungete un cucchiaio d'acqua."
+  knead: "Mescolate {il flour+raising+salt+herb+seed}. Unite {il liquid} e metà {del fat} e impastate per {time}, fino a ottenere un panetto morbido e liscio. Se è troppo asciutto, aggiungete un cucchiaio d'acqua."
   rest: "Coprite l'impasto e lasciatelo riposare per {time}."
   roll: "Formate palline di circa {5 cm}[, farcitele con {il cheese} e sigillate]. Stendete sul piano infarinato a [{?cheese}{5 mm}//{3 mm}] di spessore."
   cook: "Scaldate una padella asciutta a fuoco vivace. Cuocete un disco alla volta, circa {time} per lato, finché si gonfia e si macchia di bruno."

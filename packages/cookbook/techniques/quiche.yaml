@@ -2,6 +2,7 @@ family: quiche
 serves: 6
 prep: 3
 needs: [veg, meat, cheese]
+fewest: 5
 apart:
   - [fish, strong]
   - [fish, pumpkin]
@@ -13,6 +14,8 @@ apart:
   - [dill, thyme]
   - [fish, eggplant]
   - [chorizo, strong]
+  - [mixed-herbs, parsley]
+  - [eggplant, pea]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, greek, american, argentine, brazilian]
 items:
   pastry: shortcrust-pastry or puff-pastry 1 sheet, core
@@ -65,11 +68,11 @@ en:
   title: "[{?veg}{?meat}{veg+meat.sg}//{veg+meat+cheese.sg}] quiche"
   blind: "Grease a {pan 26} tart tin with [{?cooked}a little of ]{the oil}, line it with {the pastry} and prick the base. Cover with baking paper and baking beans and bake for {time}. Uncover and bake for another {time2}."
   crisp: "Meanwhile, fry {the fried} in a dry frying pan for {time}, until lightly crisp. Lift out."
-  soften: "[{!fried}Meanwhile, cook//Cook] {the cooked} in the remaining {oil} in a frying pan over a medium heat for {time}, [{?broccoli+pumpkin+eggplant+fennel+kale}at first covered and with a splash of water, then uncovered, ]until tender and no liquid is left."
-  wilt: "Cook {the leafy} with a splash of water in a large covered pan for {time}, until wilted. Drain, cool a little and squeeze dry."
+  soften: "[{!fried}Meanwhile, heat//Heat] the remaining {oil} in [{?fried}the same pan//a frying pan] and cook {the cooked} over a medium heat for {time}, until tender. [{?broccoli+pumpkin+eggplant+fennel+kale}Add a splash of water and a lid for the first half of the time, then uncover and let//Let] any liquid cook away."
+  wilt: "Cook {the leafy} with a splash of water in a covered pan for {time}, until wilted. Drain, cool a little and squeeze dry."
   fill: "Whisk {the egg} with {the dairy} and season with {salt+pepper+spice}. Spread {the veg+meat+cheese} over the base and pour the mixture on top."
   bake: "Bake for {time}, until golden[{?salmon+shrimp}, cooked through] and just set in the centre. Leave to rest for {time2} before slicing."
-  tips: "{?veg}A wet filling makes a soggy base, so drain or squeeze it well first."
+  tips: "{?cooked+leafy}A wet filling makes a soggy base, so drain or squeeze it well first."
   serve: "Warm or cold, with a green salad."
 es:
   title: "Quiche de [{?veg}{veg+meat}//{meat+cheese.sg}]"
@@ -79,7 +82,7 @@ es:
   wilt: "Cocina {el leafy} {time} con un chorrito de agua en una olla grande tapada. Escurre, deja templar y exprime bien."
   fill: "Bate {el egg} con {el dairy} y sazona con {salt+pepper+spice}. Reparte {el veg+meat+cheese} sobre la base y vierte la mezcla encima."
   bake: "Hornea {time}, hasta que se dore y el centro esté cuajado. Deja reposar {time2} antes de cortar."
-  tips: "{?veg}Un relleno húmedo ablanda la base: escúrrelo bien antes."
+  tips: "{?cooked+leafy}Un relleno húmedo ablanda la base: escúrrelo bien antes."
   serve: "Tibia o fría, con una ensalada verde."
 pt:
   title: "Quiche de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
@@ -89,7 +92,7 @@ pt:
   wilt: "Cozinhe {o leafy} com um pouco de água em uma panela grande tampada por {time}, até murchar. Escorra, deixe amornar e esprema bem."
   fill: "Bata {o egg} com {o dairy} e tempere com {salt+pepper+spice}. Espalhe {o veg+meat+cheese} sobre a base e cubra com a mistura."
   bake: "Asse por {time}, até dourar e o centro firmar. Espere {time2} antes de cortar."
-  tips: "{?veg}Recheio molhado amolece a base: escorra bem antes de usar."
+  tips: "{?cooked+leafy}Recheio molhado amolece a base: escorra bem antes de usar."
   serve: "Morna ou fria, com uma salada verde."
 fr:
   title: "Quiche [{?veg}{au veg+meat}//{au meat+cheese}]"
@@ -99,7 +102,7 @@ fr:
   wilt: "Faites tomber {le leafy} {time} à couvert dans une grande casserole, avec un trait d'eau. Égouttez, laissez tiédir et pressez bien."
   fill: "Battez {le egg} avec {le dairy} et assaisonnez {de salt+pepper+spice}. Répartissez {le veg+meat+cheese} sur le fond et versez l'appareil."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit doré et le centre pris. Attendez {time2} avant de découper."
-  tips: "{?veg}Une garniture humide détrempe la pâte : égouttez-la bien."
+  tips: "{?cooked+leafy}Une garniture humide détrempe la pâte : égouttez-la bien."
   serve: "Tiède ou froide, avec une salade verte."
 de:
   title: "[{veg~quiche}[ mit {meat}]//Quiche mit {meat+cheese}]"
@@ -109,7 +112,7 @@ de:
   wilt: "{Den leafy} mit einem Schuss Wasser in einem großen Topf zugedeckt {time} zusammenfallen lassen. Abgießen, etwas abkühlen lassen und gut ausdrücken."
   fill: "{Den egg} mit {dem dairy} verquirlen und mit {salt+pepper+spice} würzen. {Den veg+meat+cheese} auf dem Boden verteilen und den Guss darübergießen."
   bake: "{time} backen, bis die Quiche goldbraun und in der Mitte gestockt ist. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "{?veg}Eine nasse Füllung weicht den Boden auf, deshalb gut abtropfen lassen."
+  tips: "{?cooked+leafy}Eine nasse Füllung weicht den Boden auf, deshalb gut abtropfen lassen."
   serve: "Warm oder kalt, mit einem grünen Salat."
 it:
   title: "Torta salata con [{?veg}{veg+meat}//{meat+cheese}]"
@@ -119,7 +122,7 @@ it:
   wilt: "Fate appassire {il leafy} per {time} con un goccio d'acqua in una pentola coperta. Scolate, lasciate intiepidire e strizzate bene."
   fill: "Sbattete {il egg} con {il dairy} e condite con {salt+pepper+spice}. Distribuite {il veg+meat+cheese} sul fondo e versate sopra il composto."
   bake: "Cuocete per {time}, finché è dorata e rappresa al centro. Lasciate riposare per {time2} prima di affettare."
-  tips: "{?veg}Un ripieno umido bagna il fondo: scolatelo bene."
+  tips: "{?cooked+leafy}Un ripieno umido bagna il fondo: scolatelo bene."
   serve: "Tiepida o fredda, con un'insalata verde."
 variants:
   homemade:

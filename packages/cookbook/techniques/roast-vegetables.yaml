@@ -1,6 +1,7 @@
 family: roast
 serves: 4
 prep: 5
+fewest: 3
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]
@@ -46,6 +47,36 @@ apart:
   - [parmesan, ras-el-hanout]
   - [balsamic-vinegar, curry-powder]
   - [balsamic-vinegar, garam-masala]
+  - [mozzarella, potato]
+  - [mozzarella, carrot]
+  - [mozzarella, parsnip]
+  - [mozzarella, celeriac]
+  - [mozzarella, swede]
+  - [mozzarella, turnip]
+  - [mozzarella, kohlrabi]
+  - [mozzarella, jerusalem-artichoke]
+  - [mozzarella, cabbage]
+  - [mozzarella, napa-cabbage]
+  - [mozzarella, brussels-sprout]
+  - [napa-cabbage, cabbage]
+  - [napa-cabbage, beetroot]
+  - [napa-cabbage, tomato]
+  - [asparagus, swede]
+  - [asparagus, turnip]
+  - [asparagus, cabbage]
+  - [asparagus, napa-cabbage]
+  - [asparagus, brussels-sprout]
+  - [mustard, tahini]
+  - [mustard, pesto]
+  - [mustard, tomato]
+  - [tahini, marjoram]
+  - [tahini, sage]
+  - [tahini, tarragon]
+  - [mixed-herbs, thyme]
+  - [mixed-herbs, oregano]
+  - [mixed-herbs, marjoram]
+  - [mixed-herbs, herbes-de-provence]
+  - [herbes-de-provence, thyme]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -58,7 +89,9 @@ slots:
     use: [roast-veg]
     from:
       potato: 1100 g, wedges, 20 min, as firm
-      cauliflower: 900 g, florets, 10 min, as firm
+      cauliflower: 900 g, florets, as tender
+      eggplant: 900 g, cubed, 10 min, as firm
+      napa-cabbage: 900 g, wedges, as tender
       brussels-sprout: 800 g, halved, as tender
   more:
     pick: 0-2
@@ -66,7 +99,7 @@ slots:
     from:
       onion: 2, peeled-wedges, as tender
       chestnut: 300 g, scalded-peeled, 10 min, as firm
-      cooked-chestnut: 200 g, as tender
+      cooked-chestnut: 200 g, as brief
   protein:
     pick: 0-1
     from:
@@ -79,7 +112,10 @@ slots:
     pick: 0-1
     seasoning: true
     usually: 1
-    use: [roast-garlic]
+    from:
+      garlic: 3 clove, crushed
+      chilli: 1, seeded-chopped
+      mustard: 1 tbsp
   spice:
     pick: 0-2
     seasoning: true
@@ -120,54 +156,54 @@ steps:
 en:
   aka: ["roasted", "roast", "baked"]
   title: "Roasted {veg}[ with {cured.sg}// with {protein}// with {topping}]"
-  head: "Toss {the firm} with [{?tender}half of ]{the oil} on a large baking tray and season with {salt+pepper}. Spread out and roast for {time}."
-  roast: "[{?firm}[Add {the tender+cured+aromatic+spice}[{?tender}, with the rest of {the oil} and a pinch of {salt}]. ]Turn everything over and roast for another {time}//Toss {the tender+cured} with {the oil+aromatic+spice} on a large baking tray and season with {salt+pepper}. Spread out and roast for {time}], until tender and browned at the edges."
-  spears: "[{?firm+tender}About {time} before the end, add {the brief} and turn to coat in the oil.//Toss {the brief+cured} with {the oil+aromatic+spice} on a large baking tray and season with {salt+pepper}. Roast for {time}, until just tender and lightly browned.]"
+  head: "Toss {the firm} with [{?tender}half of ]{the oil} on a baking tray and season with {salt+pepper+spice}. Spread out and roast for {time}."
+  roast: "[{?firm}[{?tender}Toss {the tender+bacon} with the rest of {the oil}[, {the aromatic}] and a pinch of {salt}, and add to the tray. //Add {the bacon+aromatic}. ]Turn everything over and roast for another {time}//Toss {the tender+bacon} with {the oil+aromatic+spice} on a baking tray and season with {salt+pepper}. Spread out and roast for {time}], until tender and browned at the edges.[ Halfway through, add {the brief+chorizo} and toss to coat in the oil.]"
+  spears: "[{!firm+tender}Toss {the brief+cured} with {the oil+aromatic+spice} on a baking tray and season with {salt+pepper}. Roast for {time}, until just tender and lightly browned.]"
   finish: "[Drizzle with {the drizzle}[ and scatter with {the topping+herb}].//Scatter with {the topping+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, add a little {garlic+paprika} to the oil.", "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."]
   serve: "[{?protein}As a light meal, with {bread} and a green salad.//As a side dish.]"
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}// con {topping}]"
-  head: "Mezcla {el firm} con [{?tender}la mitad {del oil}//{el oil}] en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}."
-  roast: "[{?firm}[Añade {el tender+cured+aromatic+spice}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//Mezcla {el tender+cured} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
-  spears: "[{?firm+tender}Cuando falten {time}, añade {el brief} a la bandeja y remueve.//Mezcla {el brief+cured} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Hornea {time}, hasta que todo esté tierno y algo dorado.]"
+  head: "Mezcla {el firm} con [{?tender}la mitad {del oil}[ y {el spice}]//{el oil+spice}] en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}."
+  roast: "[{?firm}[Añade {el tender+bacon+aromatic}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//Mezcla {el tender+bacon} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}], hasta que todo esté tierno y con los bordes dorados.[ A media cocción, añade {el brief+chorizo} y remueve.]"
+  spears: "[{!firm+tender}Mezcla {el brief+cured} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Hornea {time}, hasta que todo esté tierno y algo dorado.]"
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."]
   serve: "[{?protein}Como plato ligero, con {bread} y una ensalada verde.//Como guarnición.]"
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{veg} {veg=assado}[ com {protein}// com {topping}]"
-  head: "Misture {o firm} com [{?tender}metade {do oil}//{o oil}] em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}."
-  roast: "[{?firm}[Junte {o tender+cured+aromatic+spice}[{?tender}, com o restante {do oil} e uma pitada de {salt}]. ]Mexa e asse por mais {time}//Misture {o tender+cured} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}], até tudo ficar macio e dourado nas bordas."
-  spears: "[{?firm+tender}Quando faltarem {time}, junte {o brief} à assadeira e mexa.//Misture {o brief+cured} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Asse por {time}, até tudo ficar macio e levemente dourado.]"
+  head: "Misture {o firm} com [{?tender}metade {do oil}[ e {o spice}]//{o oil+spice}] em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}."
+  roast: "[{?firm}[Junte {o tender+bacon+aromatic}[{?tender}, com o restante {do oil} e uma pitada de {salt}]. ]Mexa e asse por mais {time}//Misture {o tender+bacon} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}], até tudo ficar macio e dourado nas bordas.[ Na metade do tempo, junte {o brief+chorizo} e mexa.]"
+  spears: "[{!firm+tender}Misture {o brief+cured} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Asse por {time}, até tudo ficar macio e levemente dourado.]"
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."]
   serve: "[{?protein}Como refeição leve, com {bread} e uma salada verde.//Como acompanhamento.]"
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//{au topping}//au four]"
-  head: "Mélangez {le firm} avec [{?tender}la moitié {du oil}//{le oil}] sur une grande plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}."
-  roast: "[{?firm}[Ajoutez {le tender+cured+aromatic+spice}[{?tender}, avec le reste {de oil} et une pincée {de salt}]. ]Remuez et poursuivez la cuisson {time}//Mélangez {le tender+cured} avec {le oil+aromatic+spice} sur une grande plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
-  spears: "[{?firm+tender}Environ {time} avant la fin, ajoutez {le brief} sur la plaque et remuez.//Mélangez {le brief+cured} avec {le oil+aromatic+spice} sur une grande plaque et assaisonnez {de salt+pepper}. Enfournez {time}, jusqu'à ce que tout soit juste tendre et légèrement doré.]"
+  head: "Mélangez {le firm} avec [{?tender}la moitié {du oil}[ et {le spice}]//{le oil+spice}] sur une plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}."
+  roast: "[{?firm}[Ajoutez {le tender+bacon+aromatic}[{?tender}, avec le reste {de oil} et une pincée {de salt}]. ]Remuez et poursuivez la cuisson {time}//Mélangez {le tender+bacon} avec {le oil+aromatic+spice} sur une plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords.[ À mi-cuisson, ajoutez {le brief+chorizo} et remuez.]"
+  spears: "[{!firm+tender}Mélangez {le brief+cured} avec {le oil+aromatic+spice} sur une plaque et assaisonnez {de salt+pepper}. Enfournez {time}, jusqu'à ce que tout soit juste tendre et légèrement doré.]"
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."]
   serve: "[{?protein}En plat léger, avec {du bread} et une salade verte.//En accompagnement.]"
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}// mit {topping}]"
-  head: "{Den firm} auf einem Blech mit [{?tender}der Hälfte {vom oil}//{dem oil}] mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen."
-  roast: "[{?firm}[{Den tender+cured+aromatic+spice} zugeben[{?tender}, dazu den Rest {vom oil} und eine Prise {salt}]. ]Alles wenden und {time} weiterbacken//{Den tender+cured} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen], bis das Gemüse weich und an den Rändern gebräunt ist."
-  spears: "[{?firm+tender}Etwa {time} vor Ende der Garzeit {den brief} auf das Blech geben und untermischen.//{Den brief+cured} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. {time} backen, bis alles gar und leicht gebräunt ist.]"
+  head: "{Den firm} auf einem Blech mit [{?tender}der Hälfte {vom oil}[ und {dem spice}]//{dem oil+spice}] mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen."
+  roast: "[{?firm}[{Den tender+bacon+aromatic} zugeben[{?tender}, dazu den Rest {vom oil} und eine Prise {salt}]. ]Alles wenden und {time} weiterbacken//{Den tender+bacon} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen], bis das Gemüse weich und an den Rändern gebräunt ist.[ Nach der Hälfte der Zeit {den brief+chorizo} untermischen.]"
+  spears: "[{!firm+tender}{Den brief+cured} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. {time} backen, bis alles gar und leicht gebräunt ist.]"
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."]
   serve: "[{?protein}Als leichtes Hauptgericht mit {bread} und grünem Salat.//Als Beilage.]"
 it:
   aka: ["al forno", "arrosto"]
   title: "{veg} al forno[ con {protein}// con {topping}]"
-  head: "Condite {il firm} con [{?tender}metà {del oil}//{il oil}] su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}."
-  roast: "[{?firm}[Unite {il tender+cured+aromatic+spice}[{?tender}, con il resto {del oil} e un pizzico di {salt}]. ]Mescolate e cuocete ancora per {time}//Condite {il tender+cured} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}], finché tutto è tenero e dorato ai bordi."
-  spears: "[{?firm+tender}Quando mancano {time}, aggiungete {il brief} nella teglia e mescolate.//Condite {il brief+cured} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Infornate per {time}, finché tutto è tenero e appena dorato.]"
+  head: "Condite {il firm} con [{?tender}metà {del oil}[ e {il spice}]//{il oil+spice}] su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}."
+  roast: "[{?firm}[Unite {il tender+bacon+aromatic}[{?tender}, con il resto {del oil} e un pizzico di {salt}]. ]Mescolate e cuocete ancora per {time}//Condite {il tender+bacon} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}], finché tutto è tenero e dorato ai bordi.[ A metà cottura aggiungete {il brief+chorizo} e mescolate.]"
+  spears: "[{!firm+tender}Condite {il brief+cured} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Infornate per {time}, finché tutto è tenero e appena dorato.]"
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."]
   serve: "[{?protein}Come piatto leggero, con {bread} e un'insalata verde.//Come contorno.]"

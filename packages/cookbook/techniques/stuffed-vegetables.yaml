@@ -2,6 +2,7 @@ family: stuffed
 serves: 4
 prep: 5
 needs: [shell]
+fewest: 4
 apart:
   - [tuna, feta]
   - [tuna, goat-cheese]
@@ -41,7 +42,7 @@ slots:
       tuna: 240 g, drained, as ready
       cooked-chicken: 300 g, pulled, as ready
       cooked-lentil: 400 g, drained-rinsed, as ready
-      chickpea: or black-bean 400 g, drained-rinsed, crushed, as ready
+      chickpea: or black-bean 400 g, drained-rinsed, as ready
       mushroom: 450 g, chopped, 9 min, as raw
       ricotta: 350 g, as ready
   grain: { pick: 0-1, from: { rice: "120 g, 12 min, as uncooked", bulgur: "or quinoa 120 g, 12 min, as uncooked", cooked-rice: "250 g, as precooked", breadcrumbs: 40 g } }
@@ -56,17 +57,17 @@ en:
   title: "{shell.pl} stuffed with {filling+uncooked+precooked}"
   prebake: "[Hollow out {the fleshy}, leaving a thick wall, and chop the flesh. ]Brush {the shell} with half of {the oil}, season lightly and bake cut side up in an ovenproof dish for {time}."
   boil: "Meanwhile, boil {the uncooked} in salted water for {time} and drain."
-  soften: "Heat the rest of {the oil} in a frying pan and soften [{?fleshy}the chopped flesh[ with {the base}]//{the base}] for {time} over a medium heat."
-  fry: "[{!base+fleshy}Heat the rest of {the oil} in a frying pan. ]Add {the raw} and fry for {time}, stirring, until browned and [{?mushroom}no liquid is left//cooked through]."
+  soften: "[{!uncooked}Meanwhile, ]heat the rest of {the oil} in a frying pan and soften [{?fleshy}the chopped flesh[ with {the base}]//{the base}] for {time} over a medium heat."
+  fry: "[{!base+fleshy}Heat the rest of {the oil} in a frying pan. ]Add {the raw} and fry for {time}, stirring, until [{?mushroom}the liquid has cooked away and the edges are golden//browned and cooked through]."
   mix: "[{!base+fleshy+raw}Heat the rest of {the oil} in a frying pan. ]Add {the aromatic+spice+tomatoes} and simmer for {time}, until thick. [Take off the heat and mix in {the ready+grain}. ]Season with {salt+pepper}."
-  bake: "Pile the filling into {the shell}[ and top with {the topping}]. Bake for {time}, until tender and browned.[ Scatter with {the herb}.]"
+  bake: "Pile the filling into {the shell}[ and top with {the topping}]. Bake for {time}, until {the shell} {shell=is/are} tender and the top is browned.[ Scatter with {the herb}.]"
   tips: ["{!aromatic+spice}For more flavour, add a little {garlic+oregano} to the filling.", "Bake any spare filling in the same dish, tucked in between."]
   serve: "With a crisp green salad."
 es:
   title: "{shell.pl} {shell.pl=relleno} de {filling+uncooked+precooked}"
   prebake: "[Vacía {el fleshy} dejando un borde grueso y pica la pulpa. ]Unta {el shell} con la mitad {del oil}, sazona y hornea {time} en una fuente de horno."
   boil: "Mientras tanto, cuece {el uncooked} {time} en agua con sal y escurre."
-  soften: "Calienta el resto {del oil} en una sartén y sofríe [{?fleshy}la pulpa picada[ con {el base}]//{el base}] {time} a fuego medio."
+  soften: "[{!uncooked}Mientras, ]calienta el resto {del oil} en una sartén y sofríe [{?fleshy}la pulpa picada[ con {el base}]//{el base}] {time} a fuego medio."
   fry: "[{!base+fleshy}Calienta el resto {del oil} en una sartén. ]Añade {el raw} y saltea {time}, hasta que {raw=esté dorado} y bien {raw=hecho}."
   mix: "[{!base+fleshy+raw}Calienta el resto {del oil} en una sartén. ]Agrega {el aromatic+spice+tomatoes} y cocina {time}, hasta que espese. [Fuera del fuego, incorpora {el ready+grain}. ]Sazona con {salt+pepper}."
   bake: "Rellena {el shell} con la mezcla[ y cubre con {el topping}]. Hornea {time}, hasta que todo esté tierno y dorado.[ Termina con {el herb}.]"
@@ -76,7 +77,7 @@ pt:
   title: "{shell.pl} {shell.pl=recheado} com {filling+uncooked+precooked}"
   prebake: "[Escave {o fleshy}, deixando uma borda grossa, e pique a polpa. ]Pincele {o shell} com metade {do oil}, tempere e asse por {time} em um refratário."
   boil: "Enquanto isso, cozinhe {o uncooked} por {time} em água com sal e escorra."
-  soften: "Aqueça o restante {do oil} em uma frigideira e refogue [{?fleshy}a polpa picada[ com {o base}]//{o base}] por {time} em fogo médio."
+  soften: "[{!uncooked}Enquanto isso, ]aqueça o restante {do oil} em uma frigideira e refogue [{?fleshy}a polpa picada[ com {o base}]//{o base}] por {time} em fogo médio."
   fry: "[{!base+fleshy}Aqueça o restante {do oil} em uma frigideira. ]Junte {o raw} e frite por {time}, mexendo, até dourar e cozinhar por dentro."
   mix: "[{!base+fleshy+raw}Aqueça o restante {do oil} em uma frigideira. ]Acrescente {o aromatic+spice+tomatoes} e cozinhe por {time}, até engrossar. [Fora do fogo, misture {o ready+grain}. ]Tempere com {salt+pepper}."
   bake: "Recheie {o shell} com a mistura[ e cubra com {o topping}]. Asse por {time}, até tudo ficar macio e dourado.[ Finalize com {o herb}.]"
@@ -86,7 +87,7 @@ fr:
   title: "{shell.pl} {shell.pl=farci} {au filling+uncooked+precooked}"
   prebake: "[Évidez {le fleshy} en gardant un bord épais et hachez la chair. ]Badigeonnez {le shell} avec la moitié {du oil}, assaisonnez et enfournez {time} dans un plat."
   boil: "Pendant ce temps, faites cuire {le uncooked} {time} à l'eau salée et égouttez."
-  soften: "Faites chauffer le reste {de oil} dans une poêle et faites-y fondre [{?fleshy}la chair hachée[ avec {le base}]//{le base}] {time} à feu moyen."
+  soften: "[{!uncooked}Pendant ce temps, ]faites chauffer le reste {de oil} dans une poêle et faites-y fondre [{?fleshy}la chair hachée[ avec {le base}]//{le base}] {time} à feu moyen."
   fry: "[{!base+fleshy}Faites chauffer le reste {de oil} dans une poêle. ]Ajoutez {le raw} et faites dorer {time} en remuant, jusqu'à cuisson à cœur."
   mix: "[{!base+fleshy+raw}Faites chauffer le reste {de oil} dans une poêle. ]Ajoutez {le aromatic+spice+tomatoes} et laissez réduire {time}. [Hors du feu, incorporez {le ready+grain}. ]Assaisonnez {de salt+pepper}."
   bake: "Garnissez {le shell} de cette farce[ et couvrez {de topping}]. Enfournez {time}, jusqu'à ce que tout soit tendre et doré.[ Parsemez {de herb}.]"
@@ -96,7 +97,7 @@ de:
   title: "Gefüllte {shell.pl} mit {filling+uncooked+precooked}"
   prebake: "[{Den fleshy} bis auf einen dicken Rand aushöhlen und das Innere hacken. ]{Den shell} mit der Hälfte {vom oil} bestreichen, leicht würzen und in einer Auflaufform {time} vorbacken."
   boil: "Inzwischen {den uncooked} in Salzwasser {time} kochen und abgießen."
-  soften: "Den Rest {vom oil} in einer Pfanne erhitzen und [{?fleshy}das gehackte Innere[ mit {dem base}]//{den base}] darin bei mittlerer Hitze {time} dünsten."
+  soften: "[{!uncooked}Inzwischen ]den Rest {vom oil} in einer Pfanne erhitzen und [{?fleshy}das gehackte Innere[ mit {dem base}]//{den base}] darin bei mittlerer Hitze {time} dünsten."
   fry: "[{!base+fleshy}Den Rest {vom oil} in einer Pfanne erhitzen. ]{Den raw} zugeben und {time} unter Rühren bräunen und durchgaren."
   mix: "[{!base+fleshy+raw}Den Rest {vom oil} in einer Pfanne erhitzen. ]{Den aromatic+spice+tomatoes} zugeben und {time} dicklich einkochen. [Vom Herd nehmen und {den ready+grain} untermischen. ]Mit {salt+pepper} abschmecken."
   bake: "Die Masse in {den shell} füllen[ und {den topping} darauf verteilen]. {time} backen, bis alles weich und gebräunt ist.[ Mit {herb} bestreuen.]"
@@ -106,7 +107,7 @@ it:
   title: "{shell.pl} {shell.pl=ripieno} di {filling+uncooked+precooked}"
   prebake: "[Svuotate {il fleshy} lasciando un bordo spesso e tritate la polpa. ]Ungete {il shell} con metà {del oil}, salate e infornate in una pirofila per {time}."
   boil: "Intanto lessate {il uncooked} in acqua salata per {time} e scolate."
-  soften: "Scaldate il resto {del oil} in padella e fate appassire [{?fleshy}la polpa tritata[ con {il base}]//{il base}] per {time} a fuoco medio."
+  soften: "[{!uncooked}Intanto ]scaldate il resto {del oil} in padella e fate appassire [{?fleshy}la polpa tritata[ con {il base}]//{il base}] per {time} a fuoco medio."
   fry: "[{!base+fleshy}Scaldate il resto {del oil} in padella. ]Unite {il raw} e rosolate per {time}, mescolando, fino a cottura completa."
   mix: "[{!base+fleshy+raw}Scaldate il resto {del oil} in padella. ]Aggiungete {il aromatic+spice+tomatoes} e fate restringere per {time}. [Fuori dal fuoco incorporate {il ready+grain}. ]Regolate di {salt+pepper}."
   bake: "Farcite {il shell} con il ripieno[ e coprite con {il topping}]. Infornate per {time}, finché tutto è tenero e dorato.[ Completate con {il herb}.]"

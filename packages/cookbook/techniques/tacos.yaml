@@ -26,7 +26,11 @@ apart:
   - [chipotle-in-adobo, chilli]
   - [chipotle-in-adobo, chilli-powder]
   - [avocado, guacamole]
-fewest: 3
+  - [mayonnaise, ground-chicken]
+  - [mayonnaise, plant-mince]
+  - [mayonnaise, chickpea]
+  - [mayonnaise, mushroom]
+  - [mayonnaise, potato]
 items:
   oil: 2 tbsp, minor
   sour: lime 2, optional, wedges
@@ -48,24 +52,24 @@ slots:
       nopal: 500 g, strips, 12 min, as browned
   tortilla: { pick: 1, from: { corn-tortilla: 12, flour-tortilla: 8 } }
   veg: { pick: 0-2, usually: 1, from: { onion: "160 g, sliced-thin", bell-pepper: "250 g, strips", poblano: "250 g, strips", zucchini: "250 g, diced-small", sweetcorn: "180 g, drained" } }
-  spice: { pick: 0-3, usually: 2, seasoning: true, use: [tacos-seasonings], from: { cumin: 1 tsp, garlic: "2 clove, chopped-fine", chipotle-in-adobo: "1 tbsp, chopped" } }
+  spice: { pick: 1-3, usually: 2, seasoning: true, use: [tacos-seasonings], from: { cumin: 1 tsp, garlic: "2 clove, chopped-fine", chipotle-in-adobo: "1 tbsp, chopped" } }
   fresh: { pick: 0-3, usually: 1, from: { avocado: "2, peeled-diced", tomato: "300 g, diced-small", lettuce: "150 g, shredded", cabbage: "or red-cabbage 200 g, shredded", radish: "120 g, sliced-thin", mango: "or pineapple 240 g, diced-small" } }
   cheese: { pick: 0-1, role: minor, from: { fresh-cheese: "or cotija or feta 100 g, crumbled", cheese: "100 g, grated" } }
   sauce: { pick: 1-2, role: minor, from: { salsa: or salsa-verde 150 g, guacamole: 150 g, sour-cream: or yogurt 120 g, hot-sauce: 1 tbsp, mayonnaise: 4 tbsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, from: { cilantro: "3 tbsp, chopped", spring-onion: "2, sliced-thin" } }
-steps: { soften: "6, if veg", fry: filling, season: "1, if spice veg", warm: 5, fill: 2 }
+steps: { soften: "6, if veg", fry: filling, season: 1, warm: 5, fill: 2 }
 en:
   title: "[{?puree}Tacos with {filling}//{filling.sg} tacos]"
-  soften: "Fry {the veg} in half of {the oil} in a large frying pan over a medium-high heat for {time}, until browned at the edges. Set aside."
-  fry: "Heat [{?veg}the rest of ]{the oil} in [{?veg}the same pan//a large frying pan]. [Fry {the seared} over a medium-high heat for {time}, stirring[{?ground-meat+ground-chicken} to break up any lumps], until browned and cooked through.//Cook {the seafood} for {time}, turning gently, until opaque and cooked through.//Add {the warmed+puree} with a splash of water and stir for {time}, until piping hot.//{?potato+sweet-potato+cauliflower}Add {the browned} with a splash of water and cook over a medium heat for {time}, covered for the first half and then uncovered, stirring often, until golden and tender.//Fry {the browned} over a medium-high heat for {time}, stirring often, until golden and tender.][{!spice+veg} Season with {salt+pepper}.]"
-  season: "[Return {the veg} to the pan[ with {the spice}]//Add {the spice}] and stir[{?seafood} gently] for a minute. Season with {salt+pepper}."
+  soften: "Fry {the veg} in half of {the oil} in a frying pan over a medium-high heat for {time}, until browned at the edges. Set aside."
+  fry: "Heat [{?veg}the rest of ]{the oil} in [{?veg}the same pan//a frying pan]. [Fry {the seared} over a medium-high heat for {time}, stirring[{?ground-meat+ground-chicken} to break up any lumps], until browned and [{?tofu}crisp at the edges//cooked through].//Cook {the seafood} for {time}, turning gently, until opaque and cooked through.//Add {the warmed+puree} with a splash of water and stir for {time}, until piping hot.//{?potato+sweet-potato+cauliflower}Add {the browned} with a splash of water and cook over a medium heat for {time}, until golden and tender. Keep the pan covered for the first half of the time, then uncover and stir often.//Fry {the browned} over a medium-high heat for {time}, stirring often, until golden and tender.]"
+  season: "[Return {the veg} to the pan, add//Add] {the spice} and stir[{?seafood} gently] for a minute, until fragrant. Season with {salt+pepper}."
   warm: "Warm {the tortilla} in a dry frying pan for a few seconds on each side, and wrap them in a cloth to keep warm."
-  fill: "Spoon the filling onto {the tortilla}[ and top with {the fresh+cheese+sauce+herb}].[ Serve with {sour.sg} wedges for squeezing.]"
+  fill: "Spoon the filling onto {the tortilla} and top with {the fresh+cheese+sauce+herb}.[ Serve with {sour.sg} wedges for squeezing.]"
   tips: ["{!fresh}Something fresh on top, such as {tomato.sg} or {lettuce.sg}, makes them even better.", "Put everything on the table and fill each taco just before eating, so it does not tear."]
 es:
   title: "Tacos de [{seared+seafood.sg}//{filling}]"
   soften: "Saltea {el veg} con la mitad {del oil} {time} a fuego medio-alto, hasta que {veg=se dore/doren}. Reserva."
-  fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén grande. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed+puree} con un chorrito de agua {time}, hasta que todo esté bien caliente.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.][{?potato+sweet-potato+cauliflower} Añade un chorrito de agua al principio y tapa durante la mitad del tiempo.][{!spice+veg} Sazona con {salt+pepper}.]"
+  fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed+puree} con un chorrito de agua {time}, hasta que todo esté bien caliente.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.][{?potato+sweet-potato+cauliflower} Añade un chorrito de agua al principio y tapa durante la mitad del tiempo.]"
   season: "Añade {el spice+veg} y remueve[{?seafood} con cuidado] un minuto. Sazona con {salt+pepper}."
   warm: "Calienta {el tortilla} en un comal o una sartén seca unos segundos por lado y {tortilla=guárdalo} en un paño."
   fill: "Reparte el relleno[ y termina con {el fresh+cheese+sauce+herb}].[ Sirve con {el sour} para exprimir.]"
@@ -73,7 +77,7 @@ es:
 pt:
   title: "Tacos de {filling.sg}"
   soften: "Refogue {o veg} em metade {do oil} por {time} em fogo médio-alto, até dourar nas bordas. Reserve."
-  fry: "Aqueça [{?veg}o restante {do oil}//{o oil}] em uma frigideira grande. [Frite {o seared} por {time}, mexendo, até dourar e cozinhar por dentro.//Cozinhe {o seafood} por {time}, virando com cuidado, até {seafood=ficar opaco} por dentro.//Mexa {o warmed+puree} com um pouco de água por {time}, até aquecer bem.//Frite {o browned} em fogo médio por {time}, mexendo, até dourar e amaciar.][{?potato+sweet-potato+cauliflower} Junte um pouco de água no início e tampe durante metade do tempo.][{!spice+veg} Tempere com {salt+pepper}.]"
+  fry: "Aqueça [{?veg}o restante {do oil}//{o oil}] em uma frigideira. [Frite {o seared} por {time}, mexendo, até dourar e cozinhar por dentro.//Cozinhe {o seafood} por {time}, virando com cuidado, até {seafood=ficar opaco} por dentro.//Mexa {o warmed+puree} com um pouco de água por {time}, até aquecer bem.//Frite {o browned} em fogo médio por {time}, mexendo, até dourar e amaciar.][{?potato+sweet-potato+cauliflower} Junte um pouco de água no início e tampe durante metade do tempo.]"
   season: "Junte {o spice+veg} e mexa[{?seafood} com cuidado] por um minuto. Tempere com {salt+pepper}."
   warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado e guarde em um pano."
   fill: "Distribua o recheio[ e cubra com {o fresh+cheese+sauce+herb}].[ Sirva com {o sour} para espremer.]"
@@ -81,7 +85,7 @@ pt:
 fr:
   title: "Tacos {au filling}"
   soften: "Faites revenir {le veg} {time} à feu assez vif avec la moitié {du oil}. Réservez."
-  fry: "Faites chauffer [{?veg}le reste {de oil}//{le oil}] dans une grande poêle. [Faites dorer {le seared} {time} en remuant, jusqu'à cuisson à cœur.//Faites cuire {le seafood} {time} en retournant délicatement, jusqu'à ce que la chair soit opaque.//Réchauffez {le warmed+puree} {time} avec un trait d'eau, en remuant.//Faites dorer {le browned} {time} à feu moyen, jusqu'à ce {browned=qu'il soit tendre}.][{?potato+sweet-potato+cauliflower} Ajoutez un trait d'eau au départ et couvrez pendant la moitié du temps.][{!spice+veg} Assaisonnez {de salt+pepper}.]"
+  fry: "Faites chauffer [{?veg}le reste {de oil}//{le oil}] dans une poêle. [Faites dorer {le seared} {time} en remuant, jusqu'à cuisson à cœur.//Faites cuire {le seafood} {time} en retournant délicatement, jusqu'à ce que la chair soit opaque.//Réchauffez {le warmed+puree} {time} avec un trait d'eau, en remuant.//Faites dorer {le browned} {time} à feu moyen, jusqu'à ce {browned=qu'il soit tendre}.][{?potato+sweet-potato+cauliflower} Ajoutez un trait d'eau au départ et couvrez pendant la moitié du temps.]"
   season: "Ajoutez {le spice+veg} et remuez[{?seafood} délicatement] une minute. Assaisonnez {de salt+pepper}."
   warm: "Réchauffez {le tortilla} à sec dans une poêle, quelques secondes par face, et gardez au chaud dans un torchon."
   fill: "Répartissez la garniture[ et ajoutez {le fresh+cheese+sauce+herb}].[ Servez avec {le sour} à presser.]"
@@ -89,7 +93,7 @@ fr:
 de:
   title: "Tacos mit {filling}"
   soften: "{Den veg} in der Hälfte {vom oil} bei kräftiger Hitze {time} anbraten und beiseitestellen."
-  fry: "[{?veg}Den Rest {vom oil}//{Den oil}] in einer großen Pfanne erhitzen. [{Den seared} darin {time} unter Rühren bräunen und durchgaren.//{Den seafood} darin {time} gar braten, dabei vorsichtig wenden.//{Den warmed+puree} darin mit einem Schuss Wasser {time} gut erhitzen.//{Den browned} darin bei mittlerer Hitze {time} goldbraun und weich braten.][{?potato+sweet-potato+cauliflower} Zu Beginn einen Schuss Wasser zugeben und für die Hälfte der Zeit einen Deckel auflegen.][{!spice+veg} Mit {salt+pepper} abschmecken.]"
+  fry: "[{?veg}Den Rest {vom oil}//{Den oil}] in einer Pfanne erhitzen. [{Den seared} darin {time} unter Rühren bräunen und durchgaren.//{Den seafood} darin {time} gar braten, dabei vorsichtig wenden.//{Den warmed+puree} darin mit einem Schuss Wasser {time} gut erhitzen.//{Den browned} darin bei mittlerer Hitze {time} goldbraun und weich braten.][{?potato+sweet-potato+cauliflower} Zu Beginn einen Schuss Wasser zugeben und für die Hälfte der Zeit einen Deckel auflegen.]"
   season: "{Den spice+veg} zugeben und eine Minute[{?seafood} vorsichtig] rühren. Mit {salt+pepper} abschmecken."
   warm: "{Den tortilla} in einer trockenen Pfanne je Seite einige Sekunden erwärmen und in ein Tuch einschlagen."
   fill: "Die Füllung darauf verteilen[ und {den fresh+cheese+sauce+herb} daraufgeben].[ {Den sour} zum Beträufeln dazu reichen.]"
@@ -97,7 +101,7 @@ de:
 it:
   title: "Tacos di {filling}"
   soften: "Saltate {il veg} con metà {del oil} per {time} a fuoco vivace. Tenete da parte."
-  fry: "Scaldate [{?veg}il resto {del oil}//{il oil}] in una padella ampia. [Rosolate {il seared} per {time}, mescolando, fino a cottura completa.//Cuocete {il seafood} per {time}, girando con delicatezza, finché la polpa è opaca.//Fate insaporire {il warmed+puree} con un goccio d'acqua per {time}, finché tutto è ben caldo.//Rosolate {il browned} per {time} a fuoco medio, finché {browned=è tenero}.][{?potato+sweet-potato+cauliflower} Unite un goccio d'acqua all'inizio e tenete coperto per metà del tempo.][{!spice+veg} Regolate di {salt+pepper}.]"
+  fry: "Scaldate [{?veg}il resto {del oil}//{il oil}] in una padella. [Rosolate {il seared} per {time}, mescolando, fino a cottura completa.//Cuocete {il seafood} per {time}, girando con delicatezza, finché la polpa è opaca.//Fate insaporire {il warmed+puree} con un goccio d'acqua per {time}, finché tutto è ben caldo.//Rosolate {il browned} per {time} a fuoco medio, finché {browned=è tenero}.][{?potato+sweet-potato+cauliflower} Unite un goccio d'acqua all'inizio e tenete coperto per metà del tempo.]"
   season: "Unite {il spice+veg} e mescolate[{?seafood} con delicatezza] per un minuto. Regolate di {salt+pepper}."
   warm: "Passate {il tortilla} in una padella asciutta pochi secondi per lato e tenete in caldo in un canovaccio."
   fill: "Distribuite il ripieno[ e completate con {il fresh+cheese+sauce+herb}].[ Servite con {il sour} da spremere.]"

@@ -42,10 +42,16 @@ apart:
   - [gherkin, olive]
   - [gherkin, basil]
 items:
-  bread: sandwich-bread 4 slice, core
   fat: oil or butter 1 tbsp, minor
   pepper: to-taste
 slots:
+  bread:
+    pick: 1
+    role: core
+    from:
+      sandwich-bread: 4 slice
+      bread-roll: 2, halved, as split
+      baguette: 160 g, halved-lengthwise, as split
   meat:
     pick: 0-1
     from:
@@ -96,18 +102,18 @@ steps: { fry: "fried, if fried", build: 2, toast: "3 + 3" }
 en:
   title: "[{?singles}[{meat.sg} and cheese toastie//Cheese toastie[ with {veg+fruit}]]//{?meat}{meat+cheese.sg} toastie//{cheese+veg+fruit.sg} toastie]"
   aka: [toastie, grilled cheese, toasted sandwich, melt]
-  fry: "Fry {the fried} in a little of {the fat} over a medium-high heat for {time}, until browned and [{?bacon+frankfurter}cooked through//tender]. Lift out and wipe the frying pan."
-  build: "[Spread one side of {the bread} with {the spread}. ]Layer {the cheese+meat+veg+fruit+herb} between the slices[{!spread} of {bread}], adding a little {pepper}. Thinly coat the outside with [{?fried}the rest of ]{the fat}."
-  toast: "Toast in a frying pan over a medium-low heat for {time}, pressing down with a spatula. Turn and cook for another {time2}, until the outside is golden and crisp and the filling is [{?fresh-cheese+requeijao}hot//hot and melting]."
+  fry: "Heat a little of {the fat} in a frying pan and fry {the fried} over a medium-high heat for {time}, until browned and [{?bacon+frankfurter}cooked through//tender]. Lift out and wipe the pan clean."
+  build: "[{?split}[Spread the cut sides of {the bread} with {the spread}. Fill//Fill {the bread}] with {the cheese+meat+veg+fruit+herb}, adding a little {pepper}.//[Spread one side of each slice of {bread} with {the spread}. ]Layer {the cheese+meat+veg+fruit+herb} on half of {the bread}, add a little {pepper} and cover with the remaining {bread}.] Thinly coat the outside with [{?fried}the remaining {fat}//{the fat}]."
+  toast: "Toast in [{?fried}the same pan//a frying pan] over a medium-low heat for {time}, pressing down with a spatula. Turn and cook for another {time2}, until the outside is golden and crisp and the filling is [{?fresh-cheese+requeijao}hot//hot and melting]."
   tips: "Keep the heat low, and put a lid on if the outside browns before the middle melts."
   serve: "Cut in half, with a salad or a bowl of soup."
 en-US:
-  title: "Grilled [{?singles}cheese//{cheese.sg}] sandwich[ with {meat.sg}// with {veg+fruit}]"
+  title: "Grilled [{?singles}cheese//{cheese.sg}] sandwich[ with {meat}// with {veg+fruit}]"
 es:
   title: "Sándwich caliente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
   aka: [sándwich caliente, sándwich tostado, tostado]
   fry: "Saltea {el fried} con un poco {del fat} {time} a fuego medio-alto, hasta que {fried=esté dorado}. Retira y limpia la sartén."
-  build: "[Unta una cara {del bread} con {el spread}. ]Reparte {el cheese+meat+veg+fruit+herb} entre las rebanadas[{!spread} de {bread}], con un poco de {pepper}. Unta el exterior con [{?fried}el resto {del fat}//{el fat}]."
+  build: "[Unta una cara {del bread} con {el spread}. ][{?split}Rellena {el bread} con {el cheese+meat+veg+fruit+herb}//Reparte {el cheese+meat+veg+fruit+herb} entre las rebanadas[{!spread} de {bread}]] y añade un poco de {pepper}. Unta el exterior con [{?fried}el resto {del fat}//{el fat}]."
   toast: "Dora en una sartén a fuego medio-bajo {time}, presionando con una espátula. Voltea y deja {time2} más, hasta que esté crujiente por fuera y [{?fresh-cheese+requeijao}caliente//fundido] por dentro."
   tips: "Mantén el fuego bajo y tapa la sartén si se dora antes de fundirse."
   serve: "Cortado por la mitad, con una ensalada o una sopa."
@@ -115,7 +121,7 @@ pt:
   title: "Sanduíche quente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
   aka: [sanduíche quente, tosta, tostex]
   fry: "Doure {o fried} em um pouco {do fat} por {time} em fogo médio-alto. Retire e limpe a frigideira."
-  build: "[Passe {o spread} em um lado {do bread}. ]Distribua {o cheese+meat+veg+fruit+herb} entre as fatias[{!spread} de {bread}], com um pouco de {pepper}. Passe [{?fried}o restante {do fat}//{o fat}] do lado de fora."
+  build: "[Passe {o spread} em um lado {do bread}. ][{?split}Recheie {o bread} com {o cheese+meat+veg+fruit+herb}//Distribua {o cheese+meat+veg+fruit+herb} entre as fatias[{!spread} de {bread}]] e junte um pouco de {pepper}. Passe [{?fried}o restante {do fat}//{o fat}] do lado de fora."
   toast: "Doure em uma frigideira em fogo médio-baixo por {time}, apertando com uma espátula. Vire e deixe mais {time2}, até tostar por fora e [{?fresh-cheese+requeijao}aquecer//derreter] por dentro."
   tips: "Mantenha o fogo baixo e tampe a frigideira se dourar antes de derreter."
   serve: "Com uma salada ou uma sopa."
@@ -125,7 +131,7 @@ fr:
   title: "Croque [{?meat}{au meat+cheese}//{au cheese+veg+fruit}]"
   aka: [croque, sandwich chaud, sandwich grillé]
   fry: "Faites dorer {le fried} {time} à feu assez vif avec un peu {de fat}. Réservez et essuyez la poêle."
-  build: "[Tartinez une face {du bread} {de spread}. ]Répartissez {le cheese+meat+veg+fruit+herb} entre les tranches[{!spread} {de bread}], avec un peu {de pepper}. Enduisez l'extérieur avec [{?fried}le reste {de fat}//{le fat}]."
+  build: "[Tartinez une face {du bread} {de spread}. ][{?split}Garnissez {le bread} avec {le cheese+meat+veg+fruit+herb}//Répartissez {le cheese+meat+veg+fruit+herb} entre les tranches[{!spread} {de bread}]] et ajoutez un peu {de pepper}. Enduisez l'extérieur avec [{?fried}le reste {de fat}//{le fat}]."
   toast: "Faites dorer {time} dans une poêle à feu assez doux, en appuyant avec une spatule. Retournez et comptez encore {time2}, jusqu'à ce que le cœur soit [{?fresh-cheese+requeijao}bien chaud//fondant]."
   tips: "Gardez un feu doux, et couvrez si l'extérieur dore avant que le cœur ne fonde."
   serve: "Coupé en deux, avec une salade ou un bol de soupe."
@@ -133,7 +139,7 @@ de:
   title: "Pfannentoast mit [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [Toast, Pfannentoast, Sandwichtoast]
   fry: "{Den fried} in etwas {fat} bei mittlerer bis starker Hitze {time} braten. Herausnehmen und die Pfanne auswischen."
-  build: "[{Den bread} auf einer Seite mit {dem spread} bestreichen. ]{Den cheese+meat+veg+fruit+herb} mit etwas {pepper} zwischen [{?spread}die Scheiben//je zwei Scheiben {bread}] schichten. Die Außenseiten dünn mit [{?fried}dem Rest {vom fat}//{dem fat}] bestreichen."
+  build: "[{Den bread} [{?split}innen//auf einer Seite] mit {dem spread} bestreichen. //{?split}{Den bread} aufklappen. ]{Den cheese+meat+veg+fruit+herb} mit etwas {pepper} zwischen [{?split}die Hälften//{?spread}die Scheiben//je zwei Scheiben {bread}] schichten. Die Außenseiten dünn mit [{?fried}dem Rest {vom fat}//{dem fat}] bestreichen."
   toast: "In einer Pfanne bei mäßiger Hitze {time} rösten und dabei andrücken. Wenden und noch {time2} rösten, bis die Außenseite knusprig und die Füllung [{?fresh-cheese+requeijao}heiß//geschmolzen] ist."
   tips: "Die Hitze klein halten und einen Deckel auflegen, falls es außen bräunt, bevor es innen schmilzt."
   serve: "Halbiert, mit einem Salat oder einer Suppe."
@@ -141,7 +147,7 @@ it:
   title: "Toast con [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [toast, panino caldo]
   fry: "Rosolate {il fried} con un po' di {fat} per {time} a fuoco vivace. Tenete da parte e pulite la padella."
-  build: "[Spalmate {il spread} su un lato {del bread}. ]Distribuite {il cheese+meat+veg+fruit+herb} tra le fette[{!spread} di {bread}], con un po' di {pepper}. Ungete l'esterno con [{?fried}il resto {del fat}//{il fat}]."
+  build: "[Spalmate {il spread} su un lato {del bread}. ][{?split}Farcite {il bread} con {il cheese+meat+veg+fruit+herb}//Distribuite {il cheese+meat+veg+fruit+herb} tra le fette[{!spread} di {bread}]] e aggiungete un po' di {pepper}. Ungete l'esterno con [{?fried}il resto {del fat}//{il fat}]."
   toast: "Tostate in padella a fuoco medio-basso per {time}, premendo con una paletta. Girate e proseguite per {time2}, finché l'esterno è croccante e il ripieno [{?fresh-cheese+requeijao}ben caldo//filante]."
   tips: "Tenete il fuoco basso e coprite se l'esterno si colora prima che il ripieno fonda."
   serve: "Diviso a metà, con un'insalata o una zuppa."

@@ -2,6 +2,7 @@ family: roast
 serves: 4
 prep: 3
 needs: [protein]
+fewest: 3
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]
@@ -59,6 +60,19 @@ apart:
   - [beetroot, eggplant]
   - [beetroot, mushroom]
   - [beetroot, asparagus]
+  - [seasoned, lime-juice]
+  - [sesame-seed, seasoned]
+  - [barbecue-sauce, lamb-chop]
+  - [napa-cabbage, cabbage]
+  - [napa-cabbage, pesto]
+  - [napa-cabbage, beetroot]
+  - [chilli, harissa]
+  - [chilli, apple]
+  - [mixed-herbs, thyme]
+  - [mixed-herbs, oregano]
+  - [mixed-herbs, marjoram]
+  - [mixed-herbs, herbes-de-provence]
+  - [herbes-de-provence, thyme]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   salt: to-taste
@@ -75,8 +89,8 @@ slots:
       rabbit: 1200 g, jointed, 40 min, as slow
       pork-belly: 700 g, sliced-thick, 45 min, as slow
       pork-neck: 700 g, sliced-thick, 40 min, as slow
-      chicken-thigh: 700 g, 28 min, as fast
       chicken-breast: 650 g, 22 min, as fast
+      chicken-thigh: 700 g, 28 min, as fast
       sausage: 600 g, 28 min, as seasoned
       merguez: 600 g, 20 min, as seasoned
       alheira: 4, 22 min, as seasoned
@@ -104,17 +118,18 @@ slots:
       fennel: 600 g, wedges, 20 min, as firm
       cabbage: 600 g, wedges, 10 min, as firm
       eggplant: 700 g, chunks, 15 min, as firm
-      cauliflower: 700 g, florets, 10 min, as firm
+      cauliflower: 700 g, florets, as tender
+      napa-cabbage: 600 g, wedges, as tender
       artichoke: 8, pared-quartered, 10 min, as firm
       bell-pepper: 600 g, chunks, as tender
       zucchini: 720 g, chunks, as tender
-      broccoli: 500 g, florets, as brief
+      broccoli: 500 g, florets, as tender
       brussels-sprout: 500 g, halved, as tender
       mushroom: 500 g, halved, as tender
       tomato: 500 g, halved, as tender
       green-bean: 400 g, trimmed, as tender
       asparagus: 400 g, trimmed, as brief
-      leek: 600 g, chunks, as tender
+      leek: 600 g, sliced-thick, as tender
       chickpea: 480 g, drained-rinsed, as tender
   more:
     pick: 0-2
@@ -139,7 +154,9 @@ slots:
     pick: 0-1
     seasoning: true
     usually: 1
-    use: [roast-garlic]
+    from:
+      garlic: 3 clove, crushed
+      chilli: 1, seeded-chopped
   spice:
     pick: 0-2
     seasoning: true
@@ -161,69 +178,62 @@ steps:
   toss: 3
   head: firm, if fast seasoned
   roast: protein
-  late: 12-15, during, if brief glaze
   finish: 3
 en:
   aka: ["traybake", "tray bake", "sheet pan", "roast", "baked"]
-  title: "[{?veg}{protein+veg.sg} traybake//Baked {protein}]"
+  title: "[{?veg}{protein+veg.sg} traybake//Baked {protein}[ with {more}]]"
   toss: "[{!veg+more}Rub {the protein} with {the fat+aromatic+spice}, and season[{?seasoned} very lightly] with {salt+pepper}.//{?seasoned}Toss {the veg+more} with {the fat+aromatic+spice}, and season with {salt+pepper}.//[{?aromatic+spice}Mix {the fat+aromatic+spice}. Rub half of the mixture//Rub half of {the fat}] over {the protein}, and toss {the veg+more} in the rest. Season everything with {salt+pepper}.]"
-  head: "[{!slow}Spread {the firm} in a large roasting tin and roast for {time}.]"
-  roast: "[{!slow}{?firm}Add {the protein+tender} to the tin//{!slow}Arrange {the protein+tender} in a roasting tin//Arrange {the protein+firm} in a roasting tin] and roast for {time}, until browned and cooked through. Halfway through, turn the pieces over[{?slow} and add {the tender}]."
-  late: "About {time} before the end, [add {the brief} to the tin and brush {the protein} with {the glaze}//add {the brief} to the tin//brush {the protein} with {the glaze}]."
-  finish: "[{!seasoned}Rest for {time}, then spoon the juices over the top.][ Sprinkle with {the acid+herb}.]"
+  head: "[{!slow}Spread {the firm} in a roasting tin and roast for {time}.]"
+  roast: "[{!slow}{?firm}Add {the protein+tender} to the tin//{!slow}Arrange {the protein+tender} in a roasting tin//Arrange {the protein+firm} in a roasting tin] and roast for {time}, until [{?veg+more}everything is browned, tender and cooked through//browned and cooked through]. Halfway through, turn the pieces over[{?slow} and add {the tender}].[{?brief+glaze} About ten minutes before the end, [add {the brief} and brush {the protein} with {the glaze}//add {the brief}//brush {the protein} with {the glaze}].]"
+  finish: "[{!seasoned}Leave to rest for {time}, then spoon the juices over the top.][ Sprinkle with {the acid+herb}.]"
   tips: ["{!aromatic+spice+glaze+seasoned}For more flavour, add a little {garlic+paprika} to the oil.", "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."]
   serve: "[{?veg}With a crisp green salad.//With rice or {bread}, and a green salad.]"
 es:
   aka: ["al horno", "asado"]
-  title: "{protein} al horno[ con {veg}]"
+  title: "{protein} al horno[ con {veg}// con {more}]"
   toss: "[{!veg+more}Unta {el protein} con {el fat+aromatic+spice} y sazona[{?seasoned} muy ligeramente] con {salt+pepper}.//{?seasoned}Mezcla {el veg+more} con {el fat+aromatic+spice} y sazona con {salt+pepper}.//[Mezcla {el fat} con {el aromatic+spice}. ]Unta {el protein} con la mitad [{?aromatic+spice}de la mezcla//{del fat}] y aliña {el veg+more} con el resto. Sazona todo con {salt+pepper}.]"
   head: "[{!slow}Extiende {el firm} en una bandeja de horno y hornea {time}.]"
-  roast: "[{!slow}{?firm}Añade {el protein+tender}//{!slow}Reparte {el protein+tender} en una bandeja de horno//Reparte {el protein+firm} en una bandeja de horno] y hornea {time}, hasta que todo esté dorado y bien hecho por dentro. A media cocción, voltea las piezas[{?slow} y añade {el tender}]."
-  late: "Cuando falten {time}, [añade {el brief} y pinta {el protein} con {el glaze}//añade {el brief}//pinta {el protein} con {el glaze}]."
+  roast: "[{!slow}{?firm}Añade {el protein+tender}//{!slow}Reparte {el protein+tender} en una bandeja de horno//Reparte {el protein+firm} en una bandeja de horno] y hornea {time}, hasta que todo esté dorado y bien hecho por dentro. A media cocción, voltea las piezas[{?slow} y añade {el tender}].[{?brief+glaze} Cuando falten unos diez minutos, [añade {el brief} y pinta {el protein} con {el glaze}//añade {el brief}//pinta {el protein} con {el glaze}].]"
   finish: "[{!seasoned}Deja reposar {time} y riega con el fondo del asado.][ Termina con {el acid+herb}.]"
   tips: ["{!aromatic+spice+glaze+seasoned}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."]
   serve: "[{?veg}Con una ensalada verde.//Con arroz o {bread} y una ensalada verde.]"
 pt:
   aka: ["assado", "ao forno"]
-  title: "{protein} {protein=assado}[ com {veg.sg}]"
+  title: "{protein} {protein=assado}[ com {veg.sg}// com {more.sg}]"
   toss: "[{!veg+more}Besunte {o protein} com {o fat+aromatic+spice} e tempere[{?seasoned} bem de leve] com {salt+pepper}.//{?seasoned}Misture {o veg+more} com {o fat+aromatic+spice} e tempere com {salt+pepper}.//[Misture {o fat} com {o aromatic+spice}. ]Passe metade [{?aromatic+spice}da mistura//{do fat}] {no protein} e envolva {o veg+more} no restante. Tempere tudo com {salt+pepper}.]"
   head: "[{!slow}Espalhe {o firm} em uma assadeira e asse por {time}.]"
-  roast: "[{!slow}{?firm}Junte {o protein+tender}//{!slow}Distribua {o protein+tender} em uma assadeira//Distribua {o protein+firm} em uma assadeira] e asse por {time}, até tudo dourar e cozinhar por dentro. Na metade do tempo, vire os pedaços[{?slow} e junte {o tender}]."
-  late: "Quando faltarem {time}, [junte {o brief} e pincele {o protein} com {o glaze}//junte {o brief}//pincele {o protein} com {o glaze}]."
+  roast: "[{!slow}{?firm}Junte {o protein+tender}//{!slow}Distribua {o protein+tender} em uma assadeira//Distribua {o protein+firm} em uma assadeira] e asse por {time}, até tudo dourar e cozinhar por dentro. Na metade do tempo, vire os pedaços[{?slow} e junte {o tender}].[{?brief+glaze} Quando faltarem uns dez minutos, [junte {o brief} e pincele {o protein} com {o glaze}//junte {o brief}//pincele {o protein} com {o glaze}].]"
   finish: "[{!seasoned}Deixe descansar por {time} e regue com o molho que se formou.][ Finalize com {o acid+herb}.]"
   tips: ["{!aromatic+spice+glaze+seasoned}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."]
   serve: "[{?veg}Com uma salada verde.//Com arroz ou {bread} e uma salada verde.]"
 fr:
   aka: ["au four", "rôti"]
-  title: "{protein+veg} au four"
+  title: "[{?veg}{protein+veg}//{protein+more}] au four"
   toss: "[{!veg+more}Badigeonnez {le protein} avec {le fat+aromatic+spice}, puis assaisonnez[{?seasoned} très légèrement] {de salt+pepper}.//{?seasoned}Mélangez {le veg+more} avec {le fat+aromatic+spice}, puis assaisonnez {de salt+pepper}.//[Mélangez {le fat} avec {le aromatic+spice}. ]Badigeonnez {le protein} avec la moitié [{?aromatic+spice}du mélange//{du fat}] et enrobez {le veg+more} du reste. Assaisonnez le tout {de salt+pepper}.]"
-  head: "[{!slow}Étalez {le firm} dans un grand plat et enfournez {time}.]"
-  roast: "[{!slow}{?firm}Ajoutez {le protein+tender}//{!slow}Répartissez {le protein+tender} dans un grand plat//Répartissez {le protein+firm} dans un grand plat] et faites rôtir {time}, jusqu'à ce que tout soit doré et cuit à cœur. À mi-cuisson, retournez les morceaux[{?slow} et ajoutez {le tender}]."
-  late: "Environ {time} avant la fin, [ajoutez {le brief} et badigeonnez {le protein} {de glaze}//ajoutez {le brief}//badigeonnez {le protein} {de glaze}]."
+  head: "[{!slow}Étalez {le firm} dans un plat à four et enfournez {time}.]"
+  roast: "[{!slow}{?firm}Ajoutez {le protein+tender}//{!slow}Répartissez {le protein+tender} dans un plat à four//Répartissez {le protein+firm} dans un plat à four] et faites rôtir {time}, jusqu'à ce que tout soit doré et cuit à cœur. À mi-cuisson, retournez les morceaux[{?slow} et ajoutez {le tender}].[{?brief+glaze} Environ dix minutes avant la fin, [ajoutez {le brief} et badigeonnez {le protein} {de glaze}//ajoutez {le brief}//badigeonnez {le protein} {de glaze}].]"
   finish: "[{!seasoned}Laissez reposer {time}, puis arrosez du jus de cuisson.][ Terminez par {le acid+herb}.]"
   tips: ["{!aromatic+spice+glaze+seasoned}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."]
   serve: "[{?veg}Avec une salade verte.//Avec du riz ou {du bread}, et une salade verte.]"
 de:
   aka: ["vom Blech", "aus dem Ofen"]
-  title: "{protein}[ mit {veg}] vom Blech"
+  title: "{protein}[ mit {veg}// mit {more}] vom Blech"
   toss: "[{!veg+more}{Den protein} mit {dem fat+aromatic+spice} einreiben und[{?seasoned} ganz leicht] mit {salt+pepper} würzen.//{?seasoned}{Den veg+more} mit {dem fat+aromatic+spice} mischen und mit {salt+pepper} würzen.//[{Den fat} mit {dem aromatic+spice} verrühren. ]{Den protein} mit der Hälfte [{?aromatic+spice}der Mischung//{vom fat}] einreiben und {den veg+more} im Rest wenden. Alles mit {salt+pepper} würzen.]"
   head: "[{!slow}{Den firm} auf einem Blech verteilen und {time} vorbacken.]"
-  roast: "[{!slow}{?firm}{Den protein+tender} dazulegen//{!slow}{Den protein+tender} auf einem Blech verteilen//{Den protein+firm} auf einem Blech verteilen] und {time} backen, bis alles goldbraun und durchgegart ist. Nach der Hälfte der Zeit wenden[{?slow} und {den tender} zugeben]."
-  late: "Etwa {time} vor Ende der Garzeit [{den brief} dazulegen und {den protein} mit {dem glaze} bestreichen//{den brief} dazulegen//{den protein} mit {dem glaze} bestreichen]."
+  roast: "[{!slow}{?firm}{Den protein+tender} dazulegen//{!slow}{Den protein+tender} auf einem Blech verteilen//{Den protein+firm} auf einem Blech verteilen] und {time} backen, bis alles goldbraun und durchgegart ist. Nach der Hälfte der Zeit wenden[{?slow} und {den tender} zugeben].[{?brief+glaze} Etwa zehn Minuten vor Ende der Garzeit [{den brief} dazulegen und {den protein} mit {dem glaze} bestreichen//{den brief} dazulegen//{den protein} mit {dem glaze} bestreichen].]"
   finish: "[{!seasoned}{time} ruhen lassen und mit dem Bratensaft beträufeln.][ Mit {acid+herb} verfeinern.]"
   tips: ["{!aromatic+spice+glaze+seasoned}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."]
   serve: "[{?veg}Dazu passt ein grüner Salat.//Mit Reis oder {bread} und grünem Salat.]"
 it:
   aka: ["al forno"]
-  title: "{protein} al forno[ con {veg}]"
+  title: "{protein} al forno[ con {veg}// con {more}]"
   toss: "[{!veg+more}Ungete {il protein} con {il fat+aromatic+spice} e condite[{?seasoned} appena] con {salt+pepper}.//{?seasoned}Mescolate {il veg+more} con {il fat+aromatic+spice} e condite con {salt+pepper}.//[Mescolate {il fat} con {il aromatic+spice}. ]Massaggiate {il protein} con metà [{?aromatic+spice}del composto//{del fat}] e condite {il veg+more} con il resto. Insaporite tutto con {salt+pepper}.]"
   head: "[{!slow}Allargate {il firm} in una teglia e infornate per {time}.]"
-  roast: "[{!slow}{?firm}Aggiungete {il protein+tender}//{!slow}Disponete {il protein+tender} in una teglia//Disponete {il protein+firm} in una teglia] e cuocete per {time}, finché tutto è dorato e ben cotto all'interno. A metà cottura girate i pezzi[{?slow} e unite {il tender}]."
-  late: "Quando mancano {time}, [aggiungete {il brief} e spennellate {il protein} con {il glaze}//aggiungete {il brief}//spennellate {il protein} con {il glaze}]."
+  roast: "[{!slow}{?firm}Aggiungete {il protein+tender}//{!slow}Disponete {il protein+tender} in una teglia//Disponete {il protein+firm} in una teglia] e cuocete per {time}, finché tutto è dorato e ben cotto all'interno. A metà cottura girate i pezzi[{?slow} e unite {il tender}].[{?brief+glaze} A una decina di minuti dalla fine, [aggiungete {il brief} e spennellate {il protein} con {il glaze}//aggiungete {il brief}//spennellate {il protein} con {il glaze}].]"
   finish: "[{!seasoned}Fate riposare per {time} e irrorate con il fondo di cottura.][ Completate con {il acid+herb}.]"
   tips: ["{!aromatic+spice+glaze+seasoned}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."]
   serve: "[{?veg}Con un'insalata verde.//Con riso o {bread} e un'insalata verde.]"
 en-US:
-  title: "[{?veg}Sheet-pan {protein} with {veg}//Baked {protein}]"
+  title: "[{?veg}Sheet-pan {protein} with {veg}//Baked {protein}[ with {more}]]"
 pt-PT:
-  title: "{protein} {protein=assado}[ com {veg}]"
+  title: "{protein} {protein=assado}[ com {veg}// com {more}]"

@@ -51,6 +51,10 @@ apart:
   - [caesar-dressing, mozzarella]
   - [caesar-dressing, smoked-salmon]
   - [avocado, guacamole]
+  - [smoked-salmon, carrot]
+  - [smoked-salmon, cabbage]
+  - [smoked-salmon, sweetcorn]
+  - [black-bean, caesar-dressing]
 fewest: 3
 items:
   salt: to-taste
@@ -79,8 +83,8 @@ slots:
       halloumi: or paneer 250 g, strips, 4 min, as salty
       tofu: or tempeh or seitan 350 g, strips, 8 min, as seared
       egg: 6, 10 min, as boiled
-      chickpea: 400 g, drained-rinsed, mashed
-      black-bean: or kidney-bean or pinto-bean 400 g, drained-rinsed, mashed
+      chickpea: 400 g, drained-rinsed, as pulses
+      black-bean: or kidney-bean or pinto-bean 400 g, drained-rinsed, as pulses
       mushroom: 450 g, sliced, 9 min, as seared
       mozzarella: 250 g, sliced
       hummus: 240 g
@@ -97,44 +101,44 @@ slots:
 steps: { hard-boil: "10, of boiled, if boiled", fry: "filling, if seared minced seafood salty", warm: 2, fill: 3, roll: 2 }
 en:
   title: "{filling.sg} wraps with {veg.sg}"
-  fry: "[Season {the seared+minced+seafood} with {salt+pepper+spice}. Cook//Cook {the salty}] in a lightly oiled frying pan over a medium-high heat for {time}, [{?minced}breaking up any lumps//turning now and then], until browned[{!halloumi} and cooked through]."
+  fry: "[Season {the seared+minced+seafood} with {salt+pepper+spice}. Cook//Cook {the salty}] in a lightly oiled frying pan over a medium-high heat for {time}, [{?minced}breaking up any lumps//turning now and then], until browned[{?mushroom} and tender//{?falafel+tofu} and crisp//{!halloumi} and cooked through]."
   warm: "Warm {the tortilla} in a dry frying pan for a few seconds on each side, until pliable.[ Spread with {the spread}.]"
-  fill: "[Slice {the boiled}. ]Arrange {the filling+veg+allium+cheese+leaves} down the middle, leaving the edges clear.[{!seared+minced+seafood} Season lightly with {salt+pepper+spice}.]"
+  fill: "[Roughly mash {the pulses} with a fork. ][Slice {the boiled}. ]Arrange {the filling+veg+allium+cheese+leaves} down the middle, leaving the edges clear.[{!seared+minced+seafood} Season lightly with {salt+pepper+spice}.]"
   roll: "Fold in the sides, roll up tightly and cut in half on the diagonal."
   tips: "{?seared+minced+seafood+salty}For a packed lunch, let the filling cool first and keep anything juicy in the very middle."
 es:
   title: "Wraps de {filling.sg} con {veg}"
   fry: "[Sazona {el seared+minced+seafood} con {salt+pepper+spice}. Cocina//Cocina {el salty}] {time} a fuego medio-alto en una sartén apenas engrasada, [{?minced}deshaciendo los grumos//volteando de vez en cuando], hasta que todo esté dorado[{!halloumi} y bien hecho]."
   warm: "Calienta {el tortilla} en una sartén seca unos segundos por lado para que {tortilla=se ablande/ablanden}.[ Unta con {el spread}.]"
-  fill: "[Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese+leaves} por el centro, sin llegar a los bordes.[{!seared+minced+seafood} Sazona con {salt+pepper+spice}.]"
+  fill: "[Aplasta un poco {el pulses} con un tenedor. ][Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese+leaves} por el centro, sin llegar a los bordes.[{!seared+minced+seafood} Sazona con {salt+pepper+spice}.]"
   roll: "Dobla los lados hacia dentro, enrolla apretando y corta por la mitad en diagonal."
   tips: "{?seared+minced+seafood+salty}Si son para llevar, deja enfriar el relleno y pon lo más jugoso en el centro."
 pt:
   title: "Wraps de {filling.sg} com {veg.sg}"
   fry: "[Tempere {o seared+minced+seafood} com {salt+pepper+spice}. Frite//Frite {o salty}] em uma frigideira untada por {time} em fogo médio-alto, [{?minced}desfazendo os grumos//virando de vez em quando], até dourar[{!halloumi} e cozinhar por dentro]."
   warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado, para amaciar.[ Espalhe {o spread}.]"
-  fill: "[Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese+leaves} no centro, deixando as bordas livres.[{!seared+minced+seafood} Tempere com {salt+pepper+spice}.]"
+  fill: "[Amasse um pouco {o pulses} com um garfo. ][Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese+leaves} no centro, deixando as bordas livres.[{!seared+minced+seafood} Tempere com {salt+pepper+spice}.]"
   roll: "Dobre as laterais, enrole com firmeza e corte ao meio na diagonal."
   tips: "{?seared+minced+seafood+salty}Se for levar na marmita, espere o recheio esfriar e ponha o que solta líquido bem no meio."
 fr:
   title: "Wraps {au filling+veg}"
   fry: "[Assaisonnez {le seared+minced+seafood} {de salt+pepper+spice}. Faites dorer//Faites dorer {le salty}] {time} à feu assez vif dans une poêle légèrement huilée, [{?minced}en émiettant à la spatule//en retournant de temps en temps][{!halloumi}, jusqu'à cuisson à cœur]."
   warm: "Assouplissez {le tortilla} à sec dans une poêle, quelques secondes par face.[ Tartinez {de spread}.]"
-  fill: "[Coupez {le boiled} en rondelles. ]Disposez {le filling+veg+allium+cheese+leaves} au centre, sans aller jusqu'aux bords.[{!seared+minced+seafood} Assaisonnez {de salt+pepper+spice}.]"
+  fill: "[Écrasez grossièrement {le pulses} à la fourchette. ][Coupez {le boiled} en rondelles. ]Disposez {le filling+veg+allium+cheese+leaves} au centre, sans aller jusqu'aux bords.[{!seared+minced+seafood} Assaisonnez {de salt+pepper+spice}.]"
   roll: "Rabattez les côtés, roulez bien serré et coupez en deux en biais."
   tips: "{?seared+minced+seafood+salty}Pour les emporter, laissez refroidir la garniture et placez ce qui est juteux bien au centre."
 de:
   title: "Wraps mit {filling+veg}"
   fry: "[{Den seared+minced+seafood} mit {salt+pepper+spice} würzen und//{Den salty}] in einer leicht geölten Pfanne bei kräftiger Hitze {time} [{?minced}krümelig//rundum goldbraun] braten[{!halloumi}, bis alles gar ist]."
   warm: "{Den tortilla} in einer trockenen Pfanne je Seite einige Sekunden erwärmen.[ Mit {dem spread} bestreichen.]"
-  fill: "[{Den boiled} in Scheiben schneiden. ]{Den filling+veg+allium+cheese+leaves} mittig darauf verteilen, den Rand frei lassen.[{!seared+minced+seafood} Mit {salt+pepper+spice} würzen.]"
+  fill: "[{Den pulses} mit der Gabel grob zerdrücken. ][{Den boiled} in Scheiben schneiden. ]{Den filling+veg+allium+cheese+leaves} mittig darauf verteilen, den Rand frei lassen.[{!seared+minced+seafood} Mit {salt+pepper+spice} würzen.]"
   roll: "Die Seiten einschlagen, fest aufrollen und schräg halbieren."
   tips: "{?seared+minced+seafood+salty}Zum Mitnehmen die Füllung erst abkühlen lassen und Saftiges ganz in die Mitte legen."
 it:
   title: "Wrap con {filling+veg}"
   fry: "[Condite {il seared+minced+seafood} con {salt+pepper+spice}. Rosolate//Rosolate {il salty}] in una padella appena unta per {time} a fuoco vivace, [{?minced}sgranando con un cucchiaio//girando ogni tanto][{!halloumi}, fino a cottura completa]."
   warm: "Ammorbidite {il tortilla} in una padella asciutta, pochi secondi per lato.[ Spalmate con {il spread}.]"
-  fill: "[Affettate {il boiled}. ]Disponete {il filling+veg+allium+cheese+leaves} al centro, lasciando liberi i bordi.[{!seared+minced+seafood} Condite con {salt+pepper+spice}.]"
+  fill: "[Schiacciate un po' {il pulses} con la forchetta. ][Affettate {il boiled}. ]Disponete {il filling+veg+allium+cheese+leaves} al centro, lasciando liberi i bordi.[{!seared+minced+seafood} Condite con {salt+pepper+spice}.]"
   roll: "Ripiegate i lati, arrotolate ben stretto e dividete a metà in diagonale."
   tips: "{?seared+minced+seafood+salty}Se li portate con voi, fate raffreddare il ripieno e mettete al centro ciò che è più succoso."
 pt-PT:
