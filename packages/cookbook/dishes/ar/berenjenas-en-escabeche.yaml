@@ -20,6 +20,8 @@ en:
   simmer: "Bring {the vinegar+water+bay-leaf} to the boil, add the slices in batches and simmer for {time}, until translucent but still firm. Drain and cool."
   pack: "Layer in a clean jar with {the garlic+oregano+chilli-flakes}, cover with {the oil} and refrigerate for {time}."
   tips: "This pickle cannot be stored at room temperature: keep it in the fridge and eat it within four days."
+en-US:
+  title: "Argentine pickled {eggplant.sg}"
 es:
   title: Berenjenas en escabeche
   drain: "Pon {el eggplant} con {el salt} en un colador, con un peso encima, durante {time}. Enjuaga las rodajas y exprímelas."

@@ -10,7 +10,7 @@ items:
   bell: red-pepper 0.5, optional, diced-small
   milk: 250 ml
   paprika: 2 tsp, minor
-  cheese: cremoso-cheese or cheese 150 g, optional, cubed
+  cheese: cremoso-cheese or mozzarella or cheese 150 g, optional, cubed
   basil: 6 leaf, optional
   oil: 3 tbsp
   salt: 1 tsp

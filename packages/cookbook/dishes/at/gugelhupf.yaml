@@ -10,7 +10,7 @@ items:
   sugar: 200 g
   egg: 4, core
   flour: or gluten-free-flour 350 g, core
-  baking: baking-powder 3 tsp
+  baking: baking-powder 1 tbsp
   milk: 125 ml
   raisin: 100 g, optional
   zest: lemon-zest 2 tsp, minor

@@ -5,7 +5,7 @@ serves: 2
 prep: 3
 aka: [Kaiserschmarrn, Kaiserschmarren]
 items:
-  egg: 4, core, separated
+  egg: 4, core
   flour: 125 g, core
   milk: 200 ml
   sugar: 50 g

@@ -11,7 +11,7 @@ items:
   semolina: 50 g
   egg: 1
   butter: 50 g, softened
-  fat: butter 60 g, for-frying
+  fat: butter 60 g, for-topping
   crumbs: breadcrumbs 100 g
   sugar: 50 g
   salt: 1 pinch
@@ -44,10 +44,10 @@ pt-PT:
 fr:
   title: Knödel aux abricots
   aka: [quenelles aux abricots]
-  dough: "Travaillez {le quark+butter+egg+flour+semolina+salt} en une pâte souple."
+  dough: "Travaillez {le quark+butter+egg+flour+semolina+salt} jusqu'à obtenir une pâte souple."
   wrap: "Fendez {le apricot} juste assez pour retirer le noyau. Enveloppez chaque fruit d'une fine couche de pâte, bien soudée."
   poach: "Pochez les boules {time} à l'eau frémissante, jusqu'à ce qu'elles flottent."
-  toast: "Faites dorer {le crumbs+sugar} {time} dans {le fat} de cuisson et roulez-y les boules égouttées."
+  toast: "Faites dorer {le crumbs+sugar} {time} dans {le fat} {fat=prévu} pour la cuisson, puis roulez-y les boules égouttées."
   tips: "Si les fruits sont acides, remplacez le noyau par un morceau {de sugar}."
 de:
   title: Marillenknödel

@@ -10,7 +10,7 @@ items:
   chocolate: dark-chocolate 130 g, core, melted
   butter: 130 g, softened
   sugar: 200 g
-  egg: 6, core, separated
+  egg: 6, core
   flour: or gluten-free-flour 130 g
   jam: apricot-jam 250 g, core
   glaze: dark-chocolate 150 g, for-icing
@@ -50,10 +50,10 @@ pt-PT:
 fr:
   title: Sachertorte
   aka: [gâteau Sacher]
-  batter: "Battez {le butter} avec la moitié {du sugar}, puis ajoutez {le chocolate} {chocolate=fondu} et les jaunes {du egg}. Montez les blancs avec l'autre moitié et incorporez-les avec {le flour}."
-  bake: "Cuisez {time} dans un moule chemisé de {pan 24}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir à l'envers {time2}."
-  fill: "Coupez le gâteau en deux disques. Chauffez et tamisez {le jam}, fourrez-en le gâteau et nappez-le, puis laissez sécher {time}."
-  ice: "Faites bouillir {le syrup+water} {time}, laissez tiédir et mêlez peu à peu {au glaze}, jusqu'à ce que le glaçage brille. Versez d'un coup, lissez le tour et laissez prendre {time2}."
+  batter: "Battez {le butter} avec la moitié {du sugar}, puis ajoutez {le chocolate} {chocolate=fondu} et les jaunes {de egg}. Montez les blancs en neige avec le reste {du sugar} et incorporez-les à la pâte avec {le flour}."
+  bake: "Versez la pâte dans un moule chemisé de {pan 24} et faites-la cuire {time}, jusqu'à ce que la lame d'un couteau en ressorte sèche. Retournez le gâteau et laissez-le refroidir {time2}."
+  fill: "Coupez le gâteau en deux disques. Faites chauffer {le jam} et {jam=passez-le} au tamis. Fourrez-en le gâteau, nappez-en le dessus et les côtés, puis laissez sécher {time}."
+  ice: "Faites bouillir {le syrup+water} {time}. Laissez tiédir ce sirop et incorporez-le peu à peu {au glaze}, jusqu'à obtenir un glaçage brillant. Versez-le d'un coup sur le gâteau, lissez les côtés et laissez prendre {time2}."
   serve: "Avec {du whipped-cream} sans sucre."
 de:
   title: Sachertorte

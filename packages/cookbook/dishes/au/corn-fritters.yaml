@@ -20,7 +20,7 @@ en:
   mix: "Whisk {the flour+baking-powder+salt+egg+milk} to a thick batter and fold in {the corn+spring-onion+cilantro}."
   fry: "Heat {the oil} over a medium heat, drop in heaped spoonfuls and flatten a little. Fry in batches for {time} a side, until golden and firm."
   tips: "Dry the kernels well, or they spit."
-  serve: "With {avocado} and {sweet-chilli-sauce}."
+  serve: "With {avocado.sg} and {sweet-chilli-sauce}."
 es:
   title: "Tortitas australianas de {sweetcorn}"
   mix: "Bate {el flour+baking-powder+salt+egg+milk} hasta tener una masa espesa e incorpora {el corn+spring-onion+cilantro}."
@@ -40,23 +40,23 @@ pt-PT:
 fr:
   title: Galettes de maïs australiennes
   aka: [beignets de maïs]
-  mix: "Fouettez {le flour+baking-powder+salt+egg+milk} en une pâte épaisse et incorporez {le corn+spring-onion+cilantro}."
-  fry: "Chauffez {le oil} à feu moyen, déposez de grosses cuillerées et aplatissez-les un peu. Faites dorer par fournées, {time} par face."
-  tips: "Séchez bien les grains pour éviter les projections."
-  serve: "Avec {du avocado} et {du sweet-chilli-sauce}."
+  mix: "Fouettez {le flour+baking-powder+salt+egg+milk} jusqu'à obtenir une pâte épaisse, puis incorporez {le corn+spring-onion+cilantro}."
+  fry: "Faites chauffer {le oil} à feu moyen dans une poêle, déposez-y de grosses cuillerées de pâte et aplatissez-les un peu. Faites dorer les galettes {time} de chaque côté, en plusieurs fois."
+  tips: "Séchez bien {le corn} pour éviter les projections d'huile."
+  serve: "Avec {du avocado.sg} et {du sweet-chilli-sauce}."
 de:
   title: "Australische Maispuffer"
   aka: [Maispuffer]
   mix: "{Den flour+baking-powder+salt+egg+milk} zu einem dicken Teig rühren und {den corn+spring-onion+cilantro} unterheben."
   fry: "{Den oil} in einer Pfanne auf mittlerer Stufe erhitzen. Pro Puffer einen gehäuften Löffel Teig hineinsetzen und etwas flach drücken. Portionsweise pro Seite {time} goldbraun braten."
   tips: "{Den corn} gut trocken tupfen, sonst spritzt es beim Braten."
-  serve: "Dazu {avocado} und {sweet-chilli-sauce}."
+  serve: "Dazu {avocado.sg} und {sweet-chilli-sauce}."
 it:
   title: Frittelle australiane di mais
   mix: "Sbattete {il flour+baking-powder+salt+egg+milk} fino a ottenere una pastella densa e incorporate {il corn+spring-onion+cilantro}."
   fry: "Scaldate {il oil} a fuoco medio, versate la pastella a cucchiaiate colme e appiattitela un poco. Dorate le frittelle a più riprese, {time} per lato."
   tips: "Asciugate bene {il corn} per evitare schizzi."
-  serve: "Con {avocado} e {sweet-chilli-sauce}."
+  serve: "Con {avocado.sg} e {sweet-chilli-sauce}."
 variants:
   vegan:
     items: { egg: chickpea-flour 40 g, milk: plant-milk 180 ml }

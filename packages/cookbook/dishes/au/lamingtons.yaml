@@ -10,7 +10,7 @@ items:
   sugar: 180 g
   egg: 3
   flour: or gluten-free-flour 240 g, core
-  baking-powder: 3 tsp, minor
+  baking-powder: 1 tbsp, minor
   milk: 125 ml
   icing: icing-sugar 400 g
   cocoa: 40 g, core

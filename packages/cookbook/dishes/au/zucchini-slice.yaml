@@ -12,7 +12,7 @@ items:
   oil: 60 ml
   onion: 1, chopped-fine
   bacon: 150 g, optional, diced
-  cheese: cheddar or cheese 120 g, grated
+  cheese: cheddar or gouda or cheese 120 g, grated
   salt: 0.5 tsp
 steps: { heat-oven: 180C, mix: 6, bake: 35-40 + 10 }
 en:

@@ -33,7 +33,7 @@ pt:
   knead: "Amasse {o meat+garlic+water+soda+paprika+salt+pepper} por {time}, até a mistura ficar homogênea."
   shape: "Com as mãos molhadas, molde rolinhos de {8 cm} por {2 cm} e pincele com {o oil}."
   grill: "Grelhe por {time} em fogo médio-alto, virando sempre, até cozinharem por completo. Sirva com {o onion}."
-  serve: "Com {pitta} e {ajvar}."
+  serve: "Com {pitta.sg} e {ajvar}."
 pt-PT:
   shape: "Com as mãos molhadas, molde rolinhos de {8 cm} por {2 cm} e pincele-os com {o oil}."
   grill: "Grelhe-os durante {time} em lume médio-forte, virando-os com frequência, até ficarem bem passados. Sirva-os com {o onion}."
@@ -48,7 +48,7 @@ de:
   knead: "{Den meat+garlic+water+soda+paprika+salt+pepper} {time} kneten, bis die Masse klebt."
   shape: "Mit nassen Händen {8 cm} lange, {2 cm} dicke Röllchen formen und mit {dem oil} bepinseln."
   grill: "Auf dem Grill oder in der Pfanne bei kräftiger Hitze {time} rundum bräunen und durchgaren. Mit {dem onion} servieren."
-  serve: "Mit {pitta} und {ajvar}."
+  serve: "Mit {pitta.sg} und {ajvar}."
 it:
   title: Ćevapčići
   knead: "Impastate {il meat+garlic+water+soda+paprika+salt+pepper} per {time}, finché il composto lega."

@@ -25,6 +25,8 @@ en:
   sauce: "Brown {the onion} in the pan, then stir in {the vinegar+beer+syrup+raisin} with a little water."
   simmer: "Return the meatballs to the pan and simmer, half covered, for {time}, until they are cooked through and the sauce is glossy."
   tips: "Balance the sauce at the end: it should be both sweet and sharp."
+  serve: "With chips."
+en-US:
   serve: "With {fries}."
 es:
   title: "Albóndigas de Lieja"
@@ -50,8 +52,8 @@ pt-PT:
 fr:
   title: "Boulets à la liégeoise"
   aka: [boulets, boulets frites]
-  shape: "Trempez {le bread} dans {le milk} et malaxez avec {le meat+egg+salt}. Formez deux gros boulets par personne et roulez-les dans {le flour}."
-  brown: "Faites-les dorer dans {le butter} à feu moyen et réservez."
+  shape: "Faites tremper {le bread} dans {le milk}, puis {bread=malaxez-le} avec {le meat+egg+salt}. Formez deux gros boulets par personne et roulez-les dans {le flour}."
+  brown: "Dans une cocotte, faites-les dorer dans {le butter} à feu moyen, puis réservez-les."
   sauce: "Faites brunir {le onion} dans la cocotte, puis ajoutez {le vinegar+beer+syrup+raisin} avec un verre d'eau."
   simmer: "Remettez les boulets et laissez mijoter {time} à demi couvert, jusqu'à ce qu'ils soient cuits à cœur et la sauce brillante."
   tips: "Goûtez la sauce à la fin : elle doit être aigre-douce."

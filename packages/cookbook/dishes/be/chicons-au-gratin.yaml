@@ -6,7 +6,7 @@ aka: [chicons au gratin, witloof in de oven]
 items:
   endive: belgian-endive 8, core, trimmed
   ham: 8 slice, core
-  cheese: emmental or cheese 150 g, grated
+  cheese: emmental or gouda or cheese 150 g, grated
   butter: 60 g, minor
   flour: or gluten-free-flour 40 g, minor
   milk: 500 ml

@@ -22,6 +22,8 @@ en:
   coat: "Pound {the meat} until {1 cm} thick and season with the rest of {the salt}. Coat in {the flour}, then {the egg}, then {the crumbs}."
   fry: "Fry in batches in the rest of {the oil} over a medium-high heat for {time} a side, until golden and cooked through. Drain."
   bake: "Lay in an ovenproof dish on a little of the sauce. Top with the remaining sauce, then {the cheese+oregano}, and bake for {time}, until bubbling."
+  serve: "With {rice} and chips."
+en-US:
   serve: "With {rice} and {fries}."
 es:
   title: Bife a la parmegiana

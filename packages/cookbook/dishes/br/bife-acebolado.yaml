@@ -19,6 +19,8 @@ en:
   season: "Pat {the steak} dry and rub with {the garlic+salt+pepper}."
   sear: "Heat {the oil} in a heavy frying pan until very hot. Fry the meat in batches, without moving it, for {time} a side. Keep on a warm plate."
   onions: "Add {the onion+butter+vinegar}, plus a splash of water. Stir for {time}, scraping up the browned bits, until golden. Add the resting juices and spoon over the meat."
+  serve: "With {rice}, {beans} and chips."
+en-US:
   serve: "With {rice}, {beans} and {fries}."
 es:
   title: Bife acebolado
@@ -40,9 +42,9 @@ pt-PT:
   sear: "Aqueça bem {o oil} numa frigideira de fundo grosso. Frite a carne por partes, sem lhe mexer, durante {time} de cada lado. Reserve-a num prato quente."
 fr:
   title: Steak aux oignons à la brésilienne
-  season: "Épongez {le steak} et frottez avec {le garlic+salt+pepper}."
-  sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande en plusieurs fois, {time} par face, sans la bouger. Réservez au chaud."
-  onions: "Ajoutez {le onion+butter+vinegar} ainsi qu'un filet d'eau. Faites dorer {time} en grattant les sucs. Ajoutez le jus rendu au repos et versez sur la viande."
+  season: "Épongez {le steak} et {steak=frottez-le} avec {le garlic+salt+pepper}."
+  sear: "Faites bien chauffer {le oil} dans une poêle à fond épais. Saisissez la viande en plusieurs fois, {time} de chaque côté, sans la déplacer. Réservez-la au chaud."
+  onions: "Mettez {le onion+butter+vinegar} dans la poêle avec un filet d'eau. Faites dorer {time} en grattant les sucs. Ajoutez le jus rendu par la viande, puis versez le tout sur les steaks."
   serve: "Avec {du rice}, {du beans} et {du fries}."
 de:
   title: Brasilianisches Zwiebelsteak

@@ -2,6 +2,7 @@ home: [BR]
 family: cake
 classic: true
 serves: 12
+least: 8
 prep: 5
 aka: [bolo de fubá]
 items:

@@ -1,6 +1,7 @@
 home: [BR]
 family: cake
 serves: 12
+least: 8
 prep: 5
 aka: [bolo de milho, bolo de milho verde, bolo de milho de liquidificador]
 items:

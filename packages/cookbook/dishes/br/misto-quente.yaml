@@ -7,7 +7,7 @@ aka: [misto quente, tosta mista, sándwich mixto]
 items:
   bread: sandwich-bread 4 slice, core
   ham: 4 slice, core
-  cheese: mozzarella or cheese 100 g, core, sliced-thin
+  cheese: mozzarella or gouda or cheese 100 g, core, sliced-thin
   butter: 20 g, minor, softened
 steps: { build: 2, toast: 3 + 3 }
 en:
@@ -30,9 +30,9 @@ pt:
 fr:
   title: "Misto quente"
   aka: [sandwich grillé jambon-fromage]
-  build: "Garnissez {le bread} avec {le ham+cheese} et étalez {le butter} à l'extérieur."
-  toast: "Faites dorer à la poêle {time} par face à feu moyen-doux, en pressant."
-  tips: "Un couvercle aide le cœur à fondre."
+  build: "Garnissez la moitié des tranches {de bread} avec {le ham+cheese}, refermez les sandwichs et étalez {le butter} sur leurs faces extérieures."
+  toast: "Faites dorer les sandwichs à la poêle à feu moyen-doux, {time} de chaque côté, en appuyant dessus."
+  tips: "Couvrez la poêle pour aider {le cheese} à fondre."
 de:
   title: "Schinken-Käse-Toast"
   build: "Die Hälfte der Brotscheiben mit {dem ham+cheese} belegen und mit dem Rest {vom bread} bedecken. Die Toasts außen mit {dem butter} bestreichen."

@@ -51,9 +51,9 @@ pt-PT:
 fr:
   title: Stroganoff de poulet brésilien
   aka: [poulet stroganoff, stroganoff brésilien]
-  brown: "Assaisonnez {le meat} avec {le salt} et faites dorer {time} à feu vif dans {le oil}, en deux fois. Réservez."
+  brown: "Assaisonnez {le meat} avec {le salt}. Dans une sauteuse, {meat=faites-le} dorer {time} à feu vif dans {le oil}, en deux fois, puis {meat=réservez-le}."
   soften: "Dans la même sauteuse, faites revenir {le onion+garlic+mushroom} {time} à feu moyen."
-  simmer: "Ajoutez {le meat+ketchup+mustard} ainsi qu'un filet d'eau. Laissez mijoter {time}, jusqu'à cuisson à cœur."
+  simmer: "Ajoutez {le meat+ketchup+mustard}, ainsi qu'un filet d'eau. Laissez mijoter {time}, jusqu'à ce que {le meat} {meat=soit cuit} à cœur."
   finish: "Baissez le feu, incorporez {le cream} et chauffez {time} sans faire bouillir.[ Servez avec {le sticks}.]"
   tips: "Dans une sauteuse trop pleine, rien ne dore et la sauce reste liquide."
   serve: "Avec {du rice}."
@@ -79,7 +79,7 @@ variants:
   beef:
     aka: [strogonoff de carne, estrogonofe de carne]
     items:
-      meat: rump-steak or beef-fillet 600 g, core, strips
+      meat: beef-steak or beef-fillet 600 g, core, strips
     en:
       title: Brazilian beef stroganoff
     es:

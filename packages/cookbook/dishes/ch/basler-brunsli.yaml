@@ -47,6 +47,8 @@ de:
   cut: "Den Teig zwischen Backpapier {1 cm} dick ausrollen und Plätzchen ausstechen. Auf Blechen mit Backpapier {time2} trocknen lassen."
   bake: "Die Brunsli nur {time} backen, damit sie innen feucht bleiben, und auf dem Blech auskühlen lassen."
   tips: "Die Förmchen in Zucker tauchen, dann klebt nichts."
+de-CH:
+  cut: "Den Teig zwischen Backpapier {1 cm} dick ausrollen und Guetzli ausstechen. Auf Blechen mit Backpapier {time2} trocknen lassen."
 it:
   title: "Brunsli di Basilea"
   aka: [bruni di Basilea]

@@ -48,6 +48,8 @@ de:
   cut: "Den Teig {7 mm} dick ausrollen, Plätzchen ausstechen und auf mit Backpapier belegte Bleche legen. Kurz kühlen und mit {dem yolk} bestreichen."
   bake: "{time} goldgelb backen und auf einem Gitter auskühlen lassen."
   tips: "Den Teig portionsweise ausrollen und den Rest kühl halten."
+de-CH:
+  cut: "Den Teig {7 mm} dick ausrollen, Guetzli ausstechen und auf mit Backpapier belegte Bleche legen. Kurz kühlen und mit {dem yolk} bestreichen."
 it:
   title: "Milanesini di Natale"
   aka: [milanesini]

@@ -8,7 +8,7 @@ prep: 25
 aka: [humitas, humitas chilenas, humitas en chala]
 items:
   corn: corn-cob 10, core
-  husk: corn-husk 24
+  husk: fresh-corn-husk or corn-husk 24
   onion: 1, chopped-fine
   basil: 12 leaf
   fat: lard or oil 60 g
@@ -45,10 +45,10 @@ pt-PT:
 fr:
   title: "Humitas chiliennes"
   fry: "Faites fondre {le onion} {time} dans {le fat} et ajoutez {le paprika}. Ébouillantez {le husk} pour les assouplir."
-  grind: "Égrenez {le corn} et mixez les grains avec {le basil} en une pâte épaisse. Mélangez avec l'oignon et {le salt}."
-  wrap: "Superposez les enveloppes par deux, garnissez, repliez côtés et pointes, puis ficelez au milieu."
-  boil: "Cuisez les humitas {time} à l'eau bouillante salée, jusqu'à ce qu'elles soient fermes, et égouttez."
-  tips: "Des grains mûrs et farineux prennent mieux ; épaississez au besoin avec {du polenta}."
+  grind: "Égrenez {le corn} et mixez les grains avec {le basil} pour obtenir une pâte épaisse. Incorporez-y l'oignon et {le salt}."
+  wrap: "Superposez {le husk} deux par deux et déposez de la pâte au centre. Repliez les côtés, puis les pointes, et ficelez chaque paquet en son milieu."
+  boil: "Faites cuire les humitas {time} à l'eau bouillante salée, jusqu'à ce qu'elles soient fermes, puis égouttez-les."
+  tips: "La pâte prend mieux avec des grains mûrs et farineux. Si elle est trop liquide, épaississez-la avec {du polenta}."
 de:
   title: "Chilenische Humitas"
   fry: "{Den onion} {im fat} {time} dünsten und {den paprika} einrühren. {Den husk} mit kochendem Wasser überbrühen."

@@ -11,7 +11,7 @@ items:
   honey: 80 g
   egg: 3
   milk: 150 ml
-  powder: baking-powder 3 tsp, minor
+  powder: baking-powder 1 tbsp, minor
   spice: mixed-spice or cinnamon 3 tsp, minor
   fruit: candied-fruit 150 g, core
   raisin: 120 g

@@ -76,4 +76,4 @@ variants:
     pt: { title: "Pastel de choclo com {mushroom.pl}" }
     fr: { title: "Pastel de choclo {au mushroom.pl}" }
     de: { title: "Pastel de choclo mit {mushroom.pl}" }
-    it: { title: "Pastel de choclo {al mushroom.pl}" }
+    it: { title: "Pastel de choclo ai funghi" }

@@ -21,6 +21,8 @@ en:
   simmer: "Add {the passata+ketchup+sugar+vinegar}, simmer for {time} until thick and blend until smooth."
   fry: "Meanwhile fry {the sausage} in the remaining oil over a medium heat for {time}, until browned and cooked through."
   dish: "Slice thickly, cover with the sauce and dust with the rest of {the curry}."
+  serve: "With chips."
+en-US:
   serve: "With {fries}."
 es:
   title: Currywurst

@@ -41,7 +41,7 @@ fr:
   finish: "Servez la sauce bien froide[, avec {le egg} {egg=coupé} en deux]."
   serve: "Avec {du potato.pl} à l'eau."
 de:
-  title: Frankfurter Grüne Soße
+  title: Frankfurter Grüne Sauce
   aka: [Grüne Sauce]
   blend: "{Den parsley+chives+chervil+sorrel+cress} hacken und mit {dem yogurt} kurz pürieren."
   stir: "{Den cream+mustard+vinegar} von Hand unterrühren, mit {salt} abschmecken und {time} kalt stellen."

@@ -10,7 +10,7 @@ items:
   sugar: 360 g
   egg: 4, core
   flour: 275 g, core
-  powder: baking-powder 3 tsp, minor
+  powder: baking-powder 1 tbsp, minor
   milk: 500 ml
   custard: custard-powder or cornstarch 40 g
   nuts: hazelnut or almond 150 g, chopped

@@ -54,6 +54,10 @@ de:
   shape: "{Den roll} gut ausdrücken und mit {dem meat+onion+egg+mustard+marjoram+salt+pepper} verkneten, bis die Masse bindet. Mit nassen Händen {2 cm} dicke Frikadellen formen."
   fry: "Im übrigen Öl bei mittlerer Hitze {time} braten, wenden und weitere {time2} braten, bis sie durchgegart und innen nicht mehr rosa sind."
   tips: "Die Frikadellen erst wenden, wenn sich eine Kruste gebildet hat, dann zerfallen sie nicht."
+de-AT:
+  title: "Faschierte Laibchen"
+  shape: "{Den roll} gut ausdrücken und mit {dem meat+onion+egg+mustard+marjoram+salt+pepper} verkneten, bis die Masse bindet. Mit nassen Händen {2 cm} dicke Laibchen formen."
+  tips: "Die Laibchen erst wenden, wenn sich eine Kruste gebildet hat, dann zerfallen sie nicht."
 it:
   title: Frikadellen
   aka: [polpette tedesche]

@@ -7,7 +7,7 @@ difficulty: medium
 prep: 20
 aka: [Gänsebraten, Weihnachtsgans, Martinsgans]
 items:
-  goose: 4.5 kg, core, patted-dry
+  goose: 1, core, patted-dry
   apple: 3, wedges
   onion: 3, wedges
   marjoram: 2 tsp, minor, dried

@@ -23,6 +23,8 @@ en:
   brown: "Brown {the mushroom+onion} in the remaining oil over a high heat for {time}.[ Stir in {the paste}.]"
   sauce: "Add {the stock+cream}, scrape up the browned bits and boil for {time}, until the sauce coats a spoon."
   finish: "Warm the meat and its juices in the sauce.[ Scatter with {the parsley}.]"
+  serve: "With {spaetzle} or chips."
+en-US:
   serve: "With {spaetzle} or {fries}."
 es:
   title: Jägerschnitzel

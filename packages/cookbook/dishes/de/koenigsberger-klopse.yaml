@@ -9,7 +9,7 @@ items:
   roll: bread-roll 1, stale
   onion: 1, grated
   egg: 1
-  anchovy: 15 g, optional, chopped-fine
+  anchovy: 4, optional, chopped-fine
   stock: 1 l
   butter: 40 g
   flour: 40 g
@@ -49,11 +49,11 @@ pt-PT:
 fr:
   title: Boulettes de Königsberg
   aka: [boulettes sauce aux câpres]
-  shape: "Trempez {le roll} dans l'eau et essorez. Malaxez avec {le meat+onion+egg+anchovy+salt} et formez des boules de {5 cm}."
-  poach: "Pochez-les {time} dans {le stock} à peine frémissant, jusqu'à cuisson à cœur. Réservez."
-  sauce: "Faites un roux blanc avec {le butter+flour}, délayez avec une bonne moitié du bouillon et laissez frémir {time}."
+  shape: "Faites tremper {le roll} dans de l'eau, puis {roll=essorez-le}. {roll=Malaxez-le} avec {le meat+onion+egg+anchovy+salt}, puis formez des boulettes de {5 cm}."
+  poach: "Pochez-les {time} dans {le stock} à peine frémissant, jusqu'à ce qu'elles soient cuites à cœur. Égouttez-les et réservez-les."
+  sauce: "Préparez un roux blanc avec {le butter+flour}, délayez-le avec une bonne moitié du bouillon et laissez frémir {time}."
   finish: "Ajoutez {le cream+caper+lemon} et réchauffez les boulettes dans la sauce."
-  tips: "Une cuillerée du jus du bocal relève la sauce."
+  tips: "Pour relever la sauce, ajoutez une cuillerée du jus du bocal {de caper}."
 de:
   title: Königsberger Klopse
   aka: [Kochklopse, Kapernklopse]

@@ -1,6 +1,7 @@
 home: [DE, AT, CH]
 family: cake
 serves: 12
+least: 8
 prep: 5
 aka: [Marmorkuchen, Marmorgugelhupf]
 items:
@@ -8,7 +9,7 @@ items:
   sugar: 220 g
   egg: 5, core
   flour: or gluten-free-flour 375 g, core
-  powder: baking-powder 3 tsp, minor
+  powder: baking-powder 1 tbsp, minor
   milk: 150 ml
   cocoa: 30 g, core
   vanilla: 1 tsp, optional

@@ -56,6 +56,9 @@ de:
   repeat: "Den übrigen Teig ebenso ausbacken und die fertigen Pfannkuchen zugedeckt warm halten."
   tips: "Ein Schuss {sparkling-water} macht den Teig lockerer."
   serve: "Mit {apple-sauce} oder mit {cinnamon} und {sugar}."
+de-AT:
+  title: "Deutsche Palatschinken"
+  repeat: "Den übrigen Teig ebenso ausbacken und die fertigen Palatschinken zugedeckt warm halten."
 it:
   title: Pfannkuchen
   aka: [crespelle tedesche]

@@ -22,6 +22,8 @@ en:
   fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Fry half of the schnitzels for {time}, turn and fry for {time2}, until golden and cooked through."
   finish: "Drain on kitchen paper and fry the remaining schnitzels in the same way.[ Serve with {the lemon}.]"
   tips: "Do not press the coating on, and rock the pan as you fry so that the hot fat washes over the schnitzels."
+  serve: "With fried {potato.pl} or chips."
+en-US:
   serve: "With fried {potato.pl} or {fries}."
 es:
   title: Schnitzel de cerdo

@@ -10,9 +10,9 @@ items:
   sugar: 50 g, for-dough
   butter: 50 g, softened
   salt: 1 pinch
-  top: flour 300 g, for-topping
-  fat: butter 200 g, core, for-topping
-  sweet: sugar 150 g, for-topping
+  top: flour 300 g, for-crumble
+  fat: butter 200 g, core, for-crumble
+  sweet: sugar 150 g, for-crumble
   cinnamon: 0.5 tsp, optional
 steps: { knead: 8, rise: 45, crumbs: 5, spread: 5 + 15, heat-oven: 180C, bake: 25-30 }
 en:

@@ -5,7 +5,7 @@ serves: 4
 prep: 1
 aka: [Weißwurst, Weisswurst]
 items:
-  wurst: weisswurst 600 g, core
+  wurst: weisswurst 8, core
   mustard: sweet-mustard 4 tbsp
   pretzel: 4
 steps: { boil: 8, steep: 12-15 }
@@ -26,8 +26,8 @@ pt-PT:
   steep: "Junte {o wurst}, tape e {wurst=deixe-o} na água durante {time}, até {wurst=ficar/ficarem} bem {wurst=quente/quentes} por dentro; a água não deve voltar a ferver, senão a pele rebenta. {wurst=Corte-o} ao comprido, retire a pele e {wurst=sirva-o} com {o mustard+pretzel}."
 fr:
   title: Weisswurst et bretzels
-  boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez du feu et attendez qu'elle ne bouille plus."
-  steep: "Plongez-y {le wurst}, couvrez et laissez chauffer à cœur {time} : l'ébullition ferait éclater la peau. Fendez, pelez et servez avec {le mustard+pretzel}."
+  boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez-la du feu et attendez que l'eau ne bouille plus."
+  steep: "Plongez-y {le wurst}, couvrez et {wurst=laissez-le} chauffer à cœur pendant {time}, sans faire bouillir, sinon la peau éclaterait. {wurst=Fendez-le}, retirez la peau et servez avec {le mustard+pretzel}."
 de:
   title: Weißwurstfrühstück
   aka: [Weißwürste, Münchner Weißwurst]

@@ -10,7 +10,7 @@ items:
   egg: 1
   garlic: 2 clove, minor, chopped-fine
   parsley: 2 tbsp, optional, chopped
-  flour: or gluten-free-flour 3 tbsp, minor, for-coating
+  flour: or gluten-free-flour 3 tbsp, minor
   onion: 1, chopped
   carrot: 1, optional, diced-small
   wine: white-wine 120 ml, minor
@@ -24,6 +24,8 @@ en:
   brown: "Brown all over in {the oil} for {time}, then lift out."
   sauce: "Soften {the onion+carrot} in the same pan for {time}. Add {the wine}, boil for {time2}, pour in {the stock} and blend until smooth."
   simmer: "Return the meatballs to the pan and simmer, covered, for {time}, until cooked through."
+  serve: "With chips or {rice}."
+en-US:
   serve: "With {fries} or {rice}."
 es:
   title: Albóndigas en salsa española

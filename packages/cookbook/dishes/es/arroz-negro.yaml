@@ -11,7 +11,7 @@ items:
   garlic: 3 clove, minor, chopped-fine
   tomato: 2, grated
   rice: paella-rice 350 g, core
-  ink: squid-ink 16 g, core
+  ink: squid-ink 1 tbsp, core
   stock: fish-stock 1 l, hot
   salt: 0.5 tsp
 steps: { fry: 5 + 12, cook: 8 + 10, rest: 5 }
@@ -45,7 +45,7 @@ fr:
   fry: "Faites dorer {le cuttlefish} {time} dans {le oil}, dans une poêle à paella. Ajoutez {le onion+garlic+tomato} et laissez compoter {time2}."
   cook: "Nacrez {le rice}, puis versez {le stock} avec {le ink+salt}. Cuisez {time} à feu vif et {time2} à feu doux, sans remuer."
   rest: "Couvrez d'un torchon et laissez reposer {time} hors du feu."
-  tips: "La couleur masque le brûlé : fiez-vous à un léger crépitement."
+  tips: "La couleur noire empêche de voir si le fond brûle : fiez-vous à votre oreille, il doit seulement crépiter légèrement."
   serve: "Avec {du aioli}."
 de:
   title: "Arroz negro"

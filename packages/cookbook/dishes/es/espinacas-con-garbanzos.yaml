@@ -30,6 +30,8 @@ es:
   wilt: "Echa {el paprika} en el aceite tibio, añade enseguida {el spinach} y rehoga {time}."
   simmer: "Incorpora {el chickpea}, la mezcla del mortero y el resto del agua. Cocina {time}, hasta que el guiso quede ligado y jugoso."
   serve: "Con unas rebanadas de {bread} frito."
+es-AR:
+  title: "Espinacas con garbanzos a la sevillana"
 pt:
   title: Grão-de-bico com espinafre à sevilhana
   fry: "Doure {o garlic+bread} {no oil} por {time} e retire-os da panela."

@@ -16,8 +16,10 @@ en:
   roll: "Lay out {the pork}, overlapping the slices to make one thin rectangle per person. Arrange {the ham} along each and roll up tightly into a log about {3 cm} thick."
   coat: "Coat the rolls in {the flour}, then {the egg}, then {the crumbs}, sealing the ends."
   fry: "Fry the rolls for {time}, turning them, until they are golden and the outer layer of meat is cooked through and no longer pink. Drain and slice at an angle."
-  serve: "With {fries} and {mayonnaise}."
+  serve: "With chips and {mayonnaise}."
   tips: "Chilling the coated rolls for half an hour keeps them from opening."
+en-US:
+  serve: "With {fries} and {mayonnaise}."
 es:
   title: Flamenquín cordobés
   roll: "Extiende {el pork}, {pork=superponiéndolo} un poco, para formar un rectángulo fino por persona. Reparte {el ham} a lo largo y enrolla la carne bien apretada, formando rollos de unos {3 cm} de grosor."

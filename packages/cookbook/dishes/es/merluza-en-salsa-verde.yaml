@@ -30,7 +30,7 @@ es:
   finish: "Añade el resto {del parsley} y mueve la cazuela en vaivén para ligar la salsa."
   tips: "No le quites la piel al pescado, porque da cuerpo a la salsa."
 pt:
-  title: Pescada em molho verde à basca
+  title: "{fish} em molho verde à basca"
   fry: "Refogue {o garlic} {no oil} por {time}, em uma panela larga, sem dourar. Junte {o flour} e mexa por {time2}."
   sauce: "Acrescente {o wine}, {o stock}[, {o pea}] e metade {do parsley}. Cozinhe por {time}, mexendo."
   poach: "Junte {o fish+clam+salt}, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até o peixe se separar em lascas.[ Descarte as conchas fechadas{?clam}.]"

@@ -7,7 +7,7 @@ aka: [croque-monsieur, croque]
 items:
   bread: sandwich-bread 4 slice, core
   ham: 2 slice, core
-  cheese: emmental or cheese 100 g, core, grated
+  cheese: emmental or gouda or cheese 100 g, core, grated
   butter: 15 g, minor
   flour: or gluten-free-flour 15 g, minor
   milk: 150 ml
@@ -38,9 +38,9 @@ pt-PT:
   tips: "Com um {egg.sg} estrelado por cima, a sanduíche transforma-se num croque madame."
 fr:
   title: Croque-monsieur
-  sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et ajoutez {du pepper}."
-  build: "Tartinez {le bread} avec la moitié de la sauce. Garnissez avec {le ham} et la moitié {du cheese}, refermez, puis couvrez du reste de sauce et de fromage."
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que le dessus soit gratiné."
+  sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis versez {le milk} peu à peu en fouettant. Laissez épaissir la béchamel et ajoutez {du pepper}."
+  build: "Tartinez {le bread} avec la moitié de la béchamel. Garnissez une tranche sur deux avec {le ham} et la moitié {du cheese}, refermez les croques, puis couvrez-les du reste de béchamel et de fromage."
+  bake: "Posez les croques sur une plaque tapissée de papier cuisson et enfournez-les pour {time}, jusqu'à ce que le dessus soit gratiné."
   tips: "Avec un {egg.sg} au plat dessus, c'est un croque-madame."
 de:
   title: Croque Monsieur

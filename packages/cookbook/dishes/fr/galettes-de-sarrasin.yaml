@@ -11,7 +11,7 @@ items:
   butter: 40 g, minor
   egg: 4, optional, for-filling
   ham: 4 slice, optional
-  cheese: emmental or cheese 120 g, optional, grated
+  cheese: emmental or gouda or cheese 120 g, optional, grated
 steps: { mix: 5, chill: 2h, cook: 20, fill: 12 }
 en:
   title: Breton buckwheat galettes
@@ -41,10 +41,10 @@ pt-PT:
 fr:
   title: Galettes de sarrasin
   aka: [galettes de blé noir, crêpes salées, crêpes au sarrasin]
-  mix: "Battez énergiquement {le flour+salt} avec la moitié {du water}, jusqu'à ce que la pâte fasse le ruban, puis délayez avec le reste."
-  cook: "Graissez une grande poêle très chaude avec un peu {de butter}. Étalez une louche de pâte, attendez que le bord se décolle et retournez la galette un instant. Recommencez."
-  fill: "Faites croustiller chaque galette dans le reste {du butter}[, en répartissant dessus {le egg+ham+cheese}, jusqu'à ce que la garniture soit cuite]. Repliez les bords en carré."
-  tips: "Si la pâte ne fait pas aussitôt de petits trous, allongez-la et chauffez davantage."
+  mix: "Battez énergiquement {le flour+salt} avec la moitié {du water}, jusqu'à ce que la pâte fasse le ruban, puis délayez-la avec le reste {du water}."
+  cook: "Graissez une grande poêle très chaude avec un peu {de butter}. Étalez-y une louche de pâte, attendez que le bord se décolle, puis retournez la galette et laissez-la cuire un instant. Recommencez avec le reste de la pâte."
+  fill: "Faites dorer chaque galette dans le reste {du butter} pour la rendre croustillante.[ Répartissez dessus {le egg+ham+cheese}, puis laissez cuire la garniture.] Repliez les bords pour former un carré."
+  tips: "Si de petits trous ne se forment pas aussitôt dans la pâte, allongez-la d'un peu d'eau et chauffez davantage la poêle."
 de:
   title: Bretonische Galettes
   aka: [Buchweizen-Crêpes, Buchweizenpfannkuchen]

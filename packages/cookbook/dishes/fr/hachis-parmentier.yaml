@@ -13,7 +13,7 @@ items:
   milk: 200 ml
   butter: 60 g, minor
   nutmeg: 1 pinch, optional
-  cheese: emmental or cheese 60 g, optional, grated
+  cheese: emmental or gouda or cheese 60 g, optional, grated
   salt: to-taste
   pepper: to-taste
 steps: { boil-until-tender: "25, of potato", meat: "12 + 5, during", heat-oven: 200C, mash: 5, bake: 25 }

@@ -23,6 +23,8 @@ en:
   bake: "Bake for {time}, until the tops no longer shift when nudged. Cool on the paper."
   fill: "Heat {the cream}, stir in {the chocolate} and cool until thick. Sandwich the shells in pairs with this ganache."
   tips: "Weigh everything: even small errors affect the result."
+en-US:
+  tips: "Measure precisely, spooning dry ingredients into the cup and leveling them off: even small errors affect the result."
 es:
   title: Macarons franceses
   aka: [macarons de chocolate]

@@ -6,7 +6,7 @@ prep: 5
 aka: [mousse au chocolat]
 items:
   chocolate: dark-chocolate 200 g, core, chopped
-  egg: 6, core, separated
+  egg: 6, core
   sugar: 2 tbsp, optional
   salt: 1 pinch
 steps: { melt: 8, whip: 4, fold: 3, chill: 4h }

@@ -6,7 +6,7 @@ aka: [pissaladière]
 items:
   dough: pizza-dough 450 g, core
   onion: 1300 g, core, sliced-thin
-  anchovy: 50 g, optional
+  anchovy: 12, optional
   olive: black-olive 60 g
   thyme: 1 tsp, optional
   oil: olive-oil 5 tbsp

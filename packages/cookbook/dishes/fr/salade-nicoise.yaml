@@ -7,7 +7,7 @@ items:
   tomato: 600 g, core, wedges
   egg: 4, core
   tuna: 200 g, drained
-  anchovy: 30 g, optional
+  anchovy: 8, optional
   olive: black-olive 80 g
   bell: green-pepper 1, optional, sliced-thin
   onion: spring-onion 3, optional, sliced-thin

@@ -7,7 +7,7 @@ prep: 5
 aka: [soufflé au fromage, soufflé]
 items:
   egg: 4, core
-  cheese: comte or cheese 130 g, core, grated
+  cheese: comte or emmental or cheese 130 g, core, grated
   milk: 300 ml
   butter: 50 g, minor
   flour: or gluten-free-flour 40 g, minor

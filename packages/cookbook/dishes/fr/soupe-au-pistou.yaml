@@ -10,9 +10,9 @@ items:
   potato: 300 g, peeled-diced
   tomato: 3, minor, chopped
   pasta: soup-pasta or short-pasta 100 g, optional
-  basil: 50 g, core, leaves
+  basil: 2 bunch, core, leaves
   garlic: 4 clove, minor
-  cheese: parmesan or cheese 60 g, optional, grated
+  cheese: parmesan or hard-cheese or cheese 60 g, optional, grated
   oil: olive-oil 100 ml
   water: 1.8 l
   salt: 2 tsp

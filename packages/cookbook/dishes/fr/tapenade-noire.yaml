@@ -6,7 +6,7 @@ aka: [tapenade]
 items:
   olive: black-olive or green-olive 200 g, core, pitted
   caper: 2 tbsp, drained-rinsed
-  anchovy: 20 g, optional
+  anchovy: 5, optional
   garlic: 1 clove, minor, chopped
   lemon: lemon-juice 2 tsp, optional
   oil: olive-oil 5 tbsp
@@ -33,7 +33,7 @@ fr:
   title: "Tapenade"
   aka: [tapenade noire, tapenade maison]
   chop: "Pilez ou mixez par à-coups {le olive+caper+anchovy+garlic} en une pâte grossière."
-  loosen: "Incorporez {le oil+lemon} peu à peu : la pâte doit se tartiner en gardant du grain."
+  loosen: "Incorporez peu à peu {le oil+lemon} : la tapenade doit être facile à tartiner tout en restant un peu granuleuse."
   serve: "Sur {du bread} grillé ou avec des crudités."
 de:
   title: "Tapenade"

@@ -7,7 +7,7 @@ prep: 6
 aka: [cauliflower cheese]
 items:
   cauliflower: 800 g, core, florets
-  cheese: cheddar or cheese 150 g, core, grated
+  cheese: cheddar or gouda or cheese 150 g, core, grated
   milk: 500 ml
   butter: 40 g, minor
   flour: or gluten-free-flour 40 g, minor

@@ -13,7 +13,7 @@ items:
   egg: 1
   spice: mixed-spice or cinnamon 3 tsp, minor
   fruit: sultana or raisin 180 g, core
-  paste: flour 60 g, minor, for-topping
+  paste: flour 60 g, minor, for-crosses
   water: 70 ml
   jam: apricot-jam 2 tbsp, optional
   salt: 1 tsp

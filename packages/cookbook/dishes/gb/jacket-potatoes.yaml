@@ -9,7 +9,7 @@ items:
   oil: 1 tbsp
   salt: 1 tsp
   butter: 40 g, minor
-  cheese: cheddar or cheese 120 g, optional, grated
+  cheese: cheddar or gouda or cheese 120 g, optional, grated
 steps: { heat-oven: 200C, rub: 3, bake: 60-75, fill: 2 }
 en:
   title: Jacket potatoes

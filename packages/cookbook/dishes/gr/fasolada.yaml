@@ -20,7 +20,7 @@ en:
   boil: "Cover {the beans} with fresh water, boil hard for {time} and drain."
   simmer: "Return to the pan with {the water+carrot+celery+onion}. Simmer half covered for {time}, until soft."
   thicken: "Add {the paste+oil+salt+chilli}. Let the soup bubble uncovered over a medium heat for {time}, stirring now and then, until it turns creamy."
-  tips: "Add {tomato-paste} only once everything is soft, as acid slows the cooking."
+  tips: "This soup tastes even better the next day. Thin it with a little water as you reheat it."
   serve: "With {olive}, {feta} and {bread}."
 es:
   title: "Fasolada"
@@ -28,7 +28,7 @@ es:
   boil: "Cubre {el beans} con agua limpia, {beans=hiérvelo} {time} a fuego fuerte y {beans=escúrrelo}."
   simmer: "{beans=Devuélvelo} a la olla con {el water+carrot+celery+onion}. Cuece {time} a fuego suave, con la olla medio tapada, hasta que todo esté tierno."
   thicken: "Añade {el paste+oil+salt+chilli}. Cuece {time} a fuego medio sin tapar, removiendo de vez en cuando, hasta que el caldo espese."
-  tips: "Añade {el tomato-paste} solo al final: la acidez retrasa la cocción."
+  tips: "Esta sopa está aún mejor al día siguiente. Aligérala con un poco de agua al recalentarla."
   serve: "Con {olive}, {feta} y {bread}."
 pt:
   title: "Fasolada"
@@ -36,18 +36,18 @@ pt:
   boil: "Cubra {o beans} com água limpa, ferva em fogo alto por {time} e escorra."
   simmer: "Devolva {o beans} à panela, com {o water+carrot+celery+onion}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até os grãos ficarem macios."
   thicken: "Junte {o paste+oil+salt+chilli}. Deixe ferver sem tampa por {time} em fogo médio, mexendo de vez em quando, até a sopa ficar cremosa."
-  tips: "Só junte {o tomato-paste} no fim: com a acidez, os grãos demoram a amaciar."
+  tips: "Esta sopa fica ainda melhor no dia seguinte. Junte um pouco de água ao reaquecê-la."
   serve: "Com {olive}, {feta} e {bread}."
 pt-PT:
   simmer: "Volte a pôr {o beans} na panela, com {o water+carrot+celery+onion}. Deixe cozer em lume brando durante {time}, com a tampa entreaberta, até o feijão ficar tenro."
-  tips: "Junte {o tomato-paste} só no fim: com a acidez, o feijão demora mais a cozer."
+  tips: "Esta sopa fica ainda melhor no dia seguinte. Junte um pouco de água quando a aquecer."
 fr:
   title: "Fasolada"
   aka: [soupe grecque aux haricots blancs]
   boil: "Couvrez {le beans} d'eau fraîche, {beans=faites-le} cuire {time} à gros bouillons, puis {beans=égouttez-le}."
   simmer: "{beans=Remettez-le} dans la casserole avec {le water+carrot+celery+onion}. Couvrez à demi et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
   thicken: "Ajoutez {le paste+oil+salt+chilli}. Laissez bouillonner {time} à découvert, en remuant de temps en temps, jusqu'à ce que la soupe soit liée."
-  tips: "N'ajoutez {le tomato-paste} qu'à la fin : l'acidité ralentit la cuisson."
+  tips: "Cette soupe est encore meilleure le lendemain. Allongez-la d'un peu d'eau en la réchauffant."
   serve: "Avec {du olive}, {du feta} et {du bread}."
 de:
   title: "Fasolada"
@@ -55,7 +55,7 @@ de:
   boil: "{Den beans} mit frischem Wasser bedecken, {time} sprudelnd kochen und abgießen."
   simmer: "Mit {dem water+carrot+celery+onion} zurück in den Topf geben und halb zugedeckt in {time} weich köcheln."
   thicken: "{Den paste+oil+salt+chilli} zugeben. Offen bei mittlerer Hitze {time} sämig kochen, ab und zu umrühren."
-  tips: "{Den tomato-paste} erst zugeben, wenn alles weich ist, denn Säure bremst das Garen."
+  tips: "Die Suppe schmeckt am nächsten Tag noch besser. Beim Aufwärmen mit etwas Wasser verdünnen."
   serve: "Mit {olive}, {feta} und {bread}."
 it:
   title: "Fasolada"
@@ -63,7 +63,7 @@ it:
   boil: "Coprite {il beans} di acqua pulita, fate bollire {time} a fuoco vivo e scolate."
   simmer: "Rimettete {il beans} in pentola con {il water+carrot+celery+onion}. Fate sobbollire per {time} con il coperchio socchiuso, finché tutto è tenero."
   thicken: "Unite {il paste+oil+salt+chilli}. Cuocete {time} a fuoco medio senza coperchio, mescolando ogni tanto, finché la zuppa è cremosa."
-  tips: "Unite {il tomato-paste} solo alla fine: l'acidità rallenta la cottura."
+  tips: "Questa zuppa è ancora più buona il giorno dopo. Allungatela con un po' d'acqua quando la riscaldate."
   serve: "Con {olive}, {feta} e {bread}."
 variants:
   quick:

@@ -19,7 +19,7 @@ items:
   flour: or gluten-free-flour 70 g
   milk: 750 ml
   yolk: egg-yolk 2, optional
-  cheese: pecorino or parmesan or cheese 80 g, optional, grated
+  cheese: pecorino or parmesan or hard-cheese or cheese 80 g, optional, grated
   salt: 2 tsp
 steps: { heat-oven: 200C, roast: 30, sauce: "10 + 20, during", white: 10, bake: "45 + 25, 180C" }
 en:
@@ -52,10 +52,10 @@ pt-PT:
 fr:
   title: "Moussaka"
   aka: [moussaka grecque]
-  roast: "Badigeonnez {le eggplant+potato} avec presque toute {le oil} et assaisonnez d'un tiers {du salt}. Faites rôtir {time} sur des plaques, en retournant une fois, jusqu'à ce que tout soit tendre et doré."
-  sauce: "Pendant ce temps, faites revenir {le onion+garlic+mince} {time} dans le reste d'huile, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
-  white: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et, hors du feu, ajoutez le sel restant[ et {le yolk}]."
-  bake: "Dans un plat de {pan 20x30}, superposez [{le potato}, ]la moitié {du eggplant}, la farce et l'autre moitié. Couvrez avec la sauce[ et {le cheese}]. Faites gratiner {time} à {temp} et laissez reposer {time2}."
+  roast: "Badigeonnez {le eggplant+potato} avec presque toute {le oil} et assaisonnez avec un tiers {du salt}. Faites rôtir les tranches {time} sur des plaques, en les retournant une fois, jusqu'à ce qu'elles soient tendres et dorées."
+  sauce: "Pendant ce temps, faites revenir {le onion+garlic+mince} {time} dans le reste d'huile, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato}, {le cinnamon} et un autre tiers du sel, puis laissez réduire {time2}, jusqu'à ce qu'il ne reste presque plus de liquide."
+  white: "Faites fondre {le butter}, ajoutez {le flour}, puis versez {le milk} peu à peu en fouettant. Laissez épaissir la béchamel et, hors du feu, ajoutez le reste du sel[ et {le yolk}]."
+  bake: "Dans un plat de {pan 20x30}, superposez [{le potato}, ]la moitié {du eggplant}, la farce, puis le reste {du eggplant}. Couvrez avec la béchamel[ et {le cheese}]. Faites gratiner {time} à {temp} et laissez reposer {time2}."
   tips: "Respectez le temps de repos : la moussaka ne se découpe bien que tiède."
 de:
   title: "Moussaka"
@@ -90,7 +90,7 @@ variants:
       title: "Moussaka de lentilhas"
     fr:
       title: "Moussaka aux lentilles"
-      sauce: "Pendant ce temps, faites fondre {le onion+garlic} {time} dans le reste d'huile. Ajoutez {le mince}, {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
+      sauce: "Pendant ce temps, faites fondre {le onion+garlic} {time} dans le reste d'huile. Ajoutez {le mince}, {le tomato}, {le cinnamon} et un autre tiers du sel, puis laissez réduire {time2}, jusqu'à ce qu'il ne reste presque plus de liquide."
     de:
       title: "Linsenmoussaka"
       sauce: "Inzwischen für die Füllung {den onion+garlic} im übrigen Öl {time} dünsten. {Den mince}, {den tomato}, {den cinnamon} und ein weiteres Drittel {vom salt} zugeben und {time2} einkochen, bis die Flüssigkeit fast verdampft ist."

@@ -39,7 +39,7 @@ pt:
   grill: "Grelhe por {time}, virando várias vezes, até a carne ficar tostada por fora e sem partes rosadas por dentro."
   finish: "Regue com o molho reservado e deixe descansar por {time}."
   tips: "Deixe os espetos de madeira de molho para não queimarem."
-  serve: "Com {pitta}, {tzatziki}, {tomato} e {onion}."
+  serve: "Com {pitta.sg}, {tzatziki}, {tomato} e {onion}."
 pt-PT:
   marinate: "Esprema {o lemon} e bata o sumo com {o oil+oregano+pepper}. Reserve um terço desse molho, misture o resto com {o meat+garlic} e leve ao frigorífico durante {time}."
   thread: "Monte as espetadas e tempere-as com {o salt}. Aqueça bem a grelha."
@@ -49,10 +49,10 @@ pt-PT:
 fr:
   title: "Souvlaki"
   aka: [brochettes grecques, souvlaki de porc, souvlaki de poulet]
-  marinate: "Fouettez le jus {du lemon} avec {le oil+oregano+pepper} et réservez-en un tiers. Mélangez le reste avec {le meat+garlic} et laissez mariner {time} au frais."
-  thread: "Enfilez les morceaux sur des brochettes et assaisonnez avec {le salt}. Faites bien chauffer un gril ou le barbecue."
-  grill: "Faites griller {time} en retournant souvent, jusqu'à ce que la viande soit bien colorée et cuite à cœur."
-  finish: "Arrosez de la marinade réservée et laissez reposer {time}."
+  marinate: "Fouettez le jus {du lemon} avec {le oil+oregano+pepper}, puis réservez un tiers de cette marinade. Mélangez le reste avec {le meat+garlic} et laissez mariner {time} au frais."
+  thread: "Enfilez la viande sur des brochettes et assaisonnez-la avec {le salt}. Faites bien chauffer un gril ou le barbecue."
+  grill: "Faites griller les brochettes {time} en les retournant souvent, jusqu'à ce que la viande soit bien colorée et cuite à cœur."
+  finish: "Arrosez-les de la marinade réservée et laissez-les reposer {time}."
   tips: "Faites tremper les piques en bois pour qu'elles ne brûlent pas."
   serve: "Avec {du pitta}, {du tzatziki}, {du tomato} et {du onion}."
 de:
@@ -63,7 +63,7 @@ de:
   grill: "Die Spieße unter häufigem Wenden {time} grillen, bis die Ränder gebräunt sind und das Fleisch durchgegart ist."
   finish: "Mit der zurückbehaltenen Marinade beträufeln und {time} ruhen lassen."
   tips: "Holzspieße vorher wässern, damit sie nicht verbrennen."
-  serve: "Mit {pitta}, {tzatziki}, {tomato} und {onion}."
+  serve: "Mit {pitta.sg}, {tzatziki}, {tomato} und {onion}."
 it:
   title: "Souvlaki"
   aka: [spiedini greci, souvlaki di pollo, souvlaki di maiale]

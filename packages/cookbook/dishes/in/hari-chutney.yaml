@@ -5,7 +5,7 @@ prep: 7
 aka: [hari chutney, pudina chutney]
 items:
   cilantro: 80 g, core, chopped-rough
-  mint: 30 g, core, leaves
+  mint: 1 bunch, core, leaves
   hot: green-chilli or chilli 2, minor
   ginger: 10 g, optional, chopped
   lemon: lemon-juice 2 tbsp

@@ -5,7 +5,7 @@ serves: 2
 prep: 5
 aka: [mango lassi, lassi]
 items:
-  mango: 300 g, core, peeled-chunks
+  mango: 1, core, peeled-chunks
   yogurt: 250 g, core, cold
   milk: 120 ml, minor, cold
   sugar: or honey 1 tbsp, minor

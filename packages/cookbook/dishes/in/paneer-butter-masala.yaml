@@ -24,13 +24,13 @@ en:
   fry: "Soften {the onion+garlic+ginger} in {the butter} for {time}."
   simmer: "Add {the paprika+tomato+cashew+water+salt} and simmer for {time}. Blend until silky and return to the pan."
   finish: "Add {the main+masala+cream} and heat gently for {time}."
-  serve: "With {naan}."
+  serve: "With {naan.sg}."
 es:
   title: Paneer butter masala
   fry: "Sofríe {el onion+garlic+ginger} en {el butter} {time}."
   simmer: "Añade {el paprika+tomato+cashew+water+salt} y cuece {time}. Tritura la salsa hasta que quede muy fina y devuélvela a la sartén."
   finish: "Agrega {el main+masala+cream} y calienta {time} a fuego suave."
-  serve: "Con {naan}."
+  serve: "Con {naan.sg}."
 pt:
   title: Paneer butter masala
   fry: "Refogue {o onion+garlic+ginger} {no butter} por {time}."
@@ -44,7 +44,7 @@ fr:
   fry: "Faites fondre {le onion+garlic+ginger} {time} dans {le butter}."
   simmer: "Ajoutez {le paprika+tomato+cashew+water+salt}, puis laissez mijoter {time}. Mixez finement la sauce et reversez-la dans la sauteuse."
   finish: "Ajoutez {le main+masala+cream} et chauffez {time} à feu doux."
-  serve: "Avec {du naan}."
+  serve: "Avec {du naan.sg}."
 de:
   title: Paneer Butter Masala
   fry: "{Den onion+garlic+ginger} {time} {im butter} andünsten."
@@ -56,7 +56,7 @@ it:
   fry: "Fate appassire {il onion+garlic+ginger} {nel butter} per {time}."
   simmer: "Unite {il paprika+tomato+cashew+water+salt} e fate sobbollire {time}. Frullate finemente e rimettete nel tegame."
   finish: "Aggiungete {il main+masala+cream} e scaldate {time} a fuoco dolce."
-  serve: "Con {naan}."
+  serve: "Con {naan.sg}."
 variants:
   vegan:
     items: { main: "tofu 450 g, core, cubed" }

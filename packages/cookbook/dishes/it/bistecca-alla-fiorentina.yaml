@@ -6,7 +6,7 @@ least: 2
 prep: 2
 aka: [bistecca alla fiorentina, fiorentina]
 items:
-  steak: t-bone-steak 1100 g, core, patted-dry
+  steak: t-bone-steak 1, core, patted-dry
   salt: 1 tsp
   pepper: to-taste
   oil: olive-oil 1 tbsp

@@ -8,7 +8,7 @@ items:
   ricotta: 400 g, core
   spinach: 500 g, core, washed
   egg: 1, optional
-  cheese: parmesan or cheese 90 g, grated
+  cheese: parmesan or hard-cheese or cheese 90 g, grated
   nutmeg: 1 pinch, optional
   tomato: passata 600 g
   garlic: 1 clove, minor, chopped-fine

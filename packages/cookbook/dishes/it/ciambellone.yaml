@@ -1,6 +1,7 @@
 home: [IT]
 family: cake
 serves: 10
+least: 8
 prep: 5
 aka: [ciambellone, ciambellone della nonna]
 items:

@@ -10,7 +10,7 @@ items:
   nutmeg: 1 pinch, optional
   semolina: 250 g, core
   yolk: egg-yolk 2
-  parmesan: or cheese 100 g, grated
+  parmesan: or hard-cheese or cheese 100 g, grated
 steps: { cook: 5 + 6, spread: 5 + 40, heat-oven: "200C, during", bake: 20-25 }
 en:
   title: "Gnocchi alla romana"

@@ -10,7 +10,7 @@ items:
   olive: 70 g, pitted
   pea: 100 g, optional
   tuna: 160 g, optional, drained
-  cheese: emmental or cheese 100 g, optional, diced-small
+  cheese: emmental or gouda or cheese 100 g, optional, diced-small
   egg: 2, optional, hard-boiled
   oil: olive-oil 4 tbsp
   salt: to-taste

@@ -19,7 +19,7 @@ items:
   flour: or gluten-free-flour 70 g
   milk: 1 l
   nutmeg: 1 pinch, optional
-  cheese: parmesan or cheese 120 g, grated
+  cheese: parmesan or hard-cheese or cheese 120 g, grated
   salt: 1.5 tsp
 steps: { brown: 8 + 8, simmer: 60, white: "12, during", heat-oven: 180C, layer: 10, bake: 40 + 15 }
 en:

@@ -7,7 +7,7 @@ items:
   pasta: orecchiette or short-pasta 360 g, core
   greens: turnip-greens or broccolini or broccoli 600 g, core, trimmed
   garlic: 3 clove, minor, sliced-thin
-  anchovy: 20 g, optional
+  anchovy: 5, optional
   chilli: chilli-flakes 0.5 tsp, optional
   crumbs: breadcrumbs 30 g, optional
   oil: olive-oil 5 tbsp

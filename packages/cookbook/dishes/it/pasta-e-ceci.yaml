@@ -8,7 +8,7 @@ items:
   pasta: soup-pasta or short-pasta 220 g, core
   garlic: 2 clove, minor, bruised
   rosemary: 2 sprig, minor
-  anchovy: 10 g, optional
+  anchovy: 3, optional
   paste: tomato-paste 2 tbsp, minor
   oil: olive-oil 4 tbsp
   water: 1 l, boiling

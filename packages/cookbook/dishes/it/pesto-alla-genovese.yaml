@@ -5,7 +5,7 @@ serves: 4
 prep: 8
 aka: [pesto, pesto genovese]
 items:
-  basil: 60 g, core, leaves
+  basil: 2 bunch, core, leaves
   nuts: pine-nut or walnut or cashew 25 g
   cheese: parmesan or hard-cheese 60 g, grated
   sharp: pecorino 20 g, optional, grated

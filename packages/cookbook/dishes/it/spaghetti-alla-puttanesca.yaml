@@ -8,7 +8,7 @@ items:
   tomato: canned-tomato 600 g, core
   olive: black-olive or olive 100 g, core, pitted
   caper: 2 tbsp, rinsed
-  anchovy: 20 g, optional
+  anchovy: 5, optional
   garlic: 2 clove, minor, sliced-thin
   chilli: chilli-flakes 0.5 tsp, optional
   oil: olive-oil 4 tbsp

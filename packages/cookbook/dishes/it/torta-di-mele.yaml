@@ -11,7 +11,7 @@ items:
   sugar: 170 g
   butter: 100 g, melted
   milk: 120 ml
-  powder: baking-powder 3 tsp, minor
+  powder: baking-powder 1 tbsp, minor
   lemon: 1, optional, zested-juiced
   salt: 1 pinch
 steps: { heat-oven: 180C, cut: 5, batter: 6 + 3, top: 4, bake: 45-50, cool-in-tin: 20 }

@@ -9,7 +9,7 @@ items:
   veal: veal-roast 800 g, core
   tuna: 160 g, core, drained
   mayonnaise: 200 g
-  anchovy: 15 g, optional
+  anchovy: 4, optional
   caper: 3 tbsp, minor, rinsed
   onion: 1, halved
   carrot: 1, optional, chunks
@@ -48,9 +48,9 @@ pt-PT:
 fr:
   title: "Vitello tonnato"
   aka: [veau à la sauce au thon]
-  poach: "Faites bouillir {le onion+carrot+celery+wine+salt} avec assez d'eau pour couvrir la pièce. Plongez-y {le veal} et pochez {time2} à tout petits frémissements, jusqu'à ce que le cœur soit à peine rosé."
-  cool: "Laissez tiédir {time} dans le liquide, égouttez et placez {time2} au frais. Gardez une louche de liquide."
-  sauce: "Mixez {le tuna+anchovy+lemon} avec la moitié {du caper} et quelques cuillerées de liquide. Incorporez {le mayonnaise}."
+  poach: "Faites bouillir {le onion+carrot+celery+wine+salt} avec assez d'eau pour couvrir la viande. Plongez-y {le veal} et {veal=pochez-le} {time2} à tout petits frémissements, jusqu'à ce que le cœur soit à peine rosé."
+  cool: "Laissez tiédir la viande {time} dans son bouillon, puis égouttez-la et placez-la {time2} au frais. Réservez une louche de bouillon."
+  sauce: "Mixez {le tuna+anchovy+lemon} avec la moitié {du caper} et quelques cuillerées de bouillon. Incorporez {le mayonnaise}."
   plate: "Tranchez la viande le plus finement possible et étalez-la sur un plat. Nappez de sauce et parsemez du reste {du caper}."
   tips: "Ce plat gagne à passer quelques heures au frais sous sa sauce."
 de:

@@ -4,7 +4,7 @@ serves: 2
 prep: 6
 aka: [shogayaki, buta no shogayaki]
 items:
-  pork: pork-loin or pork-shoulder 300 g, core, sliced-thin
+  pork: pork-neck or pork-loin or pork-shoulder 300 g, core, sliced-thin
   ginger: 25 g, core, grated
   soy: soy-sauce 2 tbsp
   mirin: or sake 2 tbsp, minor

@@ -5,7 +5,7 @@ serves: 4
 prep: 12
 aka: [bulgogi]
 items:
-  beef: ribeye-steak or beef-steak 600 g, core, sliced-thin
+  beef: beef-steak or ribeye-steak 600 g, core, sliced-thin
   soy: soy-sauce 5 tbsp, core
   pear: asian-pear or pear or apple 0.5, grated
   sugar: brown-sugar or sugar 2 tbsp, minor

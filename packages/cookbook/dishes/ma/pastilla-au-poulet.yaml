@@ -2,6 +2,7 @@ home: [MA]
 family: pie
 classic: true
 serves: 6
+least: 4
 difficulty: medium
 prep: 15
 aka: [pastilla, bastilla, b'stilla, pastilla au poulet]

@@ -33,6 +33,8 @@ es:
   whip: "Separa las claras y las yemas {del egg}. Bate las claras a punto de nieve e incorpora las yemas."
   fry: "Baña {el poblano} en el huevo batido y {poblano=fríelo} en el resto del aceite caliente {time} por lado, hasta que {poblano=se dore/doren}. {poblano=Escúrrelo} y {poblano=sírvelo} con el caldillo."
   tips: "Seca bien {el poblano} antes de {poblano=enharinarlo}; de lo contrario, el huevo batido no se adhiere."
+es-AR:
+  title: "Chiles rellenos (morrones con queso)"
 pt:
   title: Chiles rellenos
   char: "Queime a pele {do poblano} na chama e {poblano=deixe-o} em uma tigela tampada por {time2}."

@@ -6,7 +6,7 @@ difficulty: medium
 prep: 8
 aka: [tres leches, pastel de tres leches, torta tres leches]
 items:
-  egg: 5, core, separated
+  egg: 5, core
   sugar: 170 g
   flour: or gluten-free-flour 160 g
   powder: baking-powder 1.5 tsp, minor

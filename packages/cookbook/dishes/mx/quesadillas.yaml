@@ -6,7 +6,7 @@ prep: 4
 aka: [quesadillas, quesadilla]
 items:
   tortilla: corn-tortilla or flour-tortilla 8, core
-  cheese: oaxaca-cheese or mozzarella or cheese 280 g, core, pulled
+  cheese: oaxaca-cheese or mozzarella or gouda or cheese 280 g, core, pulled
   epazote: 8 leaf, optional
 steps: { warm: 2, fill: 2, melt: 2 + 6 }
 en:

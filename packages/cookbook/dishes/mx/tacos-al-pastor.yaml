@@ -8,7 +8,7 @@ items:
   pork: pork-shoulder or pork-neck 700 g, core, sliced-thin
   tortilla: corn-tortilla 12, core
   chilli: guajillo-chilli or ancho-chilli 4, seeded
-  achiote: achiote-paste or paprika 20 g
+  achiote: achiote-paste or paprika 1 tbsp
   garlic: 3 clove, minor
   vinegar: 3 tbsp, minor
   oregano: 1 tsp, optional

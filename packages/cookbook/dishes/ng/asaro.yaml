@@ -26,7 +26,7 @@ es:
   mash: "Aplasta un tercio {del yam} en la salsa.[ Incorpora {el fish+spinach}.] Deja espesar {time} a fuego suave."
   tips: "Usa {yam.sg} de la variedad africana, de pulpa blanca y piel leñosa, y pélalo con guantes: en crudo puede irritar las manos."
 pt:
-  title: Asaro (ensopado de inhame)
+  title: "Asaro (ensopado de {yam.sg})"
   boil: "Triture {o capsicum+tomato+onion+hot}. Ponha {o yam} em uma panela e cubra com esse molho. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até os pedaços ficarem macios."
   mash: "Amasse um terço {do yam} no próprio molho.[ Junte {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
   tips: "Prefira {o yam} de polpa branca e casca grossa. Use luvas para descascar, pois a polpa crua pode irritar as mãos."

@@ -20,7 +20,7 @@ es:
   tips: "Deshaz todos los grumos antes de añadir agua: una vez que la masa está húmeda, ya no se pueden eliminar."
   serve: "Con egusi o efo riro."
 pt:
-  title: Iyan (inhame pilado)
+  title: "Iyan ({yam.sg} pilado)"
   boil: "Cozinhe {o yam} {no water} por {time}, sem sal, até os pedaços ficarem bem macios. Escorra e reserve um pouco da água do cozimento."
   pound: "Soque {o yam} ainda {yam=quente} no pilão ou triture no processador, juntando colheradas da água reservada, até obter uma massa lisa e elástica. Faça bolas com as mãos molhadas."
   tips: "Desfaça todos os grumos antes de juntar a água, pois depois fica muito difícil eliminá-los."
@@ -31,9 +31,9 @@ pt-PT:
 fr:
   title: Igname pilée
   aka: [foutou igname]
-  boil: "Faites cuire {le yam} {time} dans {le water}, sans saler, jusqu'à ce que les morceaux soient bien tendres. Égouttez en gardant un peu de liquide."
-  pound: "Pilez à chaud au mortier ou au robot, en ajoutant des cuillerées de liquide, jusqu'à obtenir une pâte lisse et élastique. Formez des boules, les mains mouillées."
-  tips: "Écrasez tous les grumeaux avant d'ajouter du liquide : dans une pâte mouillée, ils ne partent plus."
+  boil: "Faites cuire {le yam} {time} dans {le water}, sans saler, jusqu'à ce {yam=qu'il soit} bien {yam=tendre}. {yam=Égouttez-le} en réservant un peu d'eau de cuisson."
+  pound: "Pilez {le yam} encore {yam=chaud} au mortier ou {yam=passez-le} au robot, en ajoutant quelques cuillerées d'eau de cuisson, jusqu'à obtenir une pâte lisse et élastique. Formez des boules avec les mains mouillées."
+  tips: "Écrasez tous les grumeaux avant d'ajouter de l'eau : une fois la pâte détendue, il est impossible de les éliminer."
   serve: "Avec une sauce egusi ou un efo riro."
 de:
   title: Iyan (gestampfter Yams)

@@ -5,7 +5,7 @@ serves: 4
 prep: 15
 aka: [suya, beef suya, tsire, chichinga]
 items:
-  beef: sirloin-steak or rump-steak 600 g, core, sliced-thin
+  beef: beef-steak or sirloin-steak 600 g, core, sliced-thin
   peanut: 80 g, core, toasted
   cayenne: 2 tsp, minor
   paprika: 1 tbsp, minor
@@ -43,10 +43,10 @@ pt-PT:
   tips: "Congele ligeiramente a carne para a conseguir cortar em fatias bem finas. Deixe os espetos de madeira de molho em água, para não se queimarem."
 fr:
   title: Suya (brochettes nigérianes)
-  spice: "Mixez {le peanut} par à-coups, épongez et mélangez avec {le cayenne+paprika+ginger+garlic+salt}. Réservez-en une cuillerée."
-  coat: "Embrochez {le beef} en accordéon, badigeonnez avec {le oil} et pressez dans les épices. Réfrigérez {time}."
-  grill: "Grillez {time} sur la braise ou au gril, en retournant, jusqu'à ce que les bords croustillent. Poudrez des épices réservées."
-  tips: "Congelez la viande à demi pour la trancher très finement, et faites tremper les piques en bois pour qu'elles ne brûlent pas."
+  spice: "Mixez {le peanut} par à-coups, épongez la poudre obtenue dans du papier absorbant et mélangez-la avec {le cayenne+paprika+ginger+garlic+salt}. Réservez une cuillerée de ce mélange."
+  coat: "Enfilez {le beef} en accordéon sur des piques. Badigeonnez les brochettes {de oil} et enrobez-les d'épices en appuyant bien. Réfrigérez-les {time}."
+  grill: "Faites griller les brochettes {time} sur la braise ou au gril, en les retournant, jusqu'à ce que les bords soient croustillants. Saupoudrez-les des épices réservées."
+  tips: "Raffermissez la viande au congélateur pour la trancher très finement, et faites tremper les piques en bois pour qu'elles ne brûlent pas."
   serve: "Avec des rondelles {de onion.sg} et {de tomato.sg}."
 de:
   title: Suya (nigerianische Spieße)

@@ -6,7 +6,7 @@ prep: 10
 aka: [chicha morada]
 items:
   corn: purple-corn 500 g, core
-  pineapple: 400 g, unpeeled
+  pineapple: 0.5, unpeeled
   apple: 2
   cinnamon: cinnamon-stick 2, minor
   clove: 5, optional
@@ -35,9 +35,9 @@ pt-PT:
   tips: "Ferva também as maçarocas debulhadas: são elas que dão quase toda a cor."
 fr:
   title: "Chicha morada"
-  boil: "Brossez et coupez {le pineapple} avec la peau. Faites frémir {time} avec {le corn+cinnamon+clove+water}, plus la moitié {du apple}, jusqu'à ce que les grains éclatent. Filtrez, ajoutez {le sugar} et laissez refroidir."
-  finish: "Ajoutez le jus {du lime}. Taillez le reste {du apple} en petits dés et répartissez dans les verres."
-  tips: "Mettez aussi les rafles : elles donnent l'essentiel de la couleur."
+  boil: "Brossez {le pineapple} et {pineapple=coupez-le} en morceaux sans l'éplucher. {pineapple=Mettez-le} dans une casserole avec {le corn+cinnamon+clove+water}, ajoutez la moitié {du apple} et laissez frémir {time}, jusqu'à ce que les grains éclatent. Filtrez la boisson, ajoutez {le sugar} et laissez refroidir."
+  finish: "Ajoutez le jus {du lime}. Taillez le reste {du apple} en petits dés, répartissez-les dans les verres et versez la boisson par-dessus."
+  tips: "Faites aussi cuire les rafles, c'est-à-dire le cœur des épis : elles donnent l'essentiel de la couleur."
 de:
   title: "Chicha morada"
   boil: "{Den pineapple} waschen und samt Schale zerteilen. Mit {corn+cinnamon+clove+water} sowie der Hälfte {vom apple} {time} köcheln, bis die Körner platzen. Abseihen, {den sugar} einrühren und abkühlen lassen."

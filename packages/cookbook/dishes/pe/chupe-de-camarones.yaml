@@ -35,6 +35,8 @@ es:
   poach: "Añade {el shrimp+pea}.[ Casca {el egg} sobre la sopa, dejando espacio entre uno y otro.] Cocina {time} sin remover, hasta que todo esté cocido."
   finish: "Incorpora {el milk+cheese}, calienta sin que hierva y ajusta de {salt}."
   tips: "Para darle más sabor al caldo, hierve antes en él las cabezas y las cáscaras {del shrimp}."
+es-AR:
+  title: "Chupe de {shrimp.pl}"
 pt:
   title: Chupe de camarones
   aka: [chupe de camarão]

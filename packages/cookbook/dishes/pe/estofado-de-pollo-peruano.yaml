@@ -14,7 +14,7 @@ items:
   carrot: 2, rounds
   pea: 100 g, optional
   bay: bay-leaf 2 leaf, optional
-  mushroom: dried-porcini 5 g, optional
+  mushroom: dried-porcini 7 g, optional
   water: 400 ml
   oil: 2 tbsp
   salt: 1.5 tsp

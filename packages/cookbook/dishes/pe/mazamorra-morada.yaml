@@ -7,7 +7,7 @@ prep: 10
 aka: [mazamorra morada]
 items:
   corn: purple-corn 500 g, core
-  pineapple: 300 g, unpeeled
+  pineapple: 0.25, unpeeled
   apple: 1, peeled-diced
   prune: 80 g, optional
   cinnamon: cinnamon-stick 1, minor

@@ -25,6 +25,8 @@ en:
   roast: "Set the bird on a rack over a roasting tin with some water in it. Roast for {time}, turning and basting halfway through, until the skin is mahogany brown and the juices run clear at the thigh."
   rest: "Rest for {time} and cut into quarters."
   tips: "If the skin darkens too fast, cover it loosely with foil."
+  serve: "With chips and a salad."
+en-US:
   serve: "With {fries} and a salad."
 es:
   title: Pollo a la brasa

@@ -7,7 +7,7 @@ difficulty: medium
 prep: 20
 aka: [rocoto relleno, rocotos rellenos]
 items:
-  rocoto: or red-pepper 4, core
+  rocoto: 4, core
   beef: ground-beef 350 g, core
   onion: red-onion 1, chopped-fine
   panca: aji-panca-paste 2 tbsp
@@ -59,3 +59,13 @@ it:
   filling: "Soffriggete {il onion+panca} {nel oil}. Unite {il beef} e rosolate fino a cottura completa, poi aggiungete {il salt+peanut+raisin}."
   bake: "Farcite {il rocoto} con il ripieno, coprite con {il cheese}, rimettete le calotte e {rocoto=disponetelo} in una pirofila. Sbattete {il egg} con {il milk}, versate il composto tutt'intorno e infornate per {time}, fino a doratura."
   tips: "Ogni cambio d'acqua attenua il piccante."
+variants:
+  abroad:
+    items:
+      rocoto: red-pepper 4, core
+    en: { title: "Peruvian stuffed {red-pepper.pl}" }
+    es: { title: "{red-pepper.pl} rellenos a la arequipeña" }
+    pt: { title: "{red-pepper.pl} recheados à moda de Arequipa" }
+    fr: { title: "Poivrons farcis à la péruvienne" }
+    de: { title: "Gefüllte {red-pepper.pl} auf peruanische Art" }
+    it: { title: "Peperoni ripieni alla peruviana" }

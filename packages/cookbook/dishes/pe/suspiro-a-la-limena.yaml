@@ -7,7 +7,7 @@ aka: [suspiro a la limeña, suspiro limeño, suspiro de limeña]
 items:
   condensed: condensed-milk 395 g, core
   evaporated: evaporated-milk 400 ml, core, keep
-  egg: 4, core, separated
+  egg: 4, core
   sugar: 180 g
   port: or water 70 ml
   vanilla: 1 tsp, optional
@@ -38,10 +38,10 @@ pt-PT:
 fr:
   title: Suspiro a la limeña
   aka: [soupir de Lima]
-  reduce: "Remuez {le condensed+evaporated} {time} à feu doux, jusqu'à ce que le mélange blondisse et laisse voir le fond de la casserole."
-  yolks: "Battez les jaunes {du egg} avec une cuillerée du mélange, reversez et remuez {time} sans faire bouillir.[ Ajoutez {le vanilla}.] Répartissez en verrines."
-  top: "Faites bouillir {le sugar+port} {time}, jusqu'à {temp}. Montez la moitié des blancs, versez le sirop en filet et fouettez jusqu'à refroidissement. Dressez cette meringue à la poche sur les verrines.[ Saupoudrez {de cinnamon}.]"
-  tips: "C'est très sucré : choisissez de petits verres."
+  reduce: "Faites cuire {le condensed+evaporated} {time} à feu doux en remuant, jusqu'à ce que le mélange blondisse et que la cuillère laisse voir le fond de la casserole."
+  yolks: "Battez les jaunes {de egg} avec une cuillerée du mélange chaud, versez-les dans la casserole et remuez {time} sans faire bouillir.[ Ajoutez {le vanilla}.] Répartissez la crème dans des verrines."
+  top: "Faites bouillir {le sugar+port} {time}, jusqu'à ce que le sirop atteigne {temp}. Montez la moitié des blancs en neige, versez-y le sirop en filet et fouettez jusqu'à refroidissement. Dressez cette meringue à la poche dans les verrines.[ Saupoudrez {de cinnamon}.]"
+  tips: "Ce dessert est très sucré : servez-le dans de petits verres."
 de:
   title: Suspiro a la limeña
   reduce: "{Den condensed+evaporated} bei milder Hitze {time} rühren, bis die Masse hellgolden ist und der Topfboden sichtbar wird."

@@ -22,6 +22,8 @@ en:
   sauce: "Add {the wine+mustard} to the pan, boil until reduced by half and swirl in {the butter}."
   fry: "In another pan, fry {the egg} in the remaining {oil}. Set on top of the meat and pour the sauce around."
   tips: "The meat cooks in minutes, so have the side dishes ready before you start."
+  serve: "With chips and {rice}."
+en-US:
   serve: "With {fries} and {rice}."
 es:
   title: "Bitoque"

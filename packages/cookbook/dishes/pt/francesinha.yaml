@@ -26,6 +26,8 @@ en:
   thicken: "Blend until smooth. Stir in {the starch}, first mixed with a little cold water, and boil until the sauce lightly coats a spoon."
   meats: "Toast {the bread}. Brown {the sausage} in the rest of {the oil}, then sear {the steak} for a minute a side."
   bake: "In deep ovenproof dishes, assemble the sandwiches with {the ham+steak+sausage} and cover them completely with {the cheese}. Bake for {time}, until the topping has melted, then pour the boiling sauce over them."
+  serve: "With chips, and a fried {egg.sg} on top if you like."
+en-US:
   serve: "With {fries}, and a fried {egg.sg} on top if you like."
 es:
   title: Francesinha

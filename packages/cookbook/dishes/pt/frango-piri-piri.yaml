@@ -23,6 +23,8 @@ en:
   grill: "Barbecue over medium-hot coals for {time}, starting bone side down and turning often, until the skin is charred in spots and the juices run clear when you pierce a thigh."
   brush: "Simmer the reserved paste for a minute and spread it over the meat with a clean brush. Leave to rest for {time}, then chop into pieces."
   tips: "If you do not have a barbecue, roast the bird skin side up in a hot oven for about the same length of time."
+  serve: "With chips and a {tomato.sg} salad."
+en-US:
   serve: "With {fries} and a {tomato.sg} salad."
 es:
   title: Pollo piri-piri

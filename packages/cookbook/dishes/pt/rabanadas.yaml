@@ -8,7 +8,7 @@ items:
   milk: 450 ml, core
   egg: 3, core, beaten
   sugar: 120 g
-  lemon: 1, optional
+  lemon: 0.5, optional
   cinnamon: 2 tsp, minor
   oil: 250 ml
 steps: { warm: 4, dip: 6, fry: 2 + 10, coat: 2 }

@@ -8,7 +8,7 @@ items:
   buckwheat: buckwheat-flour or flour 100 g
   milk: 300 ml, core, lukewarm
   yeast: 4 g
-  egg: 2, core, separated
+  egg: 2, core
   butter: 40 g, melted
   salt: 0.5 tsp
 steps: { mix: 4, rise: 60, fold: 4, fry: 2 + 1, repeat: 15 }
@@ -39,7 +39,7 @@ fr:
   title: Blinis maison
   mix: "Fouettez {le flour+buckwheat+yeast+salt+milk} avec {egg|le jaune|le jaune|les jaunes|les jaunes} {du egg} et la moitié {du butter}."
   fold: "Montez {egg|le blanc|le blanc|les blancs|les blancs} en neige souple et {egg|incorporez-le|incorporez-le|incorporez-les|incorporez-les} à la pâte."
-  fry: "Graissez une poêle avec un peu {de butter}, à feu moyen. Cuisez des cuillerées de pâte {time}, jusqu'à l'apparition de trous, puis {time2} sur l'autre face."
+  fry: "Graissez une poêle avec un peu {de butter} et faites-la chauffer à feu moyen. Déposez-y des cuillerées de pâte et laissez cuire {time}, jusqu'à ce que des trous apparaissent, puis retournez les blinis et poursuivez la cuisson {time2}."
   repeat: "Cuisez le reste de la pâte en gardant les blinis au chaud sous un torchon."
   serve: "Avec {du sour-cream} et {du smoked-salmon}, ou {du jam}."
 de:

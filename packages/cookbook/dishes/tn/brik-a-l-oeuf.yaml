@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [brik, brick, brik à l'œuf]
 items:
-  wrapper: filo-pastry or spring-roll-wrapper 4 sheet, core
+  wrapper: brick-pastry or filo-pastry or spring-roll-wrapper 4 sheet, core
   egg: 4, core
   tuna: 120 g, optional, drained
   onion: 0.5, minor, chopped-fine
@@ -20,7 +20,7 @@ en:
   heat: "Heat {the oil} in a wide frying pan over a medium-high heat."
   fill: "Make one brik at a time. Lay one sheet of {the wrapper} in a soup plate, spoon a ring of filling onto one half, crack one {egg.sg} into the ring and fold the sheet into a triangle."
   fry: "Slide straight into the oil, press the edges shut and fry, basting and turning once, until the pastry is golden and the white is set. Drain."
-  tips: "Use round brik sheets (malsouka) if you can find them, and fill each just before frying."
+  tips: "Fill each parcel just before frying, or it will go soggy and tear."
 es:
   title: Brik tunecino
   aka: [brik de huevo, brik de atún]
@@ -28,7 +28,7 @@ es:
   heat: "Calienta {el oil} en una sartén ancha a fuego medio-alto."
   fill: "Prepara los briks de uno en uno: extiende una lámina de {wrapper} en un plato hondo, forma un aro de relleno sobre una mitad, casca dentro {el egg.sg} y dobla la masa en forma de triángulo."
   fry: "Desliza enseguida el brik en el aceite, presiona los bordes y fríelo por ambos lados hasta que esté dorado y la clara haya cuajado. Sácalo y escúrrelo."
-  tips: "Usa hojas de brik (malsuka) si las encuentras, y rellena cada una justo antes de freírla."
+  tips: "Rellena cada brik justo antes de freírlo; si espera, se humedece y se rompe."
 pt:
   title: Brik da Tunísia
   aka: [brik de ovo, brik de atum]
@@ -36,11 +36,11 @@ pt:
   heat: "Aqueça bem {o oil} em uma frigideira larga."
   fill: "Monte um brik de cada vez: estenda uma folha de massa em um prato fundo e forme um anel de recheio sobre uma das metades. Quebre {o egg.sg} no centro do anel e dobre {o wrapper} em triângulo."
   fry: "Passe o brik imediatamente do prato para o óleo, aperte as bordas e frite dos dois lados, até a massa dourar e a clara firmar. Escorra."
-  tips: "Use folhas de brik (malsouka), se encontrar, e recheie só na hora de fritar."
+  tips: "Recheie cada brik só na hora de fritar, senão a massa umedece e rasga."
 pt-PT:
   fill: "Monte um brik de cada vez: estenda uma folha de massa num prato fundo e forme um anel de recheio sobre uma das metades. Parta {o egg.sg} no centro do anel e dobre {o wrapper} em triângulo."
   fry: "Passe o brik imediatamente do prato para o óleo, aperte as bordas e frite-o dos dois lados, até a massa dourar e a clara prender. Escorra-o."
-  tips: "Use folhas de brik (malsouka), se as encontrar, e recheie-as só no momento de fritar."
+  tips: "Recheie cada brik só no momento de fritar, senão a massa amolece e rasga-se."
 fr:
   title: Brick à l'œuf
   aka: [brick au thon, brick tunisienne, bricks]
@@ -48,7 +48,7 @@ fr:
   heat: "Chauffez {le oil} dans une grande poêle à feu assez vif."
   fill: "Préparez les bricks un par un : étalez {le wrapper.sg} dans une assiette creuse, formez un anneau de farce sur une moitié, cassez un {egg.sg} au centre et repliez la feuille en triangle."
   fry: "Glissez aussitôt le brick dans la poêle, pressez les bords et faites-le dorer des deux côtés en l'arrosant d'huile, jusqu'à ce que le blanc soit pris. Égouttez-le."
-  tips: "Prenez de préférence des feuilles de brick rondes (malsouka), et ne les garnissez que juste avant de les frire."
+  tips: "Ne garnissez chaque brick qu'au moment de la cuisson, sinon la feuille se détrempe et se déchire."
 de:
   title: Tunesisches Brik
   aka: [Brik mit Ei, Brik mit Thunfisch]
@@ -56,7 +56,7 @@ de:
   heat: "{Den oil} in einer weiten Pfanne gut erhitzen."
   fill: "{Den wrapper} Blatt für Blatt füllen: Jeweils ein Blatt in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, ein {egg.sg} hineinschlagen und das Blatt zu einem Dreieck falten."
   fry: "Die Teigtasche sofort ins Öl gleiten lassen und die Ränder andrücken. Von beiden Seiten goldbraun braten, bis das Eiweiß fest ist, und abtropfen lassen."
-  tips: "Wenn erhältlich, Brikblätter (Malsouka) nehmen und jedes erst direkt vor dem Braten füllen."
+  tips: "Jedes Blatt erst direkt vor dem Braten füllen, sonst weicht es durch und reißt."
 it:
   title: Brik tunisino
   aka: [brik all'uovo, brik al tonno]
@@ -64,4 +64,4 @@ it:
   heat: "Scaldate bene {il oil} in una padella larga."
   fill: "Preparate un brik alla volta: stendete {il wrapper} in un piatto fondo, formate un anello di ripieno su una metà, rompetevi {il egg.sg} e piegate a triangolo."
   fry: "Fate scivolare subito il brik nell'olio, premetene i bordi e doratelo da entrambi i lati, finché l'albume è rappreso, poi scolatelo."
-  tips: "Se li trovate, usate i fogli di brik (malsouka) e farciteli solo al momento di friggere."
+  tips: "Farcite ogni brik solo al momento di friggere, altrimenti la sfoglia si inumidisce e si rompe."

@@ -7,7 +7,7 @@ aka: [pancakes, buttermilk pancakes]
 items:
   flour: or gluten-free-flour 250 g, core
   sugar: 2 tbsp, minor
-  baking-powder: 3 tsp
+  baking-powder: 1 tbsp
   salt: 0.5 tsp
   milk: or buttermilk 330 ml, core
   eggs: egg 2

@@ -8,7 +8,7 @@ items:
   romaine: or lettuce 500 g, core, torn
   bread: 120 g, cubed
   oil: olive-oil 3 tbsp
-  anchovy: 15 g, optional
+  anchovy: 4, optional
   garlic: 1 clove, minor, grated
   mayonnaise: 100 g
   lemon: lemon-juice 2 tbsp, minor

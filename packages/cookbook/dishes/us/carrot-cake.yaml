@@ -9,7 +9,7 @@ items:
   sugar: brown-sugar or sugar 280 g
   oil: 240 ml
   flour: or gluten-free-flour 280 g, core
-  baking-powder: 3 tsp, minor
+  baking-powder: 1 tbsp, minor
   cinnamon: 3 tsp, minor
   salt: 0.5 tsp
   carrot: 350 g, core, peeled-grated

@@ -29,7 +29,7 @@ es:
   toss: "Mezcla la salsa con {el pasta} y un poco de agua de cocción y sazona con {salt+pepper}.[ Sirve con {el breast} encima.]"
   tips: "Deja la salsa algo ligera: espesa en el plato."
 pt:
-  title: Fettuccine Alfredo com frango
+  title: Massa Alfredo com frango
   aka: [macarrão Alfredo com frango]
   sear: "Enquanto isso, tempere {o breast} com {salt} e doure {no oil} por {time} de cada lado, até a carne estar bem cozida. Retire e fatie."
   sauce: "Refogue {o garlic} {no butter} em fogo baixo. Junte {o cream}, deixe apurar por {time} e misture {o parmesan} fora do fogo."
@@ -62,9 +62,9 @@ variants:
   vegetarian:
     drop: [breast, oil]
     steps: { boil-pasta: "15, of pasta", sauce: "4, during", toss: 2 }
-    en: { title: Creamy American fettuccine Alfredo, aka: [Alfredo sauce] }
+    en: { title: Creamy American pasta Alfredo, aka: [Alfredo sauce] }
     es: { title: Pasta Alfredo a la americana, aka: [salsa Alfredo] }
-    pt: { title: Fettuccine Alfredo à americana, aka: [molho Alfredo] }
+    pt: { title: Massa Alfredo à americana, aka: [molho Alfredo] }
     fr: { title: Pâtes Alfredo à l'américaine, aka: [sauce Alfredo] }
     de: { title: Amerikanische Pasta Alfredo }
     it: { title: Pasta Alfredo all'americana }

@@ -12,7 +12,7 @@ items:
   celery: 2 stalk, optional, sliced
   stock: chicken-stock 1600 ml
   thyme: 2 sprig, optional
-  noodles: egg-noodles or short-pasta 150 g, core
+  noodles: egg-tagliatelle or soup-pasta or egg-noodles or short-pasta 150 g, core
   parsley: 2 tbsp, optional, chopped
   salt: to-taste
   pepper: to-taste

@@ -22,6 +22,8 @@ en:
   fry: "Fry in {the oil} over a medium-high heat for {time} a side, until golden, and move to a baking tray."
   bake: "Top with {the sauce+mozzarella} and bake for {time}, until bubbling and cooked through.[ Scatter with {the basil}.]"
   tips: "Keep the sauce away from the edges, so that they stay crisp."
+  serve: "With {spaghetti}, or with chips as in an Australian pub."
+en-US:
   serve: "With {spaghetti}, or with {fries} as in an Australian pub."
 en-AU: { title: Chicken parmigiana }
 es:

@@ -8,7 +8,7 @@ items:
   cornmeal: or polenta 200 g, core
   flour: or gluten-free-flour 100 g
   sugar: 2 tbsp, optional
-  baking-powder: 3 tsp, minor
+  baking-powder: 1 tbsp, minor
   salt: 0.75 tsp
   milk: buttermilk or milk 320 ml, core
   egg: 2

@@ -6,7 +6,7 @@ prep: 2
 aka: [grilled cheese, grilled cheese sandwich]
 items:
   bread: sandwich-bread or bread 4 slice, core
-  cheese: cheddar or cheese 120 g, core, grated
+  cheese: cheddar or gouda or cheese 120 g, core, grated
   butter: or mayonnaise 25 g
 steps: { build: 2, fry: 3-4 + 3 }
 en:
@@ -30,9 +30,9 @@ pt-PT: { title: Tosta de queijo americana, build: "Barre um dos lados de cada fa
 fr:
   title: Grilled cheese
   aka: [sandwich au fromage fondu]
-  build: "Étalez {le butter} sur une face {du bread}, jusqu'aux bords. Refermez sur {le cheese}, face tartinée à l'extérieur."
-  fry: "Faites dorer à la poêle {time} à feu moyen-doux en pressant un peu, puis {time2} de l'autre côté, jusqu'à ce que le cœur soit fondu."
-  tips: "Couvrez un instant si l'extérieur dore avant que le cœur ne fonde."
+  build: "Étalez {le butter} sur une face de chaque tranche {de bread}, jusqu'aux bords. Assemblez les tranches deux par deux, face tartinée à l'extérieur, en les garnissant {de cheese}."
+  fry: "Faites dorer les sandwichs à la poêle {time} à feu moyen-doux en les pressant un peu, puis {time2} de l'autre côté, jusqu'à ce que {le cheese} {cheese=soit fondu}."
+  tips: "Si {le bread} dore avant que {le cheese} ne fonde, couvrez la poêle un instant."
 de:
   title: Grilled Cheese Sandwich
   aka: [Käsetoast aus der Pfanne, Käsesandwich]

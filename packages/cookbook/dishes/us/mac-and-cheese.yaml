@@ -9,7 +9,7 @@ items:
   butter: 40 g
   flour: or gluten-free-flour 3 tbsp, minor
   milk: 600 ml
-  cheddar: or cheese 250 g, core, grated
+  cheddar: or gouda or cheese 250 g, core, grated
   mustard: 1 tsp, optional
   paprika: 0.5 tsp, optional
   salt: to-taste

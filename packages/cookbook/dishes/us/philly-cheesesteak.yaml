@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [Philly cheesesteak, cheesesteak, Philly cheese steak]
 items:
-  steak: ribeye-steak or beef-steak 550 g, core, sliced-thin
+  steak: beef-steak or ribeye-steak 550 g, core, sliced-thin
   roll: bread-roll or hot-dog-bun 4, core
   cheese: provolone or processed-cheese or cheese 8 slice, core
   onion: 2, sliced-thin

@@ -8,7 +8,7 @@ items:
   water: 950 ml
   salt: 0.75 tsp
   butter: 50 g
-  cheddar: or cheese 100 g, grated
+  cheddar: or gouda or cheese 100 g, grated
   bacon: 100 g, optional, diced
   shrimp: 500 g, core, peeled
   garlic: 2 clove, minor, chopped-fine
@@ -17,7 +17,7 @@ items:
   spring-onion: 3, optional, sliced-thin
 steps: { simmer: 22, sear: "4 + 4, during", plate: 2 }
 en:
-  title: "{shrimp.pl} and grits"
+  title: Shrimp and grits
   simmer: "Boil {the water} with {the salt}, whisk in {the grits} and cook over a low heat for {time}, stirring often, until soft. Beat in {the cheddar} and half of {the butter}."
   sear: "Meanwhile, melt the remaining {butter} in a frying pan over a medium-high heat[ and crisp {the bacon} in it]. Add {the shrimp+garlic+spice} and fry for {time}, until pink and opaque."
   plate: "Deglaze the pan with a splash of water[ and {the lemon}] and spoon everything over {the grits}.[ Scatter with {the spring-onion}.]"

@@ -11,7 +11,7 @@ items:
   flour: or gluten-free-flour 180 g, core
   baking-powder: 1.5 tsp, minor
   milk: 120 ml
-  soft: butter 150 g, softened, for-icing
+  soft: butter 150 g, softened, for-buttercream
   icing: icing-sugar 300 g
 steps: { heat-oven: 175C, mix: 8, bake: 18-20 + 40, frost: 10 }
 en:

@@ -22,6 +22,8 @@ en:
   fry: "Heat {the oil} in a large frying pan.[ Crisp {the bacon} and lift out.] Fry {the egg} until the whites are set, and keep warm."
   sear: "Season {the beef} with {salt} and sear over a high heat for {time}. Turn, top with {the ham+mozzarella}, then cover and cook for {time2}, until the topping has melted."
   build: "Split and toast {the roll} and spread with {the mayonnaise}. Stack with {the lettuce+tomato}, then the meat, then {the bacon+egg}."
+  serve: "With chips and {olive.pl}."
+en-US:
   serve: "With {fries} and {olive.pl}."
 es:
   title: Chivito uruguayo
