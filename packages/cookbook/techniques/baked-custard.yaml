@@ -12,6 +12,7 @@ apart:
     [powder, peach],
     [powder, apricot],
     [dulce-de-leche, citrus],
+    [cream, mascarpone],
   ]
 items:
   egg: 4, core

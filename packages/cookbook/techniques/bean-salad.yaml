@@ -67,6 +67,32 @@ apart:
     [creamy, feta],
     [creamy, parmesan],
     [creamy, ricotta-salata],
+    [sesame-seed, cheese],
+    [sesame-seed, antipasto],
+    [sesame-seed, pickle],
+    [sesame-seed, cured],
+    [nutty, pickle],
+    [nutty, tuna],
+    [nutty, sardine],
+    [cumin, lush],
+    [cumin, parmesan],
+    [cumin, mozzarella],
+    [cumin, ham],
+    [cumin, cured],
+    [cilantro, parmesan],
+    [cilantro, lush],
+    [cottage-cheese, cured],
+    [cottage-cheese, ham],
+    [tofu, mayonnaise],
+    [garlic, garlic-powder],
+    [dark, nutty],
+    [dark, sesame-seed],
+    [dark, caper],
+    [creamy, nutty],
+    [creamy, sun-dried-tomato],
+    [edamame, lush],
+    [dark, potato],
+    [dark, boiled-potato],
   ]
 palettes:
   [
@@ -85,7 +111,7 @@ palettes:
     argentine,
     brazilian,
   ]
-fewest: 3
+fewest: 4
 items:
   oil: olive-oil or oil 3 tbsp, minor
   acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar 2 tbsp, minor
@@ -114,7 +140,7 @@ slots:
   cheese: { pick: 0-1, use: [salad-cheeses] }
   veg: { pick: 0-1, usually: 1, use: [salad-extras] }
   extra: { pick: 0-3, use: [salad-extras], from: { lettuce: "150 g, torn, as delicate", beetroot: "250 g, peeled-grated" } }
-  allium: { pick: 0-1, usually: 1, role: minor, use: [salad-onions] }
+  allium: { pick: 1, role: minor, from: { onion: "red-onion 0.5, sliced-thin", spring-onion: "3, sliced-thin", garlic: "1 clove, grated-fine" } }
   nut: { pick: 0-1, role: minor, use: [salad-nuts] }
   creamy: { pick: 0-1, role: minor, from: { mayonnaise: 3 tbsp } }
   accent: { pick: 0-2, seasoning: true, use: [salad-accents] }
@@ -124,7 +150,7 @@ steps:
     simmer: "tuber + 5, if tuber",
     blanch: "blanched, if blanched, during",
     eggs: "10, if boiled, during",
-    sear: "seared, if seared",
+    sear: "seared, if seared, during",
     dress: 2,
     steep: 10,
     toss: "1, if veg extra",
@@ -135,84 +161,72 @@ en:
   simmer: "Cover {the tuber} with cold salted water, bring to the boil and simmer for about {time}, until tender but not falling apart. Drain and leave to cool for {time2}."
   blanch: "[{?tuber}Meanwhile, ]boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
   eggs: "[{?tuber}{!blanched}Meanwhile, //{?blanched}{!tuber}Meanwhile, ]boil {the boiled} for {time}, cool in cold water, then peel and quarter."
-  sear: "[{?boneless-chicken+shrimp+tofu}Season {the seared} with {salt} and fry//Fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
-  dress: "In a large bowl, whisk [{?seared}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
-  top: "[Arrange {the protein+boiled+cheese} on top[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
+  sear: "[{?tuber}{!blanched+boiled}Meanwhile, //{?blanched}{!tuber+boiled}Meanwhile, ][{?boneless-chicken+shrimp+tofu}season {the seared} with {salt} and fry//fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
+  dress: "In a mixing bowl, whisk [{?seared}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
+  top: "[Top with {the protein+boiled+cheese}[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
   steep: "Stir in {the pulse+allium} and leave for {time} to soak up the flavour.[{!veg+extra} Taste and adjust the seasoning.]"
   toss: "Fold in {the veg+extra}. Taste and adjust the seasoning."
-  tips:
-    - "[{!delicate+seafood+seared}It keeps for two days in the fridge. Take it out a little early, as cold dulls the flavour.]"
-    - "[{!veg+extra+allium}A little chopped {onion.sg} or {tomato.sg} adds crunch and freshness.]"
+  tips: "[{!delicate+seafood+seared}It keeps for two days in the fridge. Take it out a little early, as cold dulls the flavour.]"
   serve: "[{!protein+boiled+cheese}As a side dish or a starter.//{!tuber+leftover}With toasted {bread}, or packed for lunch.//As a light meal, or packed for lunch.]"
 es:
   title: "Ensalada de {pulse}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {veg}]"
   simmer: "Cubre {el tuber} con agua fría con sal, lleva a ebullición y cuece {time}, hasta que {tuber=esté tierno} pero sin deshacerse. Escurre y deja templar {time2}."
   blanch: "[{?tuber}Mientras tanto, ]cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   eggs: "[{?tuber}{!blanched}Mientras tanto, //{?blanched}{!tuber}Mientras tanto, ]cuece {el boiled} {time} en agua hirviendo, {boiled=enfríalo} en agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
-  sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y saltea//Saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
-  dress: "En un bol grande, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  sear: "[{?tuber}{!blanched+boiled}Mientras tanto, //{?blanched}{!tuber+boiled}Mientras tanto, ][{?boneless-chicken+shrimp+tofu}sazona {el seared} con {salt} y saltea//saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
+  dress: "En un bol, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// y sirve].//Justo antes de servir, añade {el nut+herb}.]"
   steep: "Añade {el pulse+allium}, mezcla y deja reposar {time} para que todo tome sabor.[{!veg+extra} Prueba y rectifica la sazón.]"
   toss: "Incorpora {el veg+extra}. Prueba y rectifica la sazón."
-  tips:
-    - "[{!delicate+seafood+seared}Aguanta dos días en la nevera. Sácala un rato antes, porque el frío apaga el sabor.]"
-    - "[{!veg+extra+allium}Un poco de {onion.sg} o de {tomato.sg} en daditos le da frescor.]"
+  tips: "[{!delicate+seafood+seared}Aguanta dos días en la nevera. Sácala un rato antes, porque el frío apaga el sabor.]"
   serve: "[{!protein+boiled+cheese}Como guarnición o como entrada.//{!tuber+leftover}Con {bread}, o para llevar al trabajo.//Como plato único, o para llevar al trabajo.]"
 pt:
   title: "Salada de {pulse.sg}[ com {protein.sg}// com {cheese}// com {veg.sg}]"
   simmer: "Cubra {o tuber} com água fria e sal, deixe ferver e cozinhe por cerca de {time}, até {tuber=ficar macio} sem desmanchar. Escorra e deixe amornar por {time2}."
   blanch: "[{?tuber}Enquanto isso, ]cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   eggs: "[{?tuber}{!blanched}Enquanto isso, //{?blanched}{!tuber}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
-  sear: "[{?boneless-chicken+shrimp+tofu}Tempere {o seared} com {salt} e salteie//Salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
-  dress: "Em uma tigela grande, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  sear: "[{?tuber}{!blanched+boiled}Enquanto isso, //{?blanched}{!tuber+boiled}Enquanto isso, ][{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e salteie//salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
+  dress: "Em uma tigela, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
   top: "[Distribua por cima {o protein+boiled+cheese}[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, finalize com {o nut+herb}.]"
   steep: "Junte {o pulse+allium}, misture e deixe descansar por {time} para tomar gosto.[{!veg+extra} Prove e acerte o tempero.]"
   toss: "Acrescente {o veg+extra}. Prove e acerte o tempero."
-  tips:
-    - "[{!delicate+seafood+seared}Dura dois dias na geladeira. Retire um pouco antes de servir, porque o frio apaga o sabor.]"
-    - "[{!veg+extra+allium}Um pouco de {onion.sg} ou de {tomato.sg} em cubinhos dá mais frescor.]"
+  tips: "[{!delicate+seafood+seared}Dura dois dias na geladeira. Retire um pouco antes de servir, porque o frio apaga o sabor.]"
   serve: "[{!protein+boiled+cheese}Como acompanhamento ou entrada.//{!tuber+leftover}Com {bread}, ou na marmita do dia seguinte.//Como refeição leve, ou na marmita.]"
 fr:
   title: "Salade {de pulse}[ {au protein}// {au cheese}// {au veg}]"
   simmer: "Couvrez {le tuber} d'eau froide salée, portez à ébullition et laissez cuire environ {time} : la chair doit être tendre sans se défaire. Égouttez et laissez tiédir {time2}."
   blanch: "[{?tuber}Pendant ce temps, ]faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
   eggs: "[{?tuber}{!blanched}Pendant ce temps, //{?blanched}{!tuber}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante, {boiled=refroidissez-le} à l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
-  sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} {de salt} et faites revenir//Faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
+  sear: "[{?tuber}{!blanched+boiled}Pendant ce temps, //{?blanched}{!tuber+boiled}Pendant ce temps, ][{?boneless-chicken+shrimp+tofu}assaisonnez {le seared} {de salt} et faites revenir//faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
   dress: "Dans un saladier, fouettez [{?seared}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} par-dessus[, puis parsemez {de nut+herb}// et servez].//Parsemez {de nut+herb} au moment de servir.]"
   steep: "Ajoutez {le pulse+allium}, mélangez et laissez mariner {time}.[{!veg+extra} Goûtez et rectifiez l'assaisonnement.]"
   toss: "Incorporez {le veg+extra}. Goûtez et rectifiez l'assaisonnement."
-  tips:
-    - "[{!delicate+seafood+seared}Elle se garde deux jours au frais. Sortez-la un peu à l'avance, car le froid éteint les saveurs.]"
-    - "[{!veg+extra+allium}Quelques dés {de onion.sg} ou {de tomato.sg} apportent de la fraîcheur.]"
+  tips: "[{!delicate+seafood+seared}Elle se garde deux jours au frais. Sortez-la un peu à l'avance, car le froid éteint les saveurs.]"
   serve: "[{!protein+boiled+cheese}En accompagnement ou en entrée.//{!tuber+leftover}Avec {du bread}, ou à emporter pour midi.//En plat léger, ou à emporter pour midi.]"
 de:
   title: "{pulse~salat}[ mit {protein}// mit {cheese}// mit {veg}]"
   simmer: "{Den tuber} mit kaltem Salzwasser bedecken, aufkochen und etwa {time} gar, aber nicht zu weich kochen. Abgießen und {time2} ausdampfen lassen."
   blanch: "[{?tuber}Inzwischen ]{den blanched} in kochendem Salzwasser {time} gerade gar kochen, abschrecken und gut abtropfen lassen."
   eggs: "[{?tuber}{!blanched}Inzwischen //{?blanched}{!tuber}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
-  sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel [{?seared}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
+  sear: "[{?tuber}{!blanched+boiled}Inzwischen //{?blanched}{!tuber+boiled}Inzwischen ]{den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
+  dress: "In einer Schüssel [{?seared}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} darauf verteilen[ und alles mit {nut+herb} bestreuen// und servieren].//Mit {nut+herb} bestreut servieren.]"
   steep: "{Den pulse+allium} untermischen und {time} durchziehen lassen.[{!veg+extra} Noch einmal abschmecken.]"
   toss: "{Den veg+extra} unterheben. Noch einmal abschmecken."
-  tips:
-    - "[{!delicate+seafood+seared}Hält sich im Kühlschrank zwei Tage. Rechtzeitig herausnehmen, denn Kälte dämpft den Geschmack.]"
-    - "[{!veg+extra+allium}Etwas {onion.sg} oder {tomato.sg} in feinen Würfeln bringt Frische.]"
+  tips: "[{!delicate+seafood+seared}Hält sich im Kühlschrank zwei Tage. Rechtzeitig herausnehmen, denn Kälte dämpft den Geschmack.]"
   serve: "[{!protein+boiled+cheese}Als Beilage oder Vorspeise.//{!tuber+leftover}Mit {bread} oder zum Mitnehmen für die Mittagspause.//Als leichte Mahlzeit oder für die Mittagspause.]"
 it:
   title: "Insalata di {pulse}[ con {protein}// con {cheese}// con {veg}]"
   simmer: "Coprite {il tuber} con acqua fredda salata, portate a bollore e cuocete per circa {time}, finché {tuber=è tenero} senza disfarsi. Scolate e lasciate intiepidire per {time2}."
   blanch: "[{?tuber}Nel frattempo ]lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
   eggs: "[{?tuber}{!blanched}Nel frattempo //{?blanched}{!tuber}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
-  sear: "[{?boneless-chicken+shrimp+tofu}Condite {il seared} con un pizzico di {salt} e rosolate//Rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
+  sear: "[{?tuber}{!blanched+boiled}Nel frattempo //{?blanched}{!tuber+boiled}Nel frattempo ][{?boneless-chicken+shrimp+tofu}condite {il seared} con un pizzico di {salt} e rosolate//rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
   dress: "In un'insalatiera sbattete [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
   top: "[Distribuite sopra {il protein+boiled+cheese}[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate con {il nut+herb}.]"
   steep: "Unite {il pulse+allium}, mescolate e lasciate insaporire per {time}.[{!veg+extra} Assaggiate e regolate di sale.]"
   toss: "Aggiungete {il veg+extra}. Assaggiate e regolate di sale."
-  tips:
-    - "[{!delicate+seafood+seared}Si conserva due giorni in frigorifero. Tiratela fuori un po' prima, perché il freddo spegne i sapori.]"
-    - "[{!veg+extra+allium}Un po' di {onion.sg} o di {tomato.sg} a dadini dà freschezza.]"
+  tips: "[{!delicate+seafood+seared}Si conserva due giorni in frigorifero. Tiratela fuori un po' prima, perché il freddo spegne i sapori.]"
   serve: "[{!protein+boiled+cheese}Come contorno o antipasto.//{!tuber+leftover}Con {bread}, o da portare al lavoro.//Come piatto unico, o da portare al lavoro.]"
 pt-PT:
   title: "Salada de {pulse}[ com {protein.sg}// com {cheese}// com {veg}]"

@@ -3,9 +3,9 @@ serves: 4
 least: 2
 prep: 3
 needs: [fruit]
-apart: [[vanilla, vanilla-sugar]]
+apart: [[vanilla, vanilla-sugar], [strawberry, dried], [raspberry, dried], [mango, prune], [pineapple, prune], [mango, plum], [pineapple, plum], [pineapple, fig]]
 items:
-  water: 100 ml, minor
+  water: 5 tbsp, minor
 slots:
   fruit:
     pick: 1-3
@@ -17,11 +17,11 @@ slots:
       pineapple: 700 g, peeled-diced, 15 min, as firm
       guava: 700 g, peeled-chunks, seeded, 20 min, as firm
       plum: 700 g, pitted, quartered, 10 min, as soft
-      peach: 700 g, wedges, 8 min, as soft
+      peach: 700 g, pitted, wedges, 8 min, as soft
       apricot: 700 g, pitted, halved, 8 min, as soft
       rhubarb: 500 g, chunks, 8 min, as soft
       cherry: or sour-cherry 600 g, pitted, 10 min, as soft
-      strawberry: 600 g, halved, 5 min, as soft
+      strawberry: 600 g, hulled, halved, 5 min, as soft
       blueberry: 500 g, 6 min, as soft
       blackberry: 500 g, 6 min, as soft
       raspberry: 500 g, 4 min, as soft
@@ -36,48 +36,60 @@ steps: { syrup: 3, stew: "firm, if firm", poach: "soft, if soft", cool: 10 }
 en:
   title: "{fruit.sg} compote"
   syrup: "Bring {the water} to a simmer in a saucepan with {the sweet+splash+spice+dried}."
-  stew: "Add {the firm}, cover and cook gently for {time}, until tender, adding a splash of water if the pan gets dry."
-  poach: "Add {the soft} and simmer uncovered for {time}, until soft and juicy."
+  stew: "Add {the firm}[{?quince} with enough extra water to come halfway up], cover and cook gently for {time}, until tender, adding a splash of water if the pan gets dry."
+  poach: "Add {the soft} and simmer uncovered for {time}, stirring now and then, until soft and juicy."
   cool: "Taste and sweeten a little more if needed. Leave the fruit chunky or crush it with a fork, then let it cool for {time}."
-  tips: "It keeps for four days in the fridge and freezes well."
+  tips:
+    - "It keeps for four days in the fridge and freezes well."
+    - "[{!spice}A pinch of {cinnamon} or a few drops of {vanilla} will round out the flavour.]"
   serve: "Warm or cold, on its own or over {yogurt}."
 es:
   title: "Compota de {fruit.sg}"
   syrup: "Lleva a ebullición {el water} en una olla con {el sweet+splash+spice+dried}."
-  stew: "Añade {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}; agrega un chorrito de agua si se seca."
+  stew: "Añade {el firm}[{?quince} con más agua hasta media altura], tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}; agrega un chorrito de agua si se seca."
   poach: "Agrega {el soft} y cuece {time} sin tapar, hasta que {soft=se ablande/ablanden}."
   cool: "Prueba y endulza más si hace falta. Déjala con trozos o aplástala con un tenedor, y deja templar {time}."
-  tips: "Aguanta cuatro días en la nevera y se congela bien."
+  tips:
+    - "Aguanta cuatro días en la nevera y se congela bien."
+    - "[{!spice}Una pizca de {cinnamon} o unas gotas de {vanilla} redondean el sabor.]"
   serve: "Tibia o fría, sola o con {yogurt}."
 pt:
   title: "Compota de {fruit.sg}"
   syrup: "Ferva {o water} em uma panela com {o sweet+splash+spice+dried}."
-  stew: "Junte {o firm}, tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}; pingue mais água se secar."
+  stew: "Junte {o firm}[{?quince} com mais água até meia altura], tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}; pingue mais água se secar."
   poach: "Acrescente {o soft} e cozinhe sem tampa por {time}, até amaciar e formar calda."
   cool: "Prove e adoce mais, se precisar. Deixe em pedaços ou amasse com um garfo e espere {time} para amornar."
-  tips: "Dura quatro dias na geladeira e pode ser congelada."
+  tips:
+    - "Dura quatro dias na geladeira e pode ser congelada."
+    - "[{!spice}Uma pitada de {cinnamon} ou algumas gotas de {vanilla} realçam o sabor.]"
   serve: "Morna ou fria, pura ou com {yogurt}."
 fr:
   title: "Compote {de fruit}"
   syrup: "Portez {le water} à frémissement dans une casserole avec {le sweet+splash+spice+dried}."
-  stew: "Ajoutez {le firm}, couvrez et laissez fondre {time} à feu doux, en ajoutant un peu d'eau si le fond attache."
+  stew: "Ajoutez {le firm}[{?quince} et de l'eau à mi-hauteur], couvrez et laissez fondre {time} à feu doux, en ajoutant un peu d'eau si le fond attache."
   poach: "Ajoutez {le soft} et laissez compoter {time} à découvert."
   cool: "Goûtez et sucrez davantage si besoin. Gardez les morceaux ou écrasez à la fourchette, puis laissez tiédir {time}."
-  tips: "Elle se garde quatre jours au frais et se congèle bien."
+  tips:
+    - "Elle se garde quatre jours au frais et se congèle bien."
+    - "[{!spice}Une pincée {de cinnamon} ou quelques gouttes {de vanilla} la parfument agréablement.]"
   serve: "Tiède ou froide, seule ou avec {du yogurt}."
 de:
   title: "{fruit~kompott}"
   syrup: "{Den water} mit {dem sweet+splash+spice+dried} in einem Topf aufkochen."
-  stew: "{Den firm} zugeben und zugedeckt bei kleiner Hitze {time} weich dünsten, bei Bedarf etwas Wasser nachgießen."
+  stew: "{Den firm} zugeben[{?quince}, halbhoch Wasser angießen] und zugedeckt bei kleiner Hitze {time} weich dünsten, bei Bedarf etwas Wasser nachgießen."
   poach: "{Den soft} zugeben und offen {time} weich köcheln."
   cool: "Probieren und bei Bedarf nachsüßen. Stückig lassen oder mit der Gabel zerdrücken und {time} abkühlen lassen."
-  tips: "Hält sich im Kühlschrank vier Tage und lässt sich gut einfrieren."
+  tips:
+    - "Hält sich im Kühlschrank vier Tage und lässt sich gut einfrieren."
+    - "[{!spice}Eine Prise {cinnamon} oder etwas {vanilla} rundet den Geschmack ab.]"
   serve: "Warm oder kalt, pur oder zu {yogurt}."
 it:
   title: "Composta di {fruit}"
   syrup: "Portate a bollore {il water} in un pentolino con {il sweet+splash+spice+dried}."
-  stew: "Unite {il firm}, coprite e cuocete per {time} a fuoco dolce, finché {firm=è tenero}; aggiungete poca acqua se asciuga."
+  stew: "Unite {il firm}[{?quince} con altra acqua fino a metà altezza], coprite e cuocete per {time} a fuoco dolce, finché {firm=è tenero}; aggiungete poca acqua se asciuga."
   poach: "Aggiungete {il soft} e fate sobbollire per {time} senza coperchio."
   cool: "Assaggiate e dolcificate ancora se serve. Lasciatela a pezzi o schiacciatela con la forchetta e fate intiepidire per {time}."
-  tips: "Si conserva quattro giorni in frigorifero e si può congelare."
+  tips:
+    - "Si conserva quattro giorni in frigorifero e si può congelare."
+    - "[{!spice}Un pizzico di {cinnamon} o qualche goccia di {vanilla} la rende più profumata.]"
   serve: "Tiepida o fredda, da sola o con {il yogurt}."

@@ -7,7 +7,6 @@ apart:
     [lime, cinnamon],
     [vanilla, vanilla-sugar],
     [matcha, spicy],
-    [matcha, gingery],
     [matcha, peanut],
     [matcha, raisin],
     [citrus, peanut],
@@ -27,7 +26,7 @@ slots:
   spice: { pick: 0-2, usually: 1, seasoning: true, use: [baking-spices] }
 steps: { whip: 3, dough: 4, roll: 30, heat-oven: "180C, during", bake: 12-15, cool: 10 }
 en:
-  title: "[{?chips}Chocolate chip biscuits[ with {nut}]//{?oaty}Oat biscuits[ with {flavour}]//{?almondy}{flavour+almond.sg} biscuits//{?hazel}{flavour+hazelnut.sg} biscuits//{flavour+nut.sg} biscuits//{spicy} shortbread//{?gingery}{ginger} shortbread//{?vanillic}vanilla shortbread//Simple shortbread]"
+  title: "[{?chips}Chocolate chip biscuits[ with {nut}]//{?oaty}Oat biscuits[ with {flavour}]//{flavour+nut.sg} biscuits//{spicy} shortbread//{?vanillic}vanilla shortbread//Simple shortbread]"
   whip: "Beat {the butter} with {the sugar+salt} for {time}, until smooth.[ Beat in {the bind+paste+spice}.][ Add the zest of {the citrus}.]"
   dough: "Work in {the flour+powder}[, then {the chips+nut},] just until a dough forms. If it stays crumbly, add a spoonful of cold water."
   roll: "Shape the dough into a log {5 cm} thick, wrap and chill for {time}."
@@ -36,9 +35,9 @@ en:
   tips: "The log freezes well. Slice and bake from frozen, allowing a couple of minutes more."
   serve: "With {coffee}. They keep for a week in an airtight box."
 en-US:
-  title: "[{?chips}Chocolate chip cookies[ with {nut}]//{?oaty}Oatmeal cookies[ with {flavour}]//{?almondy}{flavour+almond.sg} cookies//{?hazel}{flavour+hazelnut.sg} cookies//{flavour+nut.sg} cookies//{spicy} shortbread//{?gingery}{ginger} shortbread//{?vanillic}vanilla shortbread//Simple shortbread]"
+  title: "[{?chips}Chocolate chip cookies[ with {nut}]//{?oaty}Oatmeal cookies[ with {flavour}]//{flavour+nut.sg} cookies//{spicy} shortbread//{?vanillic}vanilla shortbread//Simple shortbread]"
 es:
-  title: "Galletas [{?almondy}de {flavour+almond.sg}//{?hazel}de {flavour+hazelnut.sg}//de {flavour+nut.sg}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//de {butter}]"
+  title: "Galletas [de {flavour+nut.sg}//de {spicy}//{?vanillic}de vainilla//de {butter}]"
   whip: "Bate {el butter} con {el sugar+salt} {time}, hasta obtener una crema.[ Añade {el bind+paste+spice}.][ Agrega la ralladura {del citrus}.]"
   dough: "Incorpora {el flour+powder}[ y después {el chips+nut}], solo hasta formar una masa. Si se desmigaja, añade una cucharada de agua fría."
   roll: "Forma un cilindro de {5 cm} de grosor, envuélvelo y refrigera {time}."
@@ -47,7 +46,7 @@ es:
   tips: "La masa se congela bien. Córtala y hornéala sin descongelar, con un par de minutos más."
   serve: "Con {coffee}. Duran una semana en un recipiente hermético."
 pt:
-  title: "Biscoitos [{?almondy}de {flavour+almond.sg}//{?hazel}de {flavour+hazelnut.sg}//de {flavour+nut.sg}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de baunilha//amanteigados]"
+  title: "Biscoitos [de {flavour+nut.sg}//de {spicy}//{?vanillic}de baunilha//amanteigados]"
   whip: "Bata {o butter} com {o sugar+salt} por {time}, até formar um creme.[ Junte {o bind+paste+spice}.][ Acrescente as raspas {do citrus}.]"
   dough: "Incorpore {o flour+powder}[ e depois {o chips+nut}], só até formar uma massa. Se esfarelar, junte uma colher de água fria."
   roll: "Forme um rolo de {5 cm} de espessura, embrulhe e leve à geladeira por {time}."
@@ -56,7 +55,7 @@ pt:
   tips: "A massa congela bem. Corte e asse sem descongelar, com uns minutos a mais."
   serve: "Com {coffee}. Duram uma semana em um pote bem fechado."
 fr:
-  title: "Sablés [{au citrus.sg} et {au nut}//{au citrus.sg}//{?almondy}{au flavour+almond}//{?hazel}{au flavour+hazelnut}//{au flavour+nut}//{au spicy}//{?gingery}{au ginger}//{?vanillic}à la vanille//nature]"
+  title: "Sablés [{au citrus.sg} et {au nut}//{au citrus.sg}//{au flavour+nut}//{au spicy}//{?vanillic}à la vanille//nature]"
   whip: "Travaillez {le butter} avec {le sugar+salt} {time}, jusqu'à obtenir une crème.[ Ajoutez {le bind+paste+spice}.][ Parfumez avec le zeste {du citrus}.]"
   dough: "Incorporez {le flour+powder}[, puis {le chips+nut},] sans pétrir. Si la pâte s'effrite, ajoutez une cuillerée d'eau froide."
   roll: "Formez un rouleau de {5 cm} de diamètre, emballez-le et réservez {time} au frais."
@@ -65,7 +64,7 @@ fr:
   tips: "La pâte se congèle bien. Tranchez-la et enfournez sans décongeler, avec deux minutes de plus."
   serve: "Avec le {coffee}. Ils se gardent une semaine dans une boîte hermétique."
 de:
-  title: "[{?almondy}{flavour+almond~kekse}//{?hazel}{flavour+hazelnut~kekse}//{flavour+nut~kekse}//{spicy~kekse}//{?gingery}{ginger~kekse}//{?vanillic}Vanillekekse//Mürbe Kekse]"
+  title: "[{flavour+nut~kekse}//{spicy~kekse}//{?vanillic}Vanillekekse//Mürbe Kekse]"
   whip: "{Den butter} mit {dem sugar+salt} {time} cremig rühren.[ {Den bind+paste+spice} unterrühren.][ Die abgeriebene Schale {vom citrus} zugeben.]"
   dough: "{Den flour+powder}[, dann {den chips+nut}] rasch unterkneten. Bleibt der Teig bröselig, einen Löffel kaltes Wasser zugeben."
   roll: "Zu einer Rolle von {5 cm} Dicke formen, einwickeln und {time} kalt stellen."
@@ -74,7 +73,7 @@ de:
   tips: "Die Teigrolle lässt sich gut einfrieren. Gefroren schneiden und zwei Minuten länger backen."
   serve: "Zum {coffee}. In einer Dose halten sie eine Woche."
 it:
-  title: "Frollini [{al citrus.sg} e {al nut}//{al citrus.sg}//{?almondy}{al flavour+almond}//{?hazel}{al flavour+hazelnut}//{al flavour+nut}//{al spicy}//{?gingery}{al ginger}//{?vanillic}alla vaniglia//semplici]"
+  title: "Frollini [{al citrus.sg} e {al nut}//{al citrus.sg}//{al flavour+nut}//{al spicy}//{?vanillic}alla vaniglia//semplici]"
   whip: "Lavorate {il butter} con {il sugar+salt} per {time}, fino a ottenere una crema.[ Unite {il bind+paste+spice}.][ Aggiungete la scorza {del citrus}.]"
   dough: "Incorporate {il flour+powder}[, poi {il chips+nut},] impastando il meno possibile. Se si sbriciola, unite un cucchiaio di acqua fredda."
   roll: "Formate un cilindro spesso {5 cm}, avvolgetelo e mettetelo in frigorifero per {time}."

@@ -6,7 +6,7 @@ items:
   flour: or spelt-flour 250 g
   cream: 240 ml, core, cold
   baking-powder: 3 tsp, minor
-  sugar: or brown-sugar 3 tbsp, optional
+  sugar: or brown-sugar 3 tbsp, minor
   salt: 0.25 tsp
 slots:
   bits:
@@ -16,9 +16,9 @@ slots:
   spread: { pick: 0-2, usually: 1, role: minor, from: { jam: "6 tbsp, to-serve", clotted-cream: "120 g, to-serve", butter: "50 g, to-serve" } }
 steps: { heat-oven: 220C, mix: 3, shape: 4, bake: 13-16, cool: 5 }
 en:
-  title: "[{bits.sg} scones//Quick scones]"
+  title: "[{bits.sg} scones//Quick cream scones]"
   aka: [scone]
-  mix: "Mix {the flour+baking-powder+sugar+salt+bits}. Stir in {the cream+spice} with a fork, just until a shaggy dough forms."
+  mix: "Mix {the flour+baking-powder+sugar+salt+bits} in a bowl. Stir in {the cream+spice} with a fork, just until a shaggy dough forms."
   shape: "Press the dough together without kneading and pat it into a round {3 cm} thick. Cut into wedges and space them out on a lined baking tray."
   bake: "Bake for {time}, until well risen and golden."
   cool: "Cool on a rack for {time} and serve warm[ with {the spread}]."

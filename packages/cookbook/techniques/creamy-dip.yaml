@@ -14,14 +14,14 @@ apart:
   ]
 items:
   oil: olive-oil or oil 1 tbsp, minor
-  acid: lemon-juice or lime-juice or vinegar 2 tsp, optional
+  acid: lemon-juice or lime-juice or vinegar 2 tsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
   creamy:
     pick: 1-2
     role: core
-    from: { yogurt: "greek-yogurt 250 g, as loose", cream-cheese: 200 g, quark: 300 g, sour-cream: "250 g, as loose", ricotta: or cottage-cheese 250 g, labneh: 250 g, feta: "200 g, crumbled, as brined" }
+    from: { yogurt: "greek-yogurt 250 g, as loose", cream-cheese: 200 g, quark: 300 g, sour-cream: "250 g, as loose", ricotta: 250 g, cottage-cheese: "250 g, as lumpy", labneh: 250 g, feta: "200 g, crumbled, as lumpy" }
   star:
     pick: 0-1
     role: core
@@ -40,42 +40,42 @@ slots:
 steps: { mash: "2, if fish bony", beat: 2, stir: 3 }
 en:
   title: "[{?fish+bony+smoked}{star.sg} dip with {creamy}//{creamy} dip with [{star}//{herb+clove}]]"
-  beat: "[{?brined}Blend//In a bowl, beat] {the creamy+acid} until smooth[{!loose}, adding a spoonful or two of cold water if the mixture is stiff]."
+  beat: "[{?lumpy}Blend//In a bowl, whisk] {the creamy+acid} until smooth[{!loose}, adding a spoonful or two of cold water if the mixture is stiff]."
   mash: "Mash {the fish+bony} finely with a fork[{?bony}, removing any bones]."
-  stir: "[Stir in {the star+herb}. ][Add {the clove} a little at a time, to taste, and season//Season] with {salt+pepper}. Spoon into a shallow bowl and drizzle with {the oil}."
+  stir: "[Stir in {the star+herb}. ][Add {the clove} a little at a time, tasting as you go, and season//Season to taste] with {salt+pepper}. Spoon into a shallow bowl and drizzle with {the oil}."
   tips: "Half an hour in the fridge, well covered, rounds out the flavour."
   serve: "With toasted {bread} or raw vegetable sticks."
 es:
   title: "[{?fish+bony+smoked}Dip de {star} con {creamy}//Dip de {creamy} con [{star}//{herb+clove.sg}]]"
-  beat: "[{?brined}Tritura {el creamy+acid} hasta que no queden grumos//Bate {el creamy+acid} en un bol hasta obtener una crema][{!loose}; añade agua fría a cucharadas hasta que se pueda untar con facilidad]."
+  beat: "[{?lumpy}Tritura {el creamy+acid} hasta que no queden grumos//Bate {el creamy+acid} en un bol hasta obtener una crema][{!loose}; añade agua fría a cucharadas hasta que se pueda untar con facilidad]."
   mash: "Aplasta bien {el fish+bony} con un tenedor[{?bony} y retira las espinas que haya]."
   stir: "[Incorpora {el star+herb}. ][Añade {el clove} poco a poco, al gusto, y sazona//Sazona] con {salt+pepper}. Extiende en un plato hondo y riega con {el oil}."
   tips: "Media hora en la nevera, bien tapado, redondea el sabor."
   serve: "Con {bread} o bastones de verduras crudas."
 pt:
   title: "[{?fish+bony+smoked}Patê de {star.sg} com {creamy}//Patê de {creamy} com [{star.sg}//{herb+clove}]]"
-  beat: "[{?brined}Triture {o creamy+acid} até ficar liso//Bata {o creamy+acid} em uma tigela até ficar cremoso][{!loose}, juntando água fria às colheradas até ficar fácil de espalhar]."
+  beat: "[{?lumpy}Triture {o creamy+acid} até ficar liso//Bata {o creamy+acid} em uma tigela até ficar cremoso][{!loose}, juntando água fria às colheradas até ficar fácil de espalhar]."
   mash: "Amasse bem {o fish+bony} com um garfo[{?bony} e retire as espinhas que houver]."
   stir: "[Misture {o star+herb}. ][Junte {o clove} aos poucos, a gosto, e tempere//Tempere] com {salt+pepper}. Espalhe em um prato fundo e regue com {o oil}."
   tips: "Meia hora na geladeira apura o sabor."
   serve: "Com {bread} ou palitos de legumes crus."
 fr:
   title: "[{?fish+bony+smoked}Tartinade {de star} {au creamy}//Tartinade {de creamy} [{au star}//{au herb+clove}]]"
-  beat: "[{?brined}Mixez finement {le creamy+acid}//Fouettez {le creamy+acid} dans un bol][{!loose}, en ajoutant de l'eau froide cuillerée par cuillerée pour obtenir une crème souple]."
+  beat: "[{?lumpy}Mixez finement {le creamy+acid}//Fouettez {le creamy+acid} dans un bol][{!loose}, en ajoutant de l'eau froide cuillerée par cuillerée pour obtenir une crème souple]."
   mash: "Écrasez finement {le fish+bony} à la fourchette[{?bony}, en retirant les arêtes s'il y en a]."
   stir: "[Incorporez {le star+herb}. ][Ajoutez {le clove} peu à peu, selon votre goût, et assaisonnez//Assaisonnez] {de salt+pepper}. Étalez dans une assiette creuse et arrosez avec {le oil}."
   tips: "Une demi-heure au frais, à couvert, arrondit les saveurs."
   serve: "Avec {du bread} ou des bâtonnets de légumes crus."
 de:
   title: "[{?fish+bony+smoked}{star~dip} mit {creamy}//{creamy~dip} mit [{star}//{herb+clove}]]"
-  beat: "{Den creamy+acid} [{?brined}fein pürieren//in einer Schüssel cremig rühren][{!loose}, dabei löffelweise kaltes Wasser zugeben, bis die Masse geschmeidig ist]."
+  beat: "{Den creamy+acid} [{?lumpy}fein pürieren//in einer Schüssel cremig rühren][{!loose}, dabei löffelweise kaltes Wasser zugeben, bis die Masse geschmeidig ist]."
   mash: "{Den fish+bony} mit der Gabel fein zerdrücken[{?bony}, dabei alle Gräten entfernen]."
   stir: "[{Den star+herb} unterrühren. ][{Den clove} nach Geschmack zugeben und mit//Mit] {salt+pepper} abschmecken. In eine flache Schale streichen und mit {dem oil} beträufeln."
   tips: "Eine halbe Stunde gut abgedeckt im Kühlschrank rundet den Geschmack ab."
   serve: "Mit {bread} oder Gemüsesticks."
 it:
   title: "[{?fish+bony+smoked}Crema di {star} con {creamy}//Crema di {creamy} con [{star}//{herb+clove}]]"
-  beat: "[{?brined}Frullate {il creamy+acid}//Lavorate {il creamy+acid} in una ciotola] fino a ottenere una crema[{!loose}, aggiungendo acqua fredda un cucchiaio alla volta finché è morbida]."
+  beat: "[{?lumpy}Frullate {il creamy+acid}//Lavorate {il creamy+acid} in una ciotola] fino a ottenere una crema[{!loose}, aggiungendo acqua fredda un cucchiaio alla volta finché è morbida]."
   mash: "Schiacciate bene {il fish+bony} con una forchetta[{?bony}, togliendo le eventuali lische]."
   stir: "[Incorporate {il star+herb}. ][Unite {il clove} poco alla volta, a piacere, e regolate//Regolate] di {salt+pepper}. Stendete in un piatto fondo e irrorate con {il oil}."
   tips: "Lasciate la crema mezz'ora in frigorifero, ben coperta: sarà più saporita."

@@ -29,7 +29,7 @@ slots:
     from:
       apple: 900 g, peeled-diced, 40 min
       pear: 900 g, peeled-diced, 35 min
-      rhubarb: 700 g, chunks, 35 min
+      rhubarb: 700 g, chunks, 35 min, as sour
       plum: 800 g, pitted, quartered, 35 min
       peach: 800 g, wedges, 30 min
       apricot: 800 g, pitted, quartered, 30 min
@@ -38,7 +38,7 @@ slots:
       raspberry: 600 g, 30 min
       strawberry: 700 g, halved, 30 min
       cherry: or sour-cherry 700 g, pitted, 30 min
-      gooseberry: or blackcurrant or redcurrant 600 g, 35 min
+      gooseberry: or blackcurrant or redcurrant 600 g, 35 min, as sour
       banana: 600 g, sliced-thick, 25 min
       pineapple: 700 g, peeled-diced, 30 min
       mango: 700 g, peeled-diced, 25 min
@@ -50,42 +50,42 @@ slots:
 steps: { heat-oven: 190C, toss: 2, rub: 5, bake: fruit, rest: 10 }
 en:
   title: "{fruit.sg} crumble"
-  toss: "In a {pan 20x26} baking dish, toss {the fruit} with a quarter of {the sugar}[, then mix in {the spice}]."
+  toss: "In a {pan 20x26} baking dish, toss {the fruit} with [{?sour}half//a quarter] of {the sugar}[, then mix in {the spice}]."
   rub: "Rub {the butter} into {the flour+salt} with your fingertips until coarse and clumpy. Mix in the remaining {sugar}[, then {the crunch}]."
   bake: "Scatter the crumble over the fruit without pressing it down. Bake for about {time}, until golden and bubbling at the edges."
   rest: "Leave to settle for {time} and serve warm[ with {the side}]."
   tips: "Taste the fruit first: if it is very sharp, add an extra spoonful of {sugar}."
 es:
   title: "Crumble de {fruit.sg}"
-  toss: "Mezcla {el fruit} con una cuarta parte {del sugar}[, además {del spice},] en una fuente de horno de {pan 20x26}."
+  toss: "Mezcla {el fruit} con [{?sour}la mitad//una cuarta parte] {del sugar}[, además {del spice},] en una fuente de horno de {pan 20x26}."
   rub: "Frota {el butter} con {el flour+salt} entre los dedos hasta formar migas gruesas. Añade el resto {del sugar}[ y después {el crunch}]."
   bake: "Reparte por encima sin apretar. Hornea {time}, hasta que esté dorado y burbujee por los bordes."
   rest: "Deja reposar {time} y sirve tibio[ con {el side}]."
   tips: "Prueba antes la fruta: si es muy ácida, ponle otra cucharada de {sugar}."
 pt:
   title: "Crumble de {fruit.sg}"
-  toss: "Misture {o fruit} com um quarto {do sugar}[, mais {o spice},] em um refratário de {pan 20x26}."
+  toss: "Misture {o fruit} com [{?sour}metade//um quarto] {do sugar}[, mais {o spice},] em um refratário de {pan 20x26}."
   rub: "Esfregue {o butter} com {o flour+salt} na ponta dos dedos até formar grumos. Junte o restante {do sugar}[ e depois {o crunch}]."
   bake: "Espalhe por cima sem apertar. Asse por cerca de {time}, até dourar e borbulhar nas bordas."
   rest: "Espere {time} e sirva morno[ com {o side}]."
   tips: "Prove a fruta antes: se estiver muito ácida, junte mais uma colher de {sugar}."
 fr:
   title: "Crumble {au fruit}"
-  toss: "Mélangez {le fruit} avec un quart {du sugar}[, ainsi que {le spice},] dans un plat de {pan 20x26}."
+  toss: "Mélangez {le fruit} avec [{?sour}la moitié//un quart] {du sugar}[, ainsi que {le spice},] dans un plat de {pan 20x26}."
   rub: "Sablez {le butter} avec {le flour+salt} du bout des doigts, en grosses miettes. Ajoutez le reste {de sugar}[, puis {le crunch}]."
   bake: "Répartissez sur le plat sans tasser. Enfournez environ {time}, jusqu'à ce que le dessus soit doré et que les bords bouillonnent."
   rest: "Laissez reposer {time} et servez tiède[ avec {le side}]."
   tips: "Goûtez les fruits : s'ils sont très acides, ajoutez une cuillerée {de sugar}."
 de:
   title: "{fruit~crumble}"
-  toss: "{Den fruit} mit einem Viertel {vom sugar}[ sowie {dem spice}] in einer Auflaufform ({pan 20x26}) mischen."
+  toss: "{Den fruit} mit [{?sour}der Hälfte//einem Viertel] {vom sugar}[ sowie {dem spice}] in einer Auflaufform ({pan 20x26}) mischen."
   rub: "{Den butter} mit {dem flour+salt} zwischen den Fingern zu groben Streuseln reiben. Den Rest {vom sugar}[ und {den crunch}] untermischen."
   bake: "Locker darüberstreuen und etwa {time} backen, bis die Streusel goldbraun sind und es am Rand blubbert."
   rest: "{time} ruhen lassen und warm[ mit {dem side}] servieren."
   tips: "Das Obst vorher probieren: Ist es sehr sauer, einen Löffel mehr {sugar} zugeben."
 it:
   title: "Crumble di {fruit}"
-  toss: "Mescolate {il fruit} con un quarto {del sugar}[, più {il spice},] in una pirofila di {pan 20x26}."
+  toss: "Mescolate {il fruit} con [{?sour}metà//un quarto] {del sugar}[, più {il spice},] in una pirofila di {pan 20x26}."
   rub: "Lavorate {il butter} con {il flour+salt} con la punta delle dita fino a ottenere grosse briciole. Unite il resto {del sugar}[, poi {il crunch}]."
   bake: "Distribuite sopra senza premere. Cuocete per circa {time}, finché la superficie è dorata e i bordi sobbollono."
   rest: "Lasciate riposare per {time} e servite tiepido[ con {il side}]."

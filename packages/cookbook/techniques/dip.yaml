@@ -2,6 +2,7 @@ family: dip
 serves: 4
 least: 2
 prep: 2
+fewest: 4
 needs: [star]
 palettes: [levantine, greek, french, italian, spanish, portuguese, german, british, nordic, maghreb, american, mexican, brazilian]
 apart:
@@ -31,6 +32,11 @@ apart:
     [basil, cumin],
     [basil, harissa],
     [basil, zaatar],
+    [mayonnaise, black-bean],
+    [mayonnaise, beetroot],
+    [quark, black-bean],
+    [ricotta, black-bean],
+    [tahini, black-bean],
   ]
 items:
   oil: olive-oil or oil 2 tbsp, minor
@@ -46,7 +52,7 @@ slots:
       white-bean: 250 g, drained-rinsed, as blended
       black-bean: or kidney-bean or pinto-bean 250 g, drained-rinsed, as blended
       cooked-lentil: 250 g, drained-rinsed, as blended
-      avocado: 2, ripe, peeled-diced, as blended
+      avocado: 2, peeled-diced, as blended
       eggplant: 500 g, peeled-chunks, 35 min, as roasted
       bell-pepper: red-pepper 450 g, seeded, quartered, 35 min, as roasted
       beetroot: 350 g, peeled-diced, 40 min, as roasted
@@ -62,66 +68,54 @@ slots:
     pick: 1-2
     from: { yogurt: greek-yogurt 150 g, cream-cheese: 150 g, quark: 150 g, sour-cream: 120 g, tahini: 3 tbsp, feta: "120 g, crumbled", ricotta: or cottage-cheese 180 g, labneh: 180 g, mayonnaise: 4 tbsp }
   nut: { pick: 0-1, role: minor, from: { walnut: "30 g, chopped", sesame-seed: "2 tsp, toasted", pine-nut: "20 g, toasted" } }
-  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", cumin: 0.5 tsp, paprika: 0.5 tsp, chilli-flakes: 0.25 tsp, chilli: "0.5, seeded-chopped", harissa: 1 tsp, zaatar: 1 tsp, oregano: "0.5 tsp, dried", garlic-powder: 0.25 tsp } }
+  spice: { pick: 1-2, seasoning: true, from: { garlic: "1 clove, grated-fine", cumin: 0.5 tsp, paprika: 0.5 tsp, chilli-flakes: 0.25 tsp, chilli: "0.5, seeded-chopped", harissa: 1 tsp, zaatar: 1 tsp, oregano: "0.5 tsp, dried", garlic-powder: 0.25 tsp } }
   herb: { pick: 0-2, usually: 1, seasoning: true, use: [salad-herbs] }
 steps: { heat-oven: "200C, if roasted", roast: "roasted + 10, if roasted", blanch: "blanched, if blanched", blend: 3, finish: 2 }
 en:
   title: "[{?roasted}Roasted ]{star.sg} dip[ with {creamy}]"
   roast: "Toss {the roasted} with half of {the oil} on a baking tray. Roast for {time}, turning once, until soft and browned, then leave to cool for {time2}.[{?bell-pepper} Peel off the skins.]"
   blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
-  blend: "Blend {the star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant}in short bursts to a thick purée that still has some texture//until smooth, adding cold water a spoonful at a time if the mixture is too thick]."
+  blend: "Blend {the star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}in short bursts to a thick purée that still has some texture//until smooth, adding cold water a spoonful at a time if the mixture is too thick]."
   finish: "Season to taste with {salt+pepper} and spread in a shallow bowl. Drizzle with [{?roasted}the rest of ]{the oil}[ and scatter with {the herb+nut}]."
-  tips:
-    - "Half an hour in the fridge, well covered, rounds out the flavour."
-    - "[{!spice}A little {garlic.sg} or a pinch of {cumin} gives it more depth.]"
+  tips: "Half an hour in the fridge, well covered, rounds out the flavour."
   serve: "With toasted {bread} or raw vegetable sticks."
 es:
   title: "Dip de {star}[ con {creamy}]"
   roast: "Mezcla {el roasted} con la mitad {del oil} en una bandeja de horno. Asa {time}, hasta que {roasted=esté tierno}, y deja templar {time2}.[{?bell-pepper} Retira la piel.]"
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
-  blend: "Tritura {el star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant}a golpes cortos, hasta obtener un puré espeso con algo de textura//hasta que quede fino, con unas cucharadas de agua fría si está muy espeso]."
+  blend: "Tritura {el star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}a golpes cortos, hasta obtener un puré espeso con algo de textura//hasta que quede fino, con unas cucharadas de agua fría si está muy espeso]."
   finish: "Sazona con {salt+pepper} y extiende en un plato hondo. Riega con [{?roasted}el resto {del oil}//{el oil}][ y termina con {el herb+nut}]."
-  tips:
-    - "Media hora en la nevera, bien tapado, redondea el sabor."
-    - "[{!spice}Un poco de {garlic.sg} o una pizca de {cumin} le da más sabor.]"
+  tips: "Media hora en la nevera, bien tapado, redondea el sabor."
   serve: "Con {bread} o bastones de verduras crudas."
 pt:
   title: "Patê de {star.sg}[ com {creamy}]"
   roast: "Misture {o roasted} com metade {do oil} em uma assadeira. Asse por {time}, até amaciar e dourar, e deixe amornar por {time2}.[{?bell-pepper} Retire a pele.]"
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
-  blend: "Triture {o star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant}em pulsos curtos, até obter uma pasta espessa e ainda com textura//até ficar liso, juntando colheradas de água fria se ficar espesso]."
+  blend: "Triture {o star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}em pulsos curtos, até obter uma pasta espessa e ainda com textura//até ficar liso, juntando colheradas de água fria se ficar espesso]."
   finish: "Tempere com {salt+pepper} e espalhe em um prato fundo. Regue com [{?roasted}o restante {do oil}//{o oil}][ e finalize com {o herb+nut}]."
-  tips:
-    - "Meia hora na geladeira, bem tampado, apura o sabor."
-    - "[{!spice}Um pouco de {garlic.sg} ou uma pitada de {cumin} dá mais sabor.]"
+  tips: "Meia hora na geladeira, bem tampado, apura o sabor."
   serve: "Com {bread} ou palitos de legumes crus."
 fr:
   title: "Tartinade {de star}[ {au creamy}]"
   roast: "Mélangez {le roasted} avec la moitié {du oil} sur une plaque. Faites rôtir {time}, jusqu'à ce que la chair soit fondante, et laissez tiédir {time2}.[{?bell-pepper} Retirez la peau.]"
   blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
-  blend: "Mixez {le star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant}par à-coups, pour obtenir une purée épaisse qui garde un peu de texture//en purée fine, avec quelques cuillerées d'eau froide si c'est trop épais]."
+  blend: "Mixez {le star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}par à-coups, pour obtenir une purée épaisse qui garde un peu de texture//en purée fine, avec quelques cuillerées d'eau froide si c'est trop épais]."
   finish: "Assaisonnez {de salt+pepper} et étalez dans une assiette creuse. Arrosez avec [{?roasted}le reste {de oil}//{le oil}][ et parsemez {de herb+nut}]."
-  tips:
-    - "Une demi-heure au frais, à couvert, arrondit les saveurs."
-    - "[{!spice}Un peu {de garlic.sg} ou une pincée {de cumin} lui donne plus de caractère.]"
+  tips: "Une demi-heure au frais, à couvert, arrondit les saveurs."
   serve: "Avec {du bread} ou des bâtonnets de légumes crus."
 de:
   title: "{star~dip}[ mit {creamy}]"
   roast: "{Den roasted} auf einem Blech mit der Hälfte {vom oil} mischen, {time} weich rösten und {time2} abkühlen lassen.[{?bell-pepper} Die Haut abziehen.]"
   blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
-  blend: "{Den star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant}nur kurz pürieren, sodass eine dicke, leicht stückige Creme entsteht//fein pürieren, bei Bedarf löffelweise kaltes Wasser zugeben]."
+  blend: "{Den star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}nur kurz pürieren, sodass eine dicke, leicht stückige Creme entsteht//fein pürieren, bei Bedarf löffelweise kaltes Wasser zugeben]."
   finish: "Mit {salt+pepper} abschmecken und in eine flache Schale streichen. Mit [{?roasted}dem Rest {vom oil}//{dem oil}] beträufeln[ und mit {herb+nut} bestreuen]."
-  tips:
-    - "Eine halbe Stunde gut abgedeckt im Kühlschrank rundet den Geschmack ab."
-    - "[{!spice}Etwas {garlic.sg} oder eine Prise {cumin} macht den Dip würziger.]"
+  tips: "Eine halbe Stunde gut abgedeckt im Kühlschrank rundet den Geschmack ab."
   serve: "Mit {bread} oder Gemüsesticks."
 it:
   title: "Crema spalmabile di {star}[ con {creamy}]"
   roast: "Condite {il roasted} con metà {del oil} su una teglia. Infornate per {time}, finché {roasted=è tenero}, e fate intiepidire per {time2}.[{?bell-pepper} Eliminate la pelle.]"
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
-  blend: "Frullate {il star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant}a impulsi, fino a ottenere una crema densa e un po' rustica//fino a ottenere una crema liscia, con qualche cucchiaio di acqua fredda se è troppo densa]."
+  blend: "Frullate {il star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}a impulsi, fino a ottenere una crema densa e un po' rustica//fino a ottenere una crema liscia, con qualche cucchiaio di acqua fredda se è troppo densa]."
   finish: "Regolate di {salt+pepper} e stendete in un piatto fondo. Irrorate con [{?roasted}il resto {del oil}//{il oil}][ e completate con {il herb+nut}]."
-  tips:
-    - "Lasciate la crema mezz'ora in frigorifero, ben coperta: sarà più saporita."
-    - "[{!spice}Un po' di {garlic.sg} o un pizzico di {cumin} la rende più saporita.]"
+  tips: "Lasciate la crema mezz'ora in frigorifero, ben coperta: sarà più saporita."
   serve: "Con {bread} o bastoncini di verdure crude."

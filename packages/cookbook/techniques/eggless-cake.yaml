@@ -32,7 +32,6 @@ apart:
     [poppy-seed, fig],
     [poppy-seed, peanut],
     [matcha, spicy],
-    [matcha, gingery],
     [matcha, peanut],
     [carrot, chips],
     [peanut, citrus],
@@ -83,7 +82,7 @@ steps:
     cool-in-tin: 20,
   }
 en:
-  title: "Eggless [{?chips}{!fruit}chocolate chip //{fruit+flavour.sg} //{?almondy}{almond.sg} //{?hazel}{hazelnut.sg} //{nut.sg} //{spicy} //{?gingery}{ginger} //{?vanillic}vanilla ]cake"
+  title: "Eggless [{?chips}{!fruit}chocolate chip //{fruit+flavour.sg} //{nut.sg} //{spicy} //{?vanillic}vanilla ]cake"
   aka: [eggless cake, egg-free cake, wacky cake]
   whisk: "Whisk {the sugar} with {the liquid+fat+pulp+spice}[, plus the zest of {the citrus},] until {the sugar} has mostly dissolved."
   dry: "Mix {the flour+lift+powder+salt} in another bowl, then stir into the wet ingredients just until no dry patches remain."
@@ -92,7 +91,7 @@ en:
   tips: "Get the batter into the oven as soon as it is mixed, and let the cake cool before slicing: it is fragile while warm."
   serve: "Dusted with {icing-sugar}, or with a spoonful of {jam}."
 es:
-  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate //de {fruit+flavour.sg} //{?almondy}de {almond} //{?hazel}de {hazelnut} //de {nut} //de {spicy} //{?gingery}de {ginger} //{?vanillic}de vainilla ]sin huevo"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de vainilla ]sin huevo"
   aka: [bizcocho sin huevo, torta sin huevo, pastel sin huevo]
   whisk: "Bate {el sugar} con {el liquid+fat+pulp+spice}[, además de la ralladura {del citrus},] hasta que casi se disuelva."
   dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
@@ -101,7 +100,7 @@ es:
   tips: "Hornea la masa nada más mezclarla y espera a que se enfríe para cortar: en caliente es frágil."
   serve: "Con {icing-sugar} por encima o una cucharada de {jam}."
 pt:
-  title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //{?almondy}de {almond} //{?hazel}de {hazelnut} //de {nut} //de {spicy} //{?gingery}de {ginger} //{?vanillic}de baunilha ]sem ovo"
+  title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de baunilha ]sem ovo"
   aka: [bolo sem ovo, bolo sem ovos]
   whisk: "Bata {o sugar} com {o liquid+fat+pulp+spice}[, mais as raspas {do citrus},] até quase dissolver."
   dry: "Misture {o flour+lift+powder+salt} e incorpore à massa, só até não restarem partes secas."
@@ -110,7 +109,7 @@ pt:
   tips: "Leve a massa ao forno assim que misturar e só corte o bolo frio: quente, ele é frágil."
   serve: "Polvilhado com {icing-sugar} ou com uma colherada de {jam}."
 fr:
-  title: "Gâteau [{au citrus.sg} et {au fruit} //{au citrus.sg} //{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{?almondy}{au almond} //{?hazel}{au hazelnut} //{au nut} //{au spicy} //{?gingery}{au ginger} //{?vanillic}à la vanille ]sans œufs"
+  title: "Gâteau [{au citrus.sg} et {au fruit} //{au citrus.sg} //{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{au nut} //{au spicy} //{?vanillic}à la vanille ]sans œufs"
   aka: [gâteau sans œufs, gâteau sans œuf]
   whisk: "Fouettez {le sugar} avec {le liquid+fat+pulp+spice}[, ainsi que le zeste {du citrus},] pour le dissoudre."
   dry: "Mélangez {le flour+lift+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
@@ -119,7 +118,7 @@ fr:
   tips: "Enfournez dès que la pâte est prête et laissez refroidir avant de couper : chaud, ce gâteau est fragile."
   serve: "Saupoudré {de icing-sugar} ou avec une cuillerée {de jam}."
 de:
-  title: "[{?chips}{!fruit}Schokostückchenkuchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{spicy~kuchen}//{?gingery}{ginger~kuchen}//{?vanillic}Vanillekuchen//Rührkuchen] ohne Ei"
+  title: "[{?chips}{!fruit}Schokostückchenkuchen//{fruit+flavour~kuchen}//{nut~kuchen}//{spicy~kuchen}//{?vanillic}Vanillekuchen//Rührkuchen] ohne Ei"
   aka: [Kuchen ohne Ei, Kuchen ohne Eier]
   whisk: "{Den sugar} mit {dem liquid+fat+pulp+spice}[ sowie der abgeriebenen Schale {vom citrus}] verrühren, bis er sich fast aufgelöst hat."
   dry: "{Den flour+lift+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
@@ -128,7 +127,7 @@ de:
   tips: "Den Teig sofort backen und den Kuchen erst kalt anschneiden: Warm bricht er leicht."
   serve: "Mit {icing-sugar} bestäubt oder mit einem Löffel {jam}."
 it:
-  title: "Torta [{al citrus.sg} e {al fruit} //{al citrus.sg} //{?chips}{!fruit}con gocce di cioccolato //{al fruit+flavour} //{?almondy}{al almond} //{?hazel}{al hazelnut} //{al nut} //{al spicy} //{?gingery}{al ginger} //{?vanillic}alla vaniglia ]senza uova"
+  title: "Torta [{al citrus.sg} e {al fruit} //{al citrus.sg} //{?chips}{!fruit}con gocce di cioccolato //{al fruit+flavour} //{al nut} //{al spicy} //{?vanillic}alla vaniglia ]senza uova"
   aka: [torta senza uova, "torta all'acqua"]
   whisk: "Sbattete {il sugar} con {il liquid+fat+pulp+spice}[, più la scorza {del citrus},] finché è quasi sciolto."
   dry: "Mescolate {il flour+lift+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."

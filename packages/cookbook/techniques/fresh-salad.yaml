@@ -1,6 +1,7 @@
 family: salad
 serves: 4
 prep: 2
+fewest: 4
 needs: [veg, protein, cheese, fruit]
 apart:
   [
@@ -81,6 +82,64 @@ apart:
     [burrata, cabbage],
     [burrata, slaw],
     [burrata, celeriac],
+    [sesame-seed, cheese],
+    [sesame-seed, antipasto],
+    [sesame-seed, pickle],
+    [sesame-seed, cured],
+    [nutty, pickle],
+    [nutty, tuna],
+    [nutty, sardine],
+    [cumin, lush],
+    [cumin, parmesan],
+    [cumin, mozzarella],
+    [cumin, ham],
+    [cumin, cured],
+    [cilantro, parmesan],
+    [cilantro, lush],
+    [cottage-cheese, cured],
+    [cottage-cheese, ham],
+    [tofu, mayonnaise],
+    [garlic, garlic-powder],
+    [shrimp, orchard],
+    [shrimp, peach],
+    [peach, bell-pepper],
+    [peach, sturdy],
+    [peach, slaw],
+    [peach, carrot],
+    [peach, celery],
+    [peach, celeriac],
+    [peach, kohlrabi],
+    [peach, olive],
+    [fruit, caper],
+    [raisin, cucumber],
+    [raisin, avocado],
+    [raisin, radish],
+    [raisin, zucchini],
+    [asian, raisin],
+    [asian, fig],
+    [asian, grape],
+    [asian, strawberry],
+    [asian, peach],
+    [tofu, raisin],
+    [celeriac, watermelon],
+    [celeriac, melon],
+    [celeriac, tomato],
+    [celeriac, avocado],
+    [beetroot, bell-pepper],
+    [raisin, seafood],
+    [raisin, boiled],
+    [raisin, salami],
+    [raisin, sweetcorn],
+    [raisin, antipasto],
+    [raisin, pickle],
+    [raisin, caper],
+    [fruit, garlic-powder],
+    [fruit, garlic],
+    [raisin, garlic-powder],
+    [pickle, spinach],
+    [pickle, kale],
+    [pickle, rocket],
+    [pickle, watercress],
   ]
 palettes:
   [
@@ -129,10 +188,10 @@ slots:
       radicchio: 300 g, shredded, as partner
       fennel: 500 g, sliced-thin, as partner
       beetroot: 450 g, peeled-grated, as partner
-      bell-pepper: 500 g, strips, as partner
+      bell-pepper: 500 g, seeded, sliced-thin, as partner
       radish: or daikon 400 g, sliced-thin, as partner
       kohlrabi: 500 g, peeled-grated, as partner
-      celeriac: 400 g, peeled-grated, as sturdy
+      celeriac: 400 g, peeled-grated, as partner
       zucchini: 500 g, shaved, as partner
       celery: 400 g, sliced-thin, as partner
       jicama: 500 g, matchsticks, as partner
@@ -143,10 +202,10 @@ slots:
   fruit:
     pick: 0-1
     from:
-      apple: 1, sliced-thin, as orchard
-      pear: 2, sliced-thin, as orchard
+      apple: 1, cored, sliced-thin, as orchard
+      pear: 2, cored, sliced-thin, as orchard
       orange: 2, peeled-sliced, as orchard
-      mandarin: 3, peeled-sliced, as orchard
+      mandarin: 3, peeled-segmented, as orchard
       grapefruit: 1, peeled-sliced, as orchard
       grape: 150 g, halved, as orchard
       fig: 4, quartered, as orchard
@@ -156,7 +215,6 @@ slots:
       watermelon: 400 g, cubed
       melon: 400 g, cubed, as orchard
       pomegranate-seed: 80 g
-      raisin: or dried-cranberry 40 g, as orchard
   extra:
     {
       pick: 0-3,
@@ -165,7 +223,8 @@ slots:
         {
           tomato: "300 g, wedges",
           cucumber: "300 g, sliced-thin",
-          bell-pepper: "240 g, strips",
+          bell-pepper: "240 g, seeded, sliced-thin",
+          raisin: "or dried-cranberry 40 g, as orchard",
         },
     }
   allium: { pick: 0-1, usually: 1, role: minor, use: [salad-onions] }
@@ -189,66 +248,78 @@ steps:
     top: "1, if protein boiled cheese nut herb",
   }
 en:
-  title: "[{?slaw}Coleslaw[ with {protein}// with {cheese}// with {partner+fruit}]//{veg.sg} salad[ with {protein}// with {cheese}// with {fruit}]]"
+  title: "[{?slaw}Coleslaw[ with {protein}// with {cheese}// with {partner+fruit}]//[{?lettuce}{!partner+sturdy}Green//{veg.sg}] salad[ with {protein}// with {cheese}// with {fruit}// with {extra}]]"
   eggs: "[{?sturdy}Meanwhile, ]boil {the boiled} for {time}, cool in cold water, then peel and quarter."
   sear: "[{?boneless-chicken+shrimp+tofu}Season {the seared} with {salt} and fry//Fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
-  dress: "In a large bowl, whisk [{?seared}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
-  top: "[Arrange {the protein+boiled+cheese} on top[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
-  soften: "Scrunch {the sturdy} with a pinch of {salt} and leave for {time} to soften."
+  dress: "In a mixing bowl, whisk [{?seared}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
+  top: "[Top with {the protein+boiled+cheese}[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
+  soften: "Massage {the sturdy} with a pinch of {salt} and leave for {time} to soften."
   toss: "Add {the veg+extra+fruit+allium} and toss gently until everything is coated. Taste and adjust the seasoning."
-  tips: "Dry the vegetables well after washing, and add the dressing at the last moment so that the salad does not turn watery."
+  tips:
+    - "Dry the vegetables well after washing, and add the dressing at the last moment so that the salad does not turn watery."
+    - "[{!allium+accent}A little thinly sliced {onion.sg} or a spoonful of {mustard} in the dressing gives it more bite.]"
   serve: "[{?protein+boiled+cheese}With {bread}, as a light meal.//As a side dish or a starter.]"
 es:
-  title: "Ensalada de [{?slaw}{cabbage+partner.sg}//{veg}][ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit}]"
+  title: "Ensalada de [{?slaw}{cabbage+partner.sg}//{veg}][ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit}// con {extra}]"
   eggs: "[{?sturdy}Mientras tanto, ]cuece {el boiled} {time} en agua hirviendo, {boiled=enfríalo} en agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
   sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y saltea//Saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
-  dress: "En un bol grande, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  dress: "En un bol, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// y sirve].//Justo antes de servir, añade {el nut+herb}.]"
   soften: "Masajea {el sturdy} con una pizca de {salt} y deja reposar {time} para que {sturdy=se ablande/ablanden}."
   toss: "Añade {el veg+extra+fruit+allium} y mezcla con suavidad. Prueba y rectifica la sazón."
-  tips: "Seca todo bien después de lavarlo y aliña en el último momento: así no suelta agua."
+  tips:
+    - "Seca todo bien después de lavarlo y aliña en el último momento: así no suelta agua."
+    - "[{!allium+accent}Un poco de {onion.sg} en tiras finas o una cucharadita de {mustard} en el aliño le da más sabor.]"
   serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrada.]"
 pt:
-  title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg.sg}][ com {protein.sg}// com {cheese}// com {fruit.sg}]"
+  title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg.sg}][ com {protein.sg}// com {cheese}// com {fruit.sg}// com {extra.sg}]"
   eggs: "[{?sturdy}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
   sear: "[{?boneless-chicken+shrimp+tofu}Tempere {o seared} com {salt} e salteie//Salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
-  dress: "Em uma tigela grande, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  dress: "Em uma tigela, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
   top: "[Distribua por cima {o protein+boiled+cheese}[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, finalize com {o nut+herb}.]"
   soften: "Aperte {o sturdy} com uma pitada de {salt} e deixe descansar por {time} para amaciar."
   toss: "Junte {o veg+extra+fruit+allium} e misture com delicadeza. Prove e acerte o tempero."
-  tips: "Seque tudo bem depois de lavar e tempere só na hora de servir, para a salada não soltar água."
+  tips:
+    - "Seque tudo bem depois de lavar e tempere só na hora de servir, para a salada não soltar água."
+    - "[{!allium+accent}Um pouco de {onion.sg} em fatias finas ou uma colherzinha de {mustard} no molho dá mais sabor.]"
   serve: "[{?protein+boiled+cheese}Com {bread}, como refeição leve.//Como acompanhamento ou entrada.]"
 fr:
-  title: "Salade [{?slaw}{de cabbage+partner.sg}//{de veg}][ {au protein}// {au cheese}// {au fruit}]"
+  title: "Salade [{?slaw}{de cabbage+partner.sg}//{?lettuce}{!partner+sturdy}verte//{de veg}][ {au protein}// {au cheese}// {au fruit}// {au extra}]"
   eggs: "[{?sturdy}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante, {boiled=refroidissez-le} à l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
   sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} {de salt} et faites revenir//Faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
   dress: "Dans un saladier, fouettez [{?seared}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} par-dessus[, puis parsemez {de nut+herb}// et servez].//Parsemez {de nut+herb} au moment de servir.]"
   soften: "Malaxez {le sturdy} avec une pincée {de salt} et laissez attendrir {time}."
   toss: "Ajoutez {le veg+extra+fruit+allium} et mélangez délicatement. Goûtez et rectifiez l'assaisonnement."
-  tips: "Séchez tout après lavage et assaisonnez au dernier moment, pour que la salade ne rende pas d'eau."
+  tips:
+    - "Séchez tout après lavage et assaisonnez au dernier moment, pour que la salade ne rende pas d'eau."
+    - "[{!allium+accent}Un peu {de onion.sg} en fines lamelles ou une pointe {de mustard} dans la vinaigrette lui donne du relief.]"
   serve: "[{?protein+boiled+cheese}Avec {du bread}, pour un repas léger.//En accompagnement ou en entrée.]"
 de:
-  title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}]]"
+  title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}// mit {extra}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}// mit {extra}]]"
   eggs: "[{?sturdy}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
   sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel [{?seared}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
+  dress: "In einer Schüssel [{?seared}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} darauf verteilen[ und alles mit {nut+herb} bestreuen// und servieren].//Mit {nut+herb} bestreut servieren.]"
   soften: "{Den sturdy} mit einer Prise {salt} kräftig durchkneten und {time} ziehen lassen."
   toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen. Noch einmal abschmecken."
-  tips: "Nach dem Waschen alles gut trocknen und erst kurz vor dem Essen anmachen, dann zieht der Salat kein Wasser."
+  tips:
+    - "Nach dem Waschen alles gut trocknen und erst kurz vor dem Essen anmachen, dann zieht der Salat kein Wasser."
+    - "[{!allium+accent}Etwas {onion.sg} in feinen Streifen oder ein Löffel {mustard} im Dressing macht den Salat würziger.]"
   serve: "[{?protein+boiled+cheese}Mit {bread} als leichte Mahlzeit.//Als Beilage oder Vorspeise.]"
 it:
-  title: "Insalata di [{?slaw}{cabbage+partner.sg}//{veg}][ con {protein}// con {cheese}// con {fruit}]"
+  title: "Insalata [{?slaw}di {cabbage+partner.sg}//{?lettuce}{!partner+sturdy}verde//di {veg}][ con {protein}// con {cheese}// con {fruit}// con {extra}]"
   eggs: "[{?sturdy}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
   sear: "[{?boneless-chicken+shrimp+tofu}Condite {il seared} con un pizzico di {salt} e rosolate//Rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
   dress: "In un'insalatiera sbattete [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
   top: "[Distribuite sopra {il protein+boiled+cheese}[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate con {il nut+herb}.]"
   soften: "Massaggiate {il sturdy} con un pizzico di {salt} e lasciate ammorbidire per {time}."
   toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza. Assaggiate e regolate di sale."
-  tips: "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, perché l'insalata non rilasci acqua."
+  tips:
+    - "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, perché l'insalata non rilasci acqua."
+    - "[{!allium+accent}Un po' di {onion.sg} a fettine o un cucchiaino di {mustard} nel condimento la rende più saporita.]"
   serve: "[{?protein+boiled+cheese}Con {bread}, per un pasto leggero.//Come contorno o antipasto.]"
 es-MX:
   serve: "Con tostadas."
 pt-PT:
-  title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg}][ com {protein.sg}// com {cheese}// com {fruit.sg}]"
+  title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg}][ com {protein.sg}// com {cheese}// com {fruit.sg}// com {extra}]"

@@ -29,9 +29,9 @@ slots:
       canned-pineapple: 250 g, drained, as blended
       banana: 2, ripe, as blended
       passion-fruit: 6, halved, as strained
-      lemon: 1, zested-juiced, as citrus
-      lime: 2, zested-juiced, as citrus
-      orange: 1, zested-juiced, as citrus
+      lemon: 1, as citrus
+      lime: 2, as citrus
+      orange: 1, as citrus
   flavour:
     pick: 0-1
     role: core

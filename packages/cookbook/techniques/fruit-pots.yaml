@@ -18,7 +18,7 @@ slots:
       redcurrant: 300 g
       fig: 400 g, quartered
       pear: 400 g, ripe, peeled-diced
-      apple: 400 g, diced-small
+      apple: 400 g, cored, diced-small
       plum: 400 g, ripe, diced
       orange: or mandarin 450 g, peeled-diced
   creamy:

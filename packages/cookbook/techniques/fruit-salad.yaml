@@ -5,7 +5,7 @@ apart: [[peach, canned-peach], [pineapple, canned-pineapple]]
 slots:
   fruit: { pick: 2-3, role: core, use: [fruit-salad-fruit] }
   more: { pick: 0-3, use: [fruit-salad-more] }
-  juice: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: 2 tbsp, lime-juice: 2 tbsp, orange-juice: 100 ml, apple-juice: or pineapple-juice 100 ml, passion-fruit: "2, pulp-only" } }
+  juice: { pick: 1, role: minor, from: { orange-juice: 100 ml, lemon-juice: 1 tbsp, lime-juice: 1 tbsp, apple-juice: or pineapple-juice 100 ml, passion-fruit: "2, pulp-only" } }
   sweet: { pick: 0-1, usually: 1, role: minor, use: [dessert-sweeteners] }
   scent: { pick: 0-1, seasoning: true, from: { mint: "1 tbsp, chopped", vanilla: 0.5 tsp, cinnamon: 1 pinch, ginger: "5 g, peeled-grated", orange-blossom-water: 1 tsp } }
   nut: { pick: 0-1, role: minor, use: [dessert-nuts], from: { granola: or muesli 60 g } }
@@ -13,33 +13,33 @@ slots:
 steps: { gather: 2, chill: 10, finish: 1 }
 en:
   title: "Fruit salad with {fruit}"
-  gather: "Put {the fruit+more} in a large bowl with any juices from cutting.[ Add {the juice+sweet+scent}.] Toss gently."
+  gather: "Put {the fruit+more} in a bowl, along with any juices from the board. Add {the juice+sweet+scent} and toss gently."
   finish: "Stir once more and spoon into bowls.[ Scatter with {the nut}.][ Serve with {the side}.]"
   tips: "Cut everything to a similar size, and add the softest fruit last so that it keeps its shape."
 es:
   title: "Macedonia de {fruit.sg}"
-  gather: "Pon {el fruit+more} en un bol grande con el líquido que suelten al cortar.[ Añade {el juice+sweet+scent}.] Mezcla con cuidado."
+  gather: "Pon {el fruit+more} en un bol con el líquido que suelten al cortar. Añade {el juice+sweet+scent}. Mezcla con cuidado."
   finish: "Remueve de nuevo y reparte en copas.[ Espolvorea con {el nut}.][ Sirve con {el side}.]"
   tips: "Corta todo de un tamaño parecido y añade al final la fruta más blanda para que no se deshaga."
 es-419:
   title: "Ensalada de frutas con {fruit}"
 pt:
   title: "Salada de frutas com {fruit.sg}"
-  gather: "Coloque {o fruit+more} em uma tigela grande com o líquido que soltarem ao cortar.[ Junte {o juice+sweet+scent}.] Misture com cuidado."
+  gather: "Coloque {o fruit+more} em uma tigela com o líquido que soltarem ao cortar. Junte {o juice+sweet+scent}. Misture com cuidado."
   finish: "Mexa de novo e distribua em taças.[ Salpique {o nut}.][ Sirva com {o side}.]"
   tips: "Corte tudo em tamanho parecido e junte por último a fruta mais macia, para não desmanchar."
 fr:
   title: "Salade de fruits {au fruit}"
-  gather: "Réunissez {le fruit+more} dans un saladier avec le jus de la découpe.[ Ajoutez {le juice+sweet+scent}.] Mélangez délicatement."
+  gather: "Réunissez {le fruit+more} dans un saladier avec le jus de la découpe. Ajoutez {le juice+sweet+scent}. Mélangez délicatement."
   finish: "Remuez une dernière fois et répartissez dans des coupes.[ Parsemez {de nut}.][ Servez avec {le side}.]"
   tips: "Taillez des morceaux de même taille et ajoutez les fruits les plus fragiles en dernier."
 de:
   title: "Obstsalat mit {fruit}"
-  gather: "{Den fruit+more} samt ausgetretenem Saft in eine große Schüssel geben.[ {Den juice+sweet+scent} zufügen.] Vorsichtig mischen."
+  gather: "{Den fruit+more} samt ausgetretenem Saft in eine Schüssel geben. {Den juice+sweet+scent} zufügen. Vorsichtig mischen."
   finish: "Noch einmal durchheben und auf Schälchen verteilen.[ Mit {dem nut} bestreuen.][ Mit {dem side} servieren.]"
   tips: "Alles ähnlich groß schneiden und das weichste Obst zuletzt zugeben, damit es die Form behält."
 it:
   title: "Macedonia di {fruit}"
-  gather: "Raccogliete {il fruit+more} in una ciotola capiente con il loro succo.[ Unite {il juice+sweet+scent}.] Mescolate con delicatezza."
+  gather: "Raccogliete {il fruit+more} in una ciotola con il loro succo. Unite {il juice+sweet+scent}. Mescolate con delicatezza."
   finish: "Mescolate ancora e dividete in coppette.[ Cospargete con {il nut}.][ Servite con {il side}.]"
   tips: "Fate pezzi di misura simile e aggiungete per ultima la frutta più morbida, così non si disfa."

@@ -17,7 +17,6 @@ apart:
 items:
   pastry: shortcrust-pastry or sweet-pastry or puff-pastry 1 sheet
   sugar: or brown-sugar 80 g, minor
-  butter: 25 g, optional, cold-cubed
 slots:
   fruit:
     pick: 1-2
@@ -38,20 +37,21 @@ slots:
       canned-peach: or canned-pear or canned-apricot 500 g, drained, sliced
   layer: { pick: 0-1, usually: 1, role: minor, from: { ground-almond: or ground-hazelnut or ground-walnut 50 g, semolina: 2 tbsp, plain-biscuit: "or speculoos or amaretti 50 g, crushed", desiccated-coconut: 3 tbsp } }
   spice: { pick: 0-1, seasoning: true, from: { cinnamon: 0.5 tsp, vanilla-sugar: 2 tsp, cardamom: 0.25 tsp } }
+  dots: { pick: 0-1, usually: 1, role: minor, from: { knob: "butter 25 g, cold-cubed" } }
   glaze: { pick: 0-1, role: minor, from: { apricot-jam: 2 tbsp, honey: 2 tbsp } }
 steps: { heat-oven: 200C, line: 4, fill: 6, bake: 35-40, cool: 15 }
 en:
   title: "{fruit.sg} tart"
   line: "Line a {pan 26} tart tin with {the pastry}, trim the edge and prick the base with a fork.[ Scatter with {the layer} to soak up the juices.]"
-  fill: "Arrange {the fruit} on top in a tightly packed layer. Sprinkle with {the sugar+spice}[ and dot with {the butter}]."
+  fill: "Arrange {the fruit} on top in a tightly packed layer. Sprinkle with {the sugar+spice}[ and dot with {the dots}]."
   bake: "Bake low in the oven for {time}, until the crust is deep golden and the fruit is tender."
-  cool: "[Warm {the glaze} and brush over the top. ]Leave to cool for {time} before slicing."
+  cool: "[Warm {the glaze} and brush it over the fruit. ]Leave to cool for {time} before slicing."
   tips: "Stand the tin on a preheated baking tray for a crisp base."
   serve: "Just warm, with {ice-cream}."
 es:
   title: "Tarta de {fruit.sg}"
   line: "Forra un molde de tarta de {pan 26} con {el pastry}, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} para absorber la humedad.]"
-  fill: "Coloca {el fruit} en una capa bien apretada. Espolvorea con {el sugar+spice}[ y reparte {el butter} por encima]."
+  fill: "Coloca {el fruit} en una capa bien apretada. Espolvorea con {el sugar+spice}[ y reparte {el dots} por encima]."
   bake: "Hornea {time} en la parte baja del horno, hasta que el borde esté bien dorado y la fruta, tierna."
   cool: "[Calienta {el glaze} y pinta la superficie. ]Deja templar {time} antes de cortar."
   tips: "Apoya el molde en una bandeja ya caliente para que la base quede crujiente."
@@ -59,7 +59,7 @@ es:
 pt:
   title: "Torta de {fruit.sg}"
   line: "Forre uma forma baixa de {pan 26} com {o pastry}, apare as sobras e fure o fundo com um garfo.[ Espalhe {o layer} para absorver o líquido da fruta.]"
-  fill: "Arrume {o fruit} em uma camada bem fechada. Polvilhe com {o sugar+spice}[ e distribua {o butter} por cima]."
+  fill: "Arrume {o fruit} em uma camada bem fechada. Polvilhe com {o sugar+spice}[ e distribua {o dots} por cima]."
   bake: "Asse na parte baixa do forno por {time}, até a borda dourar bem e a fruta ficar macia."
   cool: "[Aqueça {o glaze} e pincele a superfície. ]Deixe amornar por {time} antes de cortar."
   tips: "Apoie a forma em uma assadeira já quente para o fundo ficar crocante."
@@ -69,7 +69,7 @@ pt-PT:
 fr:
   title: "Tarte {au fruit}"
   line: "Foncez un moule à tarte de {pan 26} avec {le pastry}, coupez l'excédent et piquez le fond à la fourchette.[ Parsemez {de layer} pour absorber le jus.]"
-  fill: "Disposez {le fruit} en une couche bien serrée. Saupoudrez {de sugar+spice}[ et répartissez {le butter} par-dessus]."
+  fill: "Disposez {le fruit} en une couche bien serrée. Saupoudrez {de sugar+spice}[ et répartissez {le dots} par-dessus]."
   bake: "Enfournez {time} dans le bas du four, jusqu'à ce que la pâte soit bien dorée et les fruits fondants."
   cool: "[Faites tiédir {le glaze} et badigeonnez-en le dessus. ]Attendez {time} avant de découper."
   tips: "Posez le moule sur une plaque déjà chaude pour un fond croustillant."
@@ -77,7 +77,7 @@ fr:
 de:
   title: "{fruit~tarte}"
   line: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen, den Überstand abschneiden und den Boden mehrmals einstechen.[ Mit {dem layer} bestreuen, damit er nicht durchweicht.]"
-  fill: "{Den fruit} dicht an dicht darauflegen. Mit {dem sugar+spice} bestreuen[ und {den butter} darauf verteilen]."
+  fill: "{Den fruit} dicht an dicht darauflegen. Mit {dem sugar+spice} bestreuen[ und {den dots} darauf verteilen]."
   bake: "Im unteren Ofendrittel {time} backen, bis der Rand goldbraun und das Obst weich ist."
   cool: "[{Den glaze} erwärmen und die Tarte damit bestreichen. ]Vor dem Anschneiden {time} abkühlen lassen."
   tips: "Auf einem vorgeheizten Blech wird der Boden besonders knusprig."
@@ -85,7 +85,7 @@ de:
 it:
   title: "Crostata di {fruit}"
   line: "Foderate uno stampo da crostata di {pan 26} con {il pastry}, rifilate il bordo e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
-  fill: "Disponete {il fruit} in uno strato fitto. Spolverizzate con {il sugar+spice}[ e distribuite sopra {il butter}]."
+  fill: "Disponete {il fruit} in uno strato fitto. Spolverizzate con {il sugar+spice}[ e distribuite sopra {il dots}]."
   bake: "Cuocete per {time} nella parte bassa del forno, finché il bordo è ben dorato e la frutta è tenera."
   cool: "[Scaldate {il glaze} e spennellate la superficie. ]Lasciate intiepidire per {time} prima di affettare."
   tips: "Appoggiate lo stampo su una teglia già calda per un fondo croccante."
@@ -109,31 +109,25 @@ variants:
       title: "Homemade {fruit.sg} tart"
       dough: "Rub {the butter} into {the flour} with a pinch of {salt} until sandy. Bind with {the water} without kneading, wrap and chill for {time}, then roll out to {3 mm} thick."
       line: "Line a {pan 26} tart tin with the dough, trim the edge and prick the base with a fork.[ Scatter with {the layer} to soak up the juices.]"
-      fill: "Arrange {the fruit} on top in a tightly packed layer. Sprinkle with {the sugar+spice}."
     es:
       title: "Tarta casera de {fruit.sg}"
       dough: "Frota {el butter} con {el flour} y una pizca de {salt} hasta que parezca arena. Une con {el water} sin amasar, envuelve y refrigera {time}; después estira hasta {3 mm} de grosor."
       line: "Forra un molde de tarta de {pan 26} con la masa, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} para absorber la humedad.]"
-      fill: "Coloca {el fruit} en una capa bien apretada. Espolvorea con {el sugar+spice}."
     pt:
       title: "Torta caseira de {fruit.sg}"
       dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."
       line: "Forre uma forma baixa de {pan 26} com a massa, apare as sobras e fure o fundo com um garfo.[ Espalhe {o layer} para absorver o líquido da fruta.]"
-      fill: "Arrume {o fruit} em uma camada bem fechada. Polvilhe com {o sugar+spice}."
     fr:
       title: "Tarte maison {au fruit}"
       dough: "Sablez {le butter} avec {le flour} et une pincée {de salt}. Liez avec {le water} sans pétrir, emballez et réservez {time} au frais, puis étalez à {3 mm} d'épaisseur."
       line: "Foncez un moule à tarte de {pan 26} avec la pâte, coupez l'excédent et piquez le fond à la fourchette.[ Parsemez {de layer} pour absorber le jus.]"
-      fill: "Disposez {le fruit} en une couche bien serrée. Saupoudrez {de sugar+spice}."
     de:
       title: "Hausgemachte {fruit~tarte}"
       dough: "{Den butter} mit {dem flour} und einer Prise {salt} krümelig reiben. Mit {dem water} rasch zusammenfügen, eingewickelt {time} kalt stellen und {3 mm} dünn ausrollen."
       line: "Eine Tarteform ({pan 26}) mit dem Teig auslegen, den Überstand abschneiden und den Boden mehrmals einstechen.[ Mit {dem layer} bestreuen, damit er nicht durchweicht.]"
-      fill: "{Den fruit} dicht an dicht darauflegen. Mit {dem sugar+spice} bestreuen."
     it:
       title: "Crostata rustica di {fruit}"
       dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
       line: "Foderate uno stampo da crostata di {pan 26} con l'impasto, rifilate il bordo e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
-      fill: "Disponete {il fruit} in uno strato fitto. Spolverizzate con {il sugar+spice}."
     pt-PT:
       title: "Tarte caseira de {fruit.sg}"

@@ -72,6 +72,29 @@ apart:
     [pesto, smoked-mackerel],
     [mayonnaise, goat-cheese],
     [mayonnaise, ricotta-salata],
+    [sesame-seed, cheese],
+    [sesame-seed, antipasto],
+    [sesame-seed, pickle],
+    [sesame-seed, cured],
+    [nutty, pickle],
+    [nutty, tuna],
+    [nutty, sardine],
+    [cumin, lush],
+    [cumin, parmesan],
+    [cumin, mozzarella],
+    [cumin, ham],
+    [cumin, cured],
+    [cilantro, parmesan],
+    [cilantro, lush],
+    [cottage-cheese, cured],
+    [cottage-cheese, ham],
+    [tofu, mayonnaise],
+    [garlic, garlic-powder],
+    [mixed-vegetables, carrot],
+    [mixed-vegetables, celery],
+    [mixed-vegetables, radish],
+    [mixed-vegetables, sweetcorn],
+    [mixed-vegetables, delicate],
   ]
 palettes:
   [
@@ -90,7 +113,7 @@ palettes:
     argentine,
     brazilian,
   ]
-fewest: 3
+fewest: 4
 items:
   oil: olive-oil or oil 3 tbsp, minor
   acid: lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, minor
@@ -123,7 +146,6 @@ slots:
   cheese: { pick: 0-1, use: [salad-cheeses] }
   veg:
     pick: 1
-    use: [salad-extras]
     from:
       tomato: 400 g, diced
       cucumber: 300 g, diced
@@ -136,6 +158,14 @@ slots:
       spinach: 120 g, chopped-rough, as delicate
       rocket: 100 g, washed, as delicate
       mixed-vegetables: 300 g, 5 min, as blanched
+      avocado: 2, peeled-diced, as delicate
+      carrot: 240 g, peeled-grated
+      sweetcorn: 240 g, drained
+      roasted-pepper: 180 g, strips, as antipasto
+      artichoke-heart: 180 g, quartered, as antipasto
+      sun-dried-tomato: 80 g, chopped, as antipasto
+      olive: 90 g, pitted, as antipasto
+      radish: 200 g, sliced-thin
   extra:
     {
       pick: 0-3,
@@ -161,7 +191,7 @@ steps:
     blanch: "blanched, if blanched, during",
     eggs: "10, if boiled, during",
     saute: "sauteed, if sauteed",
-    sear: "seared, if seared",
+    sear: "seared, if seared, during",
     dress: 2,
     toss: 2,
     top: "1, if protein boiled cheese nut herb",
@@ -171,9 +201,9 @@ en:
   blanch: "[{?simmered+steeped}Meanwhile, ]boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
   eggs: "[{?simmered+steeped}{!blanched}Meanwhile, ]boil {the boiled} for {time}, cool in cold water, then peel and quarter."
   saute: "Fry {the sauteed} in a little of {the oil} over a high heat for {time}, until golden but still firm. Tip onto a plate to cool."
-  sear: "[{?boneless-chicken+shrimp+tofu}Season {the seared} with {salt} and fry//Fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
-  dress: "In a large bowl, whisk [{?seared+sauteed}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
-  top: "[Arrange {the protein+boiled+cheese} on top[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Meanwhile, ][{?boneless-chicken+shrimp+tofu}season {the seared} with {salt} and fry//fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
+  dress: "In a mixing bowl, whisk [{?seared+sauteed}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
+  top: "[Top with {the protein+boiled+cheese}[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
   cook: "Boil {the simmered} in plenty of salted water for about {time}, until just tender. Rinse under cold water and drain for {time2}."
   steep: "Put {the steeped} in a bowl and pour over the same volume of boiling salted water. Cover and leave for {time}, then fluff with a fork and spread out to cool for {time2}."
   toss: "Add {the grain} and toss well, then fold in {the veg+extra+allium}. Taste and adjust the seasoning."
@@ -184,8 +214,8 @@ es:
   blanch: "[{?simmered+steeped}Mientras tanto, ]cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   eggs: "[{?simmered+steeped}{!blanched}Mientras tanto, ]cuece {el boiled} {time} en agua hirviendo, {boiled=enfríalo} en agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
   saute: "Saltea {el sauteed} con un poco {del oil} {time} a fuego fuerte, hasta que {sauteed=esté dorado} pero aún al dente. Pasa a un plato y deja enfriar."
-  sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y saltea//Saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
-  dress: "En un bol grande, bate [{?seared+sauteed}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Mientras tanto, ][{?boneless-chicken+shrimp+tofu}sazona {el seared} con {salt} y saltea//saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
+  dress: "En un bol, bate [{?seared+sauteed}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// y sirve].//Justo antes de servir, añade {el nut+herb}.]"
   cook: "Cuece {el simmered} en abundante agua con sal durante {time}, hasta que {simmered=esté} al dente. Enfría con agua y deja escurrir {time2}."
   steep: "Cubre {el steeped} con su mismo volumen de agua hirviendo con sal, tapa y espera {time}. Suelta con un tenedor y deja enfriar {time2}."
@@ -197,8 +227,8 @@ pt:
   blanch: "[{?simmered+steeped}Enquanto isso, ]cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   eggs: "[{?simmered+steeped}{!blanched}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
   saute: "Salteie {o sauteed} em um pouco {do oil} por {time} em fogo alto, até dourar sem amolecer. Passe para um prato e deixe esfriar."
-  sear: "[{?boneless-chicken+shrimp+tofu}Tempere {o seared} com {salt} e salteie//Salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
-  dress: "Em uma tigela grande, bata [{?seared+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Enquanto isso, ][{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e salteie//salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
+  dress: "Em uma tigela, bata [{?seared+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
   top: "[Distribua por cima {o protein+boiled+cheese}[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, finalize com {o nut+herb}.]"
   cook: "Cozinhe {o simmered} em bastante água com sal por cerca de {time}, até ficar al dente. Passe por água fria e deixe escorrer por {time2}."
   steep: "Cubra {o steeped} com o mesmo volume de água fervente com sal, tampe e espere {time}. Solte com um garfo e deixe esfriar por {time2}."
@@ -210,7 +240,7 @@ fr:
   blanch: "[{?simmered+steeped}Pendant ce temps, ]faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
   eggs: "[{?simmered+steeped}{!blanched}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante, {boiled=refroidissez-le} à l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
   saute: "Faites dorer {le sauteed} {time} à feu vif avec un peu {de oil}, en gardant du croquant. Laissez refroidir sur une assiette."
-  sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} {de salt} et faites revenir//Faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Pendant ce temps, ][{?boneless-chicken+shrimp+tofu}assaisonnez {le seared} {de salt} et faites revenir//faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
   dress: "Dans un saladier, fouettez [{?seared+sauteed}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} par-dessus[, puis parsemez {de nut+herb}// et servez].//Parsemez {de nut+herb} au moment de servir.]"
   cook: "Faites cuire {le simmered} environ {time} dans beaucoup d'eau bouillante salée. Rincez à l'eau froide et laissez égoutter {time2}."
@@ -223,8 +253,8 @@ de:
   blanch: "[{?simmered+steeped}Inzwischen ]{den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
   eggs: "[{?simmered+steeped}{!blanched}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
   saute: "{Den sauteed} in etwas {oil} bei starker Hitze {time} goldbraun und bissfest braten. Auf einem Teller abkühlen lassen."
-  sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel [{?seared+sauteed}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Inzwischen ]{den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
+  dress: "In einer Schüssel [{?seared+sauteed}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} darauf verteilen[ und alles mit {nut+herb} bestreuen// und servieren].//Mit {nut+herb} bestreut servieren.]"
   cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
   steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Auflockern und {time2} abkühlen lassen."
@@ -236,7 +266,7 @@ it:
   blanch: "[{?simmered+steeped}Nel frattempo ]lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
   eggs: "[{?simmered+steeped}{!blanched}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
   saute: "Saltate {il sauteed} con un filo di {oil} per {time} a fuoco vivo, finché {sauteed=è dorato} ma ancora al dente. Fate raffreddare su un piatto."
-  sear: "[{?boneless-chicken+shrimp+tofu}Condite {il seared} con un pizzico di {salt} e rosolate//Rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Nel frattempo ][{?boneless-chicken+shrimp+tofu}condite {il seared} con un pizzico di {salt} e rosolate//rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
   dress: "In un'insalatiera sbattete [{?seared+sauteed}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
   top: "[Distribuite sopra {il protein+boiled+cheese}[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate con {il nut+herb}.]"
   cook: "Lessate {il simmered} al dente in abbondante acqua salata per circa {time}. Passate sotto l'acqua fredda e lasciate scolare per {time2}."

@@ -11,17 +11,17 @@ slots:
     pick: 1
     role: core
     from:
-      ground-almond: 200 g, as almonds
+      ground-almond: 200 g
       desiccated-coconut: 160 g
       coconut: 180 g, grated-fine
-      ground-hazelnut: 200 g, as hazelnuts
-      almond: 200 g, ground, as almonds
-      hazelnut: 200 g, ground, as hazelnuts
+      ground-hazelnut: 200 g
+      almond: 200 g, ground
+      hazelnut: 200 g, ground
       walnut: 200 g, ground
   spice: { pick: 0-1, usually: 1, seasoning: true, use: [dessert-spices], from: { lemon-zest: or orange-zest 1 tsp } }
 steps: { heat-oven: 160C, whip: "4, during", fold: "5, during", bake: 16-20, cool: 15 }
 en:
-  title: "[{?almonds}Almond//{?hazelnuts}Hazelnut//{nut.sg}] macaroons"
+  title: "{nut.sg} macaroons"
   aka: [macaroon]
   whip: "Whisk {the white} with {the salt} to soft peaks. Add {the sugar} a spoonful at a time and whisk until thick and glossy."
   fold: "Fold in {the nut+spice}. Spoon mounds {3 cm} across onto a lined baking tray, leaving space between them."
@@ -29,21 +29,21 @@ en:
   cool: "Leave on the tray for {time} to firm up."
   tips: "They stay chewy for a week in an airtight box."
 es:
-  title: "Bocaditos de [{?almonds}almendra//{?hazelnuts}avellana//{nut.sg}]"
+  title: "Bocaditos de {nut.sg}"
   whip: "Bate {el white} con {el salt} a punto de nieve. Añade {el sugar} a cucharadas y sigue batiendo hasta tener un merengue brillante."
   fold: "Incorpora {el nut+spice} con movimientos envolventes. Forma montoncitos de {3 cm}, separados, sobre papel para hornear."
   bake: "Hornea {time}, hasta que estén apenas dorados por fuera y aún tiernos por dentro."
   cool: "Déjalos {time} sin moverlos para que tomen cuerpo."
   tips: "Se mantienen tiernos una semana en un recipiente hermético."
 pt:
-  title: "Biscoitinhos de [{?almonds}amêndoa//{?hazelnuts}avelã//{nut.sg}]"
+  title: "Biscoitinhos de {nut.sg}"
   whip: "Bata {o white} com {o salt} até formar picos. Junte {o sugar} às colheradas e bata até obter um merengue brilhante."
   fold: "Incorpore {o nut+spice} com delicadeza. Faça montinhos de {3 cm}, afastados, em uma assadeira forrada."
   bake: "Asse por {time}, até dourarem de leve por fora e continuarem macios por dentro."
   cool: "Espere {time} antes de retirar, para firmarem."
   tips: "Ficam macios por uma semana em um pote bem fechado."
 fr:
-  title: "Rochers [{?almonds}aux amandes//{?hazelnuts}aux noisettes//{au nut}]"
+  title: "Rochers {au nut}"
   aka: [rocher]
   whip: "Montez {le white} en neige avec {le salt}. Ajoutez {le sugar} cuillerée par cuillerée et fouettez jusqu'à obtenir une meringue brillante."
   fold: "Incorporez délicatement {le nut+spice}. Déposez des petits tas de {3 cm}, bien espacés, sur une plaque chemisée."
@@ -51,7 +51,7 @@ fr:
   cool: "Laissez-les raffermir {time} sur la plaque."
   tips: "Ils restent moelleux une semaine dans une boîte hermétique."
 de:
-  title: "[{?almonds}Mandelmakronen//{?hazelnuts}Haselnussmakronen//{nut~makronen}]"
+  title: "{nut~makronen}"
   aka: [Makronen]
   whip: "{Den white} mit {dem salt} steif schlagen. {Den sugar} löffelweise einrieseln lassen und weiterschlagen, bis die Masse glänzt."
   fold: "{Den nut+spice} unterheben. Häufchen von {3 cm} mit Abstand auf ein Blech mit Backpapier setzen."
@@ -59,7 +59,7 @@ de:
   cool: "{time} auf dem Blech fest werden lassen."
   tips: "In einer Dose bleiben sie eine Woche saftig."
 it:
-  title: "Dolcetti morbidi [{?almonds}alle mandorle//{?hazelnuts}alle nocciole//{al nut}]"
+  title: "Dolcetti morbidi {al nut}"
   aka: [dolcetti]
   whip: "Montate a neve {il white} con {il salt}. Unite {il sugar} un cucchiaio alla volta e montate ancora, fino a ottenere una meringa lucida."
   fold: "Incorporate {il nut+spice} dal basso verso l'alto. Formate mucchietti di {3 cm}, ben distanziati, su una teglia con carta forno."

@@ -50,7 +50,7 @@ en:
   slake: "Whisk {the starch+sugar+powder+yolk} with a little of {the liquid} until free of lumps."
   heat: "Bring the rest of {the liquid} just to a simmer in a saucepan[ with the zest of {the citrus}]."
   thicken: "Pour in the cold mixture, whisking all the time. Once it bubbles, whisk over a low heat for {time}, until thick and glossy."
-  pour: "Take off the heat[, stir in {the melts+rich+spice} until smooth] and pour into small bowls."
+  pour: "Take off the heat[, stir in {the melts+rich+spice}[{?melts} until smooth]] and pour into small bowls."
   garnish: "Top with {the fruit} just before serving."
   tips: "Press cling film onto the surface to stop a skin forming. It is also good eaten warm."
 es:

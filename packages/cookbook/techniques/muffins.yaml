@@ -32,7 +32,6 @@ apart:
     [poppy-seed, fig],
     [poppy-seed, peanut],
     [matcha, spicy],
-    [matcha, gingery],
     [matcha, peanut],
     [carrot, chips],
     [peanut, citrus],
@@ -80,16 +79,16 @@ steps:
     cool-in-tin: 5,
   }
 en:
-  title: "[{?chips}{!fruit}Chocolate chip muffins//{fruit+flavour.sg} muffins//{?almondy}{almond.sg} muffins//{?hazel}{hazelnut.sg} muffins//{nut.sg} muffins//{spicy} muffins//{?gingery}{ginger} muffins//{?vanillic}vanilla muffins//Plain muffins]"
+  title: "[{?chips}{!fruit}Chocolate chip muffins//{fruit+flavour.sg} muffins//{nut.sg} muffins//{spicy} muffins//{?vanillic}vanilla muffins//Plain muffins]"
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
-  wet: "Whisk in {the fat+liquid+pulp+spice}[, then add the zest of {the citrus}]."
+  wet: "Stir in {the fat+liquid+pulp+spice}[, then add the zest of {the citrus}]."
   dry: "Mix {the flour+lift+powder+salt} in another bowl, then stir into the wet ingredients just until no dry patches remain."
   fold: "Fold in {the pieces+chips+nut}."
   bake: "Line a muffin tin with paper cases and fill each three-quarters full. Bake for {time}, until they are well risen and a skewer comes out clean."
   tips: "A few lumps do no harm: too much stirring makes muffins tough."
   serve: "While still warm, or cold in a lunchbox."
 es:
-  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//caseros]"
+  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//de {nut}//de {spicy}//{?vanillic}de vainilla//caseros]"
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
   dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
@@ -98,7 +97,7 @@ es:
   tips: "No importa que quede algún grumo: si bates de más, salen duros."
   serve: "Tibios, para el desayuno o la merienda."
 pt:
-  title: "Muffins [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de baunilha//simples]"
+  title: "Muffins [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//de {nut}//de {spicy}//{?vanillic}de baunilha//simples]"
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
   dry: "Misture {o flour+lift+powder+salt} e incorpore à massa, só até não restarem partes secas."
@@ -107,7 +106,7 @@ pt:
   tips: "Alguns grumos não fazem mal: mexer demais deixa a massa pesada."
   serve: "Mornos, na hora do lanche."
 fr:
-  title: "Muffins [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au spicy}//{?gingery}{au ginger}//{?vanillic}à la vanille//nature]"
+  title: "Muffins [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{au nut}//{au spicy}//{?vanillic}à la vanille//nature]"
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
   dry: "Mélangez {le flour+lift+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
@@ -116,7 +115,7 @@ fr:
   tips: "Quelques grumeaux ne gênent pas : une pâte trop travaillée donne des muffins compacts."
   serve: "Encore tièdes, au goûter."
 de:
-  title: "[{?chips}{!fruit}Muffins mit Schokostückchen//{fruit+flavour~muffins}//{?almondy}{almond~muffins}//{?hazel}{hazelnut~muffins}//{nut~muffins}//{spicy~muffins}//{?gingery}{ginger~muffins}//{?vanillic}Vanillemuffins//Einfache Muffins]"
+  title: "[{?chips}{!fruit}Muffins mit Schokostückchen//{fruit+flavour~muffins}//{nut~muffins}//{spicy~muffins}//{?vanillic}Vanillemuffins//Einfache Muffins]"
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
   dry: "{Den flour+lift+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
@@ -125,7 +124,7 @@ de:
   tips: "Ein paar Klümpchen schaden nicht: Zu langes Rühren macht Muffins zäh."
   serve: "Lauwarm oder einzeln eingefroren für die Pause."
 it:
-  title: "Muffin [{al citrus.sg} e {al fruit}//{al citrus.sg}//{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{?almondy}{al almond}//{?hazel}{al hazelnut}//{al nut}//{al spicy}//{?gingery}{al ginger}//{?vanillic}alla vaniglia//semplici]"
+  title: "Muffin [{al citrus.sg} e {al fruit}//{al citrus.sg}//{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{al nut}//{al spicy}//{?vanillic}alla vaniglia//semplici]"
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
   dry: "Mescolate {il flour+lift+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."

@@ -17,14 +17,14 @@ items:
   milk: or buttermilk or kefir 240 ml
   egg: 2
   baking-powder: 2 tsp, minor
-  sugar: or brown-sugar 2 tbsp, optional
   fat: oil or butter 2 tbsp, minor
   salt: 1 pinch
 slots:
+  sweet: { pick: 0-1, usually: 1, role: minor, from: { sugar: or brown-sugar 2 tbsp } }
   fruit:
     pick: 0-1
     from:
-      banana: 2, ripe, mashed
+      banana: 2, mashed
       blueberry: 150 g
       apple: 1, peeled-grated
       raspberry: or blackberry 150 g
@@ -44,7 +44,7 @@ slots:
 steps: { batter: 3, rest: 5, fry: "2 + 1", repeat: 12 }
 en:
   title: "[{fruit+flavour.sg} pancakes//Fluffy pancakes]"
-  batter: "Mix {the flour+baking-powder+sugar+powder+salt} in a bowl. Whisk in {the egg+milk+curd+spice} to make a thick batter; a few lumps are fine."
+  batter: "Mix {the flour+baking-powder+sweet+powder+salt} in a bowl. Whisk in {the egg+milk+curd+spice} to make a thick batter; a few lumps are fine."
   rest: "[Fold in {the fruit+chips}. ]Leave the batter to stand for {time}."
   fry: "Heat a little of {the fat} in a frying pan over a medium heat. Spoon in the batter to make rounds {10 cm} across and cook for {time}, until bubbles burst on top, then flip and cook for {time2} more."
   repeat: "Repeat with the rest of the batter, keeping the stack warm under a cloth.[ Serve with {the topping}.]"
@@ -52,7 +52,7 @@ en:
   serve: "[{!topping}With {jam} or fresh fruit.]"
 es:
   title: "Tortitas [de {fruit+flavour.sg}//esponjosas]"
-  batter: "Mezcla en un bol {el flour+baking-powder+sugar+powder+salt}. Añade {el egg+milk+curd+spice} y bate hasta tener una masa espesa."
+  batter: "Mezcla en un bol {el flour+baking-powder+sweet+powder+salt}. Añade {el egg+milk+curd+spice} y bate hasta tener una masa espesa."
   rest: "[Incorpora {el fruit+chips}. ]Deja reposar {time}."
   fry: "Calienta un poco {del fat} en una sartén a fuego medio. Vierte círculos de {10 cm} y cocina {time}, hasta que salgan burbujas; voltea y cocina {time2} más."
   repeat: "Repite con el resto de la masa y mantén el calor con un paño.[ Sirve con {el topping}.]"
@@ -64,7 +64,7 @@ es-MX:
   title: "Hot cakes [de {fruit+flavour.sg}//esponjosos]"
 pt:
   title: "Panquecas [de {fruit+flavour.sg}//fofinhas]"
-  batter: "Misture em uma tigela {o flour+baking-powder+sugar+powder+salt}. Junte {o egg+milk+curd+spice} e bata até obter uma massa espessa."
+  batter: "Misture em uma tigela {o flour+baking-powder+sweet+powder+salt}. Junte {o egg+milk+curd+spice} e bata até obter uma massa espessa."
   rest: "[Incorpore {o fruit+chips}. ]Deixe descansar por {time}."
   fry: "Aqueça um pouco {do fat} em uma frigideira em fogo médio. Faça discos de {10 cm} e cozinhe por {time}, até surgirem bolhas; vire e deixe mais {time2}."
   repeat: "Repita com o restante da massa, cobrindo a pilha com um pano.[ Sirva com {o topping}.]"
@@ -72,7 +72,7 @@ pt:
   serve: "[{!topping}Com {jam} ou frutas frescas.]"
 fr:
   title: "Pancakes [{au fruit+flavour}//moelleux]"
-  batter: "Mélangez {le flour+baking-powder+sugar+powder+salt} dans un saladier. Incorporez {le egg+milk+curd+spice} au fouet pour obtenir une pâte épaisse."
+  batter: "Mélangez {le flour+baking-powder+sweet+powder+salt} dans un saladier. Incorporez {le egg+milk+curd+spice} au fouet pour obtenir une pâte épaisse."
   rest: "[Ajoutez {le fruit+chips}. ]Laissez reposer {time}."
   fry: "Faites chauffer un peu {de fat} dans une poêle à feu moyen. Versez des disques de {10 cm} et laissez cuire {time}, jusqu'à ce que des bulles éclatent ; retournez et comptez encore {time2}."
   repeat: "Continuez avec le reste de pâte, en gardant la pile au chaud sous un torchon.[ Servez avec {le topping}.]"
@@ -80,7 +80,7 @@ fr:
   serve: "[{!topping}Avec {du jam} ou des fruits frais.]"
 de:
   title: "[Pancakes mit {fruit+flavour}//Fluffige Pancakes]"
-  batter: "{Den flour+baking-powder+sugar+powder+salt} in einer Schüssel mischen. Mit {dem egg+milk+curd+spice} zu einem dicken Teig verrühren."
+  batter: "{Den flour+baking-powder+sweet+powder+salt} in einer Schüssel mischen. Mit {dem egg+milk+curd+spice} zu einem dicken Teig verrühren."
   rest: "[{Den fruit+chips} unterheben. ]Den Teig {time} ruhen lassen."
   fry: "Etwas {fat} in einer Pfanne bei mittlerer Hitze heiß werden lassen. Kleckse von {10 cm} hineinsetzen und {time} backen, bis Bläschen aufplatzen. Wenden und noch {time2} backen."
   repeat: "Den übrigen Teig ebenso backen und den Stapel unter einem Tuch warm halten.[ Mit {dem topping} servieren.]"
@@ -88,7 +88,7 @@ de:
   serve: "[{!topping}Mit {jam} oder frischem Obst.]"
 it:
   title: "Pancake [{al fruit+flavour}//soffici]"
-  batter: "Mescolate in una ciotola {il flour+baking-powder+sugar+powder+salt}. Unite {il egg+milk+curd+spice} e lavorate con la frusta fino a ottenere una pastella densa."
+  batter: "Mescolate in una ciotola {il flour+baking-powder+sweet+powder+salt}. Unite {il egg+milk+curd+spice} e lavorate con la frusta fino a ottenere una pastella densa."
   rest: "[Incorporate {il fruit+chips}. ]Lasciate riposare per {time}."
   fry: "Scaldate un po' di {fat} in padella a fuoco medio. Versate dischi di {10 cm} e cuocete per {time}, finché compaiono le bolle; girate e cuocete ancora {time2}."
   repeat: "Continuate con il resto della pastella, tenendo la pila in caldo sotto un canovaccio.[ Servite con {il topping}.]"

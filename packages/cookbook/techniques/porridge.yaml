@@ -1,6 +1,7 @@
 family: porridge
 serves: 2
 prep: 1
+fewest: 3
 needs: [grain, fruit, flavour, spice]
 apart:
   [
@@ -17,22 +18,24 @@ apart:
     [peanut-butter, peach],
     [peanut-butter, fig],
     [kiwi, cinnamon],
+    [bland, water],
   ]
 items:
-  liquid: water or milk 550 ml, minor
   salt: 1 pinch
 slots:
   grain:
     pick: 1
     role: core
-    from: { oats: "100 g, 5 min, as oaty", semolina: "60 g, 3 min", steel-cut-oats: "90 g, 25 min, as oaty", millet: "130 g, rinsed, 20 min", quinoa: "130 g, rinsed, 18 min", buckwheat: "130 g, rinsed, 15 min", cornmeal: "60 g, 10 min", oat-bran: "70 g, 3 min" }
+    from: { oats: "100 g, 5 min, as oaty", semolina: "60 g, 3 min, as bland", steel-cut-oats: "90 g, 25 min, as oaty", millet: "130 g, rinsed, 20 min, as bland", quinoa: "130 g, rinsed, 18 min, as bland", buckwheat: "130 g, rinsed, 15 min, as bland", cornmeal: "60 g, 10 min, as bland", oat-bran: "70 g, 3 min, as bland" }
+  # Only oats taste of enough to be cooked in water.
+  liquid: { pick: 1-2, usually: 2, role: minor, from: { water: 550 ml, milk: 550 ml } }
   fruit:
     pick: 0-2
     usually: 1
     from:
       banana: 1, sliced
-      apple: 1, grated-coarse
-      pear: 1, diced
+      apple: 1, cored, diced-small
+      pear: 1, cored, diced
       blueberry: 120 g
       strawberry: 150 g, sliced
       raspberry: or blackberry 120 g
@@ -46,7 +49,7 @@ slots:
   flavour: { pick: 0-1, from: { cocoa: 1 tbsp, dark-chocolate: "or milk-chocolate 30 g, chopped", peanut-butter: or almond-butter 2 tbsp, desiccated-coconut: 2 tbsp } }
   spice: { pick: 0-2, seasoning: true, role: main, from: { cinnamon: 0.5 tsp, vanilla: 0.5 tsp, cardamom: 1 pinch } }
   sweet: { pick: 0-1, usually: 1, role: minor, use: [dessert-sweeteners], from: { honey: 1 tbsp, sugar: or brown-sugar 1 tbsp, jam: 2 tbsp } }
-  rich: { pick: 0-1, usually: 1, role: minor, from: { milk: 100 ml, yogurt: or quark 4 tbsp, cream: 3 tbsp, coconut-milk: 4 tbsp, butter: 15 g } }
+  rich: { pick: 0-1, role: minor, from: { yogurt: or quark 4 tbsp, cream: 3 tbsp, coconut-milk: 4 tbsp, butter: 15 g } }
   nut: { pick: 0-2, role: minor, from: { walnut: "25 g, chopped", almond: "or flaked-almond or hazelnut or cashew 25 g, chopped", chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, pumpkin-seed: or sunflower-seed or hemp-seed 2 tbsp } }
 steps: { start: 3, simmer: grain, finish: 2 }
 en:

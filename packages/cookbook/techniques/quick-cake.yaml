@@ -33,7 +33,6 @@ apart:
     [poppy-seed, fig],
     [poppy-seed, peanut],
     [matcha, spicy],
-    [matcha, gingery],
     [matcha, peanut],
     [carrot, chips],
     [peanut, citrus],
@@ -90,17 +89,17 @@ steps:
     cool-in-tin: 10,
   }
 en:
-  title: "[{?chips}{!fruit}Chocolate chip cake//{fruit+flavour.sg} cake//{?almondy}{almond.sg} cake//{?hazel}{hazelnut.sg} cake//{nut.sg} cake//{cultured} cake//{spicy} cake//{?gingery}{ginger} cake//{?vanillic}vanilla cake//Plain cake]"
+  title: "[{?chips}{!fruit}Chocolate chip cake//{fruit+flavour.sg} cake//{nut.sg} cake//{cultured} cake//{spicy} cake//{?vanillic}vanilla cake//Plain cake]"
   aka: [cake]
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
-  wet: "Whisk in {the fat+liquid+pulp+spice}[, then add the zest of {the citrus}]."
+  wet: "Stir in {the fat+liquid+pulp+spice}[, then add the zest of {the citrus}]."
   dry: "Mix {the flour+lift+powder+salt} in another bowl, then stir into the wet ingredients just until no dry patches remain.[{!liquid}{!pulp} If the batter is too stiff to drop off a spoon, loosen it with a splash of water.]"
   fold: "Fold in {the pieces+chips+nut}."
   bake: "Scrape the batter into a lined {pan 22} round tin and bake for {time}, until a skewer pushed into the centre comes out clean."
   tips: "Keep the oven door shut for the first half hour. If the top browns too fast, cover it loosely with foil."
   serve: "With a dusting of {icing-sugar} and a cup of {coffee}."
 es:
-  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//casero]"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casero]"
   aka: [bizcocho, torta, pastel, queque]
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
@@ -110,11 +109,11 @@ es:
   tips: "No abras el horno durante la primera media hora. Si se dora demasiado rápido, cúbrelo con papel de aluminio."
   serve: "Con un poco de {icing-sugar} por encima y una taza de {coffee}."
 es-MX:
-  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond.sg}//{?hazel}de {hazelnut.sg}//de {nut.sg}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//casero]"
+  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//de {nut.sg}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casero]"
 es-AR:
-  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//casera]"
+  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casera]"
 pt:
-  title: "Bolo [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de baunilha//simples]"
+  title: "Bolo [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de baunilha//simples]"
   aka: [bolo]
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
@@ -124,7 +123,7 @@ pt:
   tips: "Não abra o forno na primeira meia hora. Se dourar rápido demais, cubra com papel-alumínio."
   serve: "Polvilhado com {icing-sugar}, na hora do {coffee}."
 fr:
-  title: "Gâteau [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au cultured}//{au spicy}//{?gingery}{au ginger}//{?vanillic}à la vanille//nature]"
+  title: "Gâteau [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{au nut}//{au cultured}//{au spicy}//{?vanillic}à la vanille//nature]"
   aka: [gâteau]
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
@@ -134,7 +133,7 @@ fr:
   tips: "N'ouvrez pas le four pendant la première demi-heure. Si le dessus dore trop vite, couvrez-le de papier d'aluminium."
   serve: "Saupoudré {de icing-sugar}, au goûter."
 de:
-  title: "[{?chips}{!fruit}Rührkuchen mit Schokostückchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spicy~kuchen}//{?gingery}{ginger~kuchen}//{?vanillic}Vanillekuchen//Einfacher Rührkuchen]"
+  title: "[{?chips}{!fruit}Rührkuchen mit Schokostückchen//{fruit+flavour~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spicy~kuchen}//{?vanillic}Vanillekuchen//Einfacher Rührkuchen]"
   aka: [Kuchen, Rührkuchen]
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
@@ -144,7 +143,7 @@ de:
   tips: "Die Ofentür in der ersten halben Stunde geschlossen lassen. Bräunt der Kuchen zu schnell, locker mit Alufolie abdecken."
   serve: "Mit {icing-sugar} bestäubt zum {coffee}."
 it:
-  title: "Torta soffice[ {al citrus.sg} e {al fruit}// {al citrus.sg}//{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}//{?almondy} {al almond}//{?hazel} {al hazelnut}// {al nut}// {al cultured}// {al spicy}//{?gingery} {al ginger}//{?vanillic} alla vaniglia]"
+  title: "Torta soffice[ {al citrus.sg} e {al fruit}// {al citrus.sg}//{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}// {al nut}// {al cultured}// {al spicy}//{?vanillic} alla vaniglia]"
   aka: [torta]
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."

@@ -1,7 +1,7 @@
 family: smoothie
 serves: 2
 prep: 1
-needs: [fruit]
+needs: [fruit, mild]
 apart:
   [
     [sharp, milk],
@@ -25,15 +25,15 @@ apart:
     [watery, banana],
     [watery, avocado],
     [watery, cinnamon],
+    [watery, condensed-milk],
+    [avocado, mild],
   ]
-items:
-  water: 100 ml, ice-cold, minor
 slots:
   fruit:
     pick: 1-2
     role: core
     from:
-      banana: 2, ripe, sliced
+      banana: 2, sliced
       strawberry: 300 g, hulled
       mango: 350 g, peeled-diced
       blueberry: 250 g
@@ -46,8 +46,6 @@ slots:
       kiwi: 4, peeled, as sharp
       orange: 3, peeled, seeded, as sharp
       mandarin: 5, peeled, seeded, as sharp
-      apple: 2, peeled-diced
-      pear: 2, peeled-diced
       cherry: 300 g, pitted
       avocado: 1, peeled-diced
       melon: 500 g, peeled-diced, as watery
@@ -55,6 +53,8 @@ slots:
       persimmon: 300 g, peeled-diced
       acai: 200 g, frozen, as icy
       dragon-fruit: or cherimoya or soursop 300 g, peeled, seeded
+  # Too thin and bland to carry a smoothie alone.
+  mild: { pick: 0-1, from: { apple: "1, peeled-diced", pear: "1, peeled-diced" } }
   base:
     pick: 1-2
     from: { milk: "300 ml, as creamy", yogurt: "250 g, as creamy", kefir: "or buttermilk 300 ml, as creamy", fruit-yogurt: "250 g, as creamy", quark: "200 g, as creamy", coconut-milk: "200 ml, as creamy", orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
@@ -65,44 +65,44 @@ slots:
   sweet: { pick: 0-1, role: minor, from: { honey: 1 tbsp, sugar: or brown-sugar 1 tbsp, condensed-milk: 2 tbsp } }
 steps: { load: 1, blend: 1, taste: "" }
 en:
-  title: "{fruit+flavour+green.sg} smoothie"
-  load: "Put {the water+base} in a blender, then add {the fruit+green+flavour+body+spice}."
-  blend: "Blend on high for {time}, until completely smooth."
-  taste: "[Sweeten to taste with {the sweet} and blend again briefly. ]Thin with a little more cold water if you like, and drink straight away."
+  title: "{fruit+mild+flavour+green.sg} smoothie"
+  load: "Put {the base} in a blender, then add {the fruit+mild+green+flavour+body+spice}."
+  blend: "Blend on high for {time}, until completely smooth, adding a splash of cold water if it is too thick."
+  taste: "[Sweeten to taste with {the sweet} and blend again briefly. //Taste and sweeten if needed. ]Serve straight away."
   tips: "[{!icy}Freeze the fruit in pieces first for a thicker, colder drink.]"
 es:
-  title: "Batido de {fruit+flavour+green.sg}"
-  load: "Pon {el water+base} en la batidora de vaso y añade {el fruit+green+flavour+body+spice}."
-  blend: "Tritura {time} a máxima potencia, hasta que no queden trozos."
-  taste: "[Endulza al gusto con {el sweet} y tritura unos segundos más. ]Aligera con más agua fría si quieres y sirve enseguida."
+  title: "Batido de {fruit+mild+flavour+green.sg}"
+  load: "Pon {el base} en la batidora de vaso y añade {el fruit+mild+green+flavour+body+spice}."
+  blend: "Tritura {time} a máxima potencia, hasta que no queden trozos. Añade un chorrito de agua fría si está demasiado espeso."
+  taste: "[Endulza al gusto con {el sweet} y tritura unos segundos más. //Prueba y endulza si hace falta. ]Sirve enseguida."
   tips: "[{!icy}Congela antes la fruta en trozos y quedará más espeso y frío.]"
 es-MX:
-  title: "Licuado de {fruit+flavour+green.sg}"
+  title: "Licuado de {fruit+mild+flavour+green.sg}"
 es-AR:
-  title: "Licuado de {fruit+flavour+green.sg}"
+  title: "Licuado de {fruit+mild+flavour+green.sg}"
 pt:
-  title: "[{?creamy}Vitamina//Smoothie] de {fruit+flavour+green.sg}"
-  load: "Coloque {o water+base} no liquidificador e junte {o fruit+green+flavour+body+spice}."
-  blend: "Bata na velocidade máxima por {time}, até ficar bem liso."
-  taste: "[Adoce a gosto com {o sweet} e bata mais alguns segundos. ]Se quiser, junte mais água fria e sirva na hora."
+  title: "[{?creamy}Vitamina//Smoothie] de {fruit+mild+flavour+green.sg}"
+  load: "Coloque {o base} no liquidificador e junte {o fruit+mild+green+flavour+body+spice}."
+  blend: "Bata na velocidade máxima por {time}, até ficar bem liso. Junte um pouco de água fria se ficar espesso demais."
+  taste: "[Adoce a gosto com {o sweet} e bata mais alguns segundos. //Prove e adoce, se precisar. ]Sirva na hora."
   tips: "[{!icy}Congele a fruta em pedaços para uma bebida mais cremosa e fresca.]"
 pt-PT:
-  title: "Batido de {fruit+flavour+green.sg}"
+  title: "Batido de {fruit+mild+flavour+green.sg}"
 fr:
-  title: "Smoothie {au fruit+flavour+green}"
-  load: "Versez {le water+base} dans le blender, puis ajoutez {le fruit+green+flavour+body+spice}."
-  blend: "Mixez {time} à pleine puissance, jusqu'à ce que tout soit bien lisse."
-  taste: "[Ajoutez {le sweet} selon votre goût et mixez encore quelques secondes. ]Allongez d'eau froide si besoin et servez aussitôt."
+  title: "Smoothie {au fruit+mild+flavour+green}"
+  load: "Versez {le base} dans le blender, puis ajoutez {le fruit+mild+green+flavour+body+spice}."
+  blend: "Mixez {time} à pleine puissance, jusqu'à ce que tout soit bien lisse. Allongez d'un peu d'eau froide si c'est trop épais."
+  taste: "[Ajoutez {le sweet} selon votre goût et mixez encore quelques secondes. //Goûtez et sucrez si besoin. ]Servez aussitôt."
   tips: "[{!icy}Congelez les fruits en morceaux pour une boisson plus épaisse et plus fraîche.]"
 de:
-  title: "{fruit+flavour+green~smoothie}"
-  load: "{Den water+base} in den Mixer füllen, dann {den fruit+green+flavour+body+spice} zugeben."
-  blend: "Auf höchster Stufe {time} ganz fein mixen."
-  taste: "[Nach Geschmack mit {dem sweet} süßen und noch einmal kurz mixen. ]Bei Bedarf mit kaltem Wasser verdünnen und sofort trinken."
+  title: "{fruit+mild+flavour+green~smoothie}"
+  load: "{Den base} in den Mixer füllen, dann {den fruit+mild+green+flavour+body+spice} zugeben."
+  blend: "Auf höchster Stufe {time} ganz fein mixen. Ist die Masse zu dick, etwas kaltes Wasser zugeben."
+  taste: "[Nach Geschmack mit {dem sweet} süßen und noch einmal kurz mixen. //Probieren und bei Bedarf süßen. ]Sofort servieren."
   tips: "[{!icy}Mit stückig eingefrorenem Obst wird er dicker und schön kalt.]"
 it:
-  title: "Frullato di {fruit+flavour+green}"
-  load: "Versate {il water+base} nel frullatore, poi unite {il fruit+green+flavour+body+spice}."
-  blend: "Frullate alla massima velocità per {time}, finché è ben liscio."
-  taste: "[Dolcificate a piacere con {il sweet} e frullate ancora qualche secondo. ]Se volete, allungate con altra acqua fredda e servite subito."
+  title: "Frullato di {fruit+mild+flavour+green}"
+  load: "Versate {il base} nel frullatore, poi unite {il fruit+mild+green+flavour+body+spice}."
+  blend: "Frullate alla massima velocità per {time}, finché è ben liscio. Se è troppo denso, aggiungete un goccio di acqua fredda."
+  taste: "[Dolcificate a piacere con {il sweet} e frullate ancora qualche secondo. //Assaggiate e dolcificate se serve. ]Servite subito."
   tips: "[{!icy}Congelate prima la frutta a pezzi: verrà più denso e fresco.]"

@@ -56,13 +56,13 @@ salad-cheeses:
   ricotta-salata: 80 g, shaved
   brie: 125 g, sliced, as lush
 salad-nuts:
-  walnut: 50 g, chopped-rough
-  almond: or flaked-almond 40 g, toasted
-  hazelnut: 40 g, chopped-rough
-  pine-nut: 30 g, toasted
-  cashew: 40 g, toasted
-  pistachio: 40 g, chopped-rough
-  peanut: 40 g, chopped-rough
+  walnut: 50 g, chopped-rough, as nutty
+  almond: or flaked-almond 40 g, toasted, as nutty
+  hazelnut: 40 g, chopped-rough, as nutty
+  pine-nut: 30 g, toasted, as nutty
+  cashew: 40 g, toasted, as nutty
+  pistachio: 40 g, chopped-rough, as nutty
+  peanut: 40 g, chopped-rough, as nutty
   sunflower-seed: 3 tbsp, toasted
   pumpkin-seed: 3 tbsp, toasted
   sesame-seed: 1 tbsp, toasted
@@ -78,6 +78,7 @@ salad-accents:
   sesame-oil: 2 tsp, as asian
   ginger: 10 g, peeled-grated, as asian
   mixed-herbs: 0.5 tsp
+  garlic-powder: 0.5 tsp
 salad-herbs:
   parsley: 2 tbsp, chopped
   basil: 1 handful, torn
@@ -129,9 +130,9 @@ baking-nuts:
   walnut: 70 g, chopped
   almond: 70 g, chopped
   hazelnut: 70 g, chopped
-  flaked-almond: 50 g, as almondy
-  ground-almond: 50 g, as almondy
-  ground-hazelnut: 50 g, as hazel
+  flaked-almond: 50 g
+  ground-almond: 50 g
+  ground-hazelnut: 50 g
   pistachio: 60 g, chopped
   peanut: 70 g, chopped
   cashew: or macadamia or brazil-nut 70 g, chopped
@@ -140,7 +141,7 @@ baking-spices:
   cinnamon: 1 tsp, as spicy
   vanilla-sugar: 2 tsp, as vanillic
   mixed-spice: 1 tsp, as spicy
-  ground-ginger: 1 tsp, as gingery
+  ground-ginger: 1 tsp, as spicy
   cardamom: 0.5 tsp, as spicy
 
 # Desserts, in amounts for four servings.
@@ -177,7 +178,7 @@ dessert-toppings:
 fruit-salad-fruit:
   strawberry: 750 g, hulled, halved
   banana: 750 g, sliced
-  apple: 750 g, diced
+  apple: 750 g, cored, diced
   orange: 750 g, peeled-diced
   kiwi: 750 g, peeled-diced
   mango: 750 g, peeled-diced
@@ -187,8 +188,8 @@ fruit-salad-fruit:
   papaya: 750 g, peeled-diced
   grape: 750 g, halved
   peach: 750 g, diced
-  pear: 750 g, diced
-  mandarin: 750 g, peeled-sliced
+  pear: 750 g, cored, diced
+  mandarin: 750 g, peeled-segmented
   blueberry: 420 g
   raspberry: 420 g
   blackberry: 420 g
@@ -207,7 +208,7 @@ fruit-salad-fruit:
 fruit-salad-more:
   strawberry: 300 g, hulled, halved
   banana: 300 g, sliced
-  apple: 300 g, diced
+  apple: 300 g, cored, diced
   orange: 300 g, peeled-diced
   kiwi: 300 g, peeled-diced
   mango: 300 g, peeled-diced
@@ -217,8 +218,8 @@ fruit-salad-more:
   papaya: 300 g, peeled-diced
   grape: 300 g, halved
   peach: 300 g, diced
-  pear: 300 g, diced
-  mandarin: 300 g, peeled-sliced
+  pear: 300 g, cored, diced
+  mandarin: 300 g, peeled-segmented
   blueberry: 200 g
   raspberry: 200 g
   blackberry: 200 g
