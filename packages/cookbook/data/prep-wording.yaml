@@ -2,6 +2,7 @@
 # or file names of packages/core/foods. The first entry that fits and has the language wins.
 
 chopped:
+  - { for: [chives], fr: "{x=ciselé}" }
   - { for: [onion, spring-onion, garlic, chilli, ginger, spinach], fr: "{x=haché}", it: "{x=tritato}" }
   - { for: [vegetables, fruit, mushrooms, meat, fish, seafood, charcuterie], fr: en morceaux, it: a pezzetti }
 chopped-rough:
@@ -20,6 +21,7 @@ sliced:
   - { for: [garlic, mushrooms, ginger], es: en láminas }
   - { for: [shallot], fr: "{x=émincé}" }
 sliced-thin:
+  - { for: [carrot, cucumber, radish], pt: em rodelas finas }
   - { for: [onion], es: en juliana fina, es-419: en tiras finas, fr: "finement {x=émincé}", it: "{x=affettato} finemente", de: in feinen Streifen }
   - { for: [leek, spring-onion, chilli], es: en rodajas finas, pt: em rodelas finas, fr: "finement {x=émincé}", it: a rondelle sottili, de: in feinen Ringen }
   - { for: [mushrooms, garlic, cabbage, fennel, celery], fr: "finement {x=émincé}" }
@@ -32,11 +34,13 @@ diced:
   - { for: [lardons], en: "", es: "", pt: "", fr: "", de: "", it: "" }
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 sliced-thick:
+  - { for: [carrot], pt: em rodelas grossas }
   - { for: [sausage, smoked-sausage, frankfurter, chorizo, black-pudding], es: en rodajas gruesas, pt: em rodelas grossas, fr: en grosses rondelles, it: a rondelle spesse }
   - { for: [cheeses, charcuterie], es: en lonchas gruesas, es-419: en rebanadas gruesas }
   - { for: [meat, tofu], es: en filetes gruesos }
   - { for: [breads], es: en rebanadas gruesas }
 peeled:
+  - { for: [tomato], pt-PT: "{x=pelado}" }
   - { for: [almond], en: blanched, fr: "{x=mondé}", it: "{x=pelato}" }
   - { for: [seafood], fr: "{x=décortiqué}", it: "{x=sgusciato}" }
   - { for: [asparagus, white-asparagus], it: "{x=pelato}" }
@@ -53,11 +57,13 @@ crushed:
 pitted:
   - { for: [fruit, preserves, vegetables], es-CL: sin cuesco, es-CO: sin semilla, es-PE: sin pepa }
 rings:
+  - { for: [apple], pt-PT: às rodelas }
   - { for: [onion, leek, spring-onion, chilli], fr: en rondelles }
 for-frying:
   - { for: [butter], fr: pour la cuisson, de: zum Braten, it: per la padella }
   - { for: [fats], fr: pour la friture }
 for-coating:
+  - { for: [flour], es: para enharinar, it: per infarinare }
   - { for: [sugar, icing-sugar, cocoa, desiccated-coconut], es: para cubrir, pt: para envolver, it: per ricoprire }
 desalted:
   - { for: [salt-cod], es: "previamente {x=remojado}", pt: "já {x=demolhado}", fr: "préalablement {x=trempé}" }
@@ -68,10 +74,10 @@ pulled:
 chunks:
   - { for: [garlic-chives, spring-onion, green-bean, runner-bean, asparagus], en: cut into short lengths, fr: en tronçons, de: in Stücken }
 washed:
-  - { for: [tomatillo], en: husked and rinsed, es: "sin cáscara y {x=lavado}", pt: "sem a palha e {x=lavado}", fr: "sans l'enveloppe et {x=rincé}", de: ohne Hülle und gewaschen, it: "senza involucro e {x=lavato}" }
+  - { for: [tomatillo], en: husked and rinsed, es: "sin cáscara y {x=lavado}", pt: "sem a palha e {x=lavado}", fr: "sans l'enveloppe et {x=rincé}", de: ohne Hülle und gewaschen, it: "senza involucro e {x=lavato}", pt-PT: "sem a casca e {x=lavado}" }
 whole:
   - { for: [clove], en: "" }
-  - { for: [stewing-beef, beef-roast, beef-brisket, beef-fillet, pork-shoulder, pork-loin, pork-neck, pork-belly], en: in one piece, es: en una pieza, pt: em peça inteira, fr: en un seul morceau, de: am Stück, it: in un solo pezzo }
+  - { for: [stewing-beef, beef-roast, beef-brisket, beef-fillet, pork-shoulder, pork-loin, pork-neck, pork-belly], en: in one piece, es: en una pieza, pt: em peça inteira, fr: en un seul morceau, de: am Stück, it: in un solo pezzo, pt-PT: numa só peça }
 leaves:
   - { for: [rosemary], de: nur die Nadeln }
   - { for: [cabbage], en: leaves separated, es: con las hojas separadas, pt: com as folhas separadas, de: in Blätter zerteilt, it: a foglie intere }
@@ -81,3 +87,15 @@ crumbled:
   - { for: [plant-mince], en-US: "" }
 for-topping:
   - { for: [puff-pastry], en: for the top, es: para tapar, de: zum Abdecken }
+chopped-fine:
+  - { for: [chives], fr: "finement {x=ciselé}" }
+peeled-diced:
+  - { for: [tomato], pt-PT: "{x=pelado} e em cubos" }
+cored:
+  - { for: [apple, pear], pt-PT: sem caroço }
+torn:
+  - { for: [fish], pt: em lascas }
+pounded:
+  - { for: [thin-beef-steak], en: pounded flat }
+cold:
+  - { for: [coffee, espresso, boiled-potato, mashed-potato, cooked-rice, stocks], pt: "{x=frio}" }

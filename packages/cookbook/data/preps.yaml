@@ -15,13 +15,13 @@ sliced-thin: { en: thinly sliced, es: en láminas finas, pt: em fatias finas, fr
 sliced-thick: { en: thickly sliced, es: en rodajas gruesas, pt: em fatias grossas, fr: en tranches épaisses, de: in dicken Scheiben, it: a fette spesse }
 rings: { en: cut into rings, es: en aros, pt: em anéis, fr: en anneaux, de: in Ringen, it: ad anelli, pt-PT: em argolas }
 rounds: { en: sliced into rounds, es: en rodajas, pt: em rodelas, fr: en rondelles, de: in Scheiben, it: a rondelle }
-half-moons: { en: sliced into half-moons, es: en medias lunas, pt: em meias-luas, fr: en demi-rondelles, de: in halben Scheiben, it: a mezzelune }
+half-moons: { en: sliced into half-moons, es: en medias lunas, pt: em meias-luas, fr: en demi-rondelles, de: halbiert und in Scheiben geschnitten, it: a mezzelune }
 strips: { en: cut into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
 matchsticks: { en: cut into matchsticks, es: en juliana, pt: em palitos finos, fr: en julienne, de: in feinen Stiften, it: a fiammifero }
 sticks: { en: cut into sticks, es: en bastones, pt: em palitos, fr: en bâtonnets, de: in Stiften, it: a bastoncini }
 wedges: { en: cut into wedges, es: en gajos, pt: em gomos, fr: en quartiers, de: in Spalten, it: a spicchi }
 halved: { en: halved, es: "{x=cortado} por la mitad", pt: "{x=cortado} ao meio", fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
-halved-lengthwise: { en: halved lengthways, es: "{x=cortado} por la mitad a lo largo", pt: "{x=cortado} ao meio no comprimento", fr: "{x=coupé} en deux dans la longueur", de: längs halbiert, it: "{x=tagliato} a metà per il lungo", en-US: halved lengthwise }
+halved-lengthwise: { en: halved lengthways, es: "{x=cortado} por la mitad a lo largo", pt: "{x=cortado} ao meio no comprimento", fr: "{x=coupé} en deux dans la longueur", de: längs halbiert, it: "{x=tagliato} a metà per il lungo", en-US: halved lengthwise, pt-PT: "{x=cortado} ao meio no sentido do comprimento" }
 quartered: { en: quartered, es: en cuartos, pt: "{x=cortado} em quatro", fr: "{x=coupé} en quatre", de: geviertelt, it: "{x=tagliato} in quarti" }
 florets: { en: cut into florets, es: en ramilletes, pt: em floretes, fr: en fleurettes, de: in Röschen, it: a cimette, pt-PT: em raminhos }
 shredded: { en: shredded, es: en tiras finas, pt: em tiras finas, fr: "finement {x=émincé}", de: in feinen Streifen, it: a striscioline }
@@ -61,7 +61,7 @@ seeded-chopped: { en: deseeded and chopped, es: "sin semillas y {x=picado}", pt:
 pitted: { en: pitted, es: sin hueso, pt: sem caroço, fr: "{x=dénoyauté}", de: entsteint, it: "{x=denocciolato}", es-AR: sin carozo }
 hulled: { en: hulled, es: sin el tallo, pt: sem o cabinho, fr: "{x=équeuté}", de: geputzt, it: senza picciolo, pt-PT: sem o pé }
 shelled: { en: shelled, es: "{x=pelado}", pt: sem casca, fr: "{x=décortiqué}", de: ohne Schale, it: "{x=sgusciato}" }
-deveined: { en: peeled and deveined, es: "{x=pelado} y {x=desvenado}", pt: "{x=descascado} e {x=limpo}", fr: "{x=décortiqué} et {x=déveiné}", de: geschält und entdarmt, it: "{x=sgusciato} e senza budello" }
+deveined: { en: peeled and deveined, es: "{x=pelado} y {x=desvenado}", pt: "{x=descascado} e {x=limpo}", fr: "{x=décortiqué} et {x=déveiné}", de: geschält und entdarmt, it: "{x=sgusciato} e {x=privato} del filo intestinale" }
 skinless:
   { en: skinless, es: sin piel, pt: sem pele, fr: sans peau, de: ohne Haut, it: senza pelle }
 boneless: { en: boneless, es: "{x=deshuesado}", pt: sem osso, fr: "{x=désossé}", de: ausgelöst, it: "{x=disossato}" }
@@ -78,7 +78,7 @@ thawed: { en: defrosted, es: "{x=descongelado}", pt: "{x=descongelado}", fr: "{x
 frozen: { en: frozen, es: "{x=congelado}", pt: "{x=congelado}", fr: "{x=surgelé}", de: tiefgekühlt, it: "{x=surgelato}" }
 desalted: { en: soaked to remove the salt, es: "{x=desalado}", pt: "{x=dessalgado}", fr: "{x=dessalé}", de: gewässert, it: "{x=dissalato}", pt-PT: "{x=demolhado}" }
 beaten: { en: beaten, es: "{x=batido}", pt: "{x=batido}", fr: "{x=battu}", de: verquirlt, it: "{x=sbattuto}" }
-separated: { en: separated, es: separando la clara de la yema, pt: com clara e gema separadas, fr: blanc et jaune séparés, de: getrennt, it: con tuorlo e albume separati }
+separated: { en: separated, es: separando la clara de la yema, pt: com clara e gema separadas, fr: "{x|blanc et jaune|blanc et jaune|blancs et jaunes|blancs et jaunes} séparés", de: getrennt, it: con tuorlo e albume separati }
 hard-boiled: { en: hard-boiled, es: "{x=duro}", pt: "{x=cozido}", fr: "{x=dur}", de: hart gekocht, it: "{x=sodo}" }
 softened: { en: softened, es: "{x=ablandado}", pt: "{x=amolecido}", fr: "{x=ramolli}", de: weich, it: "{x=ammorbidito}" }
 melted: { en: melted, es: "{x=derretido}", pt: "{x=derretido}", fr: "{x=fondu}", de: geschmolzen, it: "{x=fuso}" }

@@ -217,6 +217,17 @@ en-US:
   top up slowly: top off slowly
   top up only: add more only
   mugful: cupful
+  airtight tin: airtight container
+  plow-disc: plow-disc
+  for the icing: for the frosting
+  between bowls: among bowls
+  between the bowls: among the bowls
+  between deep bowls: among deep bowls
+  between glasses: among glasses
+  between tall glasses: among tall glasses
+  between tumblers: among tumblers
+  between small baking dishes: among small baking dishes
+  between the holes of: among the cups of
 
 en-AU:
   cling film: plastic wrap
@@ -788,6 +799,144 @@ pt-PT:
   volte o peixe: junte de novo o peixe
   molho branco: molho béchamel
   sorveteira: máquina de gelados
+  dar liga: ligar
+  em neve: em castelo
+  com a emenda para baixo: com a união virada para baixo
+  modele: molde
+  na metade do tempo: a meio do tempo
+  cozinhar por completo: cozer por completo
+  pegar no fundo: pegar ao fundo
+  arrume: disponha
+  soltinho: solto
+  em uma panela de fundo grosso: num tacho de fundo grosso
+  em uma panela larga: num tacho largo
+  em uma wok: num wok
+  as laterais: os lados
+  até a metade: até meio
+  soltar água: largar água
+  em outra: noutra
+  risoto: risotto
+  "asse por {time}": "leve ao forno durante {time}"
+  até o palito sair limpo: até um palito sair limpo
+  espumar: fazer espuma
+  frigideira seca: frigideira sem gordura
+  se desmanchar: se desfazer
+  na metade do tempo de forno: a meio da cozedura
+  aro removível: aro amovível
+  tampadas: tapadas
+  tampados: tapados
+  em lugar morno: num local morno
+  em lugar quente: num local quente
+  dobrar de volume: duplicar de volume
+  pelo tempo: durante o tempo
+  no vapor: a vapor
+  junto com: juntamente com
+  tomando cuidado: tendo cuidado
+  "do forno e asse por {time}": "do forno e deixe cozer durante {time}"
+  asse na parte baixa do forno: coza na parte de baixo do forno
+  na parte baixa do forno: na parte de baixo do forno
+  mexendo às vezes: mexendo de vez em quando
+  cubra e deixe repousar: tape e deixe repousar
+  cubra e deixe descansar: tape e deixe repousar
+  cubra e leve: tape e leve
+  cubra e deixe crescer: tape e deixe levedar
+  levemente: ligeiramente
+  se precisar: se for preciso
+  na hora de: no momento de
+  virando na metade do tempo: virando a meio do tempo
+  reduzir à metade: reduzir para metade
+  caldo fervente: caldo a ferver
+  molho fervente: molho a ferver
+  cozinhe no vapor: coza a vapor
+  mais da metade: mais de metade
+  termine de cozinhar: acabe de cozinhar
+  amarre: ate
+  trocando a água: mudando a água
+  ao redor: à volta
+  em volta: à volta
+  descansar: repousar
+  com delicadeza: delicadamente
+  distribua em forminhas: distribua por forminhas
+  ao fogo médio: a lume médio
+  ao fogo baixo: a lume brando
+  a carne ficar macia: a carne ficar tenra
+  devolva a carne à panela: volte a pôr a carne na panela
+  asse em uma forma: leve ao forno numa forma
+  asse em uma assadeira forrada: leve ao forno num tabuleiro forrado
+  até formar picos: até obter picos
+  o bastante: o suficiente
+  o molho encorpar: o molho engrossar
+  até encorpar: até engrossar
+  em seguida: de seguida
+  pelas laterais: pelos lados
+  ressecarem: secarem
+  dobrarem de tamanho: duplicarem de tamanho
+  estourarem: rebentarem
+  estourar: rebentar
+  cedo demais: demasiado cedo
+  bico estrela: bico de estrela
+  a carne ficar bem macia: a carne ficar bem tenra
+  zigue-zague: ziguezague
+  em outros lugares: noutros locais
+  soarem ocos: soarem a oco
+  até a hora de servir: até ao momento de servir
+  espere a crosta endurecer: espere que a crosta endureça
+  escurecer demais: escurecer demasiado
+  amolecer demais: amolecer demasiado
+  faca de serra: faca de serrilha
+  no fogo mínimo: em lume mínimo
+  em lugar fresco: num local fresco
+  as raspas e o suco: a raspa e o sumo
+  em uma panela larga e funda: num tacho largo e fundo
+  em uma panela larga e pesada: num tacho largo de fundo grosso
+  dar liga ao: ligar o
+  dar liga à: ligar a
+  até as bordas do: até às bordas do
+  precisa ser: precisa de ser
+  continue batendo: continue a bater
+  asse por mais: deixe cozinhar durante mais
+  "refratário e asse por {time}": "recipiente de forno e asse durante {time}"
+  "vapor, e asse por {time}": "vapor, e deixe cozer durante {time}"
+  "até a borda,": "até à borda,"
+  até a borda.: até à borda.
+  frigideira seca e quente: frigideira quente sem gordura
+  se precisar de: se precisar de
+  ao fogo médio-alto: a lume médio-forte
+  ao fogo médio-baixo: a lume médio-brando
+  a wok: o wok
+  à wok: ao wok
+  na wok: no wok
+  da wok: do wok
+  uma wok: um wok
+  numa wok: num wok
+  na mesma wok: no mesmo wok
+  na própria wok: no próprio wok
+  em uma assadeira molhada: num tabuleiro molhado
+  descarte-o: deite-o fora
+  descarte-a: deite-a fora
+  descarte-os: deite-os fora
+  descarte-as: deite-as fora
+  um rolo de massa por: um rolo de massa por
+  vegano: vegan
+  vegana: vegan
+  veganos: vegan
+  veganas: vegan
+  zátar: za'atar
+  chantili: chantilly
+  uísque: whisky
+  # These come before "{do food}", so write "o azeite restante" and never "o restante azeite".
+  o restante: o resto
+  no restante: no resto
+  ao restante: ao resto
+  do restante: do resto
+  rende cerca de: dá para cerca de
+  porções: doses
+  # Pieces of dough or meat are not servings.
+  em porções: em porções
+  as porções: as porções
+  pequenas porções: pequenas porções
+  porções de: porções de
+  porções do: porções do
 
 fr-CA:
   papier sulfurisé: papier parchemin
@@ -825,6 +974,10 @@ fr-CA:
   une pique ressorte sèche: un cure-dent ressorte sec
   retirez la pique: retirez la brochette
   donuts: beignes
+  plaque chemisée: plaque tapissée de papier parchemin
+  plaque chemisée de: plaque chemisée de
+  du coleslaw: de la salade de chou
+  cookies: biscuits
 
 de-AT:
   den Backofen: das Backrohr
@@ -884,6 +1037,7 @@ de-AT:
   jedes Brötchen: jedes Weckerl
   Schweinebauch: Schweinsbauch
   Panade: Panier
+  Frikadellen: Fleischlaibchen
 
 de-CH:
   Pfanne: Bratpfanne

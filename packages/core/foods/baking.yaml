@@ -89,6 +89,7 @@ pearl-sugar:
   en: pearl sugar | nibbed sugar
   es: azúcar perlado m
   pt: açúcar perolado m
+  pt-PT: açúcar pérola m
   fr: sucre perlé m | sucre en grains, sucre casson
   de: Hagelzucker m
   it: granella di zucchero f | zucchero in granella

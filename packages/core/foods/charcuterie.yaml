@@ -124,8 +124,9 @@ gammon:
   en: gammon | gammon joint, gammon steak, bacon joint
   en-US: uncooked ham > ham
   es: lacón salado m > lacón m | lacón crudo
+  es-419: paleta de cerdo salada f > cerdo m = cerdo salado m
   pt: pernil curado m > pernil m
-  fr: jambon à cuire m > jambon m | jambon demi-sel
+  fr: jambon demi-sel m > jambon m | jambon à cuire
   de: gepökelter Schinkenbraten m > Schinken m ^Schinken | Rollschinken, Rollschinkli
   it: prosciutto da cuocere m > prosciutto m
 ham-hock:
@@ -276,6 +277,7 @@ calabresa:
   en: calabresa sausage/calabresa sausages > sausage/sausages | calabresa, linguica
   es: longaniza calabresa/longanizas calabresas f > longaniza/longanizas f | calabresa
   pt: linguiça calabresa/linguiças calabresas f > calabresa/calabresas f | calabresa, calabresa defumada
+  pt-PT: linguiça calabresa/linguiças calabresas f > linguiça/linguiças f
   fr: saucisse calabresa/saucisses calabresa f > saucisse/saucisses f
   de: Calabresa-Wurst/Calabresa-Würste f > Wurst/Würste f
   it: salsiccia calabresa/salsicce calabresa f > salsiccia/salsicce f
@@ -515,7 +517,7 @@ leberkaese:
   en: leberkäse | Bavarian meatloaf
   es: leberkäse m
   pt: leberkäse m
-  fr: fleischkäse m | leberkäse
+  fr: leberkäse m | fleischkäse
   de: Leberkäse m | Leberkäs
   de-CH: Fleischkäse m
   it: leberkäse m
@@ -550,6 +552,7 @@ bresaola:
   pt: bresaola f
   fr: bresaola f | viande des Grisons, viande séchée
   de: Bresaola f | Bündnerfleisch, Rinderschinken, Trockenfleisch
+  de-CH: Bündnerfleisch n
   it: bresaola f | carne salada
 pastrami:
   contains: [meat]
@@ -623,6 +626,7 @@ duck-confit:
   en: confit duck leg/confit duck legs > duck | duck confit, confit duck
   es: confit de pato/confits de pato m > pato m | pato confitado
   pt: coxa de pato confitada/coxas de pato confitadas f > pato m | confit de pato
+  pt-PT: perna de pato confitada/pernas de pato confitadas f > pato m
   fr: cuisse de canard confite/cuisses de canard confites f > canard m | confit de canard, canard confit
   de: confierte Entenkeule/confierte Entenkeulen f > Ente f ^Enten | Entenconfit
   it: coscia d'anatra confit/cosce d'anatra confit f > anatra f | confit d'anatra

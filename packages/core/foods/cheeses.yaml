@@ -40,7 +40,7 @@ gouda:
   maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 113
-  en: gouda | gouda cheese, smoked gouda
+  en: Gouda | gouda cheese, smoked gouda
   es: queso gouda m > queso m | gouda, queso gauda
   pt: queijo gouda m > queijo m | gouda
   fr: gouda m
@@ -52,7 +52,7 @@ edam:
   maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 113
-  en: edam | edam cheese
+  en: Edam | edam cheese
   es: queso edam m > queso m | edam, queso de bola
   pt: queijo edam m > queijo m | edam, queijo do reino
   pt-PT: queijo flamengo m > queijo m | flamengo
@@ -65,7 +65,7 @@ emmental:
   maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 108
-  en: emmental | emmenthal, emmental cheese, emmentaler
+  en: Emmental | emmenthal, emmental cheese, emmentaler
   en-US: Swiss cheese > cheese
   es: queso emmental m > queso m | emmental, emmenthal, queso suizo
   pt: queijo emmental m > queijo m | emmental, queijo suíço
@@ -178,7 +178,8 @@ raclette:
   en: raclette cheese > raclette | raclette
   es: queso raclette m > raclette m | raclette
   pt: queijo raclette m > raclette m | raclette
-  fr: fromage à raclette m > raclette f | raclette
+  pt-PT: queijo raclette m
+  fr: fromage à raclette m | raclette
   de: Raclettekäse m | Raclette
   it: formaggio da raclette m > formaggio m = raclette f | raclette
 tilsit:
@@ -558,7 +559,7 @@ brie:
   maybe: [rennet]
   alike: true
   soldAs: [lactoseFree]
-  en: brie | brie cheese
+  en: Brie | brie cheese
   es: queso brie m > brie m
   pt: queijo brie m > brie m
   fr: brie m | brie de Meaux, coulommiers, saint-marcellin, saint-félicien, chaource, Caprice des Dieux
@@ -570,7 +571,7 @@ camembert:
   maybe: [rennet]
   soldAs: [lactoseFree]
   pieceG: 250
-  en: camembert | camembert cheese
+  en: Camembert | camembert cheese
   es: queso camembert m > camembert m
   pt: queijo camembert m > camembert m
   fr: camembert m

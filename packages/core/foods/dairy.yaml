@@ -235,6 +235,7 @@ whipped-cream:
   es: nata montada f | nata en spray, chantilly
   es-419: crema batida f | crema chantilly
   pt: chantili m | chantilly
+  pt-PT: chantilly m
   fr: chantilly f | crème chantilly, crème fouettée
   de: geschlagene Sahne f | Sprühsahne
   de-AT: geschlagenes Obers n
@@ -270,6 +271,8 @@ greek-yogurt:
   fr: yaourt grec m > yaourt m | yaourt à la grecque
   fr-CA: yogourt grec m > yogourt m
   de: griechischer Joghurt m > Joghurt m ^Joghurt | Joghurt griechischer Art, Sahnejoghurt, türkischer Joghurt
+  de-AT: griechisches Joghurt n > Joghurt n ^Joghurt
+  de-CH: griechisches Joghurt n > Joghurt n ^Joghurt
   it: yogurt greco m > yogurt m | yogurt alla greca, yogurt colato
 skyr:
   is: yogurt
@@ -294,6 +297,8 @@ fruit-yogurt:
   fr: yaourt aux fruits m | yaourt à la fraise, yaourt aromatisé
   fr-CA: yogourt aux fruits m
   de: Fruchtjoghurt m | Erdbeerjoghurt
+  de-AT: Fruchtjoghurt n
+  de-CH: Fruchtjoghurt n
   it: yogurt alla frutta m | yogurt alla fragola
 labneh:
   contains: [milk]

@@ -413,6 +413,7 @@ whisky:
   en-US: whiskey
   es: whisky m | güisqui, bourbon
   pt: uísque m | whisky, bourbon
+  pt-PT: whisky m
   fr: whisky m | bourbon
   de: Whisky m | Whiskey, Bourbon
   it: whisky m | whiskey, bourbon
@@ -422,6 +423,7 @@ irish-whiskey:
   en: Irish whiskey > whiskey
   es: whisky irlandés m > whisky m
   pt: uísque irlandês m > uísque m
+  pt-PT: whiskey irlandês m > whiskey m
   fr: whiskey irlandais m > whiskey m
   de: irischer Whiskey m > Whiskey m
   it: whiskey irlandese m > whiskey m
@@ -430,6 +432,7 @@ vodka:
   en: vodka
   es: vodka m
   pt: vodca f | vodka
+  pt-PT: vodka f
   fr: vodka f
   de: Wodka m | Vodka
   it: vodka f

@@ -7,4 +7,4 @@ cooked-fava-bean:
   pt: fava seca cozida/favas secas cozidas f > fava/favas f
   fr: fève brune cuite/fèves brunes cuites f > fève/fèves f
   de: gekochte Ackerbohne/gekochte Ackerbohnen f > Bohne/Bohnen f
-  it: fava secca lessata/fave secche lessate f > fava/fave f
+  it: fava lessata/fave lessate f > fava/fave f | fava secca lessata

@@ -193,6 +193,7 @@ ghee:
   en: ghee | clarified butter
   es: ghee m | mantequilla clarificada, ghi
   pt: manteiga ghee f > ghee m | manteiga clarificada, manteiga de garrafa
+  pt-PT: ghee m
   fr: ghee m | beurre clarifié
   de: Butterschmalz n | Ghee, geklärte Butter, Butterreinfett
   de-CH: Bratbutter f
@@ -294,6 +295,7 @@ chilli-oil:
   es-AR: aceite de ají m
   es-CL: aceite de ají m
   pt: óleo de pimenta m | azeite picante
+  pt-PT: óleo de malagueta m
   fr: huile pimentée f | huile piquante
   de: Chiliöl n
   it: olio al peperoncino m | olio piccante

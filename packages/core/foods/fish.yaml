@@ -545,8 +545,8 @@ smoked-haddock:
   pieceG: 150
   safety: cook
   en: smoked haddock > haddock = smoked haddock | smoked haddock fillet, finnan haddie, smoked cod
-  es: eglefino ahumado m > eglefino m = eglefino ahumado m | bacalao ahumado
-  es-MX: bacalao ahumado m > bacalao m = bacalao ahumado m
+  es: bacalao ahumado m > bacalao m = bacalao ahumado m | eglefino ahumado
+  es-AR: abadejo ahumado m > abadejo m = abadejo ahumado m
   pt: hadoque defumado m > hadoque m = hadoque defumado m | haddock defumado
   pt-PT: arinca fumada f > arinca f = arinca fumada f
   fr: haddock m | églefin fumé

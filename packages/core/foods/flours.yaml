@@ -52,6 +52,7 @@ self-raising-flour:
   es-PE: harina preparada f > harina f
   pt: farinha de trigo com fermento f > farinha f | farinha com fermento, farinha autolevedante
   fr: farine avec levure incorporée f > farine f | farine à gâteaux, farine autolevante, farine fermentante
+  fr-CA: farine préparée f > farine f
   de: Mehl mit Backpulver n > Mehl n ^Mehl | selbsttreibendes Mehl
   it: farina autolievitante f > farina f
 wholemeal-flour:
@@ -132,6 +133,7 @@ masa-harina:
   es: harina de maíz nixtamalizado f | masa harina, Maseca, harina nixtamalizada, harina para tortillas de maíz, masa de maíz, masa para tortillas
   es-MX: harina de maíz nixtamalizado f > harina de maíz f | harina de maíz, Minsa
   pt: farinha de milho nixtamalizado f | masa harina
+  pt-PT: farinha de milho nixtamalizada f
   fr: masa harina f | farine de maïs nixtamalisé
   de: Masa Harina f | nixtamalisiertes Maismehl
   it: masa harina f | farina di mais nixtamalizzato
@@ -193,7 +195,7 @@ chickpea-flour:
   en-AU: chickpea flour
   es: harina de garbanzo f | harina de garbanzos, besan
   pt: farinha de grão-de-bico f | farinha de grão
-  fr: farine de pois chiche f | farine de pois chiches, besan
+  fr: farine de pois chiches f | farine de pois chiche, besan
   de: Kichererbsenmehl n | Besan
   it: farina di ceci f
 rice-flour:

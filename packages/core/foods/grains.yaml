@@ -57,7 +57,7 @@ risotto-rice:
   en: risotto rice > rice | arborio rice, arborio, carnaroli, carnaroli rice
   es: arroz para risotto m > arroz m | arroz arborio, arroz carnaroli, arborio
   pt: arroz arbóreo m > arroz m | arroz para risoto, arroz arborio, arroz carnaroli
-  pt-PT: arroz para risoto m > arroz m
+  pt-PT: arroz para risotto m > arroz m | arroz para risoto
   fr: riz à risotto m > riz m | riz arborio, riz carnaroli, riz pour risotto, arborio
   de: Risottoreis m > Reis m | Arborio, Arborioreis, Carnaroli, Risotto Reis
   it: riso Carnaroli m > riso m | riso per risotti, riso per risotto, riso Arborio, Carnaroli, Arborio, Vialone Nano, riso Vialone Nano, riso Baldo, riso Roma
@@ -334,6 +334,7 @@ hominy:
   es-MX: maíz pozolero precocido m > maíz m | maíz cacahuazintle, maíz para pozole
   es-419: maíz mote cocido m > mote m | mote de maíz, maíz mote
   pt: milho de canjica cozido m > canjica f | canjica cozida
+  pt-PT: milho branco cozido m > milho m
   fr: maïs hominy m | hominy, maïs lessivé
   de: Hominy-Mais m | Hominy
   it: mais nixtamalizzato m | hominy
@@ -341,11 +342,12 @@ dried-hominy:
   contains: []
   cupG: 170
   safety: cook
-  en: dried hominy | samp, cracked corn
+  en: dried hominy > hominy | samp, cracked corn
   es: maíz blanco partido m > maíz m | maíz pisado, maíz trillado, maíz peto
   es-AR: maíz blanco pisado m > maíz m
   es-CO: maíz trillado m > maíz m
   pt: milho para canjica m > canjica f | canjica, canjica branca, milho branco, milho para mungunzá, canjiquinha, quirera
+  pt-PT: milho branco seco m > milho m
   fr: maïs blanc concassé m > maïs m | maïs concassé
   de: getrockneter Bruchmais m > Mais m | Bruchmais
   it: mais bianco spezzato m > mais m | mais spezzato
@@ -360,6 +362,7 @@ popcorn-kernels:
   es-CO: maíz pira m > maíz m
   es-CL: maíz para cabritas m > maíz m | maíz curagua
   pt: milho de pipoca m > milho m | milho para pipoca
+  pt-PT: milho para pipocas m > milho m
   fr: maïs à pop-corn m > maïs m | maïs à éclater
   de: Popcornmais m > Mais m | Puffmais
   it: mais per popcorn m > mais m
@@ -437,6 +440,7 @@ cornflakes:
   es-AR: copos de maíz mp
   pt: flocos de milho mp | corn flakes, cereal de milho, sucrilhos
   fr: corn flakes mp | pétales de maïs, cornflakes
+  fr-CA: flocons de maïs mp
   de: Cornflakes p | Corn Flakes
   it: corn flakes mp | fiocchi di mais, cornflakes
 puffed-rice:

@@ -66,7 +66,7 @@ chives:
   cupG: 48
   en: chives p | chive, dried chives
   es: cebollino m | cebollino seco
-  es-AR: ciboulette m
+  es-AR: ciboulette f
   es-CL: ciboulette m
   es-MX: cebollín m
   es-CO: cebollín m
@@ -82,6 +82,7 @@ garlic-chives:
   es: cebollino chino m
   es-AR: nirá m
   pt: nirá m
+  pt-PT: cebolinho-chinês m
   fr: ciboulette chinoise f | ciboule de Chine
   de: Schnittknoblauch m
   it: erba cipollina cinese f
@@ -223,6 +224,7 @@ herbes-de-provence:
   en: herbes de Provence p > herbs p | Provençal herbs
   es: hierbas provenzales fp > hierbas fp | hierbas de Provenza
   pt: ervas de Provence fp > ervas fp | ervas da Provença
+  pt-PT: ervas da Provença fp > ervas fp
   fr: herbes de Provence fp > herbes fp
   de: Kräuter der Provence p > Kräuter p
   it: erbe di Provenza fp > erbe fp | erbe provenzali
@@ -251,6 +253,7 @@ makrut-lime-leaf:
   en: makrut lime leaf/makrut lime leaves > lime leaf/lime leaves | kaffir lime leaves
   es: hoja de lima makrut/hojas de lima makrut f | hojas de lima kaffir, hojas de lima
   pt: folha de limão makrut/folhas de limão makrut f | folhas de limão kaffir
+  pt-PT: folha de lima kaffir/folhas de lima kaffir f
   fr: feuille de combava/feuilles de combava f
   de: Makrut-Limettenblatt/Makrut-Limettenblätter n > Limettenblatt/Limettenblätter n | Kaffirlimettenblätter
   it: foglia di lime makrut/foglie di lime makrut f | foglie di lime kaffir, foglie di lime
@@ -299,6 +302,7 @@ epazote:
   es-CL: paico m
   es-AR: paico m
   pt: erva-de-santa-maria f | mastruz
+  pt-PT: epazote m
   fr: épazote m
   de: Epazote n
   it: epazote m

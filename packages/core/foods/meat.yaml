@@ -304,6 +304,7 @@ duck-leg:
   en: duck leg/duck legs > duck = duck leg/duck legs
   es: muslo de pato/muslos de pato m > pato m = muslo de pato/muslos de pato m | pierna de pato
   pt: coxa de pato/coxas de pato f > pato m = coxa de pato/coxas de pato f | perna de pato
+  pt-PT: perna de pato/pernas de pato f > pato m = perna de pato/pernas de pato f
   fr: cuisse de canard/cuisses de canard f > canard m = cuisse de canard/cuisses de canard f
   de: Entenkeule/Entenkeulen f | Entenschenkel
   it: coscia d'anatra/cosce d'anatra f > anatra f = coscia d'anatra/cosce d'anatra f | cosce di anatra
@@ -419,7 +420,7 @@ ground-mixed:
   es-AR: carne picada mixta f > carne picada f
   pt: carne moída mista f > carne moída f
   pt-PT: carne picada mista f > carne picada f
-  fr: viande hachée porc et bœuf f > viande hachée f | haché porc et bœuf, viande hachée mixte, haché mixte
+  fr: viande hachée de porc et de bœuf f > viande hachée f | viande hachée porc et bœuf, haché porc et bœuf, viande hachée mixte, haché mixte
   de: gemischtes Hackfleisch n > Hackfleisch n ^Hackfleisch | gemischtes Hack, Hackfleisch gemischt, Hackfleisch halb und halb
   de-AT: gemischtes Faschiertes n > Faschiertes n ^Faschiertes
   it: macinato misto m > carne f = carne macinata f | carne macinata mista, trita mista
@@ -575,7 +576,7 @@ beef-short-rib:
   es-AR: tira de asado/tiras de asado f > carne f = tira de asado/tiras de asado f | asado de tira
   es-CL: asado de tira m > carne f = asado de tira m
   pt: costela bovina f > costela f = costela bovina f | costela, costela de boi, costela ripa, costela minga
-  pt-PT: costela de vaca f > costela f = costela de vaca f
+  pt-PT: entrecosto de vaca m > carne f = entrecosto de vaca m | costela de vaca, aba de vaca com osso
   fr: plat de côtes m > bœuf m | plat de côtes de bœuf, bouts de côtes de bœuf
   de: Querrippe/Querrippen f > Fleisch n ^Rindfleisch | Rinderrippen, Short Ribs, Beinfleisch
   de-CH: Federstück n > Fleisch n ^Rindfleisch
@@ -867,8 +868,7 @@ pork-loin:
   es: lomo de cerdo m > lomo m = lomo de cerdo m | cinta de lomo, lomo, lomo de puerco, lomo de chancho, lomo adobado, cinta de lomo adobada
   es-AR: carré de cerdo m > cerdo m = carré de cerdo m
   pt: lombo de porco m > lombo m = lombo de porco m | lombo, lombo suíno
-  fr: rôti de porc m > porc m | filet de porc, carré de porc
-  fr-CA: longe de porc f > porc m
+  fr: longe de porc f > porc m | rôti de porc, filet de porc, carré de porc
   de: Schweinerücken m > Fleisch n ^Schweine | Schweinelachs, Schweinebraten, Lachsbraten
   de-AT: Schweinskarree n > Fleisch n ^Schweins | Karree, Schweinsbraten
   de-CH: Schweinsnierstück n > Fleisch n ^Schweins
@@ -1240,6 +1240,7 @@ beef-heart:
   pt: coração bovino m | coração de boi
   pt-PT: coração de vaca m
   fr: cœur de génisse m
+  fr-CA: cœur de bœuf m
   de: Rinderherz n
   de-CH: Rindsherz n
   de-AT: Rindsherz n
@@ -1343,7 +1344,7 @@ pigeon:
 snail:
   contains: [meat]
   safety: cook
-  en: land snail/land snails | escargots
+  en: snail/snails | land snail, escargots
   es: caracol de tierra/caracoles de tierra m | caracoles terrestres
   pt: escargot/escargots m | caracoletas
   fr: escargot/escargots m

@@ -281,7 +281,7 @@ seeds:
 sesame-seed:
   contains: []
   cupG: 145
-  en: sesame seeds p > sesame | white sesame seeds, toasted sesame seeds
+  en: sesame seeds p = sesame | white sesame seeds, toasted sesame seeds
   es: semillas de sésamo fp > sésamo m | sésamo tostado, sésamo blanco
   es-MX: ajonjolí m | semillas de ajonjolí
   es-CO: ajonjolí m
@@ -294,7 +294,7 @@ sesame-seed:
 black-sesame-seed:
   is: sesame-seed
   contains: []
-  en: black sesame seeds p > black sesame
+  en: black sesame seeds p = black sesame
   es: sésamo negro m | ajonjolí negro, semillas de sésamo negro
   pt: gergelim preto m
   pt-PT: sésamo preto m

@@ -75,7 +75,7 @@ macaroni:
   de: Hörnchennudeln p > Nudeln p ^Nudel | Makkaroni, Maccheroni, Gabelspaghetti
   it: maccheroni mp | maccheroncini, gomiti, chifferi, pipe rigate
   es-419: coditos mp | macarrones
-  pt-PT: cotovelos mp | cotovelinhos, macarrão, macarronete
+  pt-PT: massa de cotovelinhos f > massa f | cotovelos, cotovelinhos, macarrão, macarronete
   de-CH: Hörnli p
   de-AT: Hörnchen p
 rigatoni:
@@ -85,6 +85,7 @@ rigatoni:
   en: rigatoni | tortiglioni, paccheri, pasta tubes
   es: rigatoni mp | rigatones, tortiglioni
   pt: rigatoni m | rigatone, tortiglioni
+  pt-PT: rigatoni mp
   fr: rigatoni mp | tortiglioni
   de: Rigatoni p | Tortiglioni, Röhrennudeln
   it: rigatoni mp | tortiglioni, mezze maniche, paccheri
@@ -141,6 +142,7 @@ bucatini:
   en: bucatini | perciatelli
   es: bucatini mp
   pt: bucatini m
+  pt-PT: bucatini mp
   fr: bucatini mp
   de: Bucatini p
   it: bucatini mp | perciatelli
@@ -243,8 +245,8 @@ tortellini:
   maybe: [meat, rennet]
   en: tortellini | tortelloni, cappelletti, cheese tortellini
   es: tortellini mp | tortelinis, capeletis, tortelloni
-  pt: capeletti m | tortellini, capelete, cappelletti
-  pt-PT: tortellini m
+  pt: tortellini m | capeletti, capelete, cappelletti
+  pt-PT: tortellini mp
   fr: tortellinis mp | tortellini, tortelloni, cappelletti
   de: Tortellini p | Tortelloni
   it: tortellini mp | cappelletti, tortelloni
@@ -276,6 +278,7 @@ gnocchi:
   en: potato gnocchi p > gnocchi p | gnocchi
   es: ñoquis mp | gnocchi, ñoquis de patata, ñoquis de papa
   pt: nhoque m | nhoque de batata, gnocchi
+  pt-PT: gnocchi mp
   fr: gnocchis mp | gnocchi, gnocchis de pommes de terre, gnocchis à poêler
   de: Gnocchi p | Kartoffelgnocchi
   it: gnocchi di patate mp > gnocchi mp | gnocchi, gnocchetti, chicche di patate
@@ -340,7 +343,7 @@ glass-noodles:
   contains: []
   en: glass noodles p | cellophane noodles, bean thread noodles, mung bean noodles, sweet potato noodles, dangmyeon
   es: fideos de cristal mp | fideos de soja, fideos celofán, fideos transparentes
-  pt: macarrão de feijão m | harusame, macarrão transparente
+  pt: macarrão transparente m | macarrão de feijão, harusame
   pt-PT: noodles de feijão-mungo mp
   fr: vermicelles de soja mp | vermicelles de haricot mungo, nouilles de patate douce
   fr-CA: vermicelles de soya mp
@@ -391,6 +394,7 @@ dumpling-wrapper:
   en: dumpling wrapper/dumpling wrappers > wrapper/wrappers | wonton wrappers, gyoza wrappers, wonton skins, gow gee wrappers
   es: oblea para gyozas/obleas para gyozas f > oblea/obleas f | pasta wonton, masa wantán, masa para gyozas
   pt: disco de massa para guioza/discos de massa para guioza m > disco de massa/discos de massa m | massa para guioza, massa de guioza, massa wonton
+  pt-PT: disco de massa para gyozas/discos de massa para gyozas m > disco de massa/discos de massa m
   fr: feuille à raviolis chinois/feuilles à raviolis chinois f > feuille à raviolis/feuilles à raviolis f | pâte à gyoza, feuilles à wonton, pâte à wonton
   de: Wan-Tan-Blatt/Wan-Tan-Blätter n > Teigblatt/Teigblätter n | Wan-Tan-Teig, Gyoza-Teig, Gyoza-Blätter
   it: sfoglia per ravioli cinesi/sfoglie per ravioli cinesi f > sfoglia/sfoglie f | pasta per wonton, pasta per gyoza
@@ -422,6 +426,7 @@ pizzoccheri:
   en: pizzoccheri
   es: pizzoccheri mp
   pt: pizzoccheri m
+  pt-PT: pizzoccheri mp
   fr: pizzoccheri mp
   de: Pizzoccheri p
   it: pizzoccheri mp

@@ -94,6 +94,8 @@ plant-yogurt:
   fr: yaourt végétal m | yaourt de soja, yaourt au soja, yaourt au lait de coco
   fr-CA: yogourt végétal m | yogourt de soya
   de: pflanzlicher Joghurt m ^Pflanzenjoghurt | Sojajoghurt, veganer Joghurt, Haferjoghurt, Pflanzenjoghurt, Joghurtalternative, Sojaquark, Kokosjoghurt
+  de-AT: pflanzliches Joghurt n ^Pflanzenjoghurt
+  de-CH: pflanzliches Joghurt n ^Pflanzenjoghurt
   it: yogurt vegetale m | yogurt di soia, yogurt vegano
 vegan-cheese:
   contains: []
@@ -102,6 +104,7 @@ vegan-cheese:
   en: vegan cheese | dairy-free cheese, plant-based cheese, vegan cheddar, vegan mozzarella, gluten-free vegan cheese
   es: queso vegano m | queso vegetal, queso vegano sin gluten
   pt: queijo vegano m | queijo vegetal, queijo vegano sem glúten
+  pt-PT: queijo vegan m
   fr: fromage végétal m | fromage vegan, fauxmage, râpé végétal
   de: veganer Käse m | Käsealternative, veganer Reibekäse, glutenfreier veganer Käse
   it: formaggio vegano m | formaggio vegetale, formaggio vegano senza glutine

@@ -236,6 +236,7 @@ frozen-dumpling:
   en: gyoza/gyozas | dumplings, frozen dumplings, potstickers, wontons, mandu
   es: gyoza/gyozas f | dumplings, empanadillas chinas, empanadillas japonesas
   pt: guioza/guiozas m | gyoza, dumplings
+  pt-PT: gyoza/gyozas f
   fr: gyoza/gyozas m | raviolis chinois, raviolis japonais
   de: Gyoza/Gyozas f | Dumplings, Wan Tan
   it: raviolo cinese/ravioli cinesi m | gyoza, ravioli al vapore

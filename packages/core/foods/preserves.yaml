@@ -167,9 +167,9 @@ pickled-beetroot:
   es-PE: beterraga encurtida f
   pt: beterraba em conserva f
   fr: betterave au vinaigre f | betteraves marinées
-  de: eingelegte Rote Bete f | Rote Bete aus dem Glas
+  de: eingelegte rote Bete f ^Rote-Bete- | Rote Bete aus dem Glas
   de-CH: eingelegte Randen p
-  de-AT: eingelegte Rote Rüben p
+  de-AT: eingelegte rote Rüben p ^Rote-Rüben-
   it: barbabietola sott'aceto f
 pickled-ginger:
   contains: []

@@ -249,7 +249,7 @@ black-eyed-pea:
   es-CO: frijol cabecita negra cocido/frijoles cabecita negra cocidos m > frijol/frijoles m = frijol cabecita negra/frijoles cabecita negra m
   pt: feijão-fradinho cozido m > feijão-fradinho m = feijão-fradinho m | feijão-fradinho, feijão-de-corda, feijão-caupi, feijão-macassar
   pt-PT: feijão-frade cozido m > feijão-frade m = feijão-frade m | feijão-frade
-  fr: haricot cornille cuit/haricots cornilles cuits m > cornille/cornilles m = haricot cornille/haricots cornilles m | cornilles, haricots cornilles, niébé, doliques à œil noir
+  fr: haricot cornille cuit/haricots cornilles cuits m > haricot cornille/haricots cornilles m = haricot cornille/haricots cornilles m | cornilles, haricots cornilles, niébé, doliques à œil noir
   de: gekochte Augenbohne/gekochte Augenbohnen f > Bohne/Bohnen f = Augenbohne/Augenbohnen f | Augenbohnen, Schwarzaugenbohnen
   it: fagiolo dall'occhio lessato/fagioli dall'occhio lessati m > fagiolo/fagioli m = fagiolo dall'occhio/fagioli dall'occhio m | fagioli dall'occhio, fagioli con l'occhio
 dried-black-eyed-pea:
@@ -264,7 +264,7 @@ dried-black-eyed-pea:
   es-CL: poroto de carita seco/porotos de carita secos m > poroto/porotos m = poroto de carita/porotos de carita m
   pt: feijão-fradinho seco m > feijão m = feijão-fradinho m | feijão-fradinho cru, feijão-de-corda seco
   pt-PT: feijão-frade seco m > feijão m = feijão-frade m
-  fr: haricot cornille sec/haricots cornilles secs m > cornille/cornilles m = haricot cornille/haricots cornilles m | niébé sec
+  fr: haricot cornille sec/haricots cornilles secs m > haricot/haricots m = haricot cornille/haricots cornilles m | niébé sec
   de: getrocknete Augenbohne/getrocknete Augenbohnen f > Bohne/Bohnen f = Augenbohne/Augenbohnen f | getrocknete Schwarzaugenbohnen
   it: fagiolo dall'occhio secco/fagioli dall'occhio secchi m > fagiolo/fagioli m = fagiolo dall'occhio/fagioli dall'occhio m
 lentil:
@@ -413,4 +413,4 @@ refried-beans:
   pt: feijão refrito m | frijoles refritos, pasta de feijão
   fr: purée de haricots mexicaine f > purée de haricots f | frijoles refritos, haricots frits
   de: Bohnenmus n | Refried Beans, Bohnenpüree
-  it: fagioli rifritti mp | frijoles refritos
+  it: frijoles refritos mp | fagioli rifritti

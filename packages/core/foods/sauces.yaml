@@ -107,6 +107,7 @@ sweet-chilli-sauce:
   es-AR: salsa de ají dulce f
   es-CL: salsa de ají dulce f
   pt: molho de pimenta agridoce m | molho sweet chili
+  pt-PT: molho agridoce picante m
   fr: sauce chili douce f | sauce piment douce
   de: süße Chilisauce f | Sweet-Chili-Sauce, süße Chilisoße
   it: salsa chili dolce f | salsa sweet chili
@@ -289,6 +290,7 @@ chilli-crisp:
   es-AR: aceite de ají crujiente m
   es-CL: aceite de ají crujiente m
   pt: óleo de pimenta crocante m | chili crisp
+  pt-PT: óleo de malagueta crocante m
   fr: huile pimentée croustillante f | chili crisp
   de: Chili-Crisp n | knuspriges Chiliöl
   it: olio al peperoncino croccante m | chili crisp
@@ -712,6 +714,7 @@ sherry-vinegar:
   en: sherry vinegar > vinegar
   es: vinagre de Jerez m > vinagre m
   pt: vinagre de Jerez m > vinagre m | vinagre de xerez
+  pt-PT: vinagre de xerez m > vinagre m
   fr: vinaigre de Xérès m > vinaigre m
   de: Sherryessig m > Essig m
   it: aceto di sherry m > aceto m
@@ -770,6 +773,7 @@ cranberry-sauce:
   en: cranberry sauce | lingonberry jam
   es: salsa de arándanos rojos f
   pt: molho de cranberry m
+  pt-PT: molho de arando m
   fr: sauce aux canneberges f | airelles
   de: Preiselbeeren p ^Preiselbeer | Wildpreiselbeeren, Preiselbeerkompott
   it: salsa di mirtilli rossi f

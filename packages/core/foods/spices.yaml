@@ -482,6 +482,7 @@ ancho-chilli:
   en-US: ancho chile/ancho chiles | ancho chili
   es: chile ancho/chiles anchos m | chile mulato
   pt: pimenta ancho/pimentas ancho f
+  pt-PT: malagueta ancho/malaguetas ancho f
   fr: piment ancho/piments ancho m
   de: Ancho-Chili/Ancho-Chilis f
   it: peperoncino ancho/peperoncini ancho m
@@ -493,6 +494,7 @@ guajillo-chilli:
   en-US: guajillo chile/guajillo chiles | guajillo chili
   es: chile guajillo/chiles guajillo m | chiles guajillos, guajillo
   pt: pimenta guajillo/pimentas guajillo f
+  pt-PT: malagueta guajillo/malaguetas guajillo f
   fr: piment guajillo/piments guajillo m
   de: Guajillo-Chili/Guajillo-Chilis f
   it: peperoncino guajillo/peperoncini guajillo m
@@ -504,15 +506,17 @@ pasilla-chilli:
   en-US: pasilla chile/pasilla chiles
   es: chile pasilla/chiles pasilla m
   pt: pimenta pasilla/pimentas pasilla f
+  pt-PT: malagueta pasilla/malaguetas pasilla f
   fr: piment pasilla/piments pasilla m
   de: Pasilla-Chili/Pasilla-Chilis f
-  it: peperoncino pasilla/peperoncini pasilla m
+  it: peperoncino pasilla/peperoncini pasilla m > peperoncino/peperoncini m
 dried-chipotle:
   contains: []
   pieceG: 4
   en: dried chipotle/dried chipotles | chipotle powder, chipotle flakes, morita chilli
   es: chile chipotle seco/chiles chipotles secos m | chile morita, chipotle seco, chipotle en polvo
   pt: pimenta chipotle seca/pimentas chipotle secas f | chipotle em pó
+  pt-PT: malagueta chipotle seca/malaguetas chipotle secas f
   fr: piment chipotle séché/piments chipotle séchés m | chipotle en poudre
   de: getrocknete Chipotle-Chili/getrocknete Chipotle-Chilis f | Chipotlepulver
   it: peperoncino chipotle secco/peperoncini chipotle secchi m | chipotle in polvere
@@ -585,6 +589,7 @@ zaatar:
   en: za'atar | zaatar, zatar
   es: zaatar m | za'atar
   pt: zátar m | zaatar
+  pt-PT: za'atar m
   fr: zaatar m | za'atar
   de: Zatar n | Za'atar, Zaatar
   it: za'atar m | zaatar

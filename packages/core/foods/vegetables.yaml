@@ -326,7 +326,7 @@ beetroot:
   pt: beterraba/beterrabas f | beterraba cozida
   fr: betterave/betteraves f | betterave rouge, betterave cuite
   de: Rote Bete/Rote Bete f ^Rote-Bete- | Rote Beete
-  de-AT: Rote Rübe/Rote Rüben f ^Rote-Rüben- | Rohnen
+  de-AT: rote Rübe/rote Rüben f ^Rote-Rüben- | Rohnen
   de-CH: Rande/Randen f
   it: barbabietola/barbabietole f | rapa rossa, rape rosse
 celeriac:
@@ -624,6 +624,7 @@ jalapeno:
   es: jalapeño/jalapeños m | chile cuaresmeño
   es-MX: chile jalapeño/chiles jalapeños m > chile/chiles m
   pt: pimenta jalapeño/pimentas jalapeño f > jalapeño/jalapeños m
+  pt-PT: malagueta jalapeño/malaguetas jalapeño f > jalapeño/jalapeños m
   fr: piment jalapeño/piments jalapeños m > jalapeño/jalapeños m
   de: Jalapeño/Jalapeños f
   it: jalapeño/jalapeños m
@@ -639,7 +640,7 @@ serrano-chilli:
   es-CO: ají serrano/ajíes serranos m > ají/ajíes m
   es-PE: ají serrano/ajíes serranos m > ají/ajíes m
   pt: pimenta serrano/pimentas serrano f
-  pt-PT: malagueta serrano/malaguetas serrano f > malagueta/malaguetas f
+  pt-PT: malagueta serrana/malaguetas serranas f > malagueta/malaguetas f | malagueta serrano
   fr: piment serrano/piments serrano m > piment/piments m
   de: Serrano-Chili/Serrano-Chilis f > Chili/Chilis f
   it: peperoncino serrano/peperoncini serrano m > peperoncino/peperoncini m
@@ -675,6 +676,7 @@ poblano:
   en: poblano pepper/poblano peppers > poblano/poblanos | poblano chile, Anaheim pepper
   es: chile poblano/chiles poblanos m > poblano/poblanos m
   pt: pimenta poblano/pimentas poblano f
+  pt-PT: malagueta poblano/malaguetas poblano f
   fr: piment poblano/piments poblano m
   de: Poblano/Poblanos f
   it: peperoncino poblano/peperoncini poblano m
@@ -685,6 +687,7 @@ aji-amarillo:
   en: ají amarillo | Peruvian yellow chilli
   es: ají amarillo/ajíes amarillos m | ají escabeche
   pt: pimenta ají amarillo/pimentas ají amarillo f | ají amarillo
+  pt-PT: malagueta ají amarillo/malaguetas ají amarillo f
   fr: piment ají amarillo/piments ají amarillo m | ají amarillo
   de: Ají amarillo m
   it: ají amarillo m
@@ -696,6 +699,7 @@ aji-limo:
   en: ají limo
   es: ají limo/ajíes limo m > ají/ajíes m
   pt: pimenta ají limo/pimentas ají limo f
+  pt-PT: malagueta ají limo/malaguetas ají limo f
   fr: piment ají limo/piments ají limo m
   de: Ají limo m
   it: ají limo m
@@ -707,6 +711,7 @@ rocoto:
   es: rocoto/rocotos m | locoto
   es-MX: chile manzano/chiles manzanos m
   pt: pimenta rocoto/pimentas rocoto f
+  pt-PT: malagueta rocoto/malaguetas rocoto f
   fr: piment rocoto/piments rocoto m
   de: Rocoto/Rocotos f
   it: rocoto/rocoto m
@@ -839,6 +844,7 @@ kabocha:
   en: kabocha squash/kabocha squashes > squash/squashes | kabocha, Japanese pumpkin, Kent pumpkin
   es: calabaza kabocha/calabazas kabocha f > calabaza/calabazas f | cabutia
   pt: abóbora cabotiá/abóboras cabotiá f > abóbora/abóboras f | cabotiá, abóbora japonesa
+  pt-PT: abóbora kabocha/abóboras kabocha f > abóbora/abóboras f
   fr: courge kabocha/courges kabocha f > courge/courges f
   de: Kabocha-Kürbis/Kabocha-Kürbisse m > Kürbis/Kürbisse m
   it: zucca Delica/zucche Delica f > zucca/zucche f | zucca mantovana
@@ -947,7 +953,7 @@ nopal:
   en: cactus paddle/cactus paddles | nopales, nopal, nopalitos
   es: nopal/nopales m | nopalitos
   pt: folha de nopal/folhas de nopal f = nopal m | palma de cacto, nopal
-  fr: nopal/nopals m | raquette de cactus
+  fr: nopal/nopales m | nopals, raquette de cactus
   de: Kaktusblatt/Kaktusblätter n | Nopal, Nopales
   it: pala di fico d'India/pale di fico d'India f | nopal
 cabbage:
@@ -1049,7 +1055,7 @@ kale:
   alike: true
   en: kale | curly kale, baby kale
   es: kale m | col kale, col crespa
-  pt: couve kale f | kale, couve crespa, couve frisada
+  pt: couve-crespa f | couve kale, kale, couve crespa, couve frisada
   pt-PT: couve frisada f > couve f
   fr: chou kale m > kale m | chou frisé
   de: Grünkohl m | Kale, Braunkohl
@@ -1513,7 +1519,7 @@ runner-bean:
   pt-PT: feijão-verde largo m > feijão-verde m = feijão-verde largo m
   fr: haricot plat/haricots plats m | cocos plats
   de: Stangenbohne/Stangenbohnen f > Bohne/Bohnen f = Stangenbohne/Stangenbohnen f | breite Bohnen, Schnittbohnen
-  de-AT: Stangenfisole/Stangenfisolen f > Fisole/Fisolen f = Stangenfisole/Stangenfisolen f
+  de-AT: breite Fisole/breite Fisolen f > Fisole/Fisolen f | Stangenfisole
   it: fagiolino piatto/fagiolini piatti m | piattoni, fagioli corallo
 yardlong-bean:
   is: green-bean
@@ -1752,6 +1758,7 @@ corn-husk:
   en: dried corn husk/dried corn husks > corn husk/corn husks | tamale husks
   es: hoja de maíz/hojas de maíz f | hojas de tamal, hojas para tamal, totomoxtle, hojas de choclo
   pt: palha de milho/palhas de milho f
+  pt-PT: folha de milho/folhas de milho f
   fr: feuille de maïs/feuilles de maïs f
   de: Maisblatt/Maisblätter n
   it: foglia di mais/foglie di mais f
@@ -1764,6 +1771,7 @@ fresh-corn-husk:
   es-CL: hoja de choclo fresca/hojas de choclo frescas f > hoja de choclo/hojas de choclo f
   es-PE: panca fresca/pancas frescas f > panca/pancas f
   pt: palha de milho fresca/palhas de milho frescas f > palha de milho/palhas de milho f
+  pt-PT: folha de milho fresca/folhas de milho frescas f > folha de milho/folhas de milho f
   fr: feuille de maïs fraîche/feuilles de maïs fraîches f > feuille de maïs/feuilles de maïs f
   de: frisches Maisblatt/frische Maisblätter n > Maisblatt/Maisblätter n
   it: foglia di mais fresca/foglie di mais fresche f > foglia di mais/foglie di mais f
