@@ -39,10 +39,10 @@ pt-PT:
 fr:
   title: Asado argentin
   aka: [barbecue argentin]
-  fire: "Préparez des braises bien grises. Étalez-en une fine couche à {15 cm} sous la grille et gardez le reste à côté. Frottez {le ribs}, en bandes, avec {le salt}."
-  bone: "Faites griller {time} côté os, en rajoutant des braises, jusqu'à ce que le jus perle en surface."
-  turn: "Retournez une seule fois et dorez {time}. Laissez reposer {time2} et coupez entre les os.[ Servez avec {le chimichurri}.]"
-  tips: "La chaleur est bonne si vous tenez la main au-dessus de la grille en comptant jusqu'à dix."
+  fire: "Préparez des braises et attendez qu'elles soient couvertes de cendre grise. Étalez-en une fine couche à {15 cm} sous la grille et gardez le reste à côté. Frottez {le ribs}, {ribs=coupé} en bandes, avec {le salt}."
+  bone: "Faites griller la viande {time} côté os, en rajoutant des braises, jusqu'à ce que le jus perle à la surface."
+  turn: "Retournez la viande une seule fois et faites-la dorer {time}. Laissez-la reposer {time2}, puis découpez-la entre les os.[ Servez avec {le chimichurri}.]"
+  tips: "La chaleur est bonne si vous pouvez garder la main au-dessus de la grille le temps de compter jusqu'à dix."
 de:
   title: Argentinisches Asado
   fire: "Holz oder Kohle durchglühen lassen. Eine dünne Schicht Glut {15 cm} unter dem Rost verteilen, die übrige Glut zum Nachlegen an die Seite schieben. {Den ribs} (quer zum Knochen in Streifen gesägt) mit {dem salt} einreiben."

@@ -41,8 +41,8 @@ fr:
   aka: [ragoût argentin]
   brown: "Saisissez {le beef} {time} dans {le oil} à feu vif. Ajoutez {le onion+tomato+paprika} et faites revenir {time2}."
   simmer: "Versez {le stock}, couvrez et laissez mijoter {time}."
-  finish: "Ajoutez {le pumpkin+potato+sweet+corn+peach}. Cuisez {time}, jusqu'à ce que tout soit tendre et lié, puis rectifiez l'assaisonnement en {salt}."
-  tips: "Les jours de fête, on la sert dans {le pumpkin.sg} {pumpkin.sg=cuit} au four."
+  finish: "Ajoutez {le pumpkin+potato+sweet+corn+peach}. Laissez cuire {time}, jusqu'à ce que tout soit tendre et que la sauce ait épaissi, puis goûtez et ajoutez {du salt} si nécessaire."
+  tips: "Les jours de fête, la carbonada se sert dans {pumpkin.sg|un|une|un|une} {pumpkin.sg} {pumpkin.sg=évidé} et {pumpkin.sg=cuit} au four."
 de:
   title: "Carbonada criolla"
   aka: [argentinischer Eintopf]

@@ -34,10 +34,10 @@ pt-PT:
 fr:
   title: Dulce de leche maison
   aka: [confiture de lait]
-  dissolve: "Chauffez {le milk+sugar} dans une casserole haute à fond épais, en remuant. Juste avant l'ébullition, ajoutez {le soda} : cela mousse."
-  reduce: "Laissez frémir {time} à découvert en remuant de temps en temps, puis sans cesse dès que cela épaissit. C'est prêt quand une goutte bien brune fige sur une soucoupe froide."
-  cool: "Hors du feu,[ ajoutez {le vanilla} et] remuez jusqu'à tiédissement. Il se garde deux semaines au frais dans un bocal propre."
-  tips: "Arrêtez quand il coule encore : il épaissit beaucoup en refroidissant."
+  dissolve: "Faites chauffer {le milk+sugar} dans une casserole haute à fond épais, en remuant. Juste avant l'ébullition, ajoutez {le soda} : le mélange va mousser."
+  reduce: "Laissez frémir {time} à découvert en remuant de temps en temps, puis sans arrêt dès que le mélange épaissit. Il est prêt quand il est bien brun et qu'une goutte fige sur une soucoupe froide."
+  cool: "Hors du feu,[ ajoutez {le vanilla} et] remuez jusqu'à ce que la préparation soit tiède. Elle se conserve deux semaines au frais dans un bocal propre."
+  tips: "Arrêtez la cuisson quand la préparation est encore coulante : elle épaissit beaucoup en refroidissant."
 de:
   title: Selbst gemachte Dulce de Leche
   aka: [Milchkaramell]

@@ -16,7 +16,7 @@ en:
   aka: [Argentine stuffed onion pizza]
   steep: "Soak {the onion} in hot water with {the salt} for {time}. Drain, pat dry and toss with {the oregano} and half {the oil}."
   fill: "Grease a {pan 30} tin with the remaining oil. Stretch two thirds of {the dough} over it, pile on {the mozzarella}, cover with the rest of the dough, rolled thin, and seal well."
-  bake: "Prick the top, spread with {the onion} and bake low in the oven for {time}, until the base is crisp and the topping is charred at the tips. Wait {time2} before slicing."
+  bake: "Prick the top, spread with {the onion} and bake low in the oven for {time}, until the base is crisp and {the onion} {onion=is/are} charred at the tips. Wait {time2} before slicing."
 es:
   title: Fugazzeta rellena
   aka: [fugazeta]

@@ -45,8 +45,8 @@ fr:
   title: Ragoût de lentilles argentin
   fry: "Chauffez {le oil} dans une cocotte et faites revenir {le bacon+chorizo+onion+bell+carrot} {time} à feu moyen."
   simmer: "Ajoutez {le paprika}, puis {le passata+lentil+bay-leaf+stock}. Laissez mijoter {time} à demi couvert."
-  finish: "Ajoutez {le potato+pumpkin} et poursuivez {time}, jusqu'à ce que tout soit tendre et lié. Rectifiez l'assaisonnement en {salt} et laissez reposer {time2}."
-  tips: "Il épaissit pendant la nuit : allongez-le d'eau en le réchauffant."
+  finish: "Ajoutez {le potato+pumpkin}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit tendre et que la sauce ait épaissi. Goûtez, ajoutez {du salt} si nécessaire et laissez reposer {time2}."
+  tips: "Le ragoût épaissit pendant la nuit : allongez-le d'un peu d'eau en le réchauffant."
 de:
   title: Argentinischer Linseneintopf
   fry: "{Den oil} in einem großen Topf erhitzen und {den bacon+chorizo+onion+bell+carrot} bei mittlerer Hitze {time} anbraten."

@@ -43,11 +43,11 @@ pt-PT:
   boil: "Ponha {o corn+beans} numa panela grande com {o water}, ferva em lume forte durante {time} e retire a espuma.[ Junte {o pork+bacon}.] Deixe cozer em lume brando durante {time2}."
 fr:
   title: Locro argentin
-  steep: "Faites tremper {le corn+beans} {time} dans beaucoup d'eau froide, puis égouttez."
-  boil: "Versez dans une marmite avec {le water}, faites bouillir {time} à gros bouillons et écumez.[ Ajoutez {le pork+bacon}.] Laissez mijoter {time2}."
-  stew: "Ajoutez {le pumpkin+chorizo} et poursuivez {time} en remuant souvent, jusqu'à ce que tout soit cuit à cœur et bien lié. Assaisonnez avec {le salt}."
-  sauce: "Faites fondre {le scallion} dans {le oil} {time}, ajoutez {le paprika+chilli-flakes} hors du feu et arrosez-en chaque assiette."
-  tips: "Il attache vite en fin de cuisson : raclez le fond et allongez d'eau chaude au besoin."
+  steep: "Faites tremper {le corn+beans} {time} dans beaucoup d'eau froide, puis égouttez-les."
+  boil: "Versez-les dans une marmite avec {le water}, faites-les cuire {time} à gros bouillons et écumez.[ Ajoutez {le pork+bacon}.] Laissez mijoter {time2}."
+  stew: "Ajoutez {le pumpkin+chorizo} et poursuivez la cuisson {time} en remuant souvent, jusqu'à ce que tout soit cuit à cœur et que le ragoût soit bien épais. Assaisonnez avec {le salt}."
+  sauce: "Faites fondre {le scallion} {time} dans {le oil}, puis ajoutez {le paprika+chilli-flakes} hors du feu. Arrosez chaque assiette de cette sauce."
+  tips: "Le locro attache vite en fin de cuisson : raclez le fond de la marmite et ajoutez de l'eau chaude au besoin."
 de:
   title: Argentinischer Locro
   steep: "{Den corn+beans} {time} in reichlich kaltem Wasser einweichen und abgießen."

@@ -38,8 +38,8 @@ fr:
   title: "Matambre a la pizza"
   simmer: "Mettez {le beef} dans une large cocotte avec {le milk+salt}, puis versez de l'eau à hauteur. Laissez frémir {time}, jusqu'à ce que la viande soit tendre."
   brown: "Égouttez la viande, épongez-la et enfournez-la {time}, côté gras dessus."
-  top: "Retournez-la, étalez {le sauce} et ajoutez {le cheese+oregano+olive}. Faites gratiner {time}."
-  tips: "Tranchez en travers des fibres."
+  top: "Retournez la viande, nappez-la {de sauce} et ajoutez {le cheese+oregano+olive}. Faites gratiner {time}."
+  tips: "Tranchez la viande perpendiculairement aux fibres."
 de:
   title: "Matambre a la pizza"
   simmer: "{Den beef} mit {dem milk+salt} in einen weiten Topf geben und mit Wasser bedecken. {time} sanft köcheln lassen, bis das Fleisch weich ist."

@@ -42,10 +42,10 @@ pt-PT:
   tips: "Enrole a carne com as fibras no sentido do comprimento do rolo: assim, as fatias ficam mais tenras."
 fr:
   title: "Matambre roulé"
-  roll: "Ouvrez {le beef} en une grande tranche fine. Répartissez {le salt+oregano+garlic+parsley+gelatine}, puis {le carrot+roasted}, et alignez {le egg} à un bout. Roulez serré et ficelez."
-  simmer: "Couvrez d'eau salée et laissez frémir {time}, jusqu'à ce qu'une pique entre sans résistance."
-  press: "Égouttez, laissez tiédir {time}, puis pressez {time2} au frais sous une planche lestée. Déficelez et tranchez finement."
-  tips: "Roulez la viande avec les fibres dans le sens de la longueur, pour pouvoir la trancher à contre-fil."
+  roll: "Ouvrez {le beef} en portefeuille pour obtenir une grande tranche fine. Répartissez dessus {le salt+oregano+garlic+parsley+gelatine}, puis {le carrot+roasted}, et alignez {le egg} le long d'un bord. Roulez la viande en serrant bien et ficelez-la."
+  simmer: "Dans un faitout, couvrez le roulé d'eau salée et laissez frémir {time}, jusqu'à ce qu'une pique s'y enfonce sans résistance."
+  press: "Égouttez le roulé, laissez-le tiédir {time}, puis placez-le {time2} au frais sous une planche lestée. Retirez la ficelle et coupez-le en fines tranches."
+  tips: "Roulez la viande de façon que les fibres suivent la longueur du roulé : vous pourrez ainsi la trancher perpendiculairement aux fibres."
 de:
   title: "Matambre (argentinischer Rollbraten)"
   roll: "{Den beef} so aufschneiden, dass eine große, dünne Scheibe entsteht. Mit {salt+oregano+garlic+parsley+gelatine} bestreuen, dann mit {dem carrot+roasted} belegen und {den egg} an einem Ende aufreihen. Fest aufrollen und mit Küchengarn binden."

@@ -46,9 +46,9 @@ fr:
   title: "Medialunas (croissants argentins)"
   knead: "Pétrissez {le flour+milk+yeast+sugar+honey+egg+salt} {time}, jusqu'à obtenir une pâte lisse. Couvrez et réfrigérez {time2}."
   fold: "Aplatissez {le butter} en carré et repliez la pâte par-dessus. Donnez trois tours simples, avec une demi-heure au froid après chacun."
-  shape: "Abaissez à {5 mm} et taillez de longs triangles. Roulez-les, courbez les pointes et rangez-les côte à côte sur une plaque chemisée."
-  bake: "Faites dorer {time} au four. Portez {le syrup} à ébullition avec le même volume d'eau et badigeonnez-en les croissants dès la sortie du four."
-  tips: "Faites-les lever dans un endroit à peine tiède, sinon le feuilletage fond."
+  shape: "Abaissez la pâte sur {5 mm} d'épaisseur et découpez-y de longs triangles. Roulez-les, courbez-en les pointes et rangez-les côte à côte sur une plaque tapissée de papier cuisson."
+  bake: "Faites dorer les medialunas {time} au four. Portez {le syrup} à ébullition avec le même volume d'eau et badigeonnez les croissants de ce sirop dès la sortie du four."
+  tips: "Faites lever les medialunas dans un endroit à peine tiède, sinon {le butter} du feuilletage fondra."
 de:
   title: "Medialunas (argentinische Hörnchen)"
   knead: "{Den flour+milk+yeast+sugar+honey+egg+salt} {time} glatt kneten. Zugedeckt {time2} kühlen."

@@ -42,10 +42,10 @@ pt-PT:
   tips: "Se as tiras se partirem, leve a massa de novo ao frigorífico."
 fr:
   title: Pastafrola
-  dough: "Crémez {le butter+sugar+zest} et ajoutez {le egg}. Incorporez {le flour+baking-powder} sans pétrir."
-  fill: "Écrasez {le quince} avec {le water}. Foncez un moule graissé de {pan 26} avec les deux tiers de la pâte et garnissez."
-  bake: "Découpez le reste en bandes et disposez-les en croisillons. Enfournez {time}, jusqu'à légère coloration.[ Parsemez le bord {de coconut}.]"
-  cool: "Laissez refroidir dans le moule au moins {time} avant de découper."
+  dough: "Battez {le butter+sugar+zest} en crème, puis ajoutez {le egg}. Incorporez {le flour+baking-powder} sans pétrir."
+  fill: "Écrasez {le quince} avec {le water}. Foncez un moule graissé de {pan 26} avec les deux tiers de la pâte à tarte et étalez-y cette garniture."
+  bake: "Étalez le reste de la pâte, découpez-y des bandes et disposez-les en croisillons sur la tarte. Enfournez pour {time}, jusqu'à ce qu'elle soit légèrement dorée.[ Parsemez le bord {de coconut}.]"
+  cool: "Laissez refroidir la tarte dans le moule au moins {time} avant de la découper."
   tips: "Si les bandes cassent, remettez la pâte au frais."
 de:
   title: Pastafrola

@@ -25,7 +25,7 @@ en:
 es:
   title: "Puchero criollo"
   simmer: "Hierve {el water} con {el salt}, añade {el beef} y retira la espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, con la olla medio tapada."
-  veg: "Añade {el carrot+corn+potato} y cocina {time}; agrega {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa la carne y las verduras a una fuente."
+  veg: "Añade {el carrot+corn+potato}, con más agua caliente si hace falta para cubrirlo todo, y cocina {time}; agrega {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa la carne y las verduras a una fuente."
   tips: "Cuela el caldo y cuece en él un puñado de {soup-pasta}: así tendrás también un primer plato."
   serve: "Con {mustard} y un hilo de aceite."
 pt:
@@ -40,8 +40,8 @@ pt-PT:
 fr:
   title: "Puchero (pot-au-feu argentin)"
   simmer: "Portez {le water+salt} à ébullition, plongez-y {le beef} et écumez. Ajoutez {le onion+leek} et laissez frémir {time} à demi couvert."
-  veg: "Ajoutez {le carrot+corn+potato} et laissez cuire {time}, puis ajoutez {le sweet+pumpkin} et poursuivez {time2}, jusqu'à ce que tout soit tendre. Dressez sur un plat."
-  tips: "Filtrez le liquide et cuisez-y {du soup-pasta} pour l'entrée."
+  veg: "Ajoutez {le carrot+corn+potato} et laissez cuire {time}. Ajoutez ensuite {le sweet+pumpkin}, puis poursuivez la cuisson {time2}, jusqu'à ce que tout soit tendre. Dressez la viande et les légumes sur un plat."
+  tips: "Filtrez le bouillon et faites-y cuire {du soup-pasta} : vous le servirez en entrée."
   serve: "Avec {du mustard} et un filet d'huile."
 de:
   title: "Puchero (argentinischer Suppentopf)"

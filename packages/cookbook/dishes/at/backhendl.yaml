@@ -43,9 +43,9 @@ pt-PT:
 fr:
   title: Poulet frit à la viennoise
   aka: [poulet pané viennois]
-  season: "Entaillez jusqu'à l'os les parties épaisses {du chicken}, frottez avec {le salt} et laissez reposer {time}."
-  coat: "Passez chaque morceau dans {le flour}, puis {le egg} et enfin {le crumbs}."
-  fry: "Faites-les frire en deux fournées de {time}, en les retournant une fois, jusqu'à belle coloration et cuisson à cœur. Égouttez sur une grille.[ Servez avec {le lemon}.]"
+  season: "Entaillez jusqu'à l'os les parties épaisses {du chicken}, frottez la viande avec {le salt} et laissez-la reposer {time}."
+  coat: "Passez chaque morceau dans {le flour}, puis dans {le egg} et enfin dans {le crumbs}."
+  fry: "Faites frire les morceaux panés en deux fois, {time} à chaque fois, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés et cuits à cœur. Égouttez-les sur une grille.[ Servez avec {le lemon}.]"
   tips: "Gardez un feu modéré, sinon la panure brunit avant que l'intérieur soit cuit."
 de:
   title: Wiener Backhendl

@@ -38,10 +38,10 @@ pt-PT:
 fr:
   title: Potage aux quenelles de semoule
   mix: "Travaillez {le butter} en pommade, puis ajoutez {le egg+semolina+salt+nutmeg}. Laissez reposer {time2}."
-  shape: "Formez de petites quenelles entre deux cuillères mouillées."
-  poach: "Pochez-les {time} à l'eau salée frémissante, puis laissez gonfler {time2} à couvert, hors du feu."
-  ladle: "Chauffez {le stock} et versez sur les quenelles.[ Parsemez {de chives}.]"
-  tips: "Ouvrez-en une : le cœur ne doit plus être dur."
+  shape: "Façonnez de petites quenelles à l'aide de deux cuillères mouillées."
+  poach: "Pochez-les {time} dans de l'eau salée frémissante, puis laissez-les gonfler {time2} à couvert, hors du feu."
+  ladle: "Faites chauffer {le stock} et {stock=versez-le} sur les quenelles égouttées.[ Parsemez {de chives}.]"
+  tips: "Pour vérifier la cuisson, coupez une quenelle en deux : le cœur ne doit plus être dur."
 de:
   title: Grießnockerlsuppe
   aka: [Grießklößchensuppe, Grießklößchen]

@@ -38,8 +38,8 @@ pt-PT:
   fry: "Aloure os bolinhos no resto {do butter} durante {time}, em lume médio. Vire-os e deixe-os fritar durante mais {time2}, até ficarem firmes e com uma crosta dourada."
 fr:
   title: Knödel tyroliens au fromage
-  moisten: "Faites fondre {le onion} {time} dans un tiers {du butter}. Chauffez-y {le milk}, versez sur {le bread} et laissez gonfler {time2}."
-  shape: "Malaxez avec {le cheese+egg+parsley+salt+pepper}. Les mains mouillées, formez des boules et aplatissez-les à {2 cm}."
+  moisten: "Faites fondre {le onion} {time} dans un tiers {du butter}. Ajoutez {le milk} et faites chauffer, puis versez le tout sur {le bread} et laissez gonfler {time2}."
+  shape: "Malaxez cette préparation avec {le cheese+egg+parsley+salt+pepper}. Les mains mouillées, formez des boules et aplatissez-les en galettes de {2 cm} d'épaisseur."
   fry: "Faites-les dorer {time} dans le reste {du butter}, à feu moyen, puis {time2} sur l'autre face, jusqu'à obtenir une belle croûte."
   serve: "Dans {du vegetable-stock} avec {du chives}, ou avec {du sauerkraut}."
 de:

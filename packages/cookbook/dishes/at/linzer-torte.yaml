@@ -45,10 +45,10 @@ fr:
   title: Tarte de Linz
   aka: [tarte Linzer]
   knead: "Pétrissez rapidement {le flour+nuts+butter+sugar+egg+cinnamon+clove}."
-  fill: "Tassez-en les deux tiers dans un moule chemisé de {pan 26} et étalez {le jam} sans aller jusqu'au bord."
-  lattice: "Roulez le reste en fins cordons et disposez-les en croisillons et sur le pourtour.[ Parsemez le bord {de flakes}.]"
-  bake: "Faites dorer {time} au four et laissez refroidir {time2} dans le moule."
-  tips: "Emballez-la et attendez quelques jours : elle sera plus fondante."
+  fill: "Tassez les deux tiers de la pâte dans un moule chemisé de {pan 26} et étalez {le jam} dessus, sans aller jusqu'au bord."
+  lattice: "Roulez le reste de la pâte en fins cordons et disposez-les en croisillons sur la tarte, ainsi que sur le pourtour.[ Parsemez le bord {de flakes}.]"
+  bake: "Faites dorer la tarte {time} au four et laissez-la refroidir {time2} dans le moule."
+  tips: "Emballez la tarte et attendez quelques jours avant de la déguster : elle sera plus fondante."
 de:
   title: Linzer Torte
   knead: "{Den flour+nuts+butter+sugar+egg+cinnamon+clove} rasch verkneten."

@@ -38,9 +38,9 @@ fr:
   title: Palatschinken
   aka: [crêpes autrichiennes]
   mix: "Fouettez {le flour+milk+salt}, ajoutez {le egg} et laissez reposer {time}."
-  fry: "Chauffez un peu {de butter} dans une poêle à feu assez vif et étalez une très fine couche de pâte. Cuisez {time}, retournez et comptez {time2}."
-  fill: "Cuisez le reste, tartinez {de jam} et roulez.[ Saupoudrez {de icing}.]"
-  tips: "Taillez les restes nature en lanières pour garnir un potage."
+  fry: "Faites chauffer un peu {de butter} dans une poêle à feu assez vif et étalez-y une très fine couche de pâte. Laissez-la cuire {time}, retournez-la et poursuivez la cuisson {time2}."
+  fill: "Faites cuire le reste de la pâte de la même façon, puis tartinez les Palatschinken {de jam} et roulez-les.[ Saupoudrez-les {de icing}.]"
+  tips: "S'il vous reste des Palatschinken nature, taillez-les en lanières pour garnir un potage."
 de:
   title: Wiener Palatschinken
   aka: [Marmeladepalatschinken]

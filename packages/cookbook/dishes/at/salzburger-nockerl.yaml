@@ -59,6 +59,6 @@ it:
   title: Salzburger Nockerl
   aka: [soufflé di Salisburgo]
   whisk: "Ungete una pirofila da {pan 18x26} con {il butter} e coprite il fondo con {il milk+jam}. Montate a neve ferma {il white}, unendo poco per volta {il sugar}."
-  fold: "Mescolate {il yolk+vanilla} e incorporate il composto agli albumi con {il flour}, in pochi gesti. Formate nella pirofila tre montagnette alte."
+  fold: "Mescolate {il yolk+vanilla} e incorporate il composto agli albumi insieme {al flour}, con pochi movimenti delicati. Formate nella pirofila tre montagnette alte."
   bake: "Cuocete {time}, finché sono dorate fuori e cremose dentro.[ Spolverate con {il icing}.] Servite subito."
   tips: "Non aprite il forno durante la cottura e chiamate tutti a tavola per tempo: il dolce si sgonfia in pochi minuti."

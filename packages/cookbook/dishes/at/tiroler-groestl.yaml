@@ -39,10 +39,10 @@ pt-PT:
 fr:
   title: Gröstl tyrolien
   aka: [poêlée tyrolienne]
-  fry: "Faites rissoler {le potato} {time} dans l'essentiel {du oil}, à feu assez vif, en remuant peu."
+  fry: "Faites rissoler {le potato} {time} dans la plus grande partie {du oil}, à feu assez vif, en remuant peu."
   add: "Ajoutez {le onion+meat} et faites dorer {time}, jusqu'à ce que la viande soit bien chaude à cœur. Assaisonnez avec {le marjoram+caraway+salt+pepper}."
-  top: "[Cuisez {le egg} au plat {time} dans le reste d'huile et garnissez-en le gröstl. ]Servez dans la poêle."
-  tips: "Tout reste de rôti y trouve sa place."
+  top: "[Faites cuire {le egg} au plat {time} dans le reste d'huile et {egg=déposez-le} sur le gröstl. ]Servez directement dans la poêle."
+  tips: "Ce plat est idéal pour accommoder n'importe quel reste de rôti."
 de:
   title: Tiroler Gröstl
   aka: [Bauerngröstl, Erdäpfelgröstl]

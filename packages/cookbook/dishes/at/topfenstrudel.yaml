@@ -23,9 +23,9 @@ en:
   tips: "Do not roll it tightly, as the filling swells."
   serve: "Lukewarm, with {custard}."
 es:
-  title: Strudel de queso austriaco
+  title: "Strudel austriaco de queso"
   aka: [strudel de requesón]
-  mix: "Separa las claras de las yemas {del egg}. Mezcla las yemas con {el quark+cream+semolina+raisin+zest}. Bate las claras a punto de nieve con {el sugar} e incorpóralas a la mezcla."
+  mix: "Rompe {el egg} y separa las claras de las yemas. Mezcla las yemas con {el quark+cream+semolina+raisin+zest}. Bate las claras a punto de nieve con {el sugar} e incorpóralas a la mezcla."
   roll: "Apila las hojas de {filo} sobre un paño, pintando cada una con {el butter}. Extiende el relleno sobre el primer tercio de la masa, dobla los lados hacia dentro y enrolla sin apretar."
   bake: "Pasa el strudel a una fuente engrasada, con la unión hacia abajo. Píntalo con {butter} y hornéalo {time}, hasta que esté dorado y el relleno haya cuajado. Espera {time2} antes de cortarlo."
   tips: "No enrolles el strudel demasiado apretado, porque el relleno crece en el horno."

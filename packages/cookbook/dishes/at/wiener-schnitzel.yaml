@@ -43,11 +43,11 @@ pt-PT:
   tips: "Pane a carne só no último momento e use bastante gordura: assim a crosta fica ondulada."
 fr:
   title: Escalope viennoise
-  pound: "Aplatissez {le meat} à {4 mm} entre deux feuilles de papier cuisson et assaisonnez avec {le salt}."
-  coat: "Passez chaque escalope dans {le flour}, puis {le egg} et enfin {le breadcrumbs}, sans appuyer."
+  pound: "Placez {le meat} entre deux feuilles de papier cuisson et {meat=aplatissez-le} jusqu'à {4 mm} d'épaisseur, puis {meat=assaisonnez-le} avec {le salt}."
+  coat: "Passez chaque escalope dans {le flour}, puis dans {le egg} et enfin dans {le breadcrumbs}, sans appuyer."
   fry: "Chauffez {le fat} dans une sauteuse jusqu'à ce qu'une miette y grésille. Faites frire une escalope {time} en agitant la sauteuse pour la napper de gras, puis {time2} sur l'autre face : elle doit être dorée et cuite à cœur."
-  drain: "Égouttez sur du papier absorbant et faites frire les suivantes. Servez aussitôt[ avec {le lemon}]."
-  tips: "Panez les escalopes au dernier moment et laissez-les flotter dans la friture : la croûte gonflera en vagues."
+  drain: "Égouttez-la sur du papier absorbant et faites frire les suivantes. Servez aussitôt[ avec {le lemon}]."
+  tips: "Panez les escalopes au dernier moment et laissez-les flotter dans la friture : la panure sera bien soufflée et ondulée."
 de:
   title: Wiener Schnitzel
   aka: [paniertes Kalbsschnitzel]

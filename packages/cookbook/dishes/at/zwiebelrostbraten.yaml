@@ -47,10 +47,10 @@ pt-PT:
   finish: "Incorpore {o butter} no molho e aqueça nele a carne durante {time}. No momento de servir, cubra-a com {o onion} {onion=frito}."
 fr:
   title: Steak aux oignons à la viennoise
-  onions: "Passez les deux tiers {du onion} dans {le flour} et faites frire en plusieurs fois dans {le oil}, à feu assez vif. Égouttez et ne gardez qu'un film de gras dans la poêle."
-  sear: "Détaillez {le beef} en une tranche par personne. Aplatissez un peu les tranches, entaillez-en le bord, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Saisissez {time} par face à feu vif et réservez."
-  sauce: "Dans la même poêle, faites dorer le reste {du onion} {time}. Déglacez avec {le wine+stock} et faites réduire de moitié, {time2}."
-  finish: "Liez avec {le butter} et réchauffez la viande {time} dans la sauce. Couvrez-la des rondelles frites au dernier moment."
+  onions: "Passez les deux tiers {du onion} dans {le flour} et faites-les frire en plusieurs fois dans {le oil}, à feu assez vif. Égouttez-les et ne gardez qu'une fine pellicule de gras dans la poêle."
+  sear: "Détaillez {le beef} en tranches, à raison d'une par personne. Aplatissez-les un peu, entaillez-en le bord, assaisonnez-les avec {le salt+pepper}, puis badigeonnez-les {de mustard}. Saisissez-les {time} de chaque côté à feu vif et réservez-les."
+  sauce: "Dans la même poêle, faites dorer le reste {du onion} {time}. Déglacez avec {le wine+stock}, puis faites réduire de moitié pendant {time2}."
+  finish: "Liez la sauce avec {le butter} et réchauffez-y la viande {time}. Au dernier moment, garnissez-la {de onion.pl} frits."
   serve: "Avec {du potato.pl} sautées et {du gherkin.pl}."
 de:
   title: Zwiebelrostbraten

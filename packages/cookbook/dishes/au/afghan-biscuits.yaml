@@ -35,7 +35,7 @@ fr:
   title: "Biscuits afghans de Nouvelle-Zélande"
   mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez-les un peu."
   bake: "Enfournez {time}, puis laissez refroidir les biscuits {time2} sur la plaque.[ Nappez-les {de chocolate}[ et décorez-les {de walnut}].]"
-  tips: "Tièdes, ils sont fragiles : ne les déplacez pas trop tôt."
+  tips: "Encore tièdes, les biscuits sont fragiles : ne les déplacez pas trop tôt."
 de:
   title: Neuseeländische Afghan-Kekse
   mix: "{Den butter+sugar} hellcremig schlagen, {den flour+cocoa} einrühren und {den cornflakes} unterheben. Den Teig in kompakten Häufchen auf ein Blech mit Backpapier setzen und etwas flach drücken."

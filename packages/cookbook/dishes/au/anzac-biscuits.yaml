@@ -38,10 +38,10 @@ pt-PT:
   bake: "Leve ao forno durante {time}, até os biscoitos ficarem bem dourados, e deixe-os endurecer no tabuleiro."
 fr:
   title: Biscuits Anzac
-  melt: "Faites fondre {le butter+syrup} à feu doux. Délayez {le soda} dans {le water} et versez dans la casserole : le mélange mousse."
-  shape: "Mélangez avec {le oats+flour+coconut+sugar}. Déposez des cuillerées à {5 cm} d'écart sur des plaques chemisées et aplatissez-les un peu."
-  bake: "Faites dorer {time} au four et laissez durcir sur la plaque."
-  tips: "Moins cuits, ils sont moelleux ; plus cuits, croquants."
+  melt: "Faites fondre {le butter+syrup} à feu doux. Délayez {le soda} dans {le water} et versez le tout dans la casserole : le mélange va mousser."
+  shape: "Incorporez {le oats+flour+coconut+sugar}. Déposez des cuillerées de pâte sur des plaques tapissées de papier cuisson, en les espaçant de {5 cm}, et aplatissez-les un peu."
+  bake: "Faites dorer les biscuits {time} au four et laissez-les durcir sur la plaque."
+  tips: "Écourtez un peu la cuisson pour des biscuits moelleux, ou prolongez-la si vous les aimez croquants."
 de:
   title: Anzac-Kekse
   melt: "{Den butter+syrup} bei schwacher Hitze schmelzen. {Den soda} {im water} auflösen und einrühren. Die Mischung schäumt dabei auf."

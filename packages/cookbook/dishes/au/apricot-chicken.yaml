@@ -52,7 +52,7 @@ de:
 it:
   title: Pollo alle albicocche australiano
   brown: "Rosolate {il chicken} {nel oil} per {time} in casseruola. Unite {il onion} e cuocete per {time2}."
-  simmer: "Scolate {il apricot}, tenendo da parte lo sciroppo. Frullate metà della frutta con lo sciroppo, unite {il mix+water} e versate la salsa sulla carne. Coprite e cuocete per {time}, finché la carne è ben cotta."
+  simmer: "Scolate {il apricot}, tenendo da parte lo sciroppo. Frullate metà della frutta con lo sciroppo, unite {il mix+water} e versate la salsa {sul chicken}. Coprite e fate sobbollire per {time}, finché la carne è ben cotta."
   reduce: "Unite la frutta rimasta e fate restringere per {time}."
   tips: "Se il sugo è troppo dolce, correggetelo con qualche goccia di {vinegar}."
   serve: "Con {rice}."

@@ -31,9 +31,9 @@ pt-PT:
   spoon: "Distribua a mistura por forminhas de papel, mexendo-a de vez em quando para incorporar o que se acumula no fundo da tigela."
 fr:
   title: Croustillants australiens au cacao
-  mix: "Mélangez {le puffed+cocoa+sugar+coconut} dans un grand bol. Faites fondre {le fat} à feu doux et enrobez-en le tout."
-  spoon: "Répartissez dans des caissettes, en remuant depuis le fond."
-  tips: "Gardez-les au frais : ils ramollissent à la chaleur."
+  mix: "Mélangez {le puffed+cocoa+sugar+coconut} dans un grand bol. Faites fondre {le fat} à feu doux, {fat=versez-le} dans le bol et remuez pour bien enrober le tout."
+  spoon: "Répartissez la préparation dans des caissettes en papier, en la remuant régulièrement jusqu'au fond du bol."
+  tips: "Gardez les croustillants au frais : ils ramollissent à la chaleur."
 de:
   title: Australische Schoko-Crackles
   mix: "{Den puffed+cocoa+sugar+coconut} in einer großen Schüssel mischen. {Den fat} sanft schmelzen und gründlich unterrühren."

@@ -32,9 +32,9 @@ pt-PT:
   tips: "Faça a cobertura enquanto a base está no forno: para aderirem, ambas devem estar quentes."
 fr:
   title: Ginger crunch néo-zélandais
-  base: "Battez {le butter+sugar}. Incorporez {le flour+powder} avec un quart {du ginger}. Tassez dans un moule chemisé de {pan 20x30} et faites dorer {time2} au four."
-  top: "Faites fondre {le fat+syrup} avec {le icing} et le reste {du ginger}. Versez sur le fond chaud, coupez en barres et laissez figer {time2}."
-  tips: "Préparez le glaçage pendant que le fond cuit : ils n'adhèrent que s'ils sont chauds tous les deux."
+  base: "Battez {le butter} avec {le sugar}. Incorporez {le flour+powder} avec un quart {du ginger}. Tassez la pâte dans un moule de {pan 20x30} tapissé de papier cuisson et faites-la dorer {time2} au four."
+  top: "Pour le glaçage, faites fondre {le fat+syrup} avec {le icing} et le reste {du ginger}. Versez-le sur la pâte encore chaude, découpez des barres et laissez figer {time2}."
+  tips: "Préparez le glaçage pendant la cuisson de la pâte : il n'y adhère bien que si tous deux sont chauds."
 de:
   title: Neuseeländische Ingwerschnitten
   base: "{Den butter} für den Teig mit {dem sugar} hellcremig schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."

@@ -29,9 +29,9 @@ pt-PT:
   foam: "Fora do lume, misture rapidamente {o soda}, com cuidado, pois a calda sobe e está muito quente. Deite-a no tabuleiro, sem a espalhar, deixe-a endurecer durante {time} e parta-a em pedaços."
 fr:
   title: Hokey pokey
-  boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis faites bouillir jusqu'à {temp} : une goutte doit devenir cassante dans l'eau froide."
-  foam: "Hors du feu, incorporez vite {le soda} : attention, la masse gonfle et elle est brûlante. Versez sans étaler, laissez durcir {time} et cassez en morceaux."
-  tips: "Gardez-le en boîte hermétique, sinon il colle."
+  boil: "Tapissez une plaque de papier cuisson. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis faites bouillir le sirop jusqu'à ce qu'il atteigne {temp} : une goutte plongée dans l'eau froide doit devenir cassante."
+  foam: "Hors du feu, incorporez rapidement {le soda} : attention, le sirop brûlant gonfle beaucoup. Versez-le sur la plaque sans l'étaler, laissez-le durcir {time}, puis cassez-le en morceaux."
+  tips: "Conservez le hokey pokey dans une boîte hermétique, sinon il devient collant."
 de:
   title: Hokey Pokey
   boil: "Ein Blech mit Backpapier auslegen. {Den sugar+syrup} in einem hohen Topf sanft schmelzen und auf {temp} erhitzen, bis ein Tropfen in kaltem Wasser hart und spröde wird."

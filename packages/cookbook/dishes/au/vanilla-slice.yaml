@@ -52,8 +52,8 @@ de:
   title: Australische Vanilleschnitten
   bake: "Aus {dem pastry} zwei Platten für eine Form ({pan 22x22}) schneiden. Einstechen und zwischen zwei Blechen {time} goldbraun backen."
   thicken: "{Den yolk+sugar+starch} mit {dem cream} glatt rühren, {den milk+vanilla} zugeben. Bei mittlerer Hitze {time} rühren, bis die Masse sehr dick ist und blubbert."
-  set: "Eine Platte in die ausgelegte Form legen, die heiße Masse aufstreichen, die zweite Platte auflegen und andrücken. Abkühlen lassen und {time} kalt stellen."
-  glaze: "{Den icing} mit [dem Mark {vom passion}//wenig Wasser] anrühren und aufstreichen. Fest werden lassen und mit dem Sägemesser schneiden."
+  set: "Eine Platte in die mit Backpapier ausgelegte Form legen, die heiße Masse aufstreichen, die zweite Platte auflegen und andrücken. Abkühlen lassen und {time} kalt stellen."
+  glaze: "{Den icing} mit [dem ausgelöffelten Fruchtfleisch {vom passion}//wenig Wasser] zu einem Guss verrühren und auf die obere Platte streichen. Fest werden lassen und mit einem Sägemesser in Stücke schneiden."
   tips: "Die obere Platte vor dem Auflegen in Portionen teilen, dann quillt beim Schneiden nichts heraus."
 it:
   title: Millefoglie australiana alla vaniglia

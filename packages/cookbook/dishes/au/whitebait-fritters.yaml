@@ -31,7 +31,7 @@ pt-PT:
 fr:
   title: Galettes de blanchaille néo-zélandaises
   mix: "Battez {le egg+flour+salt} et incorporez {le whitebait}."
-  fry: "Poêlez par grosses cuillerées dans {le butter} à feu moyen, {time} par face, jusqu'à ce que les galettes soient prises et que le poisson soit opaque."
+  fry: "Faites chauffer {le butter} dans une poêle à feu moyen et déposez-y de grosses cuillerées de préparation. Faites cuire les galettes {time} de chaque côté, jusqu'à ce qu'elles soient prises et que le poisson soit opaque."
   tips: "Choisissez des poissons minuscules et translucides."
 de:
   title: Neuseeländische Whitebait-Puffer

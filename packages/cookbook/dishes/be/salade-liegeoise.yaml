@@ -34,10 +34,10 @@ pt-PT:
   boil: "Coza {o potato+bean} em água com sal durante {time}, até os legumes ficarem tenros, e escorra-os."
 fr:
   title: "Salade liégeoise"
-  boil: "Cuisez {le potato+bean} {time} à l'eau bouillante salée, jusqu'à ce que tout soit tendre, puis égouttez."
-  fry: "Faites rissoler {le lardons} dans {le oil}, ajoutez {le onion} et laissez fondre. Versez sur les légumes."
+  boil: "Faites cuire {le potato+bean} {time} à l'eau bouillante salée, jusqu'à ce que les légumes soient tendres, puis égouttez-les."
+  fry: "Faites rissoler {le lardons} dans {le oil}, ajoutez {le onion} et {onion=laissez-le} fondre. Versez le tout sur les légumes."
   toss: "Déglacez la poêle avec {le vinegar}, arrosez-en la salade et assaisonnez {de pepper}. Servez tiède."
-  tips: "Assaisonnez à chaud, pour que tout s'imprègne."
+  tips: "Assaisonnez les légumes encore chauds, pour qu'ils s'imprègnent bien de la sauce."
 de:
   title: "Lütticher Salat"
   boil: "{Den potato+bean} in Salzwasser {time} weich kochen und abgießen."

@@ -34,9 +34,9 @@ pt-PT:
   tips: "Se a liquidificadora encravar, junte água às colheradas, na menor quantidade possível."
 fr:
   title: Bol d'açaï
-  blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à obtenir une texture de sorbet."
-  top: "Répartissez dans des bols froids. Garnissez du reste {du banana} en rondelles[, ajoutez {le granola+strawberry}] et servez aussitôt."
-  tips: "Si les lames bloquent, ajoutez de l'eau à la cuillère, le moins possible."
+  blend: "Cassez {le acai} en morceaux et mixez-les encore surgelés avec {le honey} et la moitié {du banana}, jusqu'à obtenir une texture de sorbet."
+  top: "Répartissez la préparation dans des bols froids. Garnissez du reste {du banana} en rondelles[, ajoutez {le granola+strawberry}] et servez aussitôt."
+  tips: "Si les lames du mixeur se bloquent, ajoutez le moins d'eau possible, cuillerée par cuillerée."
 de:
   title: Açaí-Bowl
   blend: "{Den acai} in Stücke brechen und noch gefroren mit {dem honey} und der Hälfte {vom banana} mixen, bis die Masse so dick wie Sorbet ist."

@@ -36,8 +36,8 @@ pt-PT:
 fr:
   title: Riz à la grecque brésilien
   fry: "Faites fondre {le onion} {time} dans la moitié {du butter}, puis ajoutez {le rice+carrot} en remuant."
-  simmer: "Ajoutez {le water+salt}, couvrez et cuisez {time} à feu doux, jusqu'à absorption. Laissez reposer {time2}."
-  saute: "Faites sauter {le pepper+pea+raisin} {time} dans le reste {du butter} et mélangez {au rice} à la fourchette."
+  simmer: "Ajoutez {le water+salt}, couvrez et faites cuire {time} à feu doux, jusqu'à ce que le liquide soit absorbé. Laissez reposer {time2}."
+  saute: "Faites sauter {le pepper+pea+raisin} {time} dans le reste {du butter}, puis incorporez cette garniture {au rice} à la fourchette."
 de:
   title: Arroz à grega
   fry: "Die Hälfte {vom butter} zerlassen und {den onion} darin {time} dünsten. {Den rice+carrot} einrühren."

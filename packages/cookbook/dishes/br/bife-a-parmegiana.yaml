@@ -29,9 +29,9 @@ es:
   title: Bife a la parmegiana
   aka: [filete a la parmesana brasileño]
   sauce: "Sofríe {el garlic} en una cucharada {del oil}, añade {el sauce} y una pizca {del salt} y cuece {time}."
-  coat: "Aplana {el meat} hasta {meat=dejarlo} de {1 cm} de grosor y {meat=sazónalo} con el resto {del salt}. Pasa cada filete por {el flour}, {el egg} y {el crumbs}."
-  fry: "Fríe los filetes por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta que estén dorados y hechos por dentro. Escúrrelos."
-  bake: "Colócalos en una fuente de horno sobre un poco de salsa. Cúbrelos con el resto de la salsa, reparte por encima {el cheese+oregano} y hornea {time}, hasta que el queso burbujee."
+  coat: "Aplana {el meat} hasta {meat=dejarlo} de {1 cm} de grosor y {meat=sazónalo} con el resto {del salt}. {meat=Pásalo} por {el flour}, {el egg} y {el crumbs}."
+  fry: "Fríe {el meat} por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta que {meat=esté dorado} y {meat=hecho} por dentro. {meat=Escúrrelo}."
+  bake: "{meat=Colócalo} en una fuente de horno sobre un poco de salsa. {meat=Cúbrelo} con el resto de la salsa, reparte por encima {el cheese+oregano} y hornea {time}, hasta que el queso burbujee."
   serve: "Con {rice} y {fries}."
 pt:
   title: Bife à parmegiana

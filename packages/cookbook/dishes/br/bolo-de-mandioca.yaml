@@ -32,9 +32,9 @@ pt-PT:
   bake: "Leve ao forno numa forma untada de {pan 20x30} durante {time}, até o bolo ficar bem dourado e firme no centro."
 fr:
   title: "Gâteau de manioc brésilien"
-  mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt} et ajoutez {le cassava+coconut}."
-  bake: "Enfournez {time} dans un moule graissé de {pan 20x30}, jusqu'à ce que le gâteau soit bien doré et pris au centre."
-  tips: "Il reste moelleux et se coupe mieux froid."
+  mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt}, puis ajoutez {le cassava+coconut}."
+  bake: "Versez la pâte dans un moule graissé de {pan 20x30} et enfournez pour {time}, jusqu'à ce que le gâteau soit bien doré et pris au centre."
+  tips: "Ce gâteau reste très moelleux et se découpe mieux une fois refroidi."
 de:
   title: "Brasilianischer Maniokkuchen"
   mix: "{Den cassava} in einem Tuch ausdrücken. {Den egg+sugar+butter+milk+salt} verquirlen und {den cassava+coconut} einrühren."

@@ -43,13 +43,13 @@ fr:
   boil: "Faites mijoter {le corn+stick+clove} {time} dans {le water}, à demi couvert, jusqu'à ce que les grains soient tendres. Rajoutez de l'eau au besoin."
   simmer: "Ajoutez {le milk+coconut+sugar} et laissez épaissir {time} à découvert, en remuant souvent."
   finish: "Ôtez les épices et servez tiède ou froid[, avec {le peanut}]."
-  tips: "Pour plus d'onctuosité, sucrez plutôt avec {du condensed-milk}."
+  tips: "Pour plus d'onctuosité, remplacez {le sugar} par {du condensed-milk}."
 de:
   title: Canjica
   aka: [brasilianischer süßer Maisbrei]
   boil: "{Den corn+stick+clove} {im water} halb zugedeckt {time} köcheln lassen, bis die Körner weich sind. Bei Bedarf Wasser nachgießen."
   simmer: "{Den milk+coconut+sugar} zugeben und offen {time} unter häufigem Rühren cremig kochen."
-  finish: "Die Gewürze entfernen und die Canjica warm oder kalt servieren.[ Mit {dem peanut} bestreuen.]"
+  finish: "Die Gewürze entfernen und die Canjica[ mit {dem peanut} bestreut] warm oder kalt servieren."
   tips: "Noch cremiger wird die Canjica, wenn man sie mit {condensed-milk} süßt."
 it:
   title: Canjica

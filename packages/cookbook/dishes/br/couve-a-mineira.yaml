@@ -20,7 +20,7 @@ es:
   title: Couve à mineira
   aka: [col salteada a la brasileña]
   shred: "Quita los tallos gruesos {del greens}. Apila las hojas, enróllalas apretadas y córtalas en tiras finísimas."
-  fry: "Dora apenas {el garlic} en {el oil} {time}, en una sartén amplia."
+  fry: "En una sartén amplia, dora ligeramente {el garlic} en {el oil} durante {time}."
   toss: "Añade {el greens} y saltea {time} a fuego fuerte, hasta que las hojas se ablanden y estén de un verde vivo. Agrega {el salt} fuera del fuego."
   tips: "Seca bien las hojas para que se salteen y no se cuezan."
 pt:

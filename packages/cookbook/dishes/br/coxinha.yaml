@@ -63,12 +63,12 @@ pt-PT:
 fr:
   title: Coxinhas au poulet
   aka: [croquettes de poulet brésiliennes]
-  poach: "Pochez {le chicken} {time} dans {le stock}, à couvert, jusqu'à cuisson à cœur. Effilochez et gardez le liquide."
-  filling: "Faites fondre {le onion} dans la moitié {du butter}. Ajoutez la viande, {le salt+cheese+parsley} ainsi qu'un peu de liquide, puis laissez refroidir."
-  dough: "Faites bouillir le liquide de cuisson restant avec le reste {du butter}. Versez {le flour} d'un coup et desséchez {time} à feu doux. Laissez tiédir {time2} et pétrissez."
-  shape: "Aplatissez de grosses noix de pâte, garnissez-les et refermez en forme de goutte. Passez-les dans {le egg}, puis dans {le crumbs}."
-  fry: "Faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient bien dorées, et égouttez."
-  tips: "Soudez la moindre fissure, sinon elles éclatent."
+  poach: "Pochez {le chicken} {time} dans {le stock}, à couvert, jusqu'à ce {chicken=qu'il soit cuit} à cœur. Effilochez la viande et réservez le bouillon."
+  filling: "Faites fondre {le onion} dans la moitié {du butter}. Ajoutez la viande, {le salt+cheese+parsley}, ainsi qu'un peu de bouillon, puis laissez refroidir cette farce."
+  dough: "Portez le bouillon restant à ébullition avec le reste {du butter}. Versez {le flour} d'un coup et desséchez la pâte {time} à feu doux, en remuant. Laissez-la tiédir {time2}, puis pétrissez-la."
+  shape: "Aplatissez de grosses noix de pâte, garnissez-les de farce et refermez-les en forme de goutte. Passez-les dans {le egg}, puis dans {le crumbs}."
+  fry: "Faites frire les coxinhas {time}, par petites quantités, jusqu'à ce qu'elles soient bien dorées, puis égouttez-les."
+  tips: "Refermez la moindre fissure de la pâte, sinon les coxinhas éclateront dans la friture."
 de:
   title: Coxinhas
   aka: [brasilianische Hähnchenkroketten]

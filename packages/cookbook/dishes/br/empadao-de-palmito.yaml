@@ -48,10 +48,10 @@ pt-PT:
 fr:
   title: Empadão de palmito
   aka: [tourte aux cœurs de palmier]
-  dough: "Sablez {le butter} avec {le flour} et les deux tiers {du salt}. Battez {le egg}, gardez-en une cuillerée pour dorer et liez la pâte avec le reste, sans pétrir. Réfrigérez {time2}."
-  fry: "Faites fondre {le onion+tomato} dans {le oil} et ajoutez {le filling+olive}. Délayez {le starch} dans {le milk}, versez sur la garniture et laissez épaissir. Ajoutez le reste {du salt} et laissez refroidir."
-  line: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte et garnissez. Étalez le reste entre deux feuilles de film alimentaire, couvrez, soudez et dorez."
-  bake: "Enfournez {time}, jusqu'à belle coloration. Attendez {time2} avant de démouler."
+  dough: "Sablez {le butter} avec {le flour} et les deux tiers {du salt}. Battez {le egg}, gardez-en une cuillerée pour la dorure et liez la pâte avec le reste, sans la pétrir. Réfrigérez-la {time2}."
+  fry: "Faites fondre {le onion+tomato} dans {le oil}, puis ajoutez {le filling+olive}. Délayez {le starch} dans {le milk}, versez ce mélange sur la garniture et laissez épaissir. Ajoutez le reste {du salt} et laissez refroidir."
+  line: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte et versez-y la garniture. Étalez le reste de la pâte entre deux feuilles de film alimentaire et couvrez-en la tourte. Soudez les bords et badigeonnez le dessus de dorure."
+  bake: "Enfournez pour {time}, jusqu'à ce que la tourte soit bien dorée. Attendez {time2} avant de la démouler."
   tips: "La pâte est friable : réparez les fissures du bout des doigts."
 de:
   title: Empadão de palmito

@@ -46,10 +46,10 @@ pt-PT:
 fr:
   title: Feijão tropeiro
   aka: [haricots des muletiers]
-  meats: "Faites rissoler {le bacon+sausage} {time} dans {le oil}, dans une grande sauteuse."
-  soften: "Faites-y dorer {le onion+garlic}. Poussez le tout sur le côté, cassez {le egg} et brouillez en gros morceaux bien pris."
-  beans: "Ajoutez {le beans+greens} et chauffez {time}, sans écraser les grains."
-  finish: "Versez {le flour} en pluie et mélangez {time} à feu doux : le tout doit rester moelleux. Rectifiez l'assaisonnement en {salt}."
+  meats: "Dans une grande sauteuse, faites rissoler {le bacon+sausage} {time} dans {le oil}."
+  soften: "Ajoutez {le onion+garlic} et laissez dorer. Poussez le tout sur le côté, cassez {le egg} dans la sauteuse et {egg=brouillez-le} pour obtenir de gros morceaux bien cuits."
+  beans: "Ajoutez {le beans+greens}, puis faites chauffer {time} en remuant délicatement pour ne rien écraser."
+  finish: "Versez {le flour} en pluie et mélangez {time} à feu doux : le tout doit rester moelleux. Goûtez et ajoutez {du salt} si nécessaire."
   serve: "Avec {du rice} et {du pork-crackling}."
 de:
   title: Feijão tropeiro
@@ -89,7 +89,7 @@ variants:
       title: "Feijão tropeiro vegan"
     fr:
       title: Feijão tropeiro végan
-      meats: "Faites rissoler {le sausage} {time} dans {le oil}, dans une grande sauteuse."
+      meats: "Dans une grande sauteuse, faites rissoler {le sausage} {time} dans {le oil}."
       soften: "Ajoutez {le onion+garlic} et laissez dorer {time}."
     de:
       title: Veganer Feijão tropeiro

@@ -42,7 +42,7 @@ fr:
   title: Fricassée de poulet brésilienne
   blend: "Mixez les deux tiers {du corn} avec {le cream+spread+salt}."
   fry: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le chicken}, le reste {du corn} et la sauce, et laissez épaissir {time2} à feu moyen en remuant."
-  bake: "Versez dans un plat[, couvrez {de cheese}] et enfournez {time}, jusqu'à ce que la sauce bouillonne.[ Ajoutez {le sticks} au moment de servir.]"
+  bake: "Versez la préparation dans un plat[, couvrez-la {de cheese}] et enfournez pour {time}, jusqu'à ce que la sauce bouillonne.[ Ajoutez {le sticks} au moment de servir.]"
   serve: "Avec {du rice}."
 de:
   title: "Brasilianisches Frikassee mit {corn}"

@@ -45,8 +45,8 @@ pt-PT:
 fr:
   title: Galinhada
   aka: [riz au poulet brésilien]
-  brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} dans {le oil} à feu assez vif."
-  braise: "Faites revenir {le onion+garlic+turmeric+tomato} {time}. Versez un quart {du water}, grattez les sucs, couvrez et laissez mijoter {time2}."
+  brown: "Assaisonnez {le chicken} avec {le salt}. Dans une cocotte, {chicken=faites-le} bien dorer {time} dans {le oil}, à feu assez vif."
+  braise: "Ajoutez {le onion+garlic+turmeric+tomato}, puis faites revenir {time}. Versez un quart {du water}, grattez les sucs, couvrez et laissez mijoter {time2}."
   rice: "Ajoutez {le rice+corn} ainsi que le reste {du water}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient tendres et la viande cuite à cœur. Laissez reposer {time2}.[ Parsemez {de parsley}.]"
   tips: "Tout le goût vient des sucs bien bruns au fond de la cocotte."
 de:

@@ -37,10 +37,10 @@ pt-PT:
   syrup: "Derreta o resto {do sugar} até obter um caramelo dourado. Junte {o water+prune} com cuidado, porque pode salpicar, e deixe ferver até formar uma calda leve."
 fr:
   title: "Blanc-manger coco brésilien"
-  cook: "Fouettez à froid {le milk+coconut+starch} avec une bonne moitié {du sugar}. Faites épaissir à feu moyen, laissez bouillir quelques minutes et versez dans un moule à savarin mouillé."
+  cook: "Fouettez à froid {le milk+coconut+starch} avec une bonne moitié {du sugar}. Faites épaissir le mélange à feu moyen, laissez-le bouillir quelques minutes et versez-le dans un moule à savarin mouillé."
   syrup: "Faites blondir le reste {du sugar}. Ajoutez {le water+prune} en prenant garde aux projections, et faites réduire en sirop léger."
-  turn: "Démoulez et nappez de sirop froid."
-  tips: "N'écourtez pas l'ébullition, sinon il ne prend pas."
+  turn: "Démoulez le blanc-manger et nappez-le de sirop froid."
+  tips: "N'écourtez pas l'ébullition, sinon le blanc-manger ne prendra pas."
 de:
   title: "Brasilianischer Kokospudding"
   cook: "{Den milk+coconut+starch} kalt mit gut der Hälfte {vom sugar} verrühren. Unter Rühren einige Minuten dick kochen und in eine nasse Kranzform gießen."

@@ -26,7 +26,7 @@ en:
 es:
   title: Panqueques de carne brasileños
   aka: [panquecas de carne]
-  batter: "Tritura {el milk+egg+flour} con un tercio {del oil+salt}."
+  batter: "Bate {el milk+egg+flour} con un tercio {del oil} y un tercio {del salt}, hasta obtener una masa lisa y sin grumos."
   filling: "Dora {el meat} en una cucharada {del oil}. Añade {el onion+garlic}, el resto {del salt} y un cuarto {del sauce}, y cuece hasta que el relleno esté espeso y bien hecho."
   fry: "Engrasa una sartén de {20 cm} y extiende en ella un cucharón pequeño de masa. Cocina el panqueque a fuego medio, un minuto por cada lado, y repite la operación hasta terminar la masa."
   bake: "Rellena los panqueques, enróllalos y colócalos en una fuente de horno. Cúbrelos con el resto {del sauce}[ y {el cheese}] y hornea {time}."

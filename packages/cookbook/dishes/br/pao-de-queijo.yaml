@@ -40,10 +40,10 @@ pt-PT:
 fr:
   title: Pão de queijo
   aka: [petits pains au fromage brésiliens, pain au fromage brésilien]
-  scald: "Portez à ébullition {le milk+oil+salt}, versez sur {le starch} et remuez pour former des grumeaux humides. Laissez tiédir {time2}."
-  knead: "Battez {le egg} et incorporez peu à peu en pétrissant, juste assez pour obtenir une pâte souple et un peu collante. Ajoutez {le cheese}."
+  scald: "Portez {le milk+oil+salt} à ébullition, versez ce mélange sur {le starch} et remuez pour former des grumeaux humides. Laissez tiédir {time2}."
+  knead: "Battez {le egg} et {egg=incorporez-le} peu à peu en pétrissant ; n'en mettez que ce qu'il faut pour obtenir une pâte souple et un peu collante. Ajoutez {le cheese}."
   bake: "Les mains huilées, roulez des boules de {4 cm} et espacez-les sur une plaque. Enfournez {time}, jusqu'à ce qu'elles soient gonflées et légèrement dorées."
-  tips: "Congelez les boules crues et enfournez-les telles quelles, quelques minutes de plus."
+  tips: "Vous pouvez congeler les boules crues et les enfourner sans décongélation, en prolongeant la cuisson de quelques minutes."
 de:
   title: Pão de queijo
   aka: [brasilianische Käsebällchen, brasilianische Käsebrötchen]

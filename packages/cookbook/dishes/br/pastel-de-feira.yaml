@@ -43,8 +43,8 @@ fr:
   title: Pastel de feira
   aka: [chaussons frits brésiliens]
   dough: "Pétrissez {le flour+salt+fat+spirit+water} {time}, jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
-  shape: "Abaissez la pâte à {1 mm} et coupez des carrés de {15 cm}. Posez {le cheese+oregano} sur une moitié, mouillez les bords, pliez et soudez à la fourchette."
-  fry: "Faites frire les chaussons un à un {time}, en les arrosant d'huile, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez-les debout."
+  shape: "Abaissez la pâte sur {1 mm} d'épaisseur et découpez des carrés de {15 cm}. Déposez {le cheese+oregano} sur une moitié de chaque carré, mouillez les bords, puis repliez la pâte et soudez-la à la fourchette."
+  fry: "Faites frire les chaussons un par un pendant {time}, en les arrosant d'huile, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez-les à la verticale."
   tips: "Toute garniture convient, pourvu qu'elle soit cuite, sèche et froide."
 de:
   title: Pastel de feira

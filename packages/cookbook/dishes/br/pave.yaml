@@ -39,9 +39,9 @@ pt-PT:
 fr:
   title: Pavê brésilien
   thicken: "Délayez {le starch} dans les deux tiers {du milk}, ajoutez {le condensed+yolk} et faites épaissir {time} à feu moyen en remuant. Laissez tiédir {time2}."
-  layer: "Trempez rapidement {le biscuit} dans le reste {du milk} et alternez les couches avec la crème cuite dans un plat de {pan 20x20}, en finissant par celle-ci."
-  top: "Chauffez {le cream}, versez sur {le chocolate} et lissez. Étalez sur le dessus."
-  tips: "Il se coupe mieux après une nuit au frais."
+  layer: "Trempez rapidement {le biscuit} dans le reste {du milk}. Dans un plat de {pan 20x20}, alternez les couches {de biscuit} et de crème pâtissière, en terminant par la crème."
+  top: "Faites chauffer {le cream}, {cream=versez-le} sur {le chocolate} et remuez pour obtenir une ganache lisse. Étalez-la sur le pavê."
+  tips: "Le pavê se découpe mieux après une nuit au frais."
 de:
   title: Pavê
   aka: [brasilianisches Schichtdessert]

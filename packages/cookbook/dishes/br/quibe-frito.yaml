@@ -26,7 +26,7 @@ es:
   aka: [quipe, kepe]
   swell: "Deja {el bulgur} en remojo en {el water} durante {time} y {bulgur=exprímelo} con un paño."
   shape: "{bulgur=Amásalo} con {el meat+onion+garlic+mint+allspice+salt} hasta obtener una masa ligada. Con las manos mojadas, forma óvalos pequeños y compactos, acabados en punta."
-  fry: "Fríelos por tandas durante {time}, hasta que estén bien dorados y cocidos, sin partes rosadas. Escúrrelos sobre una rejilla."
+  fry: "Fríe los kibbeh por tandas durante {time}, hasta que estén bien dorados y cocidos, sin partes rosadas. Escúrrelos sobre una rejilla."
   tips: "Alisa cualquier grieta para que los kibbeh no se abran al freírlos."
 pt:
   title: "Quibe frito"

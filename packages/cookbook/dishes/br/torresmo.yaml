@@ -28,9 +28,9 @@ pt:
 pt-PT: { title: Torresmos estaladiços, render: "Tempere {o pork} com {o salt}, sem tirar a pele. {pork=Cozinhe-o} com {o fat} numa panela funda durante {time} em lume brando, mexendo de vez em quando, até a carne ficar cozinhada por dentro e começar a dourar.", crisp: "Aqueça a gordura a {temp} e frite os torresmos aos poucos durante {time}, até a pele inchar e formar bolhas. A gordura salpica muito: use uma rede antissalpicos e mantenha alguma distância. Escorra-os." }
 fr:
   title: Torresmo (grattons brésiliens)
-  render: "Frottez {le pork} avec {le salt}, sans retirer la couenne. Faites cuire {time} à feu assez doux dans une marmite avec {le fat}, en remuant parfois, jusqu'à ce que la viande soit blonde et cuite à cœur."
-  cool: "Sortez les morceaux et laissez-les refroidir et sécher {time}."
-  crisp: "Chauffez la graisse à {temp} et faites frire les morceaux {time} par petites quantités, jusqu'à ce que la peau souffle. Protégez-vous des projections avec une grille. Égouttez."
+  render: "Frottez {le pork} avec {le salt}, sans retirer la couenne. Dans une marmite, faites cuire la viande {time} à feu assez doux avec {le fat}, en remuant de temps en temps, jusqu'à ce qu'elle soit légèrement dorée et cuite à cœur."
+  cool: "Sortez les morceaux de viande et laissez-les refroidir et sécher {time}."
+  crisp: "Faites chauffer la graisse à {temp} et faites-y frire les morceaux de viande {time}, par petites quantités, jusqu'à ce que la couenne soit soufflée. Protégez-vous des éclaboussures avec une grille anti-projections. Égouttez les grattons."
 de:
   title: Brasilianischer Torresmo
   render: "{Den pork} samt Haut mit {dem salt} einreiben. Mit {dem fat} in einem hohen Topf bei mäßiger Hitze {time} auslassen und ab und zu rühren, bis die Stücke goldgelb und durchgegart sind."

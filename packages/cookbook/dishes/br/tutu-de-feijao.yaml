@@ -43,8 +43,8 @@ fr:
   aka: [purée de haricots brésilienne]
   blend: "Mixez {le beans} avec {le water} en une purée presque lisse."
   fry: "Faites dorer {le bacon+onion+garlic} {time} dans {le oil} à feu moyen. Ajoutez la purée et portez à frémissement."
-  thicken: "Versez {le flour} en pluie sans cesser de remuer et laissez épaissir {time} à feu doux. Rectifiez l'assaisonnement en {salt}.[ Parsemez {de parsley}.]"
-  tips: "Gardez-le un peu coulant, il se raffermit dans l'assiette."
+  thicken: "Versez {le flour} en pluie sans cesser de remuer et laissez épaissir {time} à feu doux. Goûtez et ajoutez {du salt} si nécessaire.[ Parsemez {de parsley}.]"
+  tips: "Arrêtez la cuisson quand la purée est encore un peu coulante : elle épaissit dans l'assiette."
   serve: "Avec {du rice} et {du collard-greens} en lanières."
 de:
   title: Tutu de feijão

@@ -37,10 +37,10 @@ pt-PT:
   layer: "Com a ponta dos dedos, misture {o butter} com {o oats+flour+sugar+soda}, até obter uma massa areada. Calque pouco mais de metade dessa massa numa forma forrada de {pan 20x20}, cubra-a com a pasta de {date} e espalhe o resto da massa por cima."
 fr:
   title: Carrés aux dattes
-  stew: "Faites compoter {le date+water+lemon} {time}, en écrasant pour obtenir une purée épaisse."
-  layer: "Sablez {le butter} avec {le oats+flour+sugar+soda}. Tassez-en une bonne moitié dans un moule chemisé de {pan 20x20}, étalez la purée et émiettez le reste dessus."
-  bake: "Faites dorer {time} au four. Laissez refroidir {time2} et coupez en carrés."
-  tips: "Bien froids, ils se coupent plus nettement."
+  stew: "Faites compoter {le date} {time} avec {le water+lemon}, en écrasant les fruits pour obtenir une purée épaisse."
+  layer: "Sablez {le butter} avec {le oats+flour+sugar+soda}. Tassez une bonne moitié de cette pâte dans un moule de {pan 20x20} tapissé de papier cuisson, étalez la purée dessus et couvrez-la du reste de pâte émiettée."
+  bake: "Faites dorer le gâteau {time} au four. Laissez-le refroidir {time2} et coupez-le en carrés."
+  tips: "Les carrés se découpent plus nettement quand le gâteau est bien froid."
 de:
   title: Kanadische Dattelschnitten
   stew: "{Den date+water+lemon} {time} köcheln lassen und zu einem dicken Mus zerdrücken."

@@ -32,8 +32,8 @@ pt-PT:
 fr:
   title: Saumon laqué à l'érable
   aka: [saumon à l'érable]
-  glaze: "Faites réduire {le syrup+soy+mustard+garlic} {time} à feu doux. Posez {le salmon} sur une plaque chemisée, relevez {de pepper} et badigeonnez de la moitié de la laque."
-  bake: "Enfournez {time}, jusqu'à ce que la chair s'effeuille, et nappez du reste."
+  glaze: "Faites réduire {le syrup+soy+mustard+garlic} {time} à feu doux. Posez {le salmon} sur une plaque tapissée de papier cuisson, {salmon=assaisonnez-le} {de pepper} et {salmon=badigeonnez-le} de la moitié de cette laque."
+  bake: "Enfournez pour {time}, jusqu'à ce que la chair se détache à la fourchette, puis nappez {le salmon} du reste de laque."
   tips: "Épongez bien le poisson pour que la laque adhère."
 de:
   title: Lachs mit Ahornglasur

@@ -65,7 +65,7 @@ it:
 variants:
   vegan:
     items: { meat: "cooked-lentil 650 g, core, drained" }
-    en: { title: Lentil pâté chinois }
+    en: { title: Lentil pâté chinois, brown: "Fry {the onion+meat} in a third of {the butter} over a medium heat for {time}, until {the onion} {onion=is/are} soft. Season with {pepper} and half of {the salt} and press into a {pan 20x30} dish." }
     es: { title: Pâté chinois de lentejas }
     pt: { title: Pâté chinois de lentilha }
     pt-PT:

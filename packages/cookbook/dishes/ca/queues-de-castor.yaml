@@ -33,8 +33,8 @@ pt:
   serve: "Com gotas de {lemon.sg}."
 fr:
   title: Queues de castor
-  knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec un quart {du sugar}, jusqu'à obtenir une pâte lisse."
-  fry: "Étirez des pâtons en ovales minces de {18 cm} et dorez-les un à un, {time} par face. Égouttez-les et passez-les encore chauds dans un mélange {de cinnamon} et du reste {du sugar}."
+  knead: "Mélangez {le flour+yeast+milk+butter+salt} avec un quart {du sugar}, puis pétrissez {time}, jusqu'à obtenir une pâte lisse."
+  fry: "Divisez la pâte en pâtons, étirez-les en minces ovales de {18 cm} et faites-les frire un à un, {time} de chaque côté. Égouttez-les et passez-les encore chauds dans le reste {du sugar} mélangé avec {le cinnamon}."
   tips: "Maintenez les queues de castor immergées avec une pince pour qu'elles restent plates et dorent uniformément."
   serve: "Avec un filet de {lemon.sg}."
 de:

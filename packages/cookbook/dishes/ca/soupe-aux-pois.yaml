@@ -43,8 +43,8 @@ fr:
   title: "Soupe aux pois"
   soften: "Faites suer {le pork+onion+carrot+celery} {time} dans {le butter}, à feu moyen."
   simmer: "Ajoutez {le peas+savory+bay+water}. Faites bouillir {time}, écumez et laissez mijoter {time2} à demi couvert, en remuant parfois, jusqu'à ce que tout se défasse."
-  finish: "[Retirez {le bay}. ]Remuez vivement pour lier et assaisonnez {de salt+pepper}."
-  tips: "Elle fige en refroidissant : réchauffez-la avec un peu d'eau."
+  finish: "[Retirez {le bay}. ]Remuez vivement pour lier la soupe et assaisonnez-la {de salt+pepper}."
+  tips: "La soupe fige en refroidissant : réchauffez-la avec un peu d'eau."
 de:
   title: Erbsensuppe aus Québec
   soften: "{Den pork+onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."

@@ -38,10 +38,10 @@ pt-PT:
   tips: "Se o doce cristalizar ou não endurecer, derreta-o com um pouco de {cream} e ferva-o de novo."
 fr:
   title: Sucre à la crème
-  boil: "Chauffez {le brown+sugar+cream} dans une casserole haute, en remuant pour dissoudre les cristaux. Faites bouillir sans remuer jusqu'à {temp} : une goutte forme une boule molle dans l'eau froide."
+  boil: "Faites chauffer {le brown+sugar+cream} dans une casserole haute, en remuant pour dissoudre les cristaux. Faites bouillir le mélange sans remuer jusqu'à ce qu'il atteigne {temp} : une goutte plongée dans l'eau froide doit former une boule molle."
   cool: "Ajoutez {le butter+vanilla} et laissez tiédir {time} sans y toucher."
-  beat: "Battez jusqu'à ce que le mélange épaississe et perde son lustre. Étalez aussitôt dans un moule chemisé de {pan 10x20}, laissez figer {time2} et coupez en carrés."
-  tips: "S'il est granuleux ou ne fige pas, refondez-le avec un trait {de cream} et faites-le bouillir de nouveau."
+  beat: "Battez le mélange jusqu'à ce qu'il épaississe et devienne mat. Étalez-le aussitôt dans un moule de {pan 10x20} tapissé de papier cuisson, laissez-le figer {time2} et coupez-le en carrés."
+  tips: "Si la préparation est granuleuse ou ne fige pas, faites-la refondre avec un trait {de cream} et portez-la de nouveau à ébullition."
 de:
   title: Sucre à la crème aus Québec
   boil: "{Den brown+sugar} mit {dem cream} in einem hohen Topf unter Rühren erwärmen, bis sich die Kristalle aufgelöst haben. Ohne Rühren auf {temp} erhitzen, bis ein Tropfen der Masse in kaltem Wasser eine weiche Kugel bildet."

@@ -46,7 +46,7 @@ de:
   title: "Birchermüesli"
   aka: [Bircher Müsli]
   steep: "{Den oats} mit {dem milk} verrühren und {time} quellen lassen (oder über Nacht in den Kühlschrank stellen)."
-  grate: "{Den yogurt+lemon+honey} einrühren. {Den apple} samt Schale grob dazuraffeln und sofort untermischen, damit nichts braun wird."
+  grate: "{Den yogurt+lemon+honey} einrühren. {Den apple} samt Schale grob raspeln und sofort untermischen, damit nichts braun wird."
   finish: "Auf Schalen verteilen[ und mit {dem nuts+berries} bestreuen]."
   tips: "Das Müesli dickt beim Stehen nach. Bei Bedarf noch etwas {milk} einrühren."
 it:

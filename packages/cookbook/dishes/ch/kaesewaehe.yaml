@@ -35,12 +35,12 @@ pt-PT:
   line: "Forre uma forma de {pan 28} com {o pastry}, pique o fundo e espalhe {o cheese}."
   bake: "Leve ao forno, na prateleira de baixo, durante {time}, até crescer e dourar bem."
 fr:
-  title: "Gâteau au fromage suisse"
+  title: "Tarte suisse au fromage"
   aka: [ramequins au fromage]
-  line: "Foncez un moule de {pan 28} avec {le pastry}, piquez le fond et répartissez {le cheese}."
-  mix: "Fouettez {le flour+milk+cream+egg+nutmeg} et versez dessus."
-  bake: "Enfournez {time} en bas du four, jusqu'à ce que le dessus soit gonflé et bien doré."
-  tips: "Mélangez un fromage corsé et un doux."
+  line: "Foncez un moule de {pan 28} avec {le pastry}, piquez le fond et répartissez-y {le cheese}."
+  mix: "Fouettez {le flour+milk+cream+egg+nutmeg}, puis versez cet appareil sur {le cheese}."
+  bake: "Faites cuire la tarte {time} dans le bas du four, jusqu'à ce que le dessus soit gonflé et bien doré."
+  tips: "Pour plus de goût, associez un fromage corsé et un fromage doux."
 fr-CA: { title: "Tarte suisse au fromage" }
 de:
   title: "Käsewähe"

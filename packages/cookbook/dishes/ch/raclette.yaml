@@ -22,7 +22,7 @@ en:
 es:
   title: "Raclette"
   aka: [raclette suiza]
-  table: "Calienta el aparato de raclette en la mesa y dispón {el cheese+gherkin+onion+ham}. Guarda {el potato} en una cesta con un paño para conservar el calor."
+  table: "Calienta el aparato de raclette en la mesa y coloca alrededor {el cheese+gherkin+onion+ham}. Guarda {el potato} en una cesta con un paño para conservar el calor."
   melt: "Funde el queso por porciones en las sartencitas {time}, hasta que burbujee. Deslízalo sobre {el potato} y sazona con {pepper+paprika}."
   tips: "Si no tienes aparato de raclette, funde el queso en una fuente pequeña con el gratinador del horno."
 pt:

@@ -43,11 +43,11 @@ pt-PT:
 fr:
   title: "Rösti"
   aka: [röstis, rösti de pommes de terre]
-  boil: "Faites bouillir {le potato} {time}, en gardant le cœur ferme. Égouttez et placez au frais au moins {time2}, ou toute la nuit."
-  grate: "Pelez, râpez à la grosse grille et mélangez délicatement avec {le salt}."
-  fry: "Chauffez la moitié {du butter} dans une poêle antiadhésive de {pan 28}. Faites sauter le tout {time}, tassez en galette et laissez dorer {time2} à feu moyen."
-  flip: "Retournez la galette sur une assiette, faites fondre le reste {du butter} dans la poêle et faites-y glisser la galette. Laissez croustiller {time}."
-  tips: "Une fois la galette formée, n'y touchez plus : c'est ainsi que se forme la croûte."
+  boil: "Faites cuire {le potato} {time} à l'eau bouillante : le cœur doit rester ferme. {potato=Égouttez-le} et {potato=placez-le} au frais au moins {time2}, ou toute la nuit."
+  grate: "Pelez {le potato}, {potato=râpez-le} avec une râpe à gros trous et {potato=mélangez-le} délicatement avec {le salt}."
+  fry: "Faites chauffer la moitié {du butter} dans une poêle antiadhésive de {pan 28}. Faites-y sauter {le potato} {time}, puis {potato=tassez-le} en galette et laissez dorer {time2} à feu moyen."
+  flip: "Retournez la galette sur une assiette, faites fondre le reste {du butter} dans la poêle et faites-y glisser la galette. Laissez-la cuire {time}, jusqu'à ce qu'elle soit croustillante."
+  tips: "Une fois la galette tassée, n'y touchez plus : c'est ainsi que se forme la croûte."
 de:
   title: "Rösti"
   aka: [Kartoffelrösti, Berner Rösti, Schweizer Rösti]
@@ -84,7 +84,7 @@ variants:
       title: "Rösti de batata crua"
     fr:
       title: "Rösti de pommes de terre crues"
-      grate: "Pressez bien {le potato} dans un torchon et mélangez avec {le salt}."
+      grate: "Pressez bien {le potato} dans un torchon et {potato=mélangez-le} avec {le salt}."
     de:
       title: "Rösti aus rohen {potato.pl}"
       grate: "{Den potato} in einem Küchentuch gut ausdrücken und mit {dem salt} mischen."

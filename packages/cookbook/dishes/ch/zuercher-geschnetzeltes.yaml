@@ -50,11 +50,11 @@ pt-PT:
 fr:
   title: "Émincé à la zurichoise"
   aka: [émincé de veau à la zurichoise, émincé zurichois]
-  sear: "Saupoudrez {le meat} avec {le flour+salt}. Saisissez en plusieurs fois à feu vif dans la moitié {du butter}, puis réservez."
+  sear: "Saupoudrez {le meat} {de flour+salt}. {meat=Saisissez-le} en plusieurs fois à feu vif dans la moitié {du butter}, puis {meat=réservez-le}."
   soften: "Faites revenir {le onion+mushroom} {time} à feu moyen dans le reste {du butter}."
-  reduce: "Déglacez avec {le wine} et réduisez de moitié. Ajoutez {le stock+cream} et laissez mijoter jusqu'à ce que la sauce nappe la cuillère."
+  reduce: "Déglacez avec {le wine} et faites réduire de moitié. Ajoutez {le stock+cream}, puis laissez mijoter jusqu'à ce que la sauce nappe la cuillère."
   finish: "Remettez la viande avec son jus et chauffez {time} à feu doux, jusqu'à ce qu'elle soit cuite à cœur. Terminez avec {le pepper+parsley}."
-  tips: "Ne faites plus bouillir une fois la viande remise : elle durcirait."
+  tips: "Ne faites plus bouillir la sauce après y avoir remis la viande, car celle-ci durcirait."
   serve: "Avec des röstis."
 de:
   title: "Zürcher Geschnetzeltes"

@@ -16,7 +16,7 @@ en:
   title: "Barros Luco (Chilean steak and cheese sandwich)"
   toast: "Split {the roll}[, spread with {the butter}] and toast cut side down in a frying pan."
   sear: "Sear {the beef} in {the oil} over a high heat for {time}, turning once, and season with {salt}."
-  melt: "Stack the meat in the pan in one pile per sandwich and top with {the cheese}. Cover and cook for {time}, until melted, then transfer each pile to the toasted bread."
+  melt: "Stack the meat in the pan in one pile per sandwich and top with {the cheese}. Cover and cook for {time}, until melted, then fill {the roll} and serve hot."
   tips: "Add a spoonful of water to the pan before covering it: the steam speeds up the melting."
 es:
   title: "Barros Luco"

@@ -45,8 +45,8 @@ fr:
   title: Caldillo de congrio
   base: "Faites fondre {le onion+carrot+garlic} dans {le oil} {time}. Ajoutez {le tomato+paprika+wine} et faites bouillir {time2}."
   simmer: "Ajoutez {le potato+stock} et laissez frémir {time}."
-  poach: "Assaisonnez {le fish} {de salt} et pochez {time} dans la soupe, jusqu'à ce que la chair soit opaque.[ Terminez avec {le cream+cilantro}.]"
-  tips: "Demandez la tête et les arêtes : elles font le meilleur fumet."
+  poach: "Assaisonnez {le fish} {de salt} et {fish=pochez-le} {time} dans la soupe, jusqu'à ce que la chair soit opaque.[ Ajoutez enfin {le cream+cilantro}.]"
+  tips: "Demandez la tête et les arêtes au poissonnier : elles donnent un excellent fumet."
 de:
   title: Caldillo de congrio
   base: "{Den onion+carrot+garlic} {im oil} {time} dünsten. {Den tomato+paprika+wine} zugeben und {time2} kochen."

@@ -48,11 +48,11 @@ pt-PT:
 fr:
   title: Cazuela chilienne
   aka: [pot-au-feu chilien]
-  brown: "Dorez {le beef} {time} dans {le oil}, dans une marmite, puis ajoutez {le onion+carrot+oregano}."
+  brown: "Dans une marmite, faites dorer {le beef} {time} dans {le oil}, puis ajoutez {le onion+carrot+oregano}."
   simmer: "Ajoutez {le water+salt}, portez à ébullition et écumez. Couvrez et laissez frémir {time}."
   veg: "Ajoutez {le potato+pumpkin+corn} et cuisez {time}."
-  finish: "Ajoutez {le rice+green} et poursuivez {time}, jusqu'à ce que tout soit tendre. Servez un morceau de chaque par assiette, avec beaucoup de bouillon.[ Parsemez {de cilantro}.]"
-  tips: "Un simple frémissement garde le bouillon clair."
+  finish: "Ajoutez {le rice+green}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit tendre. Servez dans chaque assiette un morceau de viande et un morceau de chaque légume, avec beaucoup de bouillon.[ Parsemez {de cilantro}.]"
+  tips: "Pour que le bouillon reste clair, laissez-le frémir sans bouillir."
 de:
   title: Chilenische Cazuela
   brown: "{Den beef} in einem großen Topf {im oil} {time} anbraten, dann {den onion+carrot+oregano} zugeben."

@@ -36,9 +36,9 @@ pt-PT:
   build: "Abra e aqueça {o roll}. {roll=Recheie-o} com a carne e depois com {o tomato+bean+chilli+mayo}."
 fr:
   title: "Chacarero"
-  boil: "Cuisez {le bean} à l'eau bouillante salée, rafraîchissez et égouttez."
+  boil: "Faites cuire {le bean} à l'eau bouillante salée, puis {bean=rafraîchissez-le} et {bean=égouttez-le}."
   sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant les tranches une fois, et assaisonnez {de salt}."
-  build: "Ouvrez et réchauffez {le roll}. Garnissez avec la viande, puis ajoutez {le tomato+bean+chilli+mayo}."
+  build: "Ouvrez et réchauffez {le roll}. {roll=Garnissez-le} de viande, puis ajoutez {le tomato+bean+chilli+mayo}."
   tips: "Séchez bien les légumes pour ne pas détremper le pain."
 de:
   title: "Chacarero"

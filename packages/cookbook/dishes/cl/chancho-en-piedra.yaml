@@ -36,9 +36,9 @@ pt-PT:
   serve: "No próprio almofariz, com {bread}."
 fr:
   title: "Chancho en piedra"
-  pound: "Pilez {le garlic+chilli+salt} en pâte dans un grand mortier."
+  pound: "Dans un grand mortier, pilez {le garlic+chilli+salt} jusqu'à obtenir une pâte."
   crush: "Pelez et concassez {le tomato}, ajoutez la chair peu à peu et écrasez-la grossièrement. Incorporez {le oil+oregano}."
-  tips: "Au mixeur, la sauce pâlit et mousse : gardez le mortier."
+  tips: "Préférez le mortier au mixeur, qui fait pâlir et mousser la sauce."
   serve: "Dans le mortier, avec {du bread}."
 de:
   title: "Chancho en piedra"

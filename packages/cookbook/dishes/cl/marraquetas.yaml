@@ -36,9 +36,9 @@ pt-PT:
 fr:
   title: "Marraquetas (petits pains chiliens)"
   knead: "Pétrissez {le flour+water+yeast+salt} {time}, jusqu'à obtenir une pâte lisse et élastique."
-  shape: "Formez des boules de {6 cm} et accolez-les par deux. Badigeonnez avec {le oil} et enfoncez un manche de cuillère dans la longueur, presque jusqu'au fond. Laissez lever {time2} sur un linge, fente dessous."
-  bake: "Retournez les pains sur une plaque. Enfournez {time} au-dessus d'un plat d'eau bouillante, jusqu'à ce que la croûte soit dorée."
-  tips: "Retirez l'eau à mi-cuisson pour plus de croustillant."
+  shape: "Formez des boules de {6 cm} et accolez-les deux par deux. Badigeonnez-les {de oil}, puis fendez chaque paire dans la longueur en y enfonçant le manche d'une cuillère presque jusqu'au fond. Laissez lever les pains {time2} sur un linge, fente en dessous."
+  bake: "Retournez les pains sur une plaque. Faites-les cuire {time} au four, au-dessus d'un plat d'eau bouillante, jusqu'à ce que la croûte soit dorée."
+  tips: "Retirez le plat d'eau à mi-cuisson pour une croûte plus croustillante."
 de:
   title: "Marraquetas aus Chile"
   knead: "{Den flour+water+yeast+salt} {time} glatt und elastisch kneten."

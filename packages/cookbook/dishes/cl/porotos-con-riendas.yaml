@@ -44,9 +44,9 @@ pt-PT:
 fr:
   title: Porotos con riendas
   boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."
-  fry: "Pendant ce temps, faites revenir {le onion+garlic+sausage} dans {le oil} {time} et ajoutez {le paprika+oregano}."
-  stew: "Versez dans la marmite avec {le pumpkin+salt}. Cuisez {time} en écrasant une partie {du pumpkin} pour lier."
-  finish: "Cassez {le pasta} en deux au-dessus de la marmite et cuisez {time} en remuant ; allongez d'eau chaude si cela attache."
+  fry: "Pendant ce temps, faites revenir {le onion+garlic+sausage} {time} dans {le oil}, puis ajoutez {le paprika+oregano}."
+  stew: "Versez ce mélange dans la marmite avec {le pumpkin+salt}. Laissez cuire {time}, en écrasant une partie {du pumpkin} pour lier le bouillon."
+  finish: "Cassez {le pasta} en deux au-dessus de la marmite et {pasta=faites-le} cuire {time} en remuant. Ajoutez de l'eau chaude si le fond attache."
   serve: "Avec du pebre."
 de:
   title: Porotos con riendas

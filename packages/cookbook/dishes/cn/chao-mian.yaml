@@ -45,9 +45,9 @@ pt-PT:
 fr:
   title: "Chow mein"
   aka: [nouilles sautées chinoises, nouilles chinoises]
-  fry: "Chauffez la moitié {du oil} au wok, à feu vif.[ Faites sauter {le chicken} jusqu'à cuisson complète.] Ajoutez {le garlic+carrot+cabbage}, saisissez en gardant du croquant et réservez le tout."
-  crisp: "Versez le reste d'huile, étalez {le noodles} et laissez griller {time} en retournant une fois."
-  toss: "Remettez la garniture avec {le sprout+green+soy+oyster+sugar+sesame} et faites sauter {time}, jusqu'à ce que la couleur soit uniforme."
+  fry: "Faites chauffer la moitié {du oil} dans un wok, à feu vif.[ Faites-y sauter {le chicken} jusqu'à ce {chicken=qu'il soit cuit} à cœur.] Ajoutez {le garlic+carrot+cabbage}, faites sauter ces légumes en les gardant croquants, puis réservez le tout."
+  crisp: "Versez le reste d'huile dans le wok, étalez-y {le noodles} et {noodles=laissez-le} griller {time} en {noodles|le|la|les|les} retournant une fois."
+  toss: "Remettez la garniture dans le wok avec {le sprout+green+soy+oyster+sugar+sesame}, puis faites sauter {time}, jusqu'à ce que tout soit bien enrobé de sauce."
   tips: "Laissez sécher les nouilles avant de les faire sauter : elles ne colleront pas."
 de:
   title: "Chow Mein"

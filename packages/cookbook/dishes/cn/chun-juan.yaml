@@ -50,9 +50,9 @@ fr:
   title: "Pâtés impériaux chinois"
   aka: [rouleaux de printemps frits, rouleaux impériaux]
   fill: "Faites sauter {le pork+mushroom+ginger} à feu vif dans une cuillerée {de oil}, puis ajoutez {le cabbage+carrot+soy}. Comptez {time} en tout, jusqu'à ce que la farce soit cuite et sèche. Laissez refroidir {time2} dans une passoire."
-  roll: "Délayez {le starch} dans un peu d'eau. Répartissez la farce sur {le wrapper}, près d'un coin ; roulez à moitié, rabattez les côtés, finissez de rouler serré et collez avec ce mélange."
-  fry: "Faites frire les rouleaux {time} par fournées, jusqu'à ce qu'ils soient dorés. Égouttez-les debout."
-  tips: "Une farce chaude ou humide les fait éclater."
+  roll: "Délayez {le starch} dans un peu d'eau. Répartissez la farce sur {le wrapper}, près d'un coin. Roulez chaque feuille jusqu'à la moitié, rabattez les côtés et finissez de la rouler en serrant bien, puis collez la pointe avec {le starch} {starch=délayé}."
+  fry: "Faites frire les rouleaux {time}, par petites quantités, jusqu'à ce qu'ils soient dorés. Égouttez-les à la verticale."
+  tips: "La farce doit être froide et bien égouttée, sinon les rouleaux éclatent à la cuisson."
   serve: "Avec {du sweet-and-sour-sauce}."
 de:
   title: "Frühlingsrollen"

@@ -41,9 +41,9 @@ pt-PT:
 fr:
   title: "Riz cantonais"
   aka: [riz sauté aux œufs, riz frit chinois]
-  scramble: "Chauffez la moitié {du oil} au wok, à feu vif. Brouillez-y {le egg} {time}, sans trop cuire, et réservez."
-  fry: "Ajoutez le reste d'huile, puis {le rice+pea+ham}. Faites sauter {time} en défaisant les paquets, jusqu'à ce que les grains soient détachés et brûlants."
-  finish: "Remettez {le egg}, ajoutez {le salt} et versez {le soy} sur la paroi du wok. Remuez {time} avec {le green}."
+  scramble: "Faites chauffer la moitié {du oil} dans un wok, à feu vif. Brouillez-y {le egg} {time}, sans trop {egg|le|la|les|les} cuire, puis {egg=réservez-le}."
+  fry: "Ajoutez le reste d'huile, puis {le rice+pea+ham}. Faites sauter {time} en égrenant {le rice} à la spatule, jusqu'à ce que les grains soient bien détachés et très chauds."
+  finish: "Remettez {le egg}, ajoutez {le salt} et versez {le soy} sur la paroi du wok. Ajoutez {le green} et remuez {time}."
   tips: "Le riz de la veille, vite refroidi et gardé au frais, est celui qui convient le mieux."
 de:
   title: "Gebratener Eierreis"

@@ -42,10 +42,10 @@ pt-PT:
 fr:
   title: "Œufs sautés à la tomate à la chinoise"
   aka: [œufs à la tomate chinois]
-  scramble: "Battez {le egg} avec la moitié {du salt}. Chauffez fortement l'essentiel {du oil} au wok, versez le mélange et laissez prendre {time} en gros morceaux moelleux. Réservez."
+  scramble: "Battez {le egg} avec la moitié {du salt}. Faites bien chauffer la plus grande partie {du oil} dans un wok, versez-y {le egg} et {egg=laissez-le} prendre {time} en remuant peu, pour obtenir de gros morceaux moelleux. Réservez."
   soften: "Faites compoter {le tomato} {time} dans l'huile restante avec {le sugar} et le reste du sel."
   finish: "Remettez {le egg} et mélangez {time}.[ Parsemez {de green}.]"
-  tips: "Ajoutez un filet d'eau si le wok est sec : le jus fait tout le plat."
+  tips: "Ajoutez un filet d'eau si le wok est sec : ce plat doit être bien juteux."
   serve: "Sur {du rice}."
 de:
   title: "Chinesisches Rührei mit {tomato.pl}"

@@ -59,7 +59,7 @@ fr:
 de:
   title: "Mapo-Tofu"
   steep: "{Den tofu} {time} in sehr heißem Wasser ziehen lassen und vorsichtig abgießen."
-  fry: "{Den meat} {im oil} bei starker Hitze {time} braun und gar braten. Die Hitze reduzieren und {den paste+garlic+ginger} {time2} mitbraten, bis das Öl rot ist."
+  fry: "{Den meat} {im oil} bei starker Hitze {time} braten, bis alles gebräunt und gar ist. Die Hitze reduzieren und {den paste+garlic+ginger} {time2} mitbraten, bis das Öl rot ist."
   simmer: "{Den stock+soy+tofu} zugeben und {time} köcheln lassen, dabei kaum rühren."
   thicken: "{Den starch} kalt anrühren und nach und nach zugeben, bis die Sauce bindet. Mit {dem sichuan+green} bestreuen."
   tips: "Durch das Ziehen im heißen Wasser zerfällt {der tofu} später nicht so leicht."

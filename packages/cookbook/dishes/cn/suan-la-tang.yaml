@@ -42,9 +42,9 @@ fr:
   title: "Potage pékinois"
   aka: [soupe aigre-piquante, soupe pékinoise]
   simmer: "Portez {le stock} à ébullition. Ajoutez {le mushroom+bamboo+tofu+soy} et laissez frémir {time2}."
-  thicken: "Délayez {le starch} dans un peu d'eau froide, versez et laissez épaissir.[ Ajoutez {le egg} en filet et laissez prendre avant de remuer.]"
+  thicken: "Délayez {le starch} dans un peu d'eau froide, {starch=versez-le} dans le potage et laissez épaissir.[ Ajoutez {le egg} en filet et {egg=laissez-le} prendre avant de remuer.]"
   finish: "Hors du feu, ajoutez {le vinegar+white} et goûtez : le potage doit être acidulé et relevé.[ Parsemez {de green}.]"
-  tips: "Assaisonnez tout à la fin : l'ébullition émousse l'acidité et le piquant."
+  tips: "N'assaisonnez qu'en toute fin de cuisson : l'ébullition atténue l'acidité et le piquant."
 de:
   title: "Sauer-scharf-Suppe"
   aka: [Pekingsuppe]

@@ -48,11 +48,11 @@ pt-PT:
 fr:
   title: "Aubergines à la sichuanaise"
   aka: [aubergines yu xiang, aubergines à la chinoise]
-  mix: "Mélangez {le soy+vinegar+sugar+starch+water}."
-  fry: "Faites frire {le eggplant} par fournées dans l'essentiel {du oil}, à feu assez vif, jusqu'à ce que les morceaux soient dorés et fondants. Réservez."
+  mix: "Pour la sauce, mélangez {le soy+vinegar+sugar+starch+water}."
+  fry: "Faites frire {le eggplant} en plusieurs fois dans la plus grande partie {du oil}, à feu assez vif, jusqu'à ce {eggplant=qu'il soit doré} et {eggplant=fondant}, puis {eggplant=réservez-le}."
   base: "Ajoutez le reste d'huile et faites revenir {le paste+garlic+ginger} {time} à feu moyen, jusqu'à ce que l'huile rougisse."
   simmer: "Versez la sauce, remettez {le eggplant} et laissez frémir {time}.[ Incorporez {le green}.]"
-  tips: "Chauffez bien l'huile : les morceaux en absorberont moins."
+  tips: "Faites bien chauffer l'huile au préalable : {le eggplant} en {eggplant=absorbera/absorberont} moins."
   serve: "Avec {du rice}."
 de:
   title: "{Eggplant.pl} nach Sichuan-Art"

@@ -22,7 +22,7 @@ en:
   title: Ajiaco santafereño
   aka: [Colombian chicken and potato soup]
   poach: "Simmer {the chicken+corn+scallion+garlic+salt} in {the water} for {time}, until the meat is cooked through. Lift it out and shred it; discard {the scallion}."
-  thicken: "Add {the potato+criolla} and simmer uncovered for {time}, stirring often, until many of the pieces have broken down and thickened the soup."
+  thicken: "Add the sliced {potato} and {the criolla} and simmer uncovered for {time}, stirring often, until many of the pieces have broken down and thickened the soup."
   finish: "Add {the guascas} for the last {time}. Ladle into bowls and top with the meat.[ Pass {the cream+caper+avocado} at the table.]"
   tips: "If the soup stays thin, mash a ladleful and stir it back in."
 es:

@@ -36,9 +36,9 @@ pt-PT:
   tips: "Não pare de mexer enquanto aloura {o noodles}, porque os fios se queimam em segundos."
 fr:
   title: Riz colombien aux vermicelles
-  toast: "Brisez {le noodles} et faites brunir {time} dans {le oil} à feu moyen, en remuant."
+  toast: "Brisez {le noodles} et {noodles=faites-le} bien dorer {time} dans {le oil} à feu moyen, en remuant."
   boil: "Ajoutez {le rice+onion}, puis {le water+salt}, et faites bouillir à découvert jusqu'à ce que des trous se forment en surface."
-  steam: "Couvrez, cuisez {time} à tout petit feu et égrenez à la fourchette."
+  steam: "Couvrez et faites cuire {time} à tout petit feu, puis égrenez {le rice} à la fourchette."
   tips: "Les vermicelles brûlent en quelques secondes : remuez sans cesse."
 de:
   title: Kolumbianischer Reis mit Fadennudeln

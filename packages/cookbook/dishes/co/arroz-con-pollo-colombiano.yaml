@@ -45,11 +45,11 @@ pt-PT:
   poach: "Coza {o chicken} {no water} com {o salt} durante {time}, até a carne estar bem cozida. Desfie-a e guarde o caldo."
 fr:
   title: Riz au poulet colombien
-  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à cuisson à cœur. Effilochez la viande et gardez le bouillon."
-  base: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} et ajoutez {le paste+annatto}."
+  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à ce {chicken=qu'il soit cuit} à cœur. Effilochez la viande et réservez le bouillon."
+  base: "Faites fondre {le onion+bell+garlic} {time} dans {le oil}, puis ajoutez {le paste+annatto}."
   boil: "Ajoutez {le rice+carrot+green} avec deux volumes de bouillon pour un de riz. Laissez bouillir {time} à découvert, jusqu'à ce que la surface soit sèche."
-  steam: "Ajoutez {le pea}, couvrez et cuisez {time} à feu minimal. Incorporez la viande et laissez reposer {time2} à couvert."
-  serve: "Avec {du crisps} et {du ketchup}, comme à tous les anniversaires."
+  steam: "Ajoutez {le pea}, couvrez et faites cuire {time} à feu très doux. Incorporez la viande et laissez reposer {time2} à couvert."
+  serve: "Avec {du crisps} et {du ketchup}, comme dans les fêtes d'anniversaire en Colombie."
 de:
   title: Kolumbianisches Arroz con pollo
   poach: "{Den chicken} {im water} mit {dem salt} {time} köcheln lassen, bis {chicken=er} durchgegart {chicken=ist/sind}. Das Fleisch herausnehmen und zerzupfen, den Sud aufheben."

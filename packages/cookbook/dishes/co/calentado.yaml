@@ -22,7 +22,7 @@ en:
 es:
   title: Calentado paisa
   hogao: "Prepara el hogao: sofríe {el scallion+tomato+cumin} en {el oil} {time} a fuego medio, hasta obtener una salsa espesa."
-  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que todo esté muy caliente, pero aún jugoso, y ajusta de {salt}.[ Fríe aparte {el egg} y {egg=sírvelo} encima.]"
+  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que todo esté muy caliente, pero aún jugoso, y ajusta de {salt}.[ Fríe aparte {el egg} con un poco más de {oil} y {egg=sírvelo} encima.]"
   tips: "Usa sobras que se hayan refrigerado enseguida y que no tengan más de un día."
 pt:
   title: Calentado colombiano
@@ -35,8 +35,8 @@ pt-PT:
 fr:
   title: Calentado colombien
   hogao: "Faites compoter {le scallion+tomato+cumin} dans {le oil} {time} à feu moyen."
-  heat: "Ajoutez {le beans} avec un peu de jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit brûlant et encore moelleux, et rectifiez l'assaisonnement en {salt}.[ Cuisez {le egg} au plat et garnissez-en les assiettes.]"
-  tips: "Utilisez des restes de la veille, vite mis au frais."
+  heat: "Ajoutez {le beans} avec un peu de leur jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit très chaud mais encore moelleux, puis goûtez et ajoutez {du salt} si nécessaire.[ Faites cuire {le egg} au plat et {egg=servez-le} sur le calentado.]"
+  tips: "Utilisez des restes de la veille, à condition qu'ils aient été mis rapidement au réfrigérateur."
 de:
   title: Kolumbianischer Calentado
   hogao: "{Den scallion+tomato+cumin} {im oil} bei mittlerer Hitze {time} schmoren."

@@ -34,9 +34,9 @@ pt:
   serve: "Em quadrados, com buñuelos."
 fr:
   title: Natilla colombienne
-  infuse: "Délayez {le cornstarch} dans un quart {du milk}. Chauffez le reste {time} à feu doux avec {le panela+stick}, puis retirez l'épice."
-  thicken: "Versez le mélange froid et remuez {time} à feu modéré, jusqu'à voir le fond de la casserole. Incorporez {le butter+coconut}."
-  set: "Coulez dans un plat humidifié, laissez tiédir et réfrigérez {time}.[ Saupoudrez {de cinnamon}.]"
+  infuse: "Délayez {le cornstarch} dans un quart {du milk}. Faites chauffer le reste {du milk} {time} à feu doux avec {le panela+stick}, puis retirez {le stick}."
+  thicken: "Versez {le cornstarch} {cornstarch=délayé} dans la casserole et remuez {time} à feu modéré, jusqu'à ce que la cuillère laisse voir le fond. Incorporez {le butter+coconut}."
+  set: "Versez la natilla dans un plat humidifié, laissez-la tiédir et réfrigérez-la {time}.[ Saupoudrez-la {de cinnamon}.]"
   serve: "En carrés, avec des buñuelos."
 de:
   title: Kolumbianische Natilla

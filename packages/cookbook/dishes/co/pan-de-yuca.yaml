@@ -31,9 +31,9 @@ pt-PT:
   tips: "Em dias quentes, leve os pãezinhos ao frigorífico antes de os cozer, para que não percam a forma."
 fr:
   title: "Pan de yuca"
-  knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} en une pâte lisse, avec une cuillerée d'eau si elle s'effrite."
-  bake: "Roulez des cordons épais d'un doigt et courbez-les en fer à cheval sur une plaque chemisée. Enfournez {time}, jusqu'à ce qu'ils gonflent et dorent."
-  tips: "S'il fait chaud, passez-les au frais avant la cuisson."
+  knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} jusqu'à obtenir une pâte lisse. Si elle s'effrite, ajoutez une cuillerée d'eau."
+  bake: "Façonnez des boudins de pâte de l'épaisseur d'un doigt et courbez-les en fer à cheval sur une plaque tapissée de papier cuisson. Enfournez-les pour {time}, jusqu'à ce qu'ils soient gonflés et dorés."
+  tips: "S'il fait chaud, placez la plaque un moment au frais avant d'enfourner."
 de:
   title: "Pan de yuca"
   knead: "{Den starch+cheese+egg+butter+powder+salt} glatt kneten. Bröselt der Teig, einen Löffel Wasser zugeben."

@@ -32,9 +32,9 @@ pt-PT:
   tips: "Em Bogotá, é costume descascar {o potato} só em parte, deixando tiras de casca."
 fr:
   title: Papas chorreadas
-  base: "Pendant ce temps, faites fondre {le scallion+tomato+cumin+salt} dans {le butter} {time} à feu doux."
-  sauce: "Ajoutez {le cream+cheese} et remuez {time} sans laisser bouillir. Versez sur {le potato}."
-  tips: "À Bogota, on ne pèle les pommes de terre qu'à moitié, en bandes."
+  base: "Pendant ce temps, faites fondre {le scallion+tomato} dans {le butter} avec {le cumin+salt}, {time} à feu doux."
+  sauce: "Ajoutez {le cream+cheese}, puis remuez {time} sans laisser bouillir. Versez cette sauce sur {le potato}."
+  tips: "À Bogota, on n'épluche les pommes de terre qu'à moitié, en laissant des bandes de peau."
 de:
   title: Papas chorreadas
   base: "Inzwischen {den scallion+tomato+cumin+salt} {im butter} {time} sanft dünsten."

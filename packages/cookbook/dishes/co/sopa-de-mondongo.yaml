@@ -45,11 +45,11 @@ pt-PT:
   tips: "Na panela de pressão, a primeira cozedura demora um terço do tempo."
 fr:
   title: "Mondongo (soupe de tripes colombienne)"
-  boil: "Frottez {le tripe} avec le jus {du lime} et rincez. Laissez frémir {time} à couvert dans {le water}, puis coupez en petits dés et remettez dans la marmite."
-  fry: "Faites fondre {le onion+tomato+cumin} {time} dans {le oil} et versez dans la marmite."
+  boil: "Frottez {le tripe} avec le jus {du lime} et {tripe=rincez-le}. Dans une marmite, {tripe=faites-le} cuire {time} à couvert dans {le water} frémissante, puis {tripe=coupez-le} en petits dés et {tripe=remettez-le} dans le bouillon."
+  fry: "Faites fondre {le onion+tomato+cumin} {time} dans {le oil}, puis versez le tout dans la marmite."
   simmer: "Ajoutez {le pork+potato+carrot+salt}. Laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur et la soupe liée.[ Parsemez {de cilantro}.]"
   tips: "À l'autocuiseur, la première cuisson est trois fois plus courte."
-  serve: "Avec {du rice}, {du avocado} et {du banana}."
+  serve: "Avec {du rice}, {du avocado.sg} et {du banana.sg}."
 de:
   title: "Mondongo (kolumbianische Kuttelsuppe)"
   boil: "{Den tripe} mit {lime~saft} abreiben und abspülen. {Im water} zugedeckt {time} weich köcheln, klein würfeln und zurück in den Topf geben."

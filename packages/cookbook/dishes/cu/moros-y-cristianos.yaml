@@ -47,7 +47,7 @@ fr:
   aka: [riz cubain aux haricots noirs]
   sofrito: "Faites revenir {le bacon+onion+bell} dans {le oil} {time} à feu moyen. Ajoutez {le garlic+cumin+oregano}, puis {le rice}."
   boil: "Ajoutez {le beans+bay+salt+water}, en remplaçant une partie de l'eau par le jus de la conserve. Faites bouillir jusqu'à ce que le liquide arrive au niveau du riz."
-  cook: "Couvrez et cuisez {time} à feu minimal. Laissez reposer {time2} et égrenez."
+  cook: "Couvrez et faites cuire {time} à feu très doux. Laissez reposer {time2}, puis égrenez {le rice} à la fourchette."
   tips: "Ne jetez pas le jus des haricots : il donne sa couleur au plat."
   serve: "Avec {du plantain} à la poêle."
 de:

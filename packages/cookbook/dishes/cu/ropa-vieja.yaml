@@ -49,10 +49,10 @@ pt-PT:
 fr:
   title: "Ropa vieja cubaine"
   aka: [bœuf effiloché à la cubaine]
-  boil: "Couvrez {le beef} d'eau, ajoutez {le bay} et la moitié {du salt+onion}, et laissez frémir {time} à couvert, jusqu'à ce que la viande se défasse."
-  shred: "Laissez-la tiédir et effilochez-la. Gardez le bouillon."
+  boil: "Dans un faitout, couvrez {le beef} d'eau, ajoutez {le bay} ainsi que la moitié {du salt+onion}, puis laissez frémir {time} à couvert, jusqu'à ce que la viande se défasse."
+  shred: "Laissez tiédir la viande, puis effilochez-la. Réservez le bouillon."
   sofrito: "Faites fondre {le bell} et le reste {du onion} dans {le oil}, {time} à feu moyen. Ajoutez {le garlic+cumin+oregano}."
-  simmer: "Ajoutez la viande avec {le tomato+wine+olive}, puis le reste du sel et une bonne louche de bouillon. Laissez mijoter {time}, jusqu'à ce que la sauce soit courte."
+  simmer: "Ajoutez la viande avec {le tomato+wine+olive}, puis le reste du sel et une bonne louche de bouillon. Laissez mijoter {time}, jusqu'à ce que la sauce ait bien réduit."
   tips: "Le reste du bouillon fera une bonne soupe."
   serve: "Avec {du rice} et {du black-bean}."
 de:

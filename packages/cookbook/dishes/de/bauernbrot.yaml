@@ -44,10 +44,10 @@ pt-PT:
 fr:
   title: Pain paysan allemand
   aka: [pain de seigle allemand]
-  knead: "Pétrissez {le flour+rye+yeast+water+vinegar+caraway+salt} {time}. La pâte reste collante."
+  knead: "Pétrissez {le flour+rye+yeast+water+vinegar+caraway+salt} pendant {time}. Il est normal que la pâte reste collante."
   shape: "Formez une boule bien serrée et laissez-la lever {time2}, soudure dessous, dans un saladier garni d'un torchon fariné. Mettez au four une cocotte en fonte couverte."
-  bake: "Retournez le pâton dans la cocotte chaude, couvrez et enfournez {time}. Découvrez et poursuivez {time2} à {temp}, jusqu'à ce que le pain soit brun et sonne creux."
-  cool: "Laissez refroidir {time} sur une grille avant de trancher."
+  bake: "Retournez le pâton dans la cocotte chaude, couvrez et enfournez pour {time}. Retirez le couvercle et poursuivez la cuisson {time2} à {temp}, jusqu'à ce que le pain soit brun et sonne creux."
+  cool: "Laissez refroidir le pain {time} sur une grille avant de le trancher."
   tips: "Mouillez-vous les mains plutôt que de rajouter {du flour}."
 de:
   title: Bauernbrot

@@ -36,8 +36,8 @@ pt-PT:
   set: "Bata {o egg} com {o salt+pepper} e {egg=deite-o} na frigideira. Cozinhe em lume brando durante {time}, puxando as bordas para o centro, até a omelete ficar firme."
 fr:
   title: Omelette paysanne allemande
-  fry: "Préparez une omelette pour deux portions, dans une grande poêle. Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon} et poursuivez {time2}."
-  set: "Battez {le egg+salt+pepper} et versez dessus. Laissez prendre {time} à feu doux, en ramenant les bords."
+  fry: "Prenez une grande poêle et comptez une omelette pour deux personnes. Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon}, puis poursuivez la cuisson {time2}."
+  set: "Battez {le egg+salt+pepper}, puis versez ce mélange dans la poêle. Laissez prendre l'omelette {time} à feu doux, en ramenant les bords vers le centre."
   fold: "Pliez l'omelette et faites-la glisser sur une assiette.[ Servez avec {le chives+gherkin}.]"
   serve: "Avec {du rye-bread}."
 de:

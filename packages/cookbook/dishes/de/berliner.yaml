@@ -47,11 +47,11 @@ pt-PT:
 fr:
   title: Boules de Berlin
   aka: [beignets à la confiture]
-  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+salt} avec {le butter} {time}, jusqu'à obtenir une pâte souple et brillante."
-  shape: "Formez des boules lisses de {6 cm}, aplatissez-les un peu et laissez bien gonfler {time2} sous un torchon."
-  fry: "Faites-les frire par petites fournées, {time} par face, jusqu'à ce qu'elles soient dorées et ceinturées de blanc. Égouttez."
-  fill: "Fourrez-les par le côté avec {le jam}, à la douille longue, et saupoudrez {de icing}."
-  tips: "La ceinture claire est le signe d'une pâte assez levée."
+  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+salt} avec {le butter} pendant {time}, jusqu'à obtenir une pâte souple et brillante."
+  shape: "Formez des boules lisses de {6 cm}, aplatissez-les un peu et laissez-les bien gonfler {time2} sous un torchon."
+  fry: "Faites frire les boules par petites quantités, {time} de chaque côté, jusqu'à ce qu'elles soient dorées, avec une bande claire tout autour. Égouttez-les."
+  fill: "Fourrez-les {de jam} par le côté, à l'aide d'une poche munie d'une douille longue, puis saupoudrez-les {de icing}."
+  tips: "La bande claire autour des beignets est le signe d'une pâte bien levée."
 de:
   title: Berliner
   aka: [Berliner Pfannkuchen, Kreppel, Faschingskrapfen, Berliner Ballen]

@@ -47,10 +47,10 @@ pt-PT:
   sauce: "Deixe o rolo repousar durante {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva-o com a carne cortada em fatias."
 fr:
   title: Pain de viande à l'allemande
-  mix: "Trempez {le roll} dans l'eau et essorez. Malaxez avec {le meat+onion+egg+mustard+paprika+salt+pepper} jusqu'à ce que la farce colle."
-  shape: "Les mains mouillées, façonnez un rôti bien lisse dans un plat.[ Écalez {le boiled} {boiled=dur}, {boiled=placez-le} au centre et refermez bien.]"
-  bake: "Enfournez {time}, versez {le stock} autour et poursuivez {time2} en arrosant, jusqu'à cuisson à cœur, sans trace rosée."
-  sauce: "Laissez reposer {time}. Faites bouillir le jus[ et {le cream}] avec {le starch} {starch=délayé} à l'eau froide et servez avec la viande en tranches."
+  mix: "Faites tremper {le roll} dans de l'eau, puis {roll=essorez-le}. {roll=Malaxez-le} avec {le meat+onion+egg+mustard+paprika+salt+pepper} jusqu'à ce que la farce devienne collante."
+  shape: "Les mains mouillées, façonnez la farce en un pain bien lisse dans un plat.[ Écalez {le boiled} {boiled=dur}, {boiled=placez-le} au centre et refermez bien la farce par-dessus.]"
+  bake: "Enfournez pour {time}, puis versez {le stock} dans le plat et poursuivez la cuisson {time2} en arrosant la viande, jusqu'à ce qu'elle soit cuite à cœur, sans trace rosée."
+  sauce: "Laissez reposer la viande {time}. Faites bouillir le jus de cuisson[ et {le cream}] avec {le starch} {starch=délayé} dans de l'eau froide, puis servez cette sauce avec la viande coupée en tranches."
   serve: "Avec {du mashed-potato}, {du pea} et {du carrot.pl}."
 de:
   title: Falscher Hase

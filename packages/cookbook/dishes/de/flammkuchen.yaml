@@ -19,7 +19,7 @@ en:
   title: Flammkuchen
   aka: [Alsatian tarte flambée]
   knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}. Put a baking tray in the oven to preheat."
-  top: "Divide the dough into one piece for every two people and roll each out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, then spread it thinly over the dough and scatter with {the onion+bacon}."
+  top: "Divide the dough, allowing one piece for every two people, and roll each piece out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, then spread it thinly over the dough and scatter with {the onion+bacon}."
   bake: "Working with one tart at a time, slide it onto the hot tray and bake on the lowest shelf for {time}, until the edges are dark and the topping is cooked through."
   tips: "Keep the topping sparse, so that the base turns crisp."
 es:

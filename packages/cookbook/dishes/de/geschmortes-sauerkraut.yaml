@@ -38,7 +38,7 @@ pt-PT:
 fr:
   title: Choucroute braisée à l'allemande
   fry: "Faites blondir {le onion+bacon} {time} dans {le fat}, à feu moyen."
-  braise: "Aérez {le kraut} à la fourchette et ajoutez avec {le apple+stock+bay+juniper+caraway}. Couvrez et laissez mijoter {time}."
+  braise: "Démêlez {le kraut} à la fourchette et {kraut=ajoutez-le} avec {le apple+stock+bay+juniper+caraway}. Couvrez et laissez mijoter {time}."
   finish: "Faites évaporer presque tout le liquide, adoucissez avec {le sugar} et retirez {le bay}."
   serve: "Avec {du sausage.pl} et {du mashed-potato}."
 de:

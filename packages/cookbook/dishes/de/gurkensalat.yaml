@@ -36,9 +36,9 @@ pt-PT:
   tips: "Corte {o cucumber} com uma mandolina: as rodelas devem ficar quase transparentes."
 fr:
   title: Salade de concombre à l'allemande
-  draw: "Faites dégorger {le cucumber} {time} avec {le salt}, puis égouttez."
-  dress: "Fouettez {le vinegar+sugar+oil+cream+pepper} et ajoutez {le onion+dill}."
-  toss: "Mélangez aux rondelles et attendez {time} avant de servir."
+  draw: "Faites dégorger {le cucumber} {time} avec {le salt}, puis {cucumber=égouttez-le}."
+  dress: "Fouettez {le vinegar+sugar+oil+cream+pepper}, puis ajoutez {le onion+dill}."
+  toss: "Mélangez cette sauce avec {le cucumber} et laissez reposer {time} avant de servir."
   tips: "Utilisez une mandoline : les rondelles doivent être presque translucides."
 de:
   title: Gurkensalat mit Dill

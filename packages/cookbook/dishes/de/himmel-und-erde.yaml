@@ -43,9 +43,9 @@ fr:
   title: Himmel und Erde
   aka: [ciel et terre]
   stew: "Pendant ce temps, faites compoter {le apple} {time} à couvert avec {le sugar} et un peu d'eau, en gardant des morceaux."
-  fry: "Faites brunir {le onion} {time} dans la moitié {du butter}, à feu moyen.[ Poussez sur le côté et poêlez {le pudding} sur les deux faces, jusqu'à cuisson à cœur.]"
-  mash: "Écrasez {le potato} avec {le milk+salt}, puis le reste {du butter}. Mêlez à peine cette purée aux fruits et couvrez du contenu de la poêle."
-  tips: "Une variété de {apple.sg} acidulée évite que le plat soit trop doux."
+  fry: "Faites bien dorer {le onion} {time} dans la moitié {du butter}, à feu moyen.[ {onion=Poussez-le} sur le côté de la poêle et faites revenir {le pudding} sur les deux faces, jusqu'à ce {pudding=qu'il soit cuit} à cœur.]"
+  mash: "Écrasez {le potato} avec {le milk+salt}, puis incorporez le reste {du butter}. Mélangez très légèrement cette purée avec la compote et garnissez le tout du contenu de la poêle."
+  tips: "Choisissez une variété de {apple.sg} acidulée pour que le plat ne soit pas trop sucré."
 de:
   title: Himmel und Erde
   aka: [Himmel und Ääd]

@@ -36,7 +36,7 @@ pt-PT:
   brown: "Aloure {o meat} {no oil} durante {time}, em lume forte, até {meat=estar} bem {meat=cozinhado}."
 fr:
   title: Soupe allemande aux poireaux et au fromage
-  brown: "Faites dorer {le meat} {time} dans {le oil} à feu vif, en émiettant, jusqu'à cuisson à cœur."
+  brown: "Faites dorer {le meat} {time} dans {le oil} à feu vif, en {meat|l'émiettant|l'émiettant|les émiettant|les émiettant}, jusqu'à ce {meat=qu'il soit cuit} à cœur."
   simmer: "Ajoutez {le leek} et remuez {time}. Versez {le stock}, couvrez et laissez frémir {time2}."
   melt: "À feu doux, incorporez {le cheese+cream}. Assaisonnez avec {le salt+pepper+nutmeg}."
   serve: "Avec {du baguette.sg}."

@@ -42,8 +42,8 @@ fr:
   title: Soupe de pommes de terre à l'allemande
   sweat: "Faites suer {le leek+carrot+celeriac} {time} dans {le butter}, à feu moyen."
   simmer: "Ajoutez {le potato+stock+marjoram}, couvrez et laissez frémir {time}, jusqu'à ce que tout soit tendre."
-  finish: "Écrasez-en la moitié dans la casserole et assaisonnez avec {le salt+pepper+nutmeg}.[ Réchauffez {le sausage} dans la soupe.]"
-  tips: "Écrasez à la main : mixée, la soupe devient collante."
+  finish: "Écrasez la moitié des légumes dans la casserole et assaisonnez avec {le salt+pepper+nutmeg}.[ Réchauffez {le sausage} dans la soupe.]"
+  tips: "Écrasez les légumes au presse-purée : passée au mixeur, la soupe devient collante."
 de:
   title: "Klassische {potato~suppe}"
   aka: [Erdäpfelsuppe, Kartoffeleintopf]

@@ -42,9 +42,9 @@ pt-PT:
   braise: "Ponha a carne por cima, tape e deixe cozinhar durante {time} em lume brando, até ficar bem cozinhada. Retire as especiarias."
 fr:
   title: Kassler à la choucroute
-  brown: "Faites blondir {le pork} {time} en cocotte dans {le fat} et réservez."
+  brown: "Dans une cocotte, faites légèrement dorer {le pork} {time} dans {le fat}, puis {pork=réservez-le}."
   kraut: "Dans la même cocotte, faites fondre {le onion+apple} {time}. Ajoutez {le kraut+juice+bay+juniper}, couvrez et laissez mijoter {time2}."
-  braise: "Posez la viande dessus, couvrez et poursuivez {time} à feu doux, jusqu'à cuisson à cœur. Retirez les épices."
+  braise: "Posez la viande sur {le kraut}, couvrez et poursuivez la cuisson {time} à feu doux, jusqu'à ce qu'elle soit cuite à cœur. Retirez les aromates avant de servir."
   tips: "La viande est saumurée : goûtez avant d'ajouter {du salt}."
   serve: "Avec {du mashed-potato} et {du mustard}."
 de:

@@ -34,9 +34,9 @@ pt-PT:
 fr:
   title: Beurre aux herbes maison
   aka: [beurre maître d'hôtel, beurre persillé]
-  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Séchez soigneusement puis incorporez {le parsley+chives}."
-  roll: "Roulez en cylindre dans du papier cuisson et torsadez les bouts."
-  tips: "Congelez-le en rondelles, à sortir selon vos besoins."
+  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Séchez soigneusement {le parsley+chives}, puis incorporez ces herbes."
+  roll: "Roulez {le butter} en cylindre dans du papier cuisson et torsadez les extrémités du papier."
+  tips: "Coupez le rouleau en rondelles et congelez-les : vous les sortirez au fur et à mesure de vos besoins."
 de:
   title: Selbst gemachte Kräuterbutter
   mix: "{Den butter} mit {dem salt+garlic+lemon} cremig rühren. {Den parsley+chives} gut trocken tupfen und untermischen."

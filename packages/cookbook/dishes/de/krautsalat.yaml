@@ -40,7 +40,7 @@ fr:
   knead: "Malaxez vigoureusement {le cabbage} {time} avec {le salt}, pour l'attendrir."
   dress: "Faites revenir {le onion+bacon} {time} dans {le oil}. Ajoutez {le vinegar+water+sugar+caraway} et portez à ébullition."
   steep: "Versez cette sauce chaude sur la salade, mélangez et laissez reposer au moins {time}."
-  tips: "Elle est plus douce après une nuit au frais."
+  tips: "Cette salade est plus douce après une nuit au frais."
 de:
   title: Bayerischer Krautsalat
   aka: [Weißkrautsalat, Weißkohlsalat, Speckkrautsalat]

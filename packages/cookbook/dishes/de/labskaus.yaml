@@ -39,10 +39,10 @@ pt-PT:
   eggs: "Estrele {o egg} no resto {do butter} durante {time} e {egg=ponha-o} sobre o labskaus. Sirva com {o gherkin+herring}."
 fr:
   title: Labskaus de Hambourg
-  fry: "Pendant ce temps, faites fondre {le onion} {time} dans la moitié {du butter}. Ajoutez {le beef} et remuez {time2}, jusqu'à cuisson à cœur : la viande doit se défaire."
-  mash: "Écrasez grossièrement {le potato} et incorporez la viande, puis {le beet+pepper}. Détendez avec du jus {du gherkin} et réchauffez."
+  fry: "Pendant ce temps, faites fondre {le onion} {time} dans la moitié {du butter}. Ajoutez {le beef} et remuez {time2}, jusqu'à ce que la viande soit cuite à cœur et se défasse."
+  mash: "Écrasez grossièrement {le potato} et incorporez la viande, puis {le beet+pepper}. Détendez la purée avec un peu de jus {de gherkin} et réchauffez-la."
   eggs: "Cuisez {le egg} au plat {time} dans le reste {du butter} et garnissez-en la purée. Servez avec {le gherkin+herring}."
-  tips: "Goûtez avant de rectifier l'assaisonnement : la viande et la saumure sont bien relevées."
+  tips: "Goûtez avant de rectifier l'assaisonnement : la viande et la saumure sont déjà bien salées."
 de:
   title: Hamburger Labskaus
   aka: [Seemannslabskaus]

@@ -47,11 +47,11 @@ pt-PT:
 fr:
   title: Bretzels maison
   aka: [bretzel]
-  knead: "Pétrissez {le flour+water+yeast+butter+sugar} {time} avec l'essentiel {du salt}, jusqu'à obtenir une pâte ferme et lisse."
-  shape: "Roulez des cordons de {55 cm}, renflés au centre. Croisez les bouts et soudez-les sur la boucle. Réfrigérez {time2} à découvert."
-  dip: "Versez peu à peu {le soda} dans {le bath} bouillante, dans une casserole haute car cela mousse. Pochez chaque bretzel {time} et posez-la sur une plaque chemisée."
-  bake: "Incisez la partie épaisse, parsemez du reste de sel et enfournez {time}, jusqu'à obtenir une belle couleur brune."
-  tips: "Évitez l'aluminium : le bain l'attaque."
+  knead: "Mélangez {le flour+water+yeast+butter+sugar} avec la plus grande partie {du salt}, puis pétrissez {time}, jusqu'à obtenir une pâte ferme et lisse."
+  shape: "Façonnez des boudins de pâte de {55 cm}, plus épais au centre. Formez une boucle avec chacun, croisez les deux extrémités et soudez-les sur la boucle. Réfrigérez les bretzels {time2} à découvert."
+  dip: "Dans une casserole haute, versez peu à peu {le soda} dans {le bath} bouillante : attention, le mélange mousse. Pochez-y les bretzels {time}, puis posez-les sur une plaque tapissée de papier cuisson."
+  bake: "Incisez la partie épaisse des bretzels, parsemez-les du reste de sel et enfournez-les pour {time}, jusqu'à ce que la croûte soit d'un beau brun."
+  tips: "N'utilisez pas de casserole en aluminium : {le soda} attaque ce métal."
 de:
   title: Laugenbrezeln
   aka: [Laugenbrezel, Brezen, Laugengebäck]

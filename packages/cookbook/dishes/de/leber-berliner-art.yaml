@@ -60,7 +60,7 @@ it:
   title: Fegato alla berlinese
   aka: [fegato con mele e cipolle]
   onions: "Dorate {il onion} in metà {del butter} per {time} a fuoco medio. Tenete in caldo."
-  apples: "Rosolate {il apple} nel resto {del butter} per {time}, girando una volta, e tenete da parte."
+  apples: "Rosolate {il apple} nel resto {del butter} per {time}, {apple=girandolo} una volta, e {apple=tenetelo} da parte."
   fry: "Asciugate {il liver}, {liver=passatelo} {nel flour} e {liver=rosolatelo} {nel oil}, {time} per lato a fuoco medio, finché la carne è ben cotta ma morbida."
   finish: "Condite solo ora con {il salt+pepper} e coprite con {il apple+onion}."
   serve: "Con {mashed-potato}."

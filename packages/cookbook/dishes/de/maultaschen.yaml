@@ -48,9 +48,9 @@ fr:
   title: Maultaschen
   aka: [ravioles souabes]
   knead: "Pétrissez {le flour+egg} {time}, avec une cuillerée d'eau au besoin. Emballez la pâte et laissez-la reposer {time2}."
-  filling: "Faites dorer {le onion} {time} dans {le butter}. Laissez-en refroidir la moitié et mêlez-la avec {le meat+spinach+crumbs+bind+nutmeg+salt}."
-  shape: "Abaissez de fines bandes larges de {15 cm}. Étalez la farce, humectez le bord et pliez en trois dans la longueur. Marquez tous les {6 cm} avec un manche de cuillère et coupez."
-  poach: "Pochez {time} dans {le stock}, jusqu'à cuisson à cœur. Servez dans le bouillon avec le reste {du onion}."
+  filling: "Faites dorer {le onion} {time} dans {le butter}. Laissez-en refroidir la moitié et mélangez-la avec {le meat+spinach+crumbs+bind+nutmeg+salt}."
+  shape: "Abaissez finement la pâte en bandes de {15 cm} de large. Étalez la farce dessus, humectez le bord et pliez les bandes en trois dans la longueur. Pressez-les tous les {6 cm} avec le manche d'une cuillère, puis coupez-les le long de ces marques."
+  poach: "Pochez les Maultaschen {time} dans {le stock}, jusqu'à ce que la farce soit cuite à cœur. Servez-les dans le bouillon, avec le reste {du onion}."
   tips: "Émincez les restes et poêlez-les avec {du egg.pl}."
 de:
   title: Schwäbische Maultaschen

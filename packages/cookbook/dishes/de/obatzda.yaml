@@ -41,7 +41,7 @@ fr:
   title: Obatzda
   aka: [tartinade bavaroise au camembert]
   mash: "Écrasez {le camembert} à la fourchette, avec la croûte, puis incorporez {le butter+soft} sans trop lisser."
-  season: "Ajoutez {le paprika+caraway+beer}, rectifiez l'assaisonnement en {salt} et laissez reposer {time}."
+  season: "Ajoutez {le paprika+caraway+beer}, ainsi qu'un peu {de salt} si nécessaire, puis laissez reposer {time}."
   finish: "Parsemez {de onion+chives} au moment de servir."
   tips: "N'ajoutez pas {le onion} à l'avance : la préparation deviendrait amère."
 de:

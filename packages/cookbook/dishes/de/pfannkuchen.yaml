@@ -17,7 +17,7 @@ en:
   mix: "Whisk {the flour+milk+sugar+salt} until smooth, then beat in {the egg}."
   rest: "Let the batter rest for {time}."
   fry: "Heat a little of {the butter} in a large frying pan over a medium heat and swirl in a ladleful of batter. Cook for {time} until the top has set, flip and cook for {time2} more."
-  repeat: "Cook the rest in the same way, stacking the pancakes under a plate to keep them warm."
+  repeat: "Cook the rest in the same way, stacking the pancakes on a plate and covering them to keep them warm."
   tips: "A splash of {sparkling-water} in the batter makes them lighter."
   serve: "With {apple-sauce}, or {sugar} and {cinnamon}."
 es:

@@ -52,10 +52,10 @@ pt-PT:
 fr:
   title: Sauerbraten
   aka: [rôti de bœuf mariné à l'allemande]
-  marinate: "Faites bouillir {le wine+vinegar+water} avec {le onion+carrot+bay+clove+juniper} et laissez refroidir. Versez sur {le beef} et réfrigérez {time}, en retournant la viande chaque jour."
-  sear: "Égouttez en gardant la marinade. Séchez la viande, frottez-la avec {le salt} et saisissez-la {time} en cocotte dans {le oil}. Ajoutez les légumes et faites-les revenir {time2}."
-  braise: "Mouillez de marinade à mi-hauteur, couvrez et laissez mijoter {time} en retournant une fois, jusqu'à ce que la viande soit tendre."
-  sauce: "Retirez-la. Filtrez le jus et faites-le épaissir {time} avec {le cake+sugar+raisin}, en fouettant. Tranchez la viande et nappez-la."
+  marinate: "Faites bouillir {le wine+vinegar+water} avec {le onion+carrot+bay+clove+juniper}, puis laissez refroidir. Versez cette marinade sur {le beef} et réfrigérez {time}, en retournant la viande chaque jour."
+  sear: "Égouttez la viande et les légumes en réservant la marinade. Séchez la viande, frottez-la avec {le salt} et saisissez-la {time} dans une cocotte avec {le oil}. Ajoutez les légumes et faites-les revenir {time2}."
+  braise: "Mouillez à mi-hauteur avec la marinade, couvrez et laissez mijoter {time} en retournant la viande une fois, jusqu'à ce qu'elle soit tendre."
+  sauce: "Sortez la viande de la cocotte. Filtrez le jus et faites-le épaissir {time} avec {le cake+sugar+raisin}, en fouettant. Tranchez la viande et nappez-la de sauce."
   serve: "Avec {du potato-dumpling.pl} et {du red-cabbage}."
 de:
   title: Rheinischer Sauerbraten

@@ -37,7 +37,7 @@ pt-PT:
 fr:
   title: Strammer Max
   aka: [tartine allemande au jambon et à l'œuf]
-  toast: "Faites dorer {le bread} {time} dans la moitié {du butter}, à feu moyen, en retournant une fois. Dressez et couvrez avec {le ham}."
+  toast: "Faites dorer les tranches {de bread} {time} dans la moitié {du butter}, à feu moyen, en les retournant une fois. Posez-les sur les assiettes et couvrez-les {de ham}."
   fry: "Cuisez {le egg} au plat {time} dans le reste {du butter}, jusqu'à ce que le blanc soit pris, et garnissez-en les tartines. Terminez avec {le pepper+chives}.[ Servez avec {le gherkin}.]"
   tips: "Gardez le jaune coulant : il sert de sauce."
 de:

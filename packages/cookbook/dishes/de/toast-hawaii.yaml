@@ -50,4 +50,4 @@ it:
   aka: [toast hawaiano]
   build: "Tostate appena {il bread}, {bread=spalmatelo} con {il butter} e {bread=disponetelo} su una teglia foderata. Coprite ogni fetta con {il ham}, un anello di {pineapple} e {il cheese}."
   bake: "Fate gratinare in forno per {time}.[ Sistemate {il cherry} al centro.]"
-  tips: "Asciugate bene la frutta, così la base resta croccante."
+  tips: "Asciugate bene {il pineapple}, così la base resta croccante."

@@ -39,10 +39,10 @@ pt-PT:
   bake: "Coza na parte de baixo do forno durante {time}. As estrelas devem ficar brancas por cima e macias por dentro."
 fr:
   title: Étoiles à la cannelle
-  whisk: "Montez {le white} en neige avec {le salt}, puis serrez peu à peu avec {le icing}. Réservez-en un quart pour le glaçage."
-  mix: "Mêlez au reste {le almond+cinnamon} pour obtenir une pâte ferme."
-  cut: "Abaissez-la à {1 cm} entre deux feuilles de papier cuisson. Découpez des étoiles à l'emporte-pièce mouillé, posez-les sur des plaques chemisées et glacez-les au pinceau."
-  bake: "Enfournez {time} en bas du four : le dessus doit rester blanc et le cœur moelleux."
+  whisk: "Montez {le white} en neige avec {le salt}, puis ajoutez peu à peu {le icing} sans cesser de fouetter. Réservez un quart de cette meringue pour le glaçage."
+  mix: "Incorporez {le almond+cinnamon} au reste de la meringue pour obtenir une pâte ferme."
+  cut: "Abaissez la pâte sur {1 cm} d'épaisseur entre deux feuilles de papier cuisson. Découpez des étoiles avec un emporte-pièce mouillé, posez-les sur des plaques tapissées de papier cuisson et badigeonnez-les de la meringue réservée."
+  bake: "Faites cuire les étoiles {time} dans le bas du four : le dessus doit rester blanc et le cœur moelleux."
   tips: "Si la pâte colle trop, ajoutez un peu {de almond}."
 de:
   title: Zimtsterne

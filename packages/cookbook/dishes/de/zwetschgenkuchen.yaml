@@ -50,6 +50,8 @@ de:
   top: "Den Teig auf einem mit Backpapier belegten Blech ({pan 30x40}) ausrollen[ und mit {dem crumbs} bestreuen]. {Den plum} aufklappen und mit der Schnittfläche nach oben dachziegelartig dicht auf den Teig legen."
   bake: "{time} backen, bis der Rand braun ist. Den Rest {sugar} mit {dem cinnamon} mischen und auf den heißen Kuchen streuen."
   tips: "Am besten feste, längliche Spätsorten nehmen, denn runde Früchte sind sehr saftig und weichen den Boden auf."
+de-AT:
+  title: "Zwetschkenfleck"
 it:
   title: Torta di prugne tedesca
   knead: "Impastate {il flour+yeast+milk+butter+salt} con metà {del sugar} per {time}."

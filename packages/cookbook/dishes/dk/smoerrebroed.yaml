@@ -42,8 +42,8 @@ fr:
   aka: [tartines danoises]
   spread: "Tartinez {le bread} {de butter}, jusqu'aux bords."
   pile: "[Tranchez {le egg} et {egg=répartissez-le} sur les tartines. ]Disposez généreusement {le top}, de façon à cacher le pain."
-  finish: "Ajoutez des pointes {de mayo} et terminez avec {le onion+dill+pepper}."
-  tips: "Dressez au dernier moment et mangez avec des couverts."
+  finish: "Ajoutez quelques touches {de mayo} et terminez par {le onion+dill+pepper}."
+  tips: "Garnissez les tartines au dernier moment et dégustez-les avec un couteau et une fourchette."
 de:
   title: Dänisches Smørrebrød
   aka: [Smörrebröd]

@@ -40,10 +40,10 @@ pt-PT:
   serve: "Com {egg.sg} estrelado e {avocado.sg}."
 fr:
   title: Llapingachos
-  base: "Faites fondre {le scallion+annatto} {time} dans la moitié {du oil} et réservez-en la moitié. Ajoutez dans la poêle {le peanut+milk} et remuez {time2} pour obtenir une sauce."
-  shape: "Écrasez {le potato} avec la part réservée et {le salt}, puis laissez refroidir {time}. Formez des boules, fourrez-les avec {le cheese} et aplatissez-les."
+  base: "Faites revenir {le scallion+annatto} {time} dans la moitié {du oil}, puis réservez la moitié de ce mélange. Ajoutez {le peanut+milk} dans la poêle et remuez {time2} pour obtenir une sauce."
+  shape: "Écrasez {le potato} avec le mélange réservé et {le salt}, puis laissez refroidir {time}. Formez des boules, fourrez-les {de cheese} et aplatissez-les en galettes."
   cook: "Faites-les dorer {time} par face à feu assez vif dans le reste d'huile. Servez avec la sauce tiède."
-  tips: "Ils sont fragiles : ne les retournez qu'une fois."
+  tips: "Les galettes sont fragiles : ne les retournez qu'une fois."
   serve: "Avec un {egg.sg} au plat et {du avocado.sg}."
 de:
   title: Llapingachos

@@ -40,7 +40,7 @@ fr:
   title: "Riz à la cubaine"
   cook: "Faites blondir {le garlic} dans une cuillerée {de oil}. Nacrez {le rice}, ajoutez {le water+salt}, couvrez et cuisez {time} à feu doux. Laissez reposer {time2}."
   fry: "Réchauffez {le sauce}. Dans le reste {du oil},[ dorez {le banana}, puis] faites frire {le egg}."
-  plate: "Moulez {le rice} dans une tasse, nappez avec {le sauce} et ajoutez {le egg+banana}."
+  plate: "Moulez {le rice} dans une tasse et retournez-la sur l'assiette. Nappez {le rice} {de sauce}, puis ajoutez {le egg+banana}."
   tips: "Mouillez la tasse pour un démoulage net."
 de:
   title: "Reis auf kubanische Art"

@@ -30,7 +30,7 @@ fr:
   title: Aubergines frites à l'andalouse
   aka: [aubergines au miel]
   steep: "Faites tremper {le eggplant} {time} dans de l'eau froide avec {le salt}. Séchez les tranches, passez-les dans {le flour} et secouez l'excédent."
-  fry: "Faites frire quelques tranches à la fois, jusqu'à ce qu'elles soient dorées et croustillantes. Égouttez, arrosez {de syrup} et servez aussitôt."
+  fry: "Faites frire quelques tranches à la fois, jusqu'à ce qu'elles soient dorées et croustillantes. Égouttez-les, arrosez-les {de syrup} et servez aussitôt."
 de:
   title: Berenjenas con miel
   steep: "{Den eggplant} mit {dem salt} {time} in kaltes Wasser legen. Trocken tupfen, {im flour} wenden und abklopfen."

@@ -15,7 +15,7 @@ en:
   title: "Boquerones fritos"
   aka: [fried anchovies]
   coat: "Dry {the fish}, season with {the salt} and toss in {the flour}. Shake in a sieve to leave only a fine coat."
-  fry: "Fry a handful at a time until crisp and pale gold. Drain and eat at once.[ Serve with {the lemon}.]"
+  fry: "Fry a handful at a time until crisp and pale gold. Drain and serve at once[ with {the lemon}]."
   tips: "Let the oil heat up again between batches."
 es:
   title: "Boquerones fritos"

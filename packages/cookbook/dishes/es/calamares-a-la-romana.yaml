@@ -41,9 +41,9 @@ pt-PT:
 fr:
   title: Calamars à la romaine
   aka: [beignets de calamars, calamars frits]
-  batter: "Roulez {le squid} dans une cuillerée {de flour}. Fouettez le reste avec {le powder+salt+fizz} en une pâte nappante."
-  fry: "Trempez-y les anneaux et faites-les frire {time} par fournées, jusqu'à ce qu'ils soient gonflés et dorés."
-  drain: "Égouttez sur une grille et servez aussitôt[, avec {le lemon}]."
+  batter: "Roulez {le squid} dans une cuillerée {de flour}. Fouettez le reste {du flour} avec {le powder+salt+fizz} pour obtenir une pâte qui nappe la cuillère."
+  fry: "Trempez les anneaux dans la pâte et faites-les frire {time}, par petites quantités, jusqu'à ce qu'ils soient gonflés et dorés."
+  drain: "Égouttez-les sur une grille et servez-les aussitôt[, avec {le lemon}]."
   tips: "Séchez très bien les anneaux, sinon l'huile gicle et la pâte se détache."
 de:
   title: Calamares a la romana

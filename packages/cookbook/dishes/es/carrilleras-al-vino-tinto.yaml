@@ -45,7 +45,7 @@ pt-PT:
 fr:
   title: Joues braisées au vin rouge à l'espagnole
   aka: [joues de porc au vin rouge]
-  brown: "Passez {le cheek} dans {le flour+salt}, faites dorer {time} dans {le oil} et réservez."
+  brown: "Passez {le cheek} dans {le flour+salt}. Dans une cocotte, {cheek=faites-le} dorer {time} dans {le oil}, puis {cheek=réservez-le}."
   fry: "Faites fondre {le onion+carrot+garlic} {time} dans la cocotte. Versez {le wine} et faites bouillir {time2}."
   braise: "Remettez la viande avec {le stock+bay}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'elle se coupe à la cuillère."
   sauce: "Retirez {le cheek+bay}, mixez la sauce et faites-la réduire. Réchauffez-y la viande."

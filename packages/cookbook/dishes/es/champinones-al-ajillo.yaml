@@ -34,8 +34,8 @@ pt:
   tips: "Ponha o sal só no fim, senão {o mushroom} {mushroom=solta/soltam} muita água e não {mushroom=doura/douram}."
 fr:
   title: Champignons à l'ail à l'espagnole
-  fry: "Faites blondir {le garlic} {time} dans {le oil} et réservez."
-  brown: "Faites sauter {le mushroom} {time} à feu vif, jusqu'à ce que l'eau s'évapore et que les morceaux dorent."
+  fry: "Faites blondir {le garlic} {time} dans {le oil}, puis {garlic=retirez-le} de la poêle et {garlic=réservez-le}."
+  brown: "Faites sauter {le mushroom} {time} à feu vif, jusqu'à ce que leur eau se soit évaporée et {mushroom=qu'il soit} bien {mushroom=doré}."
   finish: "Ajoutez {le garlic+chilli+wine+salt}, remuez {time} et parsemez {de parsley}."
   tips: "Ne salez qu'à la fin, sinon les champignons cuisent dans leur eau."
 de:

@@ -51,11 +51,11 @@ pt-PT:
 fr:
   title: Cocido madrilène
   aka: [cocido, pot-au-feu espagnol]
-  boil: "Portez à ébullition {le beef+bone+pork} dans {le water} et écumez. Ajoutez {le chickpeas}, faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."
-  roots: "Ajoutez {le chicken+potato+carrot} et poursuivez {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Rectifiez l'assaisonnement en {salt}."
-  greens: "Pendant ce temps, cuisez {le cabbage+chorizo} {time} dans une autre casserole d'eau et égouttez."
+  boil: "Mettez {le beef+bone+pork} dans une marmite avec {le water}, portez à ébullition et écumez. Ajoutez {le chickpeas}, faites cuire {time} à gros bouillons, puis laissez mijoter {time2}."
+  roots: "Ajoutez {le chicken+potato+carrot}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Goûtez et ajoutez {du salt} si nécessaire."
+  greens: "Pendant ce temps, faites cuire {le cabbage+chorizo} {time} dans une autre casserole d'eau, puis égouttez le tout."
   soup: "Filtrez le bouillon[ et cuisez-y {le vermicelli} {time}]. Servez-le d'abord, puis apportez les légumes et les viandes tranchées."
-  tips: "Ne complétez qu'à l'eau bouillante : l'eau froide durcit les légumes secs."
+  tips: "Si vous devez rajouter de l'eau, utilisez de l'eau bouillante : l'eau froide durcit les légumes secs."
 de:
   title: Cocido madrileño
   aka: [Cocido, Madrider Eintopf]

@@ -36,9 +36,9 @@ pt-PT:
   crisp: "Aumente a temperatura do forno para {temp} e deixe assar durante {time}, até a pele tostar. Sirva com o molho do tabuleiro."
 fr:
   title: "Agneau rôti à la castillane"
-  roast: "Frottez {le lamb} avec {le lard+salt+garlic} et posez peau dessous dans un plat avec {le water+wine}. Enfournez {time}, retournez et poursuivez {time2} en arrosant, jusqu'à ce que la chair se détache de l'os."
-  crisp: "Montez le four à {temp} pendant {time} pour faire croustiller la peau. Servez avec le jus."
-  tips: "Ajoutez de l'eau dès que le plat sèche."
+  roast: "Frottez {le lamb} avec {le lard+salt+garlic}, puis {lamb=posez-le} côté peau dans un plat, avec {le water+wine}. Enfournez pour {time}, puis retournez la viande et poursuivez la cuisson {time2} en l'arrosant, jusqu'à ce qu'elle se détache de l'os."
+  crisp: "Montez le four à {temp} et prolongez la cuisson de {time} pour rendre la peau croustillante. Servez avec le jus de cuisson."
+  tips: "Ajoutez un peu d'eau dès que le fond du plat commence à sécher."
 de:
   title: "Kastilischer Lammbraten"
   roast: "{Den lamb} mit {dem lard+salt+garlic} einreiben und mit der Hautseite nach unten in einen Bräter legen. {Den water+wine} angießen. {time} braten, wenden und {time2} weiterbraten, bis sich das Fleisch vom Knochen löst. Dabei immer wieder mit dem Bratensaft begießen."

@@ -45,9 +45,9 @@ pt-PT:
 fr:
   title: Fideuà
   aka: [paella de pâtes]
-  toast: "Au besoin, cassez {le noodles} en petits tronçons. Saisissez {le shrimp} {time} dans la moitié {du oil}, dans une poêle à paella, et réservez. Faites dorer {le noodles} {time2} et réservez aussi."
+  toast: "Au besoin, cassez {le noodles} en petits tronçons. Dans une poêle à paella, saisissez {le shrimp} {time} dans la moitié {du oil}, puis {shrimp=réservez-le}. Faites-y dorer {le noodles} {time2} et {noodles=réservez-le} également."
   fry: "Faites revenir {le squid} {time} dans le reste d'huile. Ajoutez {le garlic+paprika+tomato} et cuisez {time2}."
-  cook: "Ajoutez {le noodles+stock+saffron} et rectifiez l'assaisonnement en {salt}. Laissez bouillir {time} sans remuer, jusqu'à absorption ; posez {le shrimp} dessus à mi-cuisson."
+  cook: "Ajoutez {le noodles+stock+saffron}, ainsi qu'un peu {de salt} si nécessaire. Laissez bouillir {time} sans remuer, jusqu'à ce que le liquide soit absorbé. À mi-cuisson, disposez {le shrimp} sur le dessus."
   rest: "Laissez reposer {time} sous un linge."
   serve: "Avec {du aioli}."
 de:

@@ -46,11 +46,11 @@ pt-PT:
 fr:
   title: Flan aux œufs espagnol
   aka: [flan espagnol]
-  caramel: "Faites fondre {le burnt} du caramel à feu moyen, sans remuer, jusqu'à obtenir une couleur ambrée. Versez avec précaution dans un moule de {pan 18} et nappez le fond."
-  mix: "Tiédissez {le milk+vanilla}. Mélangez {le egg} et le reste {du sugar} sans faire mousser, délayez avec le liquide et filtrez dans le moule."
-  bake: "Couvrez de papier d'aluminium et enfournez {time} au bain-marie : une lame doit ressortir propre."
-  cool: "Laissez refroidir, puis réfrigérez {time}. Décollez le bord au couteau et démoulez sur un plat creux."
-  tips: "Le bain-marie ne doit pas bouillir, sinon le flan se crible de trous."
+  caramel: "Faites fondre {le burnt} prévu pour le caramel à feu moyen, sans remuer, jusqu'à obtenir une couleur ambrée. Versez le caramel avec précaution dans un moule de {pan 18} et nappez-en le fond."
+  mix: "Faites tiédir {le milk+vanilla}. Mélangez {le egg} et le reste {du sugar} sans faire mousser, délayez avec {le milk} tiède, puis versez la préparation dans le moule à travers une passoire fine."
+  bake: "Couvrez le moule de papier d'aluminium et faites cuire le flan {time} au four, au bain-marie : la lame d'un couteau doit en ressortir propre."
+  cool: "Laissez refroidir le flan, puis réfrigérez-le {time}. Décollez-en le bord au couteau et démoulez-le sur un plat creux."
+  tips: "Le bain-marie ne doit pas bouillir, sinon le flan sera plein de petits trous."
 de:
   title: Spanischer Flan
   aka: [Flan, Karamellflan]

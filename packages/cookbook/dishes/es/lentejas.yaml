@@ -56,10 +56,10 @@ pt-PT:
 fr:
   title: Lentilles à l'espagnole
   aka: [lentilles au chorizo, ragoût de lentilles]
-  fry: "Faites revenir {le onion+green-pepper+garlic+carrot} {time} dans {le oil}, en cocotte. Ajoutez {le paprika} hors du feu."
+  fry: "Dans une cocotte, faites revenir {le onion+green-pepper+garlic+carrot} {time} dans {le oil}. Ajoutez {le paprika} hors du feu."
   start: "Ajoutez {le lentil+chorizo+bay+water}. Portez à ébullition, écumez et laissez mijoter {time} à demi couvert."
-  simmer: "Ajoutez {le potato+salt} et poursuivez {time}, jusqu'à ce que tout soit tendre. Remettez de l'eau au besoin."
-  rest: "Écrasez une louche du ragoût, reversez-la pour lier et laissez reposer {time}."
+  simmer: "Ajoutez {le potato+salt}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit tendre. Rajoutez de l'eau au besoin."
+  rest: "Écrasez une louche de ragoût et reversez-la dans la cocotte pour lier la sauce. Laissez reposer {time}."
   tips: "Quelques gouttes {de vinegar} dans l'assiette relèvent le goût."
 de:
   title: Spanischer Linseneintopf
@@ -104,7 +104,7 @@ variants:
     fr:
       {
         title: Lentilles express à l'espagnole,
-        warm: "Ajoutez {le lentil+chorizo+bay+water} et laissez mijoter {time}. Écrasez-en une louche pour lier et ajoutez {le salt}.",
+        warm: "Ajoutez {le lentil+chorizo+bay+water}, puis laissez mijoter {time}. Écrasez une louche {de lentil} pour lier la sauce et ajoutez {le salt}.",
       }
     de:
       {

@@ -25,6 +25,8 @@ es:
   mix: "Añade {el oil+milk+zest}, tamiza encima {el flour+powder} y mezcla con suavidad."
   bake: "Coloca las cápsulas en un molde rígido, llénalas de masa hasta tres cuartos de su altura y espolvorea con {el sugar} que apartaste. Hornea {time}, hasta que las magdalenas suban y se doren."
   tips: "El copete se forma gracias al contraste entre la masa fría y el horno bien caliente."
+es-MX:
+  bake: "Coloca los capacillos en un molde rígido, llénalos de masa hasta tres cuartos de su altura y espolvorea con {el sugar} que apartaste. Hornea {time}, hasta que las magdalenas suban y se doren."
 pt:
   title: Magdalenas espanholas
   whisk: "Reserve uma colher {do sugar}. Bata o restante com {o egg} por {time}, até clarear e triplicar de volume."
@@ -53,5 +55,5 @@ it:
   title: Magdalenas spagnole
   whisk: "Tenete da parte un cucchiaio di {sugar}. Montate il resto con {il egg} per {time}, finché il composto triplica di volume."
   mix: "Unite {il oil+milk+zest}, setacciate sopra {il flour+powder} e amalgamate con delicatezza."
-  bake: "Sistemate i pirottini in uno stampo da muffin, riempiteli per tre quarti e cospargete la superficie con il resto {del sugar}. Infornate per {time}, finché le magdalenas sono gonfie e dorate."
+  bake: "Sistemate i pirottini in uno stampo da muffin, riempiteli per tre quarti e cospargete la superficie con {il sugar} {sugar=tenuto} da parte. Infornate per {time}, finché le magdalenas sono gonfie e dorate."
   tips: "Per ottenere la tipica cupoletta, infornate l'impasto ancora freddo nel forno ben caldo."

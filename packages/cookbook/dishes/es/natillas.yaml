@@ -41,9 +41,9 @@ pt-PT:
 fr:
   title: Natillas
   warm: "Chauffez {le milk+vanilla} sans faire bouillir."
-  whisk: "Fouettez {le yolk+sugar+cornstarch}, puis versez peu à peu le liquide chaud en fouettant."
-  thicken: "Remuez {time} à feu doux, sans laisser bouillir, jusqu'à ce que le mélange nappe bien la cuillère."
-  top: "Répartissez dans des coupelles[, posez {le biscuit} dessus] et saupoudrez {de cinnamon}."
+  whisk: "Fouettez {le yolk+sugar+cornstarch}, puis versez peu à peu {le milk} {milk=chaud} sans cesser de fouetter."
+  thicken: "Reversez le tout dans la casserole et remuez {time} à feu doux, sans laisser bouillir, jusqu'à ce que la crème nappe bien la cuillère."
+  top: "Répartissez la crème dans des coupelles[, posez {le biscuit} dessus] et saupoudrez {de cinnamon}."
   tips: "En cas de grumeaux, donnez un coup de mixeur."
 de:
   title: Natillas

@@ -40,8 +40,8 @@ fr:
   title: Papas arrugadas au mojo picón
   aka: [pommes de terre canariennes]
   boil: "Couvrez {le potato} d'eau à hauteur, ajoutez une bonne poignée {de salt} et cuisez {time}, jusqu'à ce que la chair soit tendre."
-  mojo: "Pilez {le garlic+chilli+cumin} avec une pincée {de salt}. Ajoutez {le paprika+vinegar} et montez avec {le oil}."
-  dry: "Égouttez et secouez la casserole {time} à feu doux, jusqu'à ce que la peau se ride et blanchisse. Servez avec la sauce."
+  mojo: "Pilez {le garlic+chilli+cumin} avec une pincée {de salt}. Ajoutez {le paprika+vinegar}, puis montez la sauce en versant {le oil} en filet."
+  dry: "Égouttez {le potato}, {potato=remettez-le} dans la casserole et secouez celle-ci {time} à feu doux, jusqu'à ce que leur peau se ride et blanchisse. Servez avec la sauce."
   tips: "Choisissez de petites pommes de terre, de même taille, à la peau intacte."
 de:
   title: Papas arrugadas mit Mojo picón

@@ -42,11 +42,11 @@ pt-PT:
   tips: "Junte as especiarias fora do lume, pois amargam em segundos."
 fr:
   title: Patatas bravas
-  poach: "Faites frire doucement {le potato} {time}, pour attendrir les morceaux sans les colorer, puis égouttez."
+  poach: "Faites frire doucement {le potato} {time}, pour {potato|l'attendrir|l'attendrir|les attendrir|les attendrir} sans coloration, puis {potato=égouttez-le}."
   sauce: "Pendant ce temps, faites suer {le onion} {time} dans {le olive}. Hors du feu, ajoutez {le flour+paprika+cayenne}. Versez peu à peu {le stock}, remettez sur le feu, laissez frémir {time2} et mixez."
-  crisp: "Montez la friture à {temp} et replongez-y {le potato} {time}, jusqu'à ce que les morceaux croustillent."
-  dress: "Égouttez, saupoudrez {de salt} et nappez de sauce."
-  tips: "Ajoutez les épices hors du feu : elles deviennent vite amères."
+  crisp: "Portez la friture à {temp} et replongez-y {le potato} {time}, jusqu'à ce {potato=qu'il soit croustillant}."
+  dress: "{potato=Égouttez-le}, {potato=saupoudrez-le} {de salt} et {potato=nappez-le} de sauce."
+  tips: "Ajoutez les épices hors du feu : elles brûlent vite et deviennent amères."
 de:
   title: Patatas bravas
   poach: "{Den potato} darin {time} weich garen, ohne sie zu bräunen, und herausheben."

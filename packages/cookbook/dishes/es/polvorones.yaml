@@ -46,7 +46,7 @@ de:
   title: "Spanische Polvorones"
   toast: "{Den flour+almond} auf einem Blech {time} hell rösten, oft wenden. {time2} abkühlen lassen."
   shape: "Die geröstete Mischung mit {dem lard}, {dem cinnamon} und dem Großteil {vom sugar} verkneten. Den Teig {1.5 cm} dick flach drücken, Taler von {4 cm} Durchmesser ausstechen und auf einem Blech {time2} kühlen."
-  bake: "Bei {temp} {time} hell backen."
+  bake: "Den Backofen auf {temp} aufheizen und die Taler {time} hell backen."
   cool: "Auf dem Blech ganz auskühlen lassen und mit dem Rest {vom sugar} bestäuben."
   tips: "Die Plätzchen nicht anfassen, solange sie warm sind, sie zerfallen sonst."
 it:

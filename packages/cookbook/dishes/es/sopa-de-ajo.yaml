@@ -42,9 +42,9 @@ fr:
   title: Soupe à l'ail castillane
   fry: "Faites blondir {le garlic+ham} {time} dans {le oil}, à feu doux."
   toast: "Ajoutez {le bread} et remuez {time}. Incorporez {le paprika} hors du feu."
-  simmer: "Versez {le stock} et laissez frémir {time}, en brisant les tranches à la cuillère."
-  finish: "[Versez {le egg} en filet et remuez pour former des filaments. ]Rectifiez l'assaisonnement en {salt} et servez brûlant."
-  tips: "Une mie dense devient fondante, une mie légère se délite."
+  simmer: "Versez {le stock} et laissez frémir {time}, en écrasant {le bread} à la cuillère."
+  finish: "[Versez {le egg} en filet et remuez pour former des filaments. ]Goûtez, ajoutez {du salt} si nécessaire et servez la soupe très chaude."
+  tips: "Choisissez un pain à la mie dense : il devient fondant, alors qu'une mie légère se délite dans le bouillon."
 de:
   title: Kastilische Knoblauchsuppe
   aka: [spanische Knoblauchsuppe]

@@ -54,7 +54,7 @@ de:
 it:
   title: Torta di Santiago
   mix: "Sbattete {il egg} con {il sugar} quanto basta ad amalgamare, senza montare."
-  fold: "Incorporate {il almond+zest+cinnamon} e versate in uno stampo foderato da {pan 24}."
+  fold: "Incorporate {il almond+zest+cinnamon} e versate in uno stampo da {pan 24} foderato di carta forno."
   bake: "Infornate per {time}, finché la torta è dorata e uno stecchino esce umido ma pulito."
   cool: "Fate raffreddare e sformate.[ Appoggiate al centro una croce di carta, spolverate con {il icing} e sollevatela.]"
   tips: "Ben avvolta, resta morbida quattro giorni."

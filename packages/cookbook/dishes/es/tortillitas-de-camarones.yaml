@@ -34,7 +34,7 @@ pt-PT:
   fry: "Numa frigideira, aqueça {1 cm} de {oil} a {temp}. Deite nela colheradas de massa, espalhando-as bem, e frite-as dos dois lados, até as tortillitas ficarem rendilhadas e douradas. Escorra-as."
 fr:
   title: "Galettes de crevettes de Cadix"
-  batter: "Fouettez {le gram+flour+salt} avec {le water} en une pâte fluide. Ajoutez {le shrimp+onion+parsley}."
+  batter: "Fouettez {le gram+flour+salt} avec {le water} jusqu'à obtenir une pâte fluide. Ajoutez {le shrimp+onion+parsley}."
   fry: "Chauffez {1 cm} {de oil} à {temp}. Versez-y des cuillerées de pâte en les étalant finement, pour obtenir des galettes ajourées comme de la dentelle. Faites-les dorer des deux côtés, puis égouttez-les."
   tips: "Si aucun trou ne se forme dans les galettes, allongez la pâte d'un peu d'eau."
 de:

@@ -32,8 +32,8 @@ fr:
   title: "Aligot"
   aka: [aligot de l'Aubrac]
   mash: "Passez {le potato} au presse-purée dans la casserole. Incorporez {le butter+cream+garlic} et assaisonnez {de salt}."
-  stretch: "À feu doux, ajoutez {le cheese} par poignées. Travaillez {time} à la spatule en soulevant, jusqu'à ce que l'aligot file en long ruban."
-  tips: "Prenez de la tome fraîche et arrêtez dès qu'il file, sinon il casse."
+  stretch: "À feu doux, ajoutez {le cheese} par poignées. Travaillez la purée {time} en la soulevant à la spatule, jusqu'à ce qu'elle file en un long ruban."
+  tips: "Choisissez de la tome fraîche et arrêtez la cuisson dès que l'aligot file, sinon le ruban se casse."
 de:
   title: "Aligot"
   mash: "{Den potato} durch die Presse in den Topf drücken. {Den butter+cream+garlic} einrühren und mit {salt} würzen."

@@ -54,17 +54,17 @@ pt-PT:
 fr:
   title: Bœuf bourguignon
   aka: [bœuf à la bourguignonne, bœuf au vin rouge]
-  brown: "Dans une cocotte, saisissez {le beef} à feu vif dans {le oil}, en plusieurs fois, puis réservez."
-  soften: "Dans la même cocotte, faites revenir {le onion+carrot+garlic} {time}. Remettez la viande et singez avec {le flour}."
+  brown: "Dans une cocotte, saisissez {le beef} à feu vif dans {le oil}, en plusieurs fois, puis {beef=réservez-le}."
+  soften: "Dans la même cocotte, faites revenir {le onion+carrot+garlic} {time}. Remettez la viande, saupoudrez-la {de flour} et remuez."
   stew: "Ajoutez {le wine+water+herbs+salt}. Couvrez et laissez mijoter {time} à tout petit feu, jusqu'à ce que la viande soit fondante."
-  garnish: "Faites dorer {le lardons+mushroom} {time} à la poêle, puis versez dans la cocotte."
+  garnish: "Faites dorer {le lardons+mushroom} {time} à la poêle, puis versez cette garniture dans la cocotte."
   finish: "Laissez réduire {time} à découvert : la sauce doit napper la cuillère. Ajoutez {du pepper}."
-  tips: "Il est encore meilleur réchauffé le lendemain."
+  tips: "Ce plat est encore meilleur réchauffé le lendemain."
 de:
   title: Boeuf bourguignon
   aka: [Burgundergulasch, Rindfleisch in Burgunder]
   brown: "{Den beef} im Schmortopf portionsweise {im oil} scharf anbraten und herausnehmen."
-  soften: "{Den onion+carrot+garlic} darin {time} andünsten. Das Fleisch wieder in den Topf geben und {den flour} unterrühren."
+  soften: "{Den onion+carrot+garlic} im Bratfett {time} andünsten. Das Fleisch wieder in den Topf geben und {den flour} unterrühren."
   stew: "{Den wine+water+herbs+salt} zugeben. Zugedeckt bei kleinster Hitze {time} weich schmoren."
   garnish: "{Den lardons+mushroom} in einer Pfanne {time} goldbraun braten und in den Topf geben."
   finish: "Offen {time} sämig einkochen und mit {pepper} abschmecken."

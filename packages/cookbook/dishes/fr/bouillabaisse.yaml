@@ -63,7 +63,7 @@ de:
   broth: "{Den water+salt} zufügen und {time} köcheln lassen. Durch ein feines Sieb gießen und die Rückstände gut ausdrücken."
   boil: "{Den potato}, {den saffron} und das übrige Öl in den Sud geben und {time} sprudelnd kochen."
   poach: "Die Hitze senken, {den fish} einlegen und {time} gar ziehen lassen."
-  tips: "Mehrere Fischarten mischen, am besten mit Knurrhahn oder Drachenkopf."
+  tips: "Am besten mehrere Fischarten verwenden, zum Beispiel auch Knurrhahn oder Drachenkopf."
   serve: "Erst die Suppe mit geröstetem {bread} und Rouille, dann den Fisch."
 it:
   title: Bouillabaisse

@@ -53,7 +53,7 @@ de:
   knead: "{Den flour+sugar+yeast+salt+egg+milk} {time} kneten, am besten mit der Maschine. {Den butter} stückweise zugeben und {time2} weiterkneten, bis sich der Teig von der Schüssel löst."
   cold: "Den Teig zusammendrücken und zugedeckt mindestens {time} kalt stellen."
   shape: "Den Teig zu straffen Kugeln formen und diese in eine gefettete Kastenform ({pan 25}) setzen. Zugedeckt {time2} gehen lassen, bis der Teig den Rand der Form erreicht."
-  bake: "Mit {dem yolk} bestreichen und {time} goldbraun backen, bis ein Stäbchen trocken bleibt."
+  bake: "Die Brioche mit {dem yolk} bestreichen und {time} goldbraun backen, bis ein Stäbchen trocken bleibt."
   tips: "Anfangs klebt der Teig stark. Trotzdem kein Mehl zugeben, sondern einfach weiterkneten."
 it:
   title: Pan brioche francese

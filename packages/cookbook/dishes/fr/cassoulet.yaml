@@ -51,7 +51,7 @@ fr:
   brown: "Chauffez {le duck} à la poêle pour en faire fondre la graisse, puis {duck=réservez-le}. Dans cette graisse, faites dorer {le pork+sausage}. Retirez-les, puis faites revenir {le onion+garlic+paste}."
   layer: "Mélangez {le beans} avec le contenu de la poêle et {le salt}. Disposez-les dans une cassole en couches alternées avec les viandes, et mouillez à hauteur avec le jus de cuisson."
   bake: "Enfournez {time} à découvert, jusqu'à ce que les viandes soient fondantes. Enfoncez la croûte dès qu'elle se forme et rajoutez du jus au besoin."
-  tips: "Il est meilleur le lendemain, réchauffé avec un peu de jus."
+  tips: "Le cassoulet est encore meilleur le lendemain, réchauffé avec un peu de jus."
 de:
   title: Cassoulet
   simmer: "{Den beans} {im water} {time} sprudelnd kochen. {Den carrot+herbs} zugeben und {time2} köcheln lassen. Abgießen und den Sud auffangen."

@@ -32,9 +32,9 @@ pt-PT:
   rest: "Logo depois de ralar {o celeriac}, {celeriac=misture-o} com {o salt} e o sumo {do lemon}. {celeriac=Deixe-o} amolecer durante {time} e {celeriac=esprema-o} ligeiramente."
 fr:
   title: "Céleri rémoulade"
-  rest: "Mélangez aussitôt {le celeriac} avec {le salt} et le jus {du lemon}. Laissez dégorger {time}, puis pressez légèrement."
-  mix: "Mélangez {le mayo+mustard}, enrobez-en le tout[ et parsemez {de parsley}]."
-  tips: "Il est encore meilleur après quelques heures au frais."
+  rest: "Sitôt {le celeriac} {celeriac=râpé}, {celeriac=mélangez-le} avec {le salt} et le jus {du lemon}. {celeriac=Laissez-le} dégorger {time}, puis {celeriac=pressez-le} légèrement."
+  mix: "Mélangez {le mayo+mustard}, puis enrobez {le celeriac} de cette sauce[ et parsemez {de parsley}]."
+  tips: "Cette salade est encore meilleure après quelques heures au frais."
 de:
   title: "Französischer Selleriesalat"
   aka: [Sellerie-Remoulade]

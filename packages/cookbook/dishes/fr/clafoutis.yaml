@@ -38,8 +38,8 @@ fr:
   title: "Clafoutis {au cherry.pl}"
   dish: "Badigeonnez un plat de {pan 26} avec la moitié {du butter} et répartissez-y {le cherry}."
   batter: "Fouettez {le egg} avec {le sugar}, ajoutez {le flour}, puis peu à peu {le milk}[, {le vanilla}] et le reste {du butter}."
-  bake: "Versez sur les fruits et enfournez {time}, jusqu'à ce que le clafoutis soit gonflé, doré et juste pris. Laissez tiédir {time2}."
-  tips: "Il retombe en refroidissant, c'est normal."
+  bake: "Versez la pâte sur les fruits et enfournez pour {time}, jusqu'à ce que le clafoutis soit gonflé, doré et juste pris. Laissez-le tiédir {time2}."
+  tips: "Il est normal que le clafoutis retombe en refroidissant."
 de:
   title: "Clafoutis mit {cherry.pl}"
   aka: [Kirsch-Clafoutis]

@@ -22,7 +22,7 @@ en:
   garnish: "Brown {the lardons+onion+mushroom} in {the oil} in a heavy pot for {time}, then transfer to a plate."
   brown: "Season {the chicken} with {the salt+pepper} and brown on all sides in the pot. Stir in {the garlic+flour}."
   braise: "Add {the wine+herbs} and bring to the boil. Cover and simmer gently for {time}."
-  finish: "Return everything on the plate to the pot and simmer uncovered for {time}, until the meat is tender and the sauce is glossy."
+  finish: "Return {the lardons+onion+mushroom} to the pot and simmer uncovered for {time}, until the meat is tender and the sauce is glossy."
   tips: "For a deeper flavour, marinate the meat in the wine overnight in the fridge, and dry it well before browning."
 es:
   title: Coq au vin

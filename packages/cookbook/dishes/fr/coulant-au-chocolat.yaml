@@ -52,7 +52,7 @@ de:
 it:
   title: Tortino al cioccolato dal cuore morbido
   aka: [tortino al cioccolato, tortino cuore fondente]
-  melt: "Ungete uno stampino a testa con un po' di {butter}. Fondete il resto {del butter} con {il chocolate} a fuoco dolce."
-  mix: "Sbattete {il egg} con {il sugar}. Incorporate il composto fuso e {il flour} e riempite gli stampini per tre quarti."
+  melt: "Ungete gli stampini, uno per persona, con un po' di {butter}. Fondete il resto {del butter} con {il chocolate} a fuoco dolce."
+  mix: "Sbattete {il egg} con {il sugar}. Incorporate il composto di {chocolate} e {il flour}, poi riempite gli stampini per tre quarti."
   bake: "Infornate per {time}, finché il bordo è sodo e il centro trema ancora. Aspettate {time2} e sformate."
   tips: "Un minuto fa la differenza: se potete, cuocete prima un tortino di prova."

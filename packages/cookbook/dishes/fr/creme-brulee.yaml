@@ -37,9 +37,9 @@ pt-PT:
   burn: "Seque a superfície, polvilhe com {o top} {top=reservado} e {top=queime-o} com um maçarico ou no grelhador do forno. Espere que a crosta endureça."
 fr:
   title: Crème brûlée
-  mix: "Chauffez {le cream+vanilla} sans faire bouillir. Mélangez {le yolk} avec {le sugar}, puis versez le liquide chaud sans faire mousser."
-  bake: "Filtrez dans des ramequins et faites cuire {time} au four au bain-marie : le centre doit à peine trembler. Laissez refroidir {time2}."
-  burn: "Épongez la surface, saupoudrez avec {le top} {top=réservé} et caramélisez au chalumeau ou sous le gril. Laissez durcir la croûte."
+  mix: "Faites chauffer {le cream+vanilla} sans laisser bouillir. Mélangez {le yolk} avec {le sugar}, puis incorporez {le cream} {cream=chaud} sans faire mousser."
+  bake: "Filtrez la préparation, répartissez-la dans des ramequins et faites-la cuire {time} au four, au bain-marie : le centre doit être à peine tremblotant. Laissez refroidir {time2}."
+  burn: "Épongez la surface des crèmes, saupoudrez-les {de top} et caramélisez-les au chalumeau ou sous le gril. Laissez durcir la croûte."
   tips: "Caramélisez au dernier moment : la croûte ramollit au froid."
 de:
   title: Crème brûlée

@@ -31,8 +31,8 @@ pt-PT:
   tips: "Se a calda endurecer, continue a mexer, que volta a derreter."
 fr:
   title: "Crêpes Suzette"
-  sauce: "Faites blondir {le sugar} à feu moyen dans une grande poêle. Ajoutez {le butter}, puis avec précaution le zeste et le jus {du orange}. Faites réduire {time2} en sirop."
-  fold: "Passez {le crepe} tour à tour dans la sauce et pliez en quatre.[ Hors du feu, hotte éteinte, arrosez avec {le liqueur} et flambez avec une longue allumette.]"
+  sauce: "Faites blondir {le sugar} à feu moyen dans une grande poêle. Ajoutez {le butter}, puis, avec précaution, le zeste et le jus {du orange}. Faites réduire {time2}, jusqu'à obtenir un sirop."
+  fold: "Passez {le crepe} une à une dans la sauce et pliez-les en quatre.[ Hors du feu, hotte éteinte, arrosez-les {de liqueur} et flambez-les avec une longue allumette.]"
   tips: "Si le caramel durcit, continuez de remuer : il va refondre."
 de:
   title: "Crêpes Suzette"

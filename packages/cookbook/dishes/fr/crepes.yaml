@@ -43,7 +43,7 @@ fr:
   mix: "Mettez {le flour+sugar+salt} dans un saladier, ajoutez {le egg} et un tiers {du milk}, et fouettez jusqu'à ce que la pâte soit lisse."
   thin: "Délayez peu à peu avec le reste {du milk}, puis ajoutez {le butter}. La pâte doit à peine napper la louche."
   cook: "Graissez une poêle avec {le oil} et chauffez-la à feu assez vif. Étalez une petite louche de pâte, attendez que le bord dore et se décolle, puis retournez la crêpe et laissez-la cuire quelques secondes. Empilez les crêpes au fur et à mesure."
-  tips: "Si vous avez le temps, une heure de repos au frais les rend plus moelleuses."
+  tips: "Si vous avez le temps, laissez reposer la pâte une heure au frais : les crêpes seront plus moelleuses."
 de:
   title: Crêpes
   aka: [Crêpeteig, französische Pfannkuchen]

@@ -50,11 +50,11 @@ pt-PT:
 fr:
   title: "Éclairs au chocolat"
   aka: [éclair au chocolat]
-  custard: "Fouettez {le yolk+sugar+starch}, ajoutez {le milk} et faites épaissir en fouettant jusqu'à ébullition. Faites-y fondre la moitié {du chocolate}, filmez au contact et réfrigérez."
-  choux: "Portez {le water+butter} à ébullition. Versez {le flour} d'un coup et desséchez sur le feu jusqu'à ce que la pâte forme une boule. Laissez tiédir et incorporez {le egg} peu à peu."
-  bake: "Pochez des bâtons de {12 cm} sur une plaque chemisée. Enfournez {time} sans ouvrir le four, jusqu'à ce qu'ils soient dorés et fermes, puis laissez refroidir {time2}."
-  fill: "Percez le dessous des éclairs et garnissez-les à la poche. Chauffez {le cream}, faites-y fondre le reste du chocolat et trempez-y le dessus."
-  tips: "Gardez-les au frais et dégustez-les le jour même."
+  custard: "Fouettez {le yolk+sugar+starch}, ajoutez {le milk} et faites épaissir sur le feu en fouettant, jusqu'à ébullition. Faites fondre la moitié {du chocolate} dans cette crème pâtissière, filmez-la au contact et réfrigérez-la."
+  choux: "Portez {le water+butter} à ébullition. Versez {le flour} d'un coup et desséchez la pâte sur le feu jusqu'à ce qu'elle forme une boule. Laissez-la tiédir, puis incorporez {le egg} peu à peu."
+  bake: "À la poche à douille, dressez des bâtons de pâte de {12 cm} sur une plaque tapissée de papier cuisson. Faites-les cuire {time} sans ouvrir le four, jusqu'à ce qu'ils soient dorés et fermes, puis laissez-les refroidir {time2}."
+  fill: "Percez le dessous des éclairs et garnissez-les de crème pâtissière à la poche. Faites chauffer {le cream}, faites-y fondre le reste du chocolat et trempez le dessus des éclairs dans ce glaçage."
+  tips: "Gardez les éclairs au frais et dégustez-les le jour même."
 de:
   title: "Schokoladen-Éclairs"
   aka: [Liebesknochen]

@@ -39,8 +39,8 @@ fr:
   title: "Far breton aux pruneaux"
   aka: [far]
   mix: "Fouettez {le egg+sugar+salt}, ajoutez {le flour}, puis peu à peu {le milk+rum}, pour obtenir une pâte fluide et lisse."
-  bake: "Graissez un plat de {pan 20x30} avec {le butter}, répartissez {le prune} et versez la pâte. Enfournez {time}, jusqu'à ce que le far soit bien doré et pris."
-  cool: "Laissez tiédir {time} dans le plat : il retombe et se raffermit."
+  bake: "Graissez un plat de {pan 20x30} avec {le butter}, répartissez-y {le prune} et versez la pâte. Enfournez pour {time}, jusqu'à ce que le far soit pris et bien doré."
+  cool: "Laissez tiédir le far {time} dans son plat : il va retomber et se raffermir."
   tips: "Farinez les fruits pour qu'ils restent bien répartis."
 de:
   title: "Far breton"

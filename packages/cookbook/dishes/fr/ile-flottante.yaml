@@ -41,9 +41,9 @@ pt-PT:
   tips: "Não deixe a água ferver, senão as farófias incham e depois abatem."
 fr:
   title: "Île flottante"
-  custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans laisser bouillir. Filtrez."
-  poach: "Montez {le white} en neige ferme avec le reste du sucre. Pochez-en de grosses cuillerées {time2} à l'eau à peine frémissante, en les retournant une fois. Égouttez sur un linge."
-  finish: "Faites fondre {le caramel} à sec jusqu'à obtenir une couleur ambrée. Posez les îles sur la crème et arrosez de caramel[, puis parsemez {de almond}]."
+  custard: "Faites chauffer {le milk} avec {le vanilla}. {milk=Versez-le} en fouettant sur {le yolk} et les deux tiers {du sugar}, puis faites cuire à feu doux, sans laisser bouillir, jusqu'à ce que la crème nappe la cuillère. Filtrez-la."
+  poach: "Montez {le white} en neige ferme avec le reste du sucre. Pochez-en de grosses cuillerées {time2} dans de l'eau à peine frémissante, en les retournant une fois. Égouttez-les sur un linge."
+  finish: "Faites fondre {le caramel} à sec jusqu'à obtenir une couleur ambrée. Posez les îles sur la crème et arrosez-les de caramel[, puis parsemez-les {de almond}]."
   tips: "Si l'eau bout, les îles gonflent puis retombent."
 de:
   title: "Île flottante (Schnee-Eier)"

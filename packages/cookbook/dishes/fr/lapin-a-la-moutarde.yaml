@@ -43,7 +43,7 @@ fr:
   title: "Lapin à la moutarde"
   brown: "Faites dorer {le rabbit} {time} dans {le oil} à feu assez vif. Retirez les morceaux et badigeonnez-les de la moitié {du mustard}."
   braise: "Faites fondre {le shallot}, ajoutez {le wine+thyme} avec un verre d'eau, puis remettez la viande. Couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur et se détache de l'os."
-  sauce: "Incorporez {le cream} et le reste de moutarde. Chauffez {time} sans laisser bouillir et rectifiez l'assaisonnement en {salt}."
+  sauce: "Incorporez {le cream} et le reste de moutarde. Faites chauffer {time} sans laisser bouillir, puis goûtez et ajoutez {du salt} si nécessaire."
   tips: "Sortez le râble plus tôt : il sèche plus vite que les cuisses."
   serve: "Avec {du tagliatelle}."
 de:

@@ -37,8 +37,8 @@ pt-PT:
   sauce: "Retire a gordura da frigideira, junte {o honey+vinegar} e deixe reduzir. Corte a carne em fatias e regue-a com este molho."
 fr:
   title: "Magret de canard au miel"
-  render: "Quadrillez la peau {du duck} et assaisonnez {de salt+pepper}. Posez côté peau dans une poêle froide et cuisez {time} à feu moyen, en retirant la graisse, jusqu'à ce que la peau croustille."
-  turn: "Retournez et cuisez {time}, ou davantage pour une viande cuite à cœur. Laissez reposer {time2}."
+  render: "Quadrillez la peau {du duck} et assaisonnez la viande {de salt+pepper}. Posez-la côté peau dans une poêle froide et faites-la cuire {time} à feu moyen, en retirant la graisse au fur et à mesure, jusqu'à ce que la peau soit croustillante."
+  turn: "Retournez la viande et faites-la cuire {time}, ou davantage si vous l'aimez bien cuite. Laissez-la reposer {time2} sur une assiette."
   sauce: "Dégraissez la poêle et faites-y réduire {le honey+vinegar} en sirop. Tranchez la viande et nappez-la de sauce."
   tips: "Gardez la graisse pour faire sauter {du potato}."
 de:

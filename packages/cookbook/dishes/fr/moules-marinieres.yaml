@@ -40,9 +40,9 @@ pt-PT:
 fr:
   title: Moules marinières
   aka: [moules au vin blanc]
-  clean: "Grattez et ébarbez {le mussel}. Jetez les coquilles cassées ou qui ne se referment pas quand on les tapote."
+  clean: "Grattez et ébarbez {le mussel}. Jetez celles qui sont cassées ou qui ne se referment pas quand on les tapote."
   sweat: "Dans un faitout, faites suer {le shallot} dans {le butter}, versez {le wine} et portez à ébullition."
-  steam: "Ajoutez {le mussel}, couvrez et faites ouvrir {time} à feu vif en secouant. Jetez les coquilles restées fermées et ajoutez {le parsley+pepper}."
+  steam: "Ajoutez {le mussel}, couvrez et faites-les cuire {time} à feu vif en secouant le faitout, jusqu'à ce qu'elles s'ouvrent. Jetez celles qui sont restées fermées, puis ajoutez {le parsley+pepper}."
   serve: "Dans leur jus, avec {du fries}."
 de:
   title: Miesmuscheln in Weißwein

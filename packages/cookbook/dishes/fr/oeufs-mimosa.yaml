@@ -31,8 +31,8 @@ pt-PT:
 fr:
   title: "Œufs mimosa"
   mix: "Coupez les œufs en deux dans la longueur et retirez les jaunes. Écrasez-en les deux tiers avec {le mayo+mustard+salt}."
-  fill: "Garnissez les blancs et passez le reste des jaunes au tamis par-dessus[, puis parsemez {de chives}]."
-  tips: "Taillez un peu la base pour qu'ils tiennent droit."
+  fill: "Garnissez les blancs de cette farce et passez le reste des jaunes au tamis par-dessus[, puis parsemez {de chives}]."
+  tips: "Coupez une fine lamelle sous chaque blanc pour qu'il tienne bien sur le plat."
 de:
   title: "Mimosa-Eier"
   mix: "Die Eier längs halbieren und die Dotter herauslösen. Zwei Drittel davon mit {mayo+mustard+salt} zerdrücken."

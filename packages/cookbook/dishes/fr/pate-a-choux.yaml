@@ -43,11 +43,11 @@ pt-PT:
   tips: "Não abra o forno antes de a massa dourar, senão os choux abatem."
 fr:
   title: Pâte à choux et chouquettes
-  panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, jetez-y {le flour} d'un coup, puis desséchez {time2} à feu moyen, jusqu'à ce que la pâte forme une boule."
+  panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, versez {le flour} d'un coup, puis desséchez la pâte {time2} à feu moyen en remuant, jusqu'à ce qu'elle forme une boule."
   beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte soit brillante et forme un bec en tombant de la spatule."
-  pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.[ Pour des chouquettes, parsemez avec {le pearl}.]"
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés, dorés et fermes. Laissez refroidir sur une grille."
-  tips: "N'ouvrez pas le four avant qu'ils soient colorés : ils retomberaient."
+  pipe: "À la poche à douille, dressez des choux de {3 cm}, bien espacés, sur des plaques tapissées de papier cuisson.[ Pour des chouquettes, parsemez-les {de pearl}.]"
+  bake: "Enfournez les choux pour {time}, jusqu'à ce qu'ils soient gonflés, dorés et fermes. Laissez-les refroidir sur une grille."
+  tips: "N'ouvrez pas le four avant que les choux soient colorés : ils retomberaient."
 de:
   title: Windbeutel aus Brandteig
   aka: [Brandteig, Windbeutel]
@@ -78,6 +78,6 @@ variants:
     pt: { title: Profiteroles, pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.", fill: "Aqueça {o cream} e junte {o chocolate}, mexendo até derreter. Abra os profiteroles, recheie com {o ice} e regue com a calda quente." }
     pt-PT:
       fill: "Aqueça {o cream} e junte {o chocolate}, mexendo até derreter. Abra os profiteroles, recheie-os com {o ice} e regue-os com o molho quente."
-    fr: { title: Profiteroles, pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.", fill: "Chauffez {le cream} et faites-y fondre {le chocolate}. Ouvrez les choux, garnissez avec {le ice} et nappez de sauce chaude." }
+    fr: { title: Profiteroles, pipe: "À la poche à douille, dressez des choux de {3 cm}, bien espacés, sur des plaques tapissées de papier cuisson.", fill: "Faites chauffer {le cream} et faites-y fondre {le chocolate}. Ouvrez les choux, garnissez-les {de ice} et nappez-les de sauce chaude." }
     de: { title: Profiteroles, pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.", fill: "{Den cream} erhitzen und {den chocolate} darin schmelzen. Die Windbeutel aufschneiden, mit {dem ice} füllen und mit der heißen Sauce übergießen." }
     it: { title: Profiteroles, pipe: "Formate ciuffi di {3 cm}, ben distanziati, su teglie foderate.", fill: "Scaldate {il cream} e scioglietevi {il chocolate}. Aprite i bignè, farcite con {il ice} e nappate con la salsa calda." }

@@ -38,9 +38,9 @@ fr:
   title: Pâte sablée maison
   aka: [fond de tarte sucré]
   rub: "Sablez finement {le butter} avec {le flour+sugar+salt} du bout des doigts."
-  bind: "Ajoutez {le egg}, mélangez juste assez pour amalgamer et aplatissez en disque."
-  bake: "Étalez la pâte sur {3 mm}, foncez un moule de {pan 26} et piquez. Faites cuire {time} sous un papier lesté, puis {time2} à découvert, jusqu'à ce que la pâte soit dorée."
-  tips: "Elle est fragile : étalez-la entre des feuilles de papier cuisson et ressoudez les fissures au doigt."
+  bind: "Ajoutez {le egg}, mélangez juste assez pour amalgamer la pâte, puis aplatissez-la en disque."
+  bake: "Étalez la pâte sur {3 mm} d'épaisseur, foncez-en un moule de {pan 26} et piquez le fond. Couvrez-le de papier cuisson et de billes de cuisson et enfournez pour {time}. Retirez le papier et les billes, puis poursuivez la cuisson {time2}, jusqu'à ce que la pâte soit dorée."
+  tips: "Cette pâte est fragile : étalez-la entre deux feuilles de papier cuisson et refermez les fissures du bout des doigts."
 de:
   title: Französischer süßer Mürbeteig
   aka: [süßer Tarteteig, Tarteboden]

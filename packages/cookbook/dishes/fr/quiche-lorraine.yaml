@@ -37,9 +37,9 @@ pt-PT:
 fr:
   title: Quiche lorraine
   aka: [quiche aux lardons]
-  blind: "Foncez un moule de {pan 26} avec {le pastry} et piquez le fond. Couvrez de papier cuisson, lestez et faites cuire à blanc {time2}, puis retirez poids et papier."
-  fry: "Faites rissoler {le lardons} {time} à sec et égouttez. Battez {le egg} avec {le cream+milk+nutmeg+pepper}."
-  bake: "Répartissez {le lardons} sur le fond, versez l'appareil et enfournez {time}, jusqu'à ce que la quiche soit dorée et juste prise."
+  blind: "Foncez un moule de {pan 26} avec {le pastry} et piquez le fond. Couvrez-le de papier cuisson, garnissez-le de billes de cuisson et faites-le cuire à blanc {time2}, puis retirez les billes et le papier."
+  fry: "Faites rissoler {le lardons} {time} à sec, puis {lardons=égouttez-le}. Battez {le egg} avec {le cream+milk+nutmeg+pepper}."
+  bake: "Répartissez {le lardons} sur le fond de tarte, versez l'appareil et enfournez pour {time}, jusqu'à ce que la quiche soit dorée et juste prise."
   tips: "Inutile de saler l'appareil : la charcuterie s'en charge."
 de:
   title: Quiche Lorraine

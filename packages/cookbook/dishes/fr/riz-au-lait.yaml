@@ -35,10 +35,10 @@ pt-PT:
   tips: "Retire o doce do lume ainda bem cremoso, porque engrossa ao arrefecer."
 fr:
   title: "Riz au lait"
-  blanch: "Blanchissez {le rice} un instant à l'eau bouillante et égouttez."
-  simmer: "Faites frémir {le milk} avec {le vanilla}. Versez les grains et cuisez {time} à tout petit feu, en remuant souvent, jusqu'à ce qu'ils soient fondants."
-  finish: "Ajoutez {le sugar} et poursuivez {time}. Servez tiède ou froid."
-  tips: "Arrêtez quand il est encore coulant : il épaissit en refroidissant."
+  blanch: "Blanchissez {le rice} un instant à l'eau bouillante et égouttez-le."
+  simmer: "Faites frémir {le milk} avec {le vanilla}. Versez-y {le rice} et faites-le cuire {time} à tout petit feu, en remuant souvent, jusqu'à ce qu'il soit fondant."
+  finish: "Ajoutez {le sugar} et poursuivez la cuisson {time}. Servez tiède ou froid."
+  tips: "Arrêtez la cuisson quand la préparation est encore un peu liquide : elle épaissit en refroidissant."
 de:
   title: "Französischer Vanille-Milchreis"
   blanch: "{Den rice} kurz in Wasser aufkochen und abgießen."

@@ -37,10 +37,10 @@ pt:
   tips: "Se o molho começar a talhar, junte uma colher de água fria e bata bem."
 fr:
   title: Sauce béarnaise
-  reduce: "Faites réduire {le shallot+vinegar} avec la moitié {du tarragon}, jusqu'à ce qu'il reste une cuillerée de liquide. Filtrez dans un bol."
+  reduce: "Faites cuire {le shallot} dans {le vinegar} avec la moitié {du tarragon}, jusqu'à ce qu'il ne reste qu'une cuillerée de liquide. Filtrez cette réduction dans un bol."
   whisk: "Ajoutez {le yolk+water} et fouettez au bain-marie doux, jusqu'à ce que le fouet laisse des traces."
-  mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez le reste {du tarragon}, rectifiez l'assaisonnement en {salt+pepper} et servez tiède."
-  tips: "Si elle commence à trancher, fouettez avec une cuillerée d'eau froide."
+  mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez le reste {du tarragon}, assaisonnez {de salt+pepper} et servez la sauce tiède."
+  tips: "Si la sauce commence à trancher, ajoutez une cuillerée d'eau froide et fouettez."
 de:
   title: Sauce béarnaise
   reduce: "{Den shallot+vinegar} mit der Hälfte {vom tarragon} einkochen, bis nur noch etwa ein Löffel Flüssigkeit übrig ist. In eine Schüssel abseihen."

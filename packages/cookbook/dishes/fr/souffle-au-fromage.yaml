@@ -54,7 +54,7 @@ de:
   tips: "Den Rand der Form von unten nach oben einfetten, dann geht das Soufflé besser auf."
 it:
   title: Soufflé al formaggio
-  base: "Ungete uno stampo alto da {pan 18} con un po' di {butter}. Sciogliete il resto in un pentolino, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
+  base: "Ungete uno stampo a bordi alti da {pan 18} con un po' di {butter}. Sciogliete il resto in un pentolino, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
   enrich: "Fuori dal fuoco incorporate i tuorli {del egg}, poi {il cheese+nutmeg}. Fate intiepidire."
   fold: "Montate gli albumi a neve con {il salt}. Mescolatene un terzo al composto, incorporate il resto con delicatezza e riempite lo stampo per tre quarti."
   bake: "Cuocete {time} nella parte bassa del forno, senza aprire, finché il soufflé è gonfio e dorato. Servite subito."

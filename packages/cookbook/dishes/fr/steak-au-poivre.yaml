@@ -41,10 +41,10 @@ pt-PT: { title: Bife pimenta, coat: "Seque {o steak}, {steak=tempere-o} com {o s
 fr:
   title: Steak au poivre
   aka: [pavé au poivre, sauce au poivre]
-  coat: "Épongez {le steak}, assaisonnez avec {le salt} et faites adhérer {le corns} sur les deux faces."
+  coat: "Épongez {le steak}, {steak=assaisonnez-le} avec {le salt} et faites adhérer {le corns} sur les deux faces."
   sear: "Faites mousser {le oil+butter} dans une poêle épaisse. Saisissez la viande environ {time} par face pour une cuisson saignante."
-  rest: "Réservez-la sur une assiette chaude et jetez le gras.[ Hors du feu, déglacez avec {le brandy} en vous écartant : il peut s'enflammer.]"
-  sauce: "Sur feu assez vif, versez {le stock} et réduisez de moitié en grattant les sucs. Ajoutez {le cream} et le jus rendu par la viande, laissez épaissir et nappez-en les steaks."
+  rest: "Réservez la viande sur une assiette chaude et jetez le gras de cuisson.[ Hors du feu, déglacez la poêle avec {le brandy} en vous tenant à distance : l'alcool peut s'enflammer.]"
+  sauce: "Versez {le stock} dans la poêle et faites réduire de moitié à feu assez vif, en grattant les sucs. Ajoutez {le cream} et le jus rendu par la viande, laissez épaissir la sauce et nappez-en les steaks."
   serve: "Avec {du fries}."
 de:
   title: Pfeffersteak

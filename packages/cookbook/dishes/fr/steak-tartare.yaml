@@ -42,10 +42,10 @@ pt-PT:
 fr:
   title: "Steak tartare"
   aka: [tartare]
-  cut: "Parez {le beef} sur toutes les faces et taillez en dés de {4 mm} avec un couteau propre et bien affûté."
+  cut: "Parez {le beef} sur toutes ses faces et {beef=taillez-le} en dés de {4 mm} avec un couteau propre et bien affûté."
   dress: "Fouettez {le yolk+mustard+worcester}, versez {le oil} en filet, puis ajoutez {le shallot+caper+gherkin}."
   mix: "Incorporez la viande, assaisonnez {de salt+pepper}, dressez sur des assiettes froides et servez aussitôt."
-  tips: "Il se mange cru : achetez le jour même une viande à tartare et évitez-le pour les enfants, les femmes enceintes et les personnes âgées ou fragiles."
+  tips: "Le tartare se mange cru : achetez le jour même une viande prévue à cet effet et n'en servez pas aux enfants, aux femmes enceintes ni aux personnes âgées ou fragiles."
 de:
   title: "Beefsteak Tatar"
   aka: [Tatar, Rindertatar]

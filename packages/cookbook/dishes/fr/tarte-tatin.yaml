@@ -40,10 +40,10 @@ fr:
   title: Tarte Tatin
   aka: [tatin de pommes, tarte renversée aux pommes]
   caramel: "Dans une poêle de {pan 24} allant au four, faites fondre {le sugar} à feu moyen sans remuer, jusqu'à obtenir une couleur ambrée. Hors du feu, incorporez {le butter}."
-  stew: "Rangez {le apple} en serrant bien et laissez cuire {time} à feu moyen-doux, jusqu'à ce que le jus soit sirupeux."
-  bake: "Couvrez d'un disque {de pastry}, rentrez le bord et piquez. Enfournez {time}, jusqu'à ce que la pâte soit bien dorée."
-  turn: "Attendez {time}, couvrez d'un plat et retournez avec des gants : le jus est brûlant."
-  tips: "Choisissez une variété qui se tient à la cuisson, reine des reinettes ou golden."
+  stew: "Rangez {le apple} dans la poêle en {apple|le|la|les|les} serrant bien et laissez cuire {time} à feu moyen-doux, jusqu'à ce que le jus soit sirupeux."
+  bake: "Couvrez les fruits d'un disque {de pastry}, rentrez-en le bord dans la poêle et piquez-le à la fourchette. Enfournez pour {time}, jusqu'à ce que la pâte soit bien dorée."
+  turn: "Attendez {time}, puis posez un plat sur la poêle et retournez la tarte. Protégez vos mains avec des gants : le jus est brûlant."
+  tips: "Choisissez une variété qui se tient à la cuisson, comme la reine des reinettes ou la golden."
 de:
   title: Tarte Tatin
   aka: [gestürzter Apfelkuchen]

@@ -37,9 +37,9 @@ fr:
   title: Tartiflette
   aka: [tartiflette savoyarde, tartiflette au reblochon]
   fry: "Faites dorer {le onion+lardons} {time} à feu moyen dans {le oil}.[ Déglacez avec {le wine} et laissez évaporer.]"
-  layer: "Mélangez avec {le potato+cream+pepper} dans un plat à gratin. Fendez {le cheese} dans l'épaisseur et posez les morceaux dessus, croûte vers le haut."
+  layer: "Dans un plat à gratin, mélangez le contenu de la poêle avec {le potato+cream+pepper}. Coupez {le cheese} en deux dans l'épaisseur et {cheese=posez-le} sur le dessus, croûte vers le haut."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit bien gratiné."
-  tips: "Gardez la croûte : elle croustille pendant que la pâte fond."
+  tips: "Ne retirez pas la croûte {du cheese} : elle devient croustillante pendant que l'intérieur fond."
 de:
   title: Tartiflette
   fry: "{Den onion+lardons} {im oil} bei mittlerer Hitze {time} goldbraun braten.[ Mit {dem wine} ablöschen und einkochen.]"

@@ -29,8 +29,8 @@ pt:
   tips: "Se não for época de {tomato.sg}, junte uma pitada de açúcar para corrigir a acidez."
 fr:
   title: Tomates à la provençale
-  sear: "Épépinez {le tomato} et faites dorer {time} dans {le oil} à feu moyen, côté coupé dessous."
-  finish: "Retournez les moitiés, répartissez {le salt+garlic+parsley+crumbs} et arrosez du jus de la poêle. Laissez confire {time} à feu doux, à demi couvert."
+  sear: "Épépinez {le tomato} et {tomato=faites-le} dorer {time} dans {le oil} à feu moyen, face coupée contre la poêle."
+  finish: "Retournez {le tomato}, répartissez dessus {le salt+garlic+parsley+crumbs}, puis {tomato=arrosez-le} du jus de cuisson. Laissez confire {time} à feu doux, en couvrant à demi."
   tips: "Hors saison, ajoutez une pincée de sucre."
 de:
   title: "{Tomato.pl} auf provenzalische Art"

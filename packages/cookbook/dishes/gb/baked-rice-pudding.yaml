@@ -35,7 +35,7 @@ pt-PT:
   tips: "Não lave os grãos: o amido engrossa o doce, que fica ainda mais espesso ao arrefecer."
 fr:
   title: Riz au lait au four à l'anglaise
-  mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream} et poudrez avec {le nutmeg}."
+  mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream}, puis saupoudrez {de nutmeg}."
   bake: "Enfournez {time}, remuez, puis laissez cuire encore {time2}, jusqu'à ce qu'une peau dorée se forme à la surface : le centre doit rester tremblotant."
   tips: "Ne rincez pas {le rice} : son amidon lie le dessert, qui épaissit encore en tiédissant."
   serve: "Avec une cuillerée {de strawberry-jam}."

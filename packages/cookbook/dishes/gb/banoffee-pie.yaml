@@ -38,10 +38,10 @@ pt-PT:
 fr:
   title: Banoffee pie
   aka: [tarte banoffee]
-  base: "Mélangez {le biscuit} avec {le butter}, tassez sur le fond et les bords d'un moule à fond amovible de {pan 23} et réservez {time2} au frais."
-  fill: "Étalez {le toffee} et remettez {time2} au frais."
-  top: "Couvrez avec {le banana}. Montez {le cream} en chantilly souple et étalez sur le dessus.[ Parsemez {de chocolate}.]"
-  tips: "Bien recouverts, les fruits ne noircissent pas."
+  base: "Mélangez {le biscuit} avec {le butter}, tassez cette préparation sur le fond et les bords d'un moule à fond amovible de {pan 23} et réservez {time2} au frais."
+  fill: "Étalez {le toffee} sur le fond biscuité et remettez le moule {time2} au frais."
+  top: "Disposez {le banana} sur la tarte. Montez {le cream} en chantilly souple et étalez-la par-dessus.[ Parsemez {de chocolate}.]"
+  tips: "Recouvrez entièrement les fruits de chantilly pour éviter qu'ils ne noircissent."
 de:
   title: Banoffee Pie
   base: "{Den biscuit} mit {dem butter} mischen, als Boden und Rand in eine Tarteform ({pan 23}) drücken und {time2} kalt stellen."

@@ -49,12 +49,12 @@ pt-PT:
 fr:
   title: Bœuf Wellington
   aka: [filet de bœuf en croûte]
-  sear: "Assaisonnez {le beef} avec {le salt} et saisissez {time} sur toutes les faces dans {le oil}. Badigeonnez {de mustard}."
-  paste: "Faites dessécher {le mushroom} {time} dans la même poêle. Laissez refroidir {time2}."
-  roll: "Étalez {le ham} sur du film alimentaire et couvrez de cette duxelles. Roulez bien serré autour de la viande et réservez {time2} au frais."
-  wrap: "Ôtez le film et enveloppez le rôti dans {le pastry} en soudant bien. Posez-le sur une plaque, soudure dessous, et dorez avec {le egg}."
-  bake: "Enfournez {time} pour une croûte dorée et un cœur rosé. Laissez reposer {time2} avant de trancher."
-  tips: "La moindre humidité dans la duxelles détrempe le dessous."
+  sear: "Assaisonnez {le beef} avec {le salt} et {beef=saisissez-le} {time} sur toutes ses faces dans {le oil}. {beef=Badigeonnez-le} {de mustard}."
+  paste: "Dans la même poêle, faites revenir {le mushroom} {time}, jusqu'à ce que toute l'eau se soit évaporée. Laissez refroidir cette duxelles {time2}."
+  roll: "Étalez {le ham} sur du film alimentaire et {ham=couvrez-le} de duxelles. Enroulez le tout autour de la viande en serrant bien et réservez {time2} au frais."
+  wrap: "Ôtez le film et enveloppez le rôti dans {le pastry} en soudant bien les bords. Posez-le sur une plaque, soudure en dessous, et dorez-le avec {le egg}."
+  bake: "Faites cuire {time} au four, pour obtenir une croûte dorée et un cœur rosé. Laissez reposer le rôti {time2} avant de le trancher."
+  tips: "La duxelles doit être bien sèche, sinon elle détrempera la pâte."
 de:
   title: Beef Wellington
   aka: [Filet Wellington]

@@ -39,10 +39,10 @@ pt-PT:
   tips: "Deixe as pontas dos triângulos viradas para cima, para que fiquem estaladiças."
 fr:
   title: Bread and butter pudding
-  layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites se chevaucher ceux-ci dans un plat de {pan 20x25}[, en intercalant {le sultana}]."
-  steep: "Fouettez {le egg+milk+nutmeg} avec l'essentiel {du sugar}, versez dans le plat et laissez imbiber {time2}."
-  bake: "Saupoudrez du reste de sucre et enfournez {time}, jusqu'à ce que ce soit doré et juste pris."
-  tips: "Laissez dépasser les pointes : elles croustilleront."
+  layer: "Tartinez {le bread} {de butter} et coupez les tranches en triangles. Disposez-les dans un plat de {pan 20x25} en les faisant se chevaucher[ et en intercalant {le sultana}]."
+  steep: "Fouettez {le egg+milk+nutmeg} avec la plus grande partie {du sugar}, versez ce mélange dans le plat et laissez {le bread} s'imbiber {time2}."
+  bake: "Saupoudrez du reste de sucre et enfournez pour {time}, jusqu'à ce que le pudding soit doré et juste pris."
+  tips: "Laissez dépasser les pointes des triangles : elles deviendront croustillantes."
 de:
   title: Bread and Butter Pudding
   layer: "{Den bread} mit {dem butter} bestreichen, in Dreiecke schneiden und[ mit {dem sultana}] überlappend in eine Form ({pan 20x25}) schichten."

@@ -31,9 +31,9 @@ pt-PT:
   fry: "Aqueça {o oil} na frigideira, espalhe nela a mistura, pressionando bem, e deixe fritar durante {time} sem mexer, até formar uma crosta. Vire-a com a ajuda de um prato e aloure o outro lado durante {time2}."
 fr:
   title: Bubble and squeak
-  soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez l'assaisonnement en {salt}."
-  fry: "Chauffez {le oil}, tassez le mélange dans la poêle et laissez une croûte se former pendant {time}, sans remuer. Retournez la galette à l'aide d'une assiette et faites dorer encore {time2}."
-  tips: "Tous les restes de légumes d'un rôti y trouvent leur place."
+  soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez ces légumes avec {le potato}, puis goûtez et ajoutez {du salt} si nécessaire."
+  fry: "Faites chauffer {le oil} dans la poêle, tassez-y le mélange et laissez une croûte se former pendant {time}, sans remuer. Retournez la galette à l'aide d'une assiette et faites-la dorer encore {time2}."
+  tips: "Vous pouvez y ajouter tous les restes de légumes cuits du repas de la veille."
 de:
   title: Bubble and Squeak
   soften: "{Den onion+cabbage} in einer beschichteten Pfanne {time} {im butter} weich braten. In einer Schüssel mit {dem potato} zerdrücken und mit {salt} abschmecken."

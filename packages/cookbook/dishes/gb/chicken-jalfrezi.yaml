@@ -38,8 +38,8 @@ fr:
   title: Poulet jalfrezi
   char: "Saisissez {le capsicum+onion+hot} {time} à feu vif dans la moitié {du oil}, puis réservez."
   brown: "Dorez {le chicken} {time} dans le reste d'huile, en ajoutant {le paste+cumin+turmeric} à la dernière minute."
-  simmer: "Ajoutez {le tomato+salt} et faites réduire {time}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez les légumes et {le masala}, et faites sauter {time2}."
-  tips: "Prenez votre plus grande poêle, très chaude : les légumes doivent griller et rester croquants."
+  simmer: "Ajoutez {le tomato+salt}, puis faites réduire {time}, jusqu'à ce que la viande soit cuite à cœur. Remettez les légumes dans la poêle avec {le masala} et faites sauter le tout {time2}."
+  tips: "Prenez votre plus grande poêle et faites-la bien chauffer : les légumes doivent griller tout en restant croquants."
 de:
   title: Chicken Jalfrezi
   char: "{Den capsicum+onion+hot} in der Hälfte {vom oil} {time} scharf anbraten und herausnehmen."

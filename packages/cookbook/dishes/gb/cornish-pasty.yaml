@@ -38,10 +38,10 @@ pt-PT:
   tips: "Não é preciso refogar o recheio, porque coze no próprio vapor, dentro da massa."
 fr:
   title: Cornish pasty (chausson de Cornouailles)
-  fill: "Étalez {le pastry} sur {4 mm} et découpez des disques de {22 cm}. Superposez {le potato+swede+onion+beef} sur la moitié de chacun et assaisonnez avec {le salt+pepper}.[ Parsemez {de butter}.]"
-  crimp: "Humectez le bord, repliez et ourlez en cordon. Percez le dessus et dorez avec {le egg}."
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que la pâte soit dorée et la garniture tendre. Laissez reposer {time2}."
-  tips: "La garniture se met crue et fait son propre jus."
+  fill: "Étalez {le pastry} sur {4 mm} d'épaisseur et découpez des disques de {22 cm}. Superposez {le potato+swede+onion+beef} sur une moitié de chaque disque, puis assaisonnez avec {le salt+pepper}.[ Parsemez {de butter}.]"
+  crimp: "Humectez le bord des disques, repliez-les en chaussons et soudez-les en roulant le bord sur lui-même. Percez le dessus des chaussons et dorez-les avec {le egg}."
+  bake: "Posez les chaussons sur une plaque tapissée de papier cuisson et enfournez-les pour {time}, jusqu'à ce que la pâte soit dorée et la garniture tendre. Laissez-les reposer {time2}."
+  tips: "Ne précuisez pas la garniture : elle cuit dans son propre jus à l'intérieur du chausson."
 de:
   title: Cornish Pasty
   fill: "{Den pastry} {4 mm} dick ausrollen und Kreise von {22 cm} ausschneiden. {Den potato+swede+onion+beef} jeweils auf eine Hälfte schichten und mit {salt+pepper} würzen.[ {Den butter} daraufsetzen.]"

@@ -34,8 +34,8 @@ pt-PT:
 fr:
   title: Coronation chicken
   aka: [poulet du couronnement]
-  toast: "Chauffez {le curry} {time} à sec, puis fouettez avec {le mayonnaise+yogurt+chutney}."
-  mix: "Incorporez {le main+sultana} et rectifiez l'assaisonnement en {salt}.[ Parsemez {de almond}.]"
+  toast: "Faites chauffer {le curry} {time} à sec dans une poêle, puis {curry=mélangez-le} au fouet avec {le mayonnaise+yogurt+chutney}."
+  mix: "Incorporez {le main+sultana}, puis goûtez et ajoutez {du salt} si nécessaire.[ Parsemez {de almond}.]"
   serve: "En sandwich ou sur une {potato.sg} au four."
 de:
   title: Coronation Chicken

@@ -14,7 +14,7 @@ en:
   title: Cranachan
   toast: "Toast {the oats} in a dry pan over a medium heat for {time}, until fragrant, and cool."
   whip: "Whip {the cream} to soft peaks and fold in {the honey+whisky}. Crush half of {the raspberry}."
-  layer: "Layer the crushed fruit, the whipped mixture and {the oats} in glasses, and top with the whole fruit. Serve soon, while there is still some crunch."
+  layer: "Layer the crushed {raspberry}, {the cream} and {the oats} in glasses, and top with the whole {raspberry}. Serve soon, while there is still some crunch."
   tips: "Stop whipping while the peaks are still soft, as the mixture stiffens further when you fold in the flavourings."
 es:
   title: Cranachan

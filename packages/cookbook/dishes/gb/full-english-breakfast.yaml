@@ -40,7 +40,7 @@ fr:
   title: Petit-déjeuner anglais
   aka: [breakfast anglais]
   start: "Faites revenir {le sausage} {time} à feu moyen dans une grande poêle avec la moitié {du oil}."
-  more: "Ajoutez {le bacon+mushroom+tomato} et poursuivez {time}, jusqu'à ce que tout soit doré et cuit à cœur. Réservez sur des assiettes chaudes."
+  more: "Ajoutez {le bacon+mushroom+tomato}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit doré et cuit à cœur. Réservez sur des assiettes chaudes."
   warm: "Pendant ce temps, réchauffez {le beans} à feu doux."
   eggs: "Faites cuire {le egg} au plat {time} dans le reste d'huile. Servez aussitôt avec {le bread}."
   serve: "Avec {du brown-sauce} et un thé bien fort."

@@ -33,9 +33,9 @@ pt-PT:
 fr:
   title: Mushy peas
   aka: [écrasée de petits pois]
-  boil: "Faites bouillir {le pea} {time}. Égouttez en gardant une tasse d'eau."
-  mash: "Écrasez grossièrement avec {le butter+mint+lemon+salt}, en détendant avec l'eau réservée."
-  tips: "Mixez-en la moitié pour plus d'onctuosité."
+  boil: "Faites cuire {le pea} {time} à l'eau bouillante. {pea=Égouttez-le} en réservant une tasse d'eau de cuisson."
+  mash: "Écrasez grossièrement {le pea} avec {le butter+mint+lemon+salt}, en détendant la purée avec l'eau réservée."
+  tips: "Pour plus d'onctuosité, mixez la moitié de la purée."
 de:
   title: Mushy Peas
   aka: [englisches Erbsenpüree]

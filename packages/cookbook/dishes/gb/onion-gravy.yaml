@@ -30,9 +30,9 @@ pt:
   simmer: "Junte {o flour}, mexa por {time} e acrescente {o stock+vinegar} aos poucos. Cozinhe por {time2}, até o molho cobrir as costas da colher, e tempere com {pepper}."
   serve: "Sobre {mashed-potato}."
 fr:
-  title: Gravy anglais aux oignons
+  title: "Sauce gravy aux oignons"
   aka: [sauce gravy]
-  brown: "Faites brunir {le onion+sugar} {time} dans {le butter} à feu moyen, en remuant souvent."
+  brown: "Faites caraméliser {le onion+sugar} {time} dans {le butter} à feu moyen, en remuant souvent."
   simmer: "Ajoutez {le flour}, remuez {time}, puis versez peu à peu {le stock+vinegar}. Laissez frémir {time2}, jusqu'à ce que la sauce nappe la cuillère, et relevez {de pepper}."
   serve: "Sur {du mashed-potato}."
 de:

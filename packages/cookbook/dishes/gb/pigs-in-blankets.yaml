@@ -28,7 +28,7 @@ pt-PT:
   bake: "Asse os rolinhos, com a união virada para baixo, durante {time}, até dourarem e ficarem bem cozinhados.[ Perto do fim, pincele-os com {o honey}.]"
 fr:
   title: Pigs in blankets anglais
-  wrap: "Tordez {le sausage} tous les {5 cm} et coupez à chaque torsion. Étirez {le bacon} avec le dos d'un couteau et enveloppez-en chaque tronçon."
+  wrap: "Tordez {le sausage} tous les {5 cm} et coupez à chaque torsion. Étirez les tranches {de bacon} avec le dos d'un couteau et enveloppez-en chaque tronçon."
   bake: "Posez les rouleaux sur une plaque, jointure en dessous, et enfournez {time}, jusqu'à ce qu'ils soient croustillants et cuits à cœur[, en les laquant avec {le honey} en fin de cuisson]."
   tips: "Ce sont les chipolatas fines qui conviennent le mieux."
 de:

@@ -45,10 +45,10 @@ fr:
   title: Rosbif à l'anglaise
   aka: [rosbif]
   rub: "Frottez {le beef} avec {le oil+mustard+salt+pepper} et posez la viande sur {le onion} dans un plat en métal."
-  roast: "Enfournez {time}, baissez à {temp} et poursuivez la cuisson {time2}, jusqu'à {temp2} à cœur pour une viande rosée."
-  rest: "Laissez reposer {time} à couvert sur une planche avant de trancher finement."
-  gravy: "Pendant ce temps, mettez le plat sur feu moyen et ajoutez {le flour}, puis {le stock}. Laissez frémir {time} et filtrez."
-  tips: "La durée dépend de la forme du rôti : fiez-vous au thermomètre."
+  roast: "Enfournez le rôti pour {time}, puis baissez le four à {temp} et poursuivez la cuisson {time2} : pour une viande rosée, la température à cœur doit atteindre {temp2}."
+  rest: "Posez le rôti sur une planche, couvrez-le et laissez-le reposer {time} avant de le trancher finement."
+  gravy: "Pendant ce temps, posez le plat sur feu moyen et ajoutez {le flour}, puis {le stock}. Laissez frémir la sauce {time} et filtrez-la."
+  tips: "Le temps de cuisson dépend de la forme du rôti : fiez-vous au thermomètre."
 de:
   title: Englischer Sonntagsbraten (Roast Beef)
   aka: [Roastbeef]

@@ -38,8 +38,8 @@ pt-PT:
 fr:
   title: Sausage rolls (friands à l'anglaise)
   fill: "Mélangez {le meat} avec {le sage+pepper}. Coupez {le pastry} en bandes de {12 cm} de large et déposez un cordon de farce sur chacune."
-  cut: "Badigeonnez un bord avec {le egg}, refermez et soudez à la fourchette. Coupez en tronçons de {6 cm}, entaillez et dorez."
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que les friands soient dorés et cuits à cœur."
+  cut: "Badigeonnez un bord de chaque bande avec {le egg}, refermez la pâte sur la farce et soudez-la à la fourchette. Coupez les rouleaux en tronçons de {6 cm}, entaillez-en le dessus et dorez-les."
+  bake: "Posez les friands sur une plaque tapissée de papier cuisson et enfournez-les pour {time}, jusqu'à ce qu'ils soient dorés et cuits à cœur."
   tips: "Un court passage au congélateur facilite la découpe."
 de:
   title: Sausage Rolls

@@ -42,7 +42,7 @@ fr:
   title: Soupe écossaise à l'orge
   simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."
   veg: "Ajoutez {le carrot+swede+leek} et cuisez {time}, jusqu'à ce que tout soit tendre."
-  finish: "[Sortez {le lamb}, effilochez la viande et remettez-la dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez l'assaisonnement en {salt}."
+  finish: "[Sortez {le lamb}, effilochez la viande et remettez-la dans la soupe. ][Ajoutez {le kale}. ]Laissez cuire encore {time}, puis goûtez et ajoutez {du salt} si nécessaire."
   tips: "La soupe épaissit beaucoup en une nuit : allongez-la d'eau en la réchauffant."
 de:
   title: Schottische Graupensuppe

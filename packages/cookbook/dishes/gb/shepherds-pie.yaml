@@ -47,11 +47,11 @@ pt-PT:
 fr:
   title: Shepherd's pie (parmentier d'agneau)
   aka: [tourte du berger]
-  fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le meat} et saisissez {time2} à feu vif, jusqu'à ce que la viande ne soit plus rosée."
-  simmer: "Ajoutez {le paste+worcester+stock} et laissez épaissir {time} à feu doux. Rectifiez l'assaisonnement en {salt}."
-  top: "Écrasez {le potato} avec {le butter+milk}. Étalez la garniture dans un plat de {pan 20x25}, couvrez de purée et striez à la fourchette."
+  fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le meat} et {meat=faites-le} dorer {time2} à feu vif, jusqu'à ce {meat=qu'il} ne {meat=soit} plus {meat=rosé}."
+  simmer: "Ajoutez {le paste+worcester+stock}, puis laissez épaissir {time} à feu doux. Goûtez et ajoutez {du salt} si nécessaire."
+  top: "Écrasez {le potato} avec {le butter+milk}. Étalez la garniture dans un plat de {pan 20x25}, couvrez-la de purée et striez la surface à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit doré."
-  tips: "Laissez tiédir la garniture : la purée ne s'y enfoncera pas."
+  tips: "Laissez tiédir la garniture avant d'étaler la purée, pour que celle-ci ne s'y enfonce pas."
 de:
   title: Shepherd's Pie
   aka: [Hirtenpastete]

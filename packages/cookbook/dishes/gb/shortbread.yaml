@@ -35,9 +35,9 @@ pt-PT:
 fr:
   title: Shortbreads écossais
   aka: [sablés écossais]
-  mix: "Travaillez {le butter+sugar} en pommade, puis incorporez {le flour+salt} juste assez pour amalgamer."
-  shape: "Tassez dans un moule chemisé de {pan 20x20}, piquez et réservez {time2} au frais."
-  bake: "Enfournez {time}, jusqu'à ce que la pâte blondisse. Coupez en bâtonnets à chaud et laissez refroidir {time2} dans le moule."
+  mix: "Travaillez {le butter+sugar} en pommade, puis incorporez {le flour+salt} en mélangeant juste assez pour former une pâte."
+  shape: "Tassez la pâte dans un moule de {pan 20x20} tapissé de papier cuisson, piquez-la et réservez-la {time2} au frais."
+  bake: "Enfournez pour {time}, jusqu'à ce que la pâte blondisse. Découpez-la en bâtonnets pendant qu'elle est chaude et laissez-les refroidir {time2} dans le moule."
   tips: "Travaillez la pâte le moins possible, sinon elle durcit."
 de:
   title: Schottisches Shortbread

@@ -35,9 +35,9 @@ pt-PT:
   tips: "Trabalhe pouco a massa e acrescente à panela apenas água a ferver, senão o doce fica pesado."
 fr:
   title: Spotted dick
-  mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Formez un gros rouleau, emballez-le sans serrer dans du papier cuisson puis de l'aluminium, et ficelez les bouts."
-  steam: "Faites-le cuire {time} à la vapeur en rajoutant de l'eau au besoin, jusqu'à ce qu'il soit gonflé et ferme. Coupez en tranches épaisses."
-  tips: "Travaillez peu la pâte et ne rajoutez que de l'eau bouillante, sinon le pudding sera lourd."
+  mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Façonnez la pâte en un gros rouleau, emballez-le sans serrer dans du papier cuisson, puis dans du papier d'aluminium, et ficelez les extrémités."
+  steam: "Faites cuire le pudding {time} à la vapeur en rajoutant de l'eau au besoin, jusqu'à ce qu'il soit gonflé et ferme. Coupez-le en tranches épaisses."
+  tips: "Travaillez peu la pâte et, si le niveau baisse dans la casserole, ne rajoutez que de l'eau bouillante, sinon le pudding sera lourd."
   serve: "Chaud, avec {du custard}."
 de:
   title: Spotted Dick

@@ -40,9 +40,9 @@ pt-PT:
   tips: "Para um sabor mais suave, retire toda a parte branca {do kidney} e {kidney=deixe-o} de molho em água fria antes de {kidney|o|a|os|as} cozinhar."
 fr:
   title: Tourte au bœuf et aux rognons
-  brown: "Colorez {le beef+kidney} {time} dans {le oil}, en plusieurs fois. Ajoutez {le onion} et faites revenir {time2}."
-  stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} à demi couvert, jusqu'à ce que la viande soit tendre. Rectifiez l'assaisonnement en {salt} et laissez refroidir {time2} dans un plat."
-  bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à ce que la pâte soit bien dorée."
+  brown: "Faites dorer {le beef+kidney} {time} dans {le oil}, en plusieurs fois. Ajoutez {le onion} et faites revenir {time2}."
+  stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} en couvrant à demi, jusqu'à ce que la viande soit tendre. Goûtez et ajoutez {du salt} si nécessaire, puis versez le ragoût dans un plat à four et laissez-le refroidir {time2}."
+  bake: "Couvrez le plat avec {le pastry}, soudez les bords et percez une cheminée au centre.[ Badigeonnez avec {le egg}.] Enfournez pour {time}, jusqu'à ce que la pâte soit bien dorée."
   tips: "Pour un goût plus doux, ôtez toute la partie blanche {du kidney} et faites d'abord dégorger les morceaux à l'eau froide."
 de:
   title: Steak and Kidney Pie

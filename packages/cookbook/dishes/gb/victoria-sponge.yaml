@@ -42,15 +42,15 @@ fr:
   title: Victoria sponge cake
   aka: [gâteau Victoria]
   mix: "Battez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse. Ajoutez peu à peu {le egg}, puis incorporez {le flour+powder}."
-  bake: "Répartissez dans deux moules chemisés de {pan 20} et enfournez {time}, jusqu'à ce que le dessus soit doré et souple. Démoulez et laissez refroidir {time2}."
-  fill: "Étalez {le jam} sur un disque[, puis {le cream} en chantilly,] et posez l'autre dessus.[ Saupoudrez {de icing}.]"
-  tips: "Sortez tout à l'avance : à température ambiante, la pâte ne tranche pas."
+  bake: "Répartissez la pâte dans deux moules chemisés de {pan 20} et enfournez pour {time}, jusqu'à ce que le dessus soit doré et souple. Démoulez les gâteaux et laissez-les refroidir {time2}."
+  fill: "Étalez {le jam} sur l'un des gâteaux[, ajoutez {le cream} {cream=monté} en chantilly], puis posez le second gâteau dessus.[ Saupoudrez {de icing}.]"
+  tips: "Sortez les ingrédients du réfrigérateur à l'avance : s'ils sont à température ambiante, la pâte restera homogène."
 de:
   title: Victoria Sponge Cake
   mix: "{Den butter+sugar} {time} hell und cremig schlagen. Nach und nach {den egg} einrühren, dann {den flour+powder} unterheben."
   bake: "Den Teig auf zwei mit Backpapier ausgelegte Formen ({pan 20}) verteilen und {time} backen, bis die Böden goldgelb sind und auf leichten Druck zurückfedern. Stürzen und {time2} abkühlen lassen."
   fill: "Einen Boden mit {dem jam} bestreichen.[ {Den cream} steif schlagen und darauf verteilen.] Den zweiten Boden auflegen.[ Mit {dem icing} bestäuben.]"
-  tips: "Alle Zutaten sollten zimmerwarm sein, damit der Teig nicht gerinnt."
+  tips: "Alle Zutaten für den Teig sollten zimmerwarm sein, damit er nicht gerinnt."
 it:
   title: Victoria sponge
   aka: [torta Victoria]

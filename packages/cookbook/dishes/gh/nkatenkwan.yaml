@@ -43,10 +43,10 @@ pt-PT:
   blend: "Retire os legumes e triture-os com uma concha do líquido até obter um creme liso. Junte {o paste+puree}, triture de novo e volte a deitar tudo na panela."
 fr:
   title: Soupe d'arachide ghanéenne
-  steam: "Étuvez {le chicken+ginger+salt} {time} à couvert avec un peu {de water}."
+  steam: "Dans une marmite, faites étuver {le chicken} {time} à couvert avec {le ginger+salt}, dans un peu {de water}."
   boil: "Ajoutez {le onion+tomato+hot} avec le reste de l'eau, puis faites bouillir {time}."
   blend: "Retirez les légumes et mixez-les finement avec une louche de liquide. Ajoutez {le paste+puree}, mixez encore et reversez le tout dans la marmite."
-  simmer: "Laissez mijoter {time} en remuant souvent, jusqu'à ce que la viande soit cuite à cœur et qu'une huile rouge remonte."
+  simmer: "Laissez mijoter {time} en remuant souvent, jusqu'à ce que la viande soit cuite à cœur et qu'une huile rouge remonte à la surface."
   tips: "Prenez {du peanut-butter} sans sucre et raclez le fond en remuant : la soupe attache vite."
   serve: "Avec du foufou ou des boules {de rice}."
 de:

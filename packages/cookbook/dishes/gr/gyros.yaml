@@ -49,9 +49,9 @@ fr:
   title: "Gyros"
   aka: [gyros de porc, gyros de poulet]
   marinate: "Mélangez {le meat} avec {le garlic+oregano+paprika+cumin+vinegar+oil+salt}. Couvrez et laissez mariner {time} au frais."
-  fry: "Saisissez en deux fournées de {time} dans une poêle très chaude, jusqu'à ce que la viande soit croustillante et cuite à cœur. Émincez finement."
+  fry: "Saisissez la viande en deux fois dans une poêle très chaude, {time} à chaque fois, jusqu'à ce qu'elle soit croustillante et cuite à cœur. Émincez-la finement."
   warm: "Réchauffez {le pitta} des deux côtés dans le gras de la poêle."
-  wrap: "Tartinez avec {le tzatziki}, garnissez avec la viande, ajoutez {le tomato+onion}, puis roulez serré dans du papier."
+  wrap: "Tartinez {le pitta} {de tzatziki}, {pitta=garnissez-le} de viande, ajoutez {le tomato+onion}, puis {pitta=roulez-le} dans du papier en serrant bien."
   tips: "Une viande à demi congelée se tranche plus finement."
 de:
   title: "Gyros im Pitabrot"

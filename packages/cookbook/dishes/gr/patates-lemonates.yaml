@@ -41,10 +41,10 @@ pt-PT:
 fr:
   title: "Pommes de terre au citron à la grecque"
   aka: [pommes de terre grecques, patates grecques]
-  dress: "Rangez {le potato} en une seule couche dans un plat à rôtir. Fouettez {le lemon+oil+garlic+oregano+mustard+water+salt} et versez dessus."
-  cover: "Couvrez d'aluminium et enfournez {time}, jusqu'à ce que la chair soit presque tendre."
-  brown: "Découvrez, retournez et faites rôtir {time} en arrosant une fois, jusqu'à ce qu'il ne reste que l'huile et que les bords soient dorés."
-  tips: "Un plat en métal dore mieux qu'un plat en céramique."
+  dress: "Rangez {le potato} en une seule couche dans un plat à rôtir. Fouettez {le lemon+oil+garlic+oregano+mustard+water+salt}, puis versez ce mélange dans le plat."
+  cover: "Couvrez le plat de papier d'aluminium, puis enfournez pour {time}, jusqu'à ce que {le potato} {potato=soit} presque {potato=tendre}."
+  brown: "Retirez le papier, retournez {le potato} et faites-les rôtir {time} en les arrosant une fois, jusqu'à ce qu'il ne reste que l'huile dans le plat et que leurs bords soient dorés."
+  tips: "Les pommes de terre dorent mieux dans un plat en métal que dans un plat en céramique."
 de:
   title: "Griechische {potato.pl} mit Zitrone"
   aka: [Zitronenkartoffeln, griechische Ofenkartoffeln]

@@ -39,10 +39,10 @@ pt-PT:
 fr:
   title: "Tzatziki"
   aka: [sauce tzatziki]
-  drain: "Mélangez {le cucumber} avec {le salt} et laissez dégorger {time} dans une passoire. Pressez fortement dans un torchon."
-  mix: "Mélangez avec {le yogurt+garlic+vinegar+dill}, ainsi que la moitié {du oil}."
-  finish: "Placez au frais au moins {time}, puis arrosez du reste d'huile."
-  tips: "Le tzatziki se corse en une nuit : si vous le préparez la veille, mettez moins {de garlic}."
+  drain: "Mélangez {le cucumber} avec {le salt} et {cucumber=laissez-le} dégorger {time} dans une passoire. {cucumber=Pressez-le} fortement dans un torchon."
+  mix: "Mélangez {le cucumber} avec {le yogurt+garlic+vinegar+dill}, ainsi que la moitié {du oil}."
+  finish: "Placez le tzatziki au frais au moins {time}, puis arrosez-le du reste d'huile."
+  tips: "Le goût du tzatziki se renforce pendant la nuit : si vous le préparez la veille, mettez moins {de garlic}."
 de:
   title: "Tzatziki"
   drain: "{Den cucumber} mit {dem salt} mischen und {time} in einem Sieb abtropfen lassen. In einem Küchentuch kräftig ausdrücken."

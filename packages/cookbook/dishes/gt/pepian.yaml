@@ -48,11 +48,11 @@ pt-PT:
   tips: "Mexa as sementes sem parar enquanto tostam, pois ficam amargas quando se queimam."
 fr:
   title: "Pepián de poulet"
-  simmer: "Faites frémir {le chicken} {time} dans {le water} avec {le salt}, en écumant."
-  char: "Dorez à sec {le pepita+sesame}, puis un instant {le chilli+tortilla}. Faites noircir par endroits {le tomato+tomatillo+onion}."
-  blend: "Mixez finement tout ce qui a grillé avec deux louches du liquide de cuisson."
-  finish: "Versez dans la marmite avec {le potato+chayote}. Laissez mijoter {time}, jusqu'à ce que la sauce épaississe et que la viande soit cuite à cœur."
-  tips: "Remuez les graines sans cesse : brûlées, elles sont amères."
+  simmer: "Dans une marmite, faites cuire {le chicken} {time} à petits frémissements dans {le water} avec {le salt}, en écumant."
+  char: "Dans une poêle, faites dorer à sec {le pepita+sesame}, puis passez-y un instant {le chilli+tortilla}. Faites-y ensuite griller {le tomato+tomatillo+onion} jusqu'à ce que des taches noires apparaissent."
+  blend: "Mixez finement tous les ingrédients grillés avec deux louches de bouillon de cuisson."
+  finish: "Versez cette sauce dans la marmite et ajoutez {le potato+chayote}. Laissez mijoter {time}, jusqu'à ce que la sauce épaississe et que la viande soit cuite à cœur."
+  tips: "Remuez les graines sans cesse : si elles brûlent, elles deviennent amères."
   serve: "Avec {du rice}."
 de:
   title: "Pepián aus Guatemala"

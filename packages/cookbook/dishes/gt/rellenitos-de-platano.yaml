@@ -39,10 +39,10 @@ pt-PT:
   tips: "Escolha {plantain.pl} de casca amarela com pintas pretas: se a fruta estiver demasiado madura, a massa fica mole."
 fr:
   title: "Rellenitos du Guatemala"
-  boil: "Tronçonnez {le plantain} et faites bouillir les morceaux {time} avec la peau. Pelez, écrasez et laissez refroidir."
-  paste: "Mixez {le beans} avec {le cinnamon} et les deux tiers {du sugar}. Desséchez à feu moyen[ avec {le chocolate}] jusqu'à obtenir une pâte ferme."
-  shape: "Aplatissez des boules de purée, garnissez d'une petite cuillerée de cette pâte et refermez en ovales."
-  fry: "Faites dorer {time} dans {le oil} à feu moyen, en retournant. Saupoudrez du reste de sucre."
+  boil: "Coupez {le plantain} en tronçons et faites-les cuire {time} à l'eau bouillante, avec la peau. Pelez-les, écrasez-les en purée et laissez refroidir."
+  paste: "Mixez {le beans} avec {le cinnamon} et les deux tiers {du sugar}. Faites dessécher ce mélange à feu moyen[ avec {le chocolate}] jusqu'à obtenir une pâte ferme."
+  shape: "Formez des boules de purée {de plantain} et aplatissez-les. Garnissez-les d'une petite cuillerée de pâte {de beans}, puis refermez-les en leur donnant une forme ovale."
+  fry: "Faites dorer les rellenitos {time} dans {le oil} à feu moyen, en les retournant. Saupoudrez-les du reste de sucre."
   tips: "Choisissez des fruits jaunes tachetés : s'ils sont plus mûrs, la pâte sera trop molle."
 de:
   title: "Rellenitos aus Guatemala"

@@ -40,9 +40,9 @@ pt-PT:
   fill: "Aqueça {o beans} e {beans=espalhe-o} sobre metade de cada disco. Junte {o cream+cheese+avocado} e dobre os discos ao meio."
 fr:
   title: Baleadas
-  dough: "Pétrissez {le flour+baking-powder+salt+water+oil} {time}. Formez deux boules par personne, couvrez et laissez reposer {time2}."
-  cook: "Étirez-les à {20 cm} et faites-les cuire à sec dans une poêle chaude, {time} par face, jusqu'à ce qu'elles cloquent. Gardez-les dans un linge."
-  fill: "Réchauffez {le beans} et tartinez une moitié de chaque galette. Ajoutez {le cream+cheese+avocado} et repliez."
+  dough: "Pétrissez {le flour+baking-powder+salt+water+oil} pendant {time}. Formez deux boules par personne, couvrez-les et laissez-les reposer {time2}."
+  cook: "Étirez-les en galettes de {20 cm} et faites-les cuire à sec dans une poêle chaude, {time} de chaque côté, jusqu'à ce qu'elles cloquent. Gardez-les au chaud dans un linge."
+  fill: "Réchauffez {le beans} et tartinez-en une moitié de chaque galette. Ajoutez {le cream+cheese+avocado}, puis pliez les galettes en deux."
   tips: "Le matin, ajoutez {du egg.pl} brouillés."
 de:
   title: Baleadas

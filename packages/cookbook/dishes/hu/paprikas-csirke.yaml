@@ -41,9 +41,9 @@ pt-PT:
 fr:
   title: Poulet au paprika à la hongroise
   aka: [poulet au paprika]
-  soften: "Faites fondre {le onion} {time} dans {le fat}, à feu moyen. Ajoutez {le chicken} et laissez blondir {time2}."
-  stew: "Hors du feu, ajoutez {le paprika}, puis {le bell+tomato+water+salt}. Couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
-  finish: "Fouettez {le cream+flour} avec une louche de sauce chaude, versez dans la cocotte et laissez frémir {time}."
+  soften: "Dans une cocotte, faites fondre {le onion} {time} dans {le fat}, à feu moyen. Ajoutez {le chicken} et {chicken=faites-le} légèrement dorer {time2}."
+  stew: "Hors du feu, ajoutez {le paprika}, puis {le bell+tomato+water+salt}. Remettez sur le feu, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur."
+  finish: "Fouettez {le cream+flour} avec une louche de sauce chaude, versez ce mélange dans la cocotte et laissez frémir {time}."
   serve: "Avec {du spaetzle} et une salade {de cucumber.sg}."
 de:
   title: Ungarisches Paprikahuhn

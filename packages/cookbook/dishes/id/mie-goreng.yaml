@@ -43,7 +43,7 @@ pt-PT:
 fr:
   title: "Mie goreng"
   aka: [nouilles sautées indonésiennes]
-  fry: "Mélangez {le noodles} avec {le kecap+soy}. Dans un wok, faites revenir {le shallot+garlic+chilli} dans {le oil}.[ Ajoutez {le chicken} et {chicken=faites-le} sauter jusqu'à cuisson complète.]"
+  fry: "Mélangez {le noodles} avec {le soy+kecap}. Dans un wok, faites revenir {le shallot+garlic+chilli} dans {le oil}.[ Ajoutez {le chicken} et {chicken=faites-le} sauter jusqu'à cuisson complète.]"
   veg: "[Poussez le tout sur un côté du wok et brouillez {le egg} dans l'espace libéré. ]Ajoutez {le cabbage+carrot}, puis faites sauter {time} à feu vif."
   toss: "Ajoutez {le noodles} et remuez {time}, jusqu'à ce que la sauce caramélise un peu."
   tips: "Assaisonnées avant de passer au wok, les nouilles se colorent uniformément."

@@ -50,7 +50,7 @@ fr:
   marinate: "Mélangez {le chicken} avec {le coriander+salt}, ainsi que la moitié {du kecap+garlic+oil}. Laissez mariner {time} au frais et faites tremper des piques en bois."
   sauce: "Faites revenir {le shallot+chilli} {time} avec le reste {du garlic+oil}. Ajoutez {le peanut+water}, ainsi que le reste {du kecap}, laissez épaissir {time2} et relevez avec {le lime}."
   grill: "Embrochez la viande et grillez-la {time} à feu vif, en la tournant, jusqu'à ce qu'elle soit dorée et cuite à cœur. Servez avec la sauce."
-  tips: "Les petits morceaux, vite cuits, restent plus juteux."
+  tips: "Coupez la viande en petits morceaux : ils cuisent vite et restent plus juteux."
   serve: "Avec {du rice} et {du cucumber.sg}."
 de:
   title: "Saté-Spieße"

@@ -41,10 +41,10 @@ pt-PT:
 fr:
   title: Ragoût de bœuf irlandais à la stout
   aka: [bœuf à la Guinness]
-  brown: "Assaisonnez {le beef} avec {le salt} et faites dorer par fournées dans une cocotte avec {le oil}, {time} en tout. Réservez."
+  brown: "Assaisonnez {le beef} avec {le salt}. Dans une cocotte, {beef=faites-le} dorer en plusieurs fois dans {le oil}, {time} en tout, puis {beef=réservez-le}."
   base: "Faites fondre {le onion} {time} dans la cocotte. Ajoutez {le flour+paste}, puis {le stout}, en grattant les sucs."
   simmer: "Remettez la viande avec {le carrot+stock+thyme}. Laissez frémir {time} à couvert, jusqu'à ce qu'elle soit tendre, puis {time2} à découvert."
-  tips: "Si c'est trop amer, ajoutez une pincée {de brown-sugar}."
+  tips: "Si la sauce est trop amère, ajoutez une pincée {de brown-sugar}."
 de:
   title: Irischer Rindereintopf mit Stout
   aka: [Guinness-Gulasch]

@@ -35,7 +35,7 @@ fr:
   title: Colcannon
   aka: [purée irlandaise]
   greens: "Pendant ce temps, faites étuver {le kale} {time} à couvert avec un tiers {du butter} et un peu d'eau. Ajoutez {le milk+spring-onion} et faites chauffer."
-  mash: "Écrasez {le potato}, incorporez les légumes avec leur liquide et rectifiez l'assaisonnement en {salt}. Creusez un puits et laissez-y fondre le reste {du butter}."
+  mash: "Écrasez {le potato}, incorporez les légumes avec leur liquide de cuisson, puis goûtez et ajoutez {du salt} si nécessaire. Creusez un puits dans la purée et laissez-y fondre le reste {du butter}."
   serve: "Avec {du ham}."
 de:
   title: Colcannon

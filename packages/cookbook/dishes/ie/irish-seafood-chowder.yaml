@@ -21,7 +21,7 @@ en:
   title: Irish seafood chowder
   soften: "Soften {the leek} in {the butter} for {time}, then stir in {the flour}."
   simmer: "Gradually add {the stock}, then {the potato}, and simmer for {time}, until tender."
-  poach: "Add {the cream+fish+salmon+smoked} and poach without boiling for {time}, until the flesh flakes.[ Finish with {the dill}.] Season with {salt+pepper}."
+  poach: "Pour in {the cream} and add {the fish}, followed by {the salmon+smoked}. Poach without boiling for {time}, until the flesh flakes.[ Finish with {the dill}.] Season with {salt+pepper}."
   tips: "Keep the pieces fairly large and stir as little as possible once they are in, or they fall apart."
 es:
   title: Chowder irlandés de pescado
@@ -45,9 +45,9 @@ fr:
   tips: "Coupez le poisson en morceaux pas trop petits et remuez à peine, sinon ils se déferont."
 de:
   title: Irische Fischsuppe
-  soften: "{Den leek} mit {dem butter} {time} dünsten und {den flour} einrühren."
+  soften: "{Den leek} {im butter} {time} dünsten und {den flour} einrühren."
   simmer: "Nach und nach {den stock} angießen, {den potato} zugeben und {time} weich köcheln."
-  poach: "{Den cream+fish+salmon+smoked} zugeben. Den Fisch {time} gar ziehen lassen, die Suppe soll dabei nicht kochen.[ Mit {dem dill} bestreuen.] Mit {salt+pepper} abschmecken."
+  poach: "{Den cream+fish+salmon+smoked} zugeben. Den Fisch {time} gar ziehen lassen, die Suppe soll dabei nicht kochen. Mit {salt+pepper} abschmecken[ und mit {dem dill} bestreuen]."
   tips: "Den Fisch nicht zu klein schneiden und nur vorsichtig umrühren, damit er nicht zerfällt."
 it:
   title: Zuppa di pesce irlandese

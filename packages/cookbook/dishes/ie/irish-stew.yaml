@@ -43,7 +43,7 @@ fr:
   aka: [ragoût irlandais]
   brown: "Faites dorer {le lamb} {time} à feu vif dans une cocotte avec {le oil}."
   simmer: "Ajoutez {le onion}[, {le thyme}], {le stock} et un tiers {du potato}. Couvrez et laissez frémir {time}."
-  finish: "Ajoutez {le carrot} et le reste {du potato}, puis laissez mijoter {time}, jusqu'à ce que la viande soit tendre. Dégraissez et rectifiez l'assaisonnement en {salt}.[ Parsemez {de parsley}.]"
+  finish: "Ajoutez {le carrot} et le reste {du potato}, puis laissez mijoter {time}, jusqu'à ce que la viande soit tendre. Dégraissez le bouillon, goûtez et ajoutez {du salt} si nécessaire.[ Parsemez {de parsley}.]"
   tips: "Les premiers morceaux {de potato.sg} doivent fondre et lier le bouillon."
 de:
   title: Irish Stew

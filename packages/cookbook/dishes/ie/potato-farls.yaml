@@ -29,8 +29,8 @@ pt-PT:
   dough: "Esmague {o potato} com {o butter+salt} e, com a mistura ainda morna, incorpore {o flour}. Estenda a massa em discos de {8 mm} de espessura e corte cada um em quatro."
 fr:
   title: Farls irlandais à la pomme de terre
-  dough: "Écrasez {le potato} avec {le butter+salt} et incorporez {le flour} à chaud. Étalez en disques de {8 mm} d'épaisseur et coupez-les en quartiers."
-  cook: "Faites dorer {time} à sec dans une poêle épaisse, à feu moyen, en retournant une fois."
+  dough: "Écrasez {le potato} avec {le butter+salt}, puis incorporez {le flour} à la purée encore chaude. Étalez la pâte en disques de {8 mm} d'épaisseur et coupez-les en quatre."
+  cook: "Faites dorer les farls {time} à sec dans une poêle à fond épais, à feu moyen, en les retournant une fois."
   tips: "Les farls sont encore meilleurs poêlés le lendemain matin."
 de:
   title: Irische Potato Farls

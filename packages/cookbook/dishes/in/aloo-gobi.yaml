@@ -45,7 +45,7 @@ fr:
   title: Aloo gobi
   aka: [curry de chou-fleur]
   brown: "Faites dorer {le potato+cauliflower} {time} dans une sauteuse avec la moitié {du oil}. Réservez."
-  spice: "Faites revenir {le cumin+onion} {time} dans le reste d'huile. Ajoutez {le ginger+hot+turmeric+tomato+salt} et poursuivez {time2}."
+  spice: "Faites revenir {le cumin+onion} {time} dans le reste d'huile. Ajoutez {le ginger+hot+turmeric+tomato+salt}, puis poursuivez la cuisson {time2}."
   steam: "Remettez les légumes, couvrez et laissez cuire {time} à feu doux en remuant parfois, jusqu'à ce qu'ils soient tendres. Saupoudrez {de masala}."
   tips: "C'est un curry sec : n'ajoutez une cuillerée d'eau que s'il attache."
 de:

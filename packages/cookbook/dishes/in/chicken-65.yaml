@@ -37,7 +37,7 @@ pt:
 fr:
   title: Poulet 65
   marinate: "Mélangez {le chicken} avec {le yogurt+paste+paprika+cayenne+masala+salt} et réfrigérez {time}."
-  fry: "Enrobez avec {le starch}. Faites frire {time} par fournée, jusqu'à ce que la viande soit croustillante et cuite à cœur. Égouttez."
+  fry: "Enrobez la viande {de starch}. Faites-la frire {time}, par petites quantités, jusqu'à ce qu'elle soit croustillante et cuite à cœur. Égouttez-la."
   toss: "Saisissez {le leaf+hot} à la poêle dans une cuillerée d'huile, puis faites-y sauter la viande."
   tips: "L'enrobage doit former une pâte épaisse qui adhère. S'il coule, ajoutez un peu {de starch}."
 de:

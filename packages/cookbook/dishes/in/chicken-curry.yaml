@@ -48,7 +48,7 @@ fr:
   fry: "Chauffez {le oil} dans une sauteuse et faites bien dorer {le onion} {time} à feu moyen."
   masala: "Ajoutez {le garlic+ginger+hot+curry} et remuez {time}. Ajoutez {le tomato+salt} et laissez réduire {time2}, jusqu'à ce que le gras se sépare."
   simmer: "Enrobez {le main} de sauce, versez {le water}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit cuit à cœur.[ Parsemez {de cilantro}.]"
-  tips: "Ne bâclez pas la première étape : elle donne à la sauce sa couleur et sa douceur."
+  tips: "Prenez le temps de bien dorer {le onion} : cette étape donne à la sauce sa couleur et sa douceur."
   serve: "Avec {du basmati-rice} ou {du chapati}."
 de:
   title: Hähnchencurry

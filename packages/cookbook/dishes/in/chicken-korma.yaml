@@ -40,9 +40,9 @@ pt:
 fr:
   title: Poulet korma
   fry: "Faites dorer {le onion} {time} dans {le ghee} et {onion=retirez-le} en laissant le gras dans la sauteuse."
-  blend: "Mixez finement avec {le cashew+yogurt+water}."
-  sear: "Faites revenir {le main+cardamom+garlic+ginger} {time} dans la même sauteuse, sans colorer."
-  simmer: "Baissez le feu, ajoutez la sauce avec {le masala+salt}, couvrez et laissez frémir {time}, jusqu'à cuisson à cœur."
+  blend: "Mixez finement {le onion} avec {le cashew+yogurt+water}."
+  sear: "Faites revenir {le main+cardamom+garlic+ginger} {time} dans la même sauteuse, sans coloration."
+  simmer: "Baissez le feu, ajoutez la sauce avec {le masala+salt}, couvrez et laissez frémir {time}, jusqu'à ce que {le main} {main=soit cuit} à cœur."
   tips: "Évitez l'ébullition, qui ferait trancher la sauce."
 de:
   title: Chicken Korma

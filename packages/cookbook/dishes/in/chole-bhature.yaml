@@ -43,7 +43,7 @@ pt-PT:
   tips: "Estenda a massa numa tábua untada, com espessura uniforme: se houver partes finas ou dobras, os pães não incham."
 fr:
   title: Chole bhature
-  knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, et un filet d'eau au besoin. Couvrez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, en ajoutant un filet d'eau au besoin. Couvrez la pâte et laissez-la reposer {time2}."
   chole: "Faites brunir {le onion} {time} dans quelques cuillerées {de oil}. Ajoutez {le paste+masala}, puis {le tomato+chickpea+tamarind+water} avec le reste {du salt}. Laissez épaissir {time2}."
   fry: "Étalez la pâte en ovales de {15 cm}. Faites-les frire un à un en appuyant pour qu'ils gonflent, puis retournez-les. Servez aussitôt avec le curry."
   tips: "Étalez la pâte bien régulièrement sur une planche huilée : les zones minces et les plis l'empêchent de gonfler."

@@ -17,7 +17,7 @@ en:
   aka: [carrot halwa]
   simmer: "Simmer {the carrot} in {the milk} in a wide heavy pan for {time}, stirring often, until the liquid has gone."
   fry: "Add {the sugar+ghee} and stir over a medium heat for {time}, until glossy and pulling away from the sides. Mix in {the cardamom+cashew+raisin} and serve warm."
-  tips: "Grate the carrot coarsely, so that the halwa keeps some texture."
+  tips: "Grate the carrots coarsely, so that the halwa keeps some texture."
 es:
   title: Gajar ka halwa
   aka: [halwa de zanahoria]

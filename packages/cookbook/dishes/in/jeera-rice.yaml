@@ -35,8 +35,8 @@ pt-PT:
 fr:
   title: Riz jeera au cumin
   fry: "Faites grésiller {le cumin+bay} dans {le fat} à feu moyen, puis nacrez délicatement {le rice}."
-  cook: "Ajoutez {le water+salt} et portez à ébullition. Couvrez et cuisez {time} à feu très doux. Laissez reposer {time2} à couvert et égrenez."
-  tips: "Rincez jusqu'à ce que l'eau soit claire et égouttez bien, pour que les grains se détachent."
+  cook: "Ajoutez {le water+salt}, puis portez à ébullition. Couvrez et faites cuire {time} à feu très doux. Laissez reposer {time2} à couvert, puis égrenez {le rice} à la fourchette."
+  tips: "Rincez {le rice} jusqu'à ce que l'eau soit claire et égouttez-le bien, pour que les grains se détachent."
 de:
   title: Jeera-Reis
   aka: [Kreuzkümmelreis]

@@ -34,9 +34,9 @@ pt-PT:
   reduce: "Ferva {o milk+cream} num tacho largo, em lume brando, durante {time}, mexendo e raspando as paredes do tacho, até reduzir a um terço."
 fr:
   title: Kulfi
-  reduce: "Faites frémir {le milk+cream} {time} dans une large casserole, en remuant et en raclant les parois, jusqu'à ce qu'il en reste un tiers."
+  reduce: "Faites frémir {le milk+cream} {time} dans une large casserole, en remuant et en raclant les parois, jusqu'à ce que le mélange ait réduit des deux tiers."
   sweeten: "Ajoutez {le sugar+cardamom+pistachio+saffron}, cuisez {time} et laissez refroidir."
-  freeze: "Congelez {time} dans des moules couverts. Trempez ceux-ci dans l'eau tiède pour démouler."
+  freeze: "Versez la préparation dans des moules, couvrez-les et placez-les {time} au congélateur. Trempez-les dans l'eau tiède pour démouler les kulfis."
   tips: "De petits gobelets font de bons moules. Plantez les bâtonnets quand le mélange est à demi pris."
 de:
   title: Kulfi

@@ -37,7 +37,7 @@ fr:
   aka: [thé chaï, tchaï]
   spice: "Faites frémir {le ginger+cardamom+cinnamon+clove} {time} dans {le water}. Ajoutez {le tea} et faites bouillir {time2}."
   boil: "Ajoutez {le milk+sugar}. Quand le liquide monte, baissez le feu, laissez frémir {time} et filtrez."
-  tips: "Un assam corsé tient le mieux tête aux épices."
+  tips: "Choisissez un assam bien corsé : son goût ne sera pas masqué par les épices."
 de:
   title: Masala Chai
   aka: [Chai-Tee]
@@ -49,4 +49,4 @@ it:
   aka: [tè chai]
   spice: "Fate sobbollire {il ginger+cardamom+cinnamon+clove} {nel water} per {time}. Unite {il tea} e fate bollire per {time2}."
   boil: "Aggiungete {il milk+sugar}. Quando il liquido sale, abbassate il fuoco, cuocete per {time} e filtrate nelle tazze."
-  tips: "Scegliete una varietà dal gusto deciso, come l'Assam, che non si lascia coprire dalle spezie."
+  tips: "Scegliete una varietà di {tea} dal gusto deciso, come l'Assam, che non si lascia coprire dalle spezie."

@@ -39,10 +39,10 @@ pt-PT:
   simmer: "Acrescente {o pea+water} e cozinhe durante {time}. Envolva {o paneer+masala+cream} e aqueça durante {time2} em lume brando."
 fr:
   title: Matar paneer
-  brown: "Dorez légèrement {le paneer} {time} dans {le oil} à feu moyen, puis réservez."
+  brown: "Dans une poêle, faites légèrement dorer {le paneer} {time} dans {le oil} à feu moyen, puis {paneer=réservez-le}."
   fry: "Dans la même poêle, faites revenir {le onion} {time}. Ajoutez {le paste+cumin+turmeric}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
   simmer: "Ajoutez {le pea+water} et laissez mijoter {time}. Incorporez {le paneer+masala+cream} et chauffez {time2} à feu doux."
-  tips: "Laissez les cubes dorés dans de l'eau tiède pendant que la sauce cuit : ils resteront moelleux."
+  tips: "Laissez tremper les cubes {de paneer} dorés dans de l'eau tiède pendant que la sauce cuit : ils resteront moelleux."
 de:
   title: Matar Paneer
   brown: "{Den paneer} {im oil} bei mittlerer Hitze {time} leicht bräunen und herausnehmen."

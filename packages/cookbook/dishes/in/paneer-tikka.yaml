@@ -35,9 +35,9 @@ pt-PT:
   tips: "Asse em forno bem quente e durante pouco tempo, senão {o paneer} fica com textura de borracha."
 fr:
   title: Paneer tikka
-  marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."
-  bake: "Formez des brochettes, posez-les en travers d'un plat et badigeonnez avec {le oil}. Rôtissez {time} en haut du four, en retournant une fois, jusqu'à ce que les bords grillent."
-  tips: "Faites cuire rapidement à four très chaud, sinon les cubes deviennent caoutchouteux."
+  marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez délicatement {le paneer+capsicum+onion} de ce mélange, puis laissez mariner {time}."
+  bake: "Enfilez {le paneer} et les légumes sur des brochettes, posez-les en travers d'un plat et badigeonnez-les {de oil}. Faites-les rôtir {time} dans le haut du four, en les retournant une fois, jusqu'à ce que les bords soient grillés."
+  tips: "La cuisson doit être rapide et le four très chaud, sinon les cubes {de paneer} deviennent caoutchouteux."
 de:
   title: Paneer Tikka
   marinate: "{Den yogurt+besan+paste+masala+lemon+salt} verrühren. {Den paneer+capsicum+onion} vorsichtig darin wenden und {time} marinieren."

@@ -50,10 +50,10 @@ pt-PT:
 fr:
   title: Pani puri
   knead: "Pétrissez {le semolina+warm} {time} jusqu'à obtenir une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."
-  pani: "Mixez {le mint+cilantro+hot+tamarind+cumin+water} avec les deux tiers {du salt}. Filtrez et réfrigérez."
-  roll: "Abaissez la pâte à {1 mm} et découpez des disques de {4 cm}."
-  fry: "Faites-les frire en les immergeant pour qu'ils gonflent, jusqu'à ce qu'ils croustillent. Laissez refroidir."
-  fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque sphère, garnissez-la, plongez-la dans l'eau épicée et mangez-la en une bouchée."
+  pani: "Mixez {le mint+cilantro+hot+tamarind+cumin+water} avec les deux tiers {du salt}. Filtrez cette eau épicée et réfrigérez-la."
+  roll: "Abaissez la pâte sur {1 mm} d'épaisseur et découpez des disques de {4 cm}."
+  fry: "Faites frire les disques en les maintenant immergés pour qu'ils gonflent, jusqu'à ce qu'ils soient croustillants. Laissez-les refroidir."
+  fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque puri, garnissez-le de cette farce, plongez-le dans l'eau épicée et mangez-le en une bouchée."
   tips: "Gardez les disques sous un linge humide : secs, ils ne gonflent pas. Garnissez chaque puri au moment de le manger."
 de:
   title: Pani Puri

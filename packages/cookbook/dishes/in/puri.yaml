@@ -39,7 +39,7 @@ fr:
   title: Puri (pain frit indien)
   knead: "Pétrissez {le flour+semolina+salt+water} {time} jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
   roll: "Formez de petites boules et étalez-les en disques de {10 cm} sur une planche huilée, sans fariner."
-  fry: "Faites-les frire un à un en appuyant avec l'écumoire pour qu'ils gonflent. Retournez, dorez quelques secondes et égouttez."
+  fry: "Faites frire les disques un à un, en appuyant dessus avec l'écumoire pour qu'ils gonflent. Retournez-les, laissez-les dorer quelques secondes et égouttez-les."
   tips: "Testez la friture avec un bout de pâte : il doit remonter aussitôt. Sinon, les puris seront plats et gras."
   serve: "Aussitôt, avec un aloo sabzi ou un chana masala."
 de:

@@ -45,7 +45,7 @@ fr:
   aka: [curry de haricots rouges]
   fry: "Faites grésiller {le cumin} dans {le oil}, ajoutez {le onion} et laissez dorer {time}."
   reduce: "Ajoutez {le garlic+ginger+masala+cayenne}, puis {le tomato+salt}. Laissez réduire {time}, jusqu'à ce que l'huile se sépare."
-  simmer: "Ajoutez {le beans+water} et laissez mijoter {time}. Écrasez-en une partie pour rendre la sauce onctueuse."
+  simmer: "Ajoutez {le beans+water}, puis laissez mijoter {time}. Écrasez une partie {du beans} pour rendre la sauce onctueuse."
   serve: "Sur {du basmati-rice}."
 de:
   title: Rajma

@@ -41,7 +41,7 @@ pt:
 fr:
   title: Agneau rogan josh
   aka: [curry d'agneau]
-  brown: "Faites dorer {le lamb} {time} dans {le oil}[ avec {le cardamom}]. Ajoutez {le onion+garlic} et poursuivez {time2}."
+  brown: "Faites dorer {le lamb} {time} dans {le oil}[ avec {le cardamom}]. Ajoutez {le onion+garlic}, puis poursuivez la cuisson {time2}."
   spice: "Baissez le feu et ajoutez {le paprika+ginger+fennel+salt}. Incorporez {le yogurt} cuillerée par cuillerée."
   simmer: "Versez {le water}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre et qu'une huile rouge affleure. Ajoutez {le masala}."
   serve: "Avec {du basmati-rice}."

@@ -42,10 +42,10 @@ pt-PT:
   tips: "Se encontrar a mistura de especiarias própria para sambar, use-a em vez {do spice}, na mesma quantidade."
 fr:
   title: Sambar
-  boil: "Faites bouillir {le dal+turmeric} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à demi couvert. Fouettez pour lisser."
+  boil: "Faites cuire {le dal+turmeric} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} en couvrant à demi. Fouettez pour obtenir une purée lisse."
   veg: "Ajoutez {le onion+carrot+tomato+spice+salt} et faites cuire {time}. Ajoutez {le tamarind}, détendez à l'eau chaude et laissez frémir {time2}."
-  temper: "Chauffez {le oil} à part, faites-y crépiter {le mustard+hot+leaf} et versez dans la casserole."
-  tips: "Si vous trouvez du mélange à sambar, utilisez-le dans la même quantité."
+  temper: "Faites chauffer {le oil} dans une petite poêle, faites-y crépiter {le mustard+hot+leaf}, puis versez le tout dans la casserole."
+  tips: "Si vous trouvez du mélange d'épices pour sambar, utilisez-le à la place {du spice}, dans les mêmes proportions."
 de:
   title: Sambar
   boil: "{Den dal+turmeric} {time} {im water} sprudelnd kochen, dann halb zugedeckt {time2} köcheln lassen, bis {der dal} weich {dal=ist/sind}. Glatt rühren."

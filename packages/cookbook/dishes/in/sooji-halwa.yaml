@@ -37,9 +37,9 @@ pt-PT:
 fr:
   title: Sooji halwa
   roast: "Faites blondir {le semolina+cashew} {time} dans {le ghee} à feu moyen-doux, en remuant."
-  syrup: "Pendant ce temps, faites bouillir {le water+sugar+cardamom+saffron+raisin}."
-  cook: "Versez le sirop lentement, car il éclabousse. Remuez {time}, jusqu'à ce que le halwa se détache des parois. Couvrez et laissez reposer {time2}."
-  tips: "N'écourtez pas la torréfaction, sinon le halwa colle. Retirez-le encore souple : il se raffermit au repos."
+  syrup: "Pendant ce temps, préparez un sirop en faisant bouillir {le water} avec {le sugar+cardamom+saffron+raisin}."
+  cook: "Versez lentement le sirop sur {le semolina}, en prenant garde aux projections. Remuez {time}, jusqu'à ce que le halwa se détache des parois. Couvrez et laissez reposer {time2}."
+  tips: "Prenez le temps de bien torréfier {le semolina}, sinon le halwa sera collant. Retirez-le du feu quand il est encore souple : il se raffermit en reposant."
 de:
   title: Sooji Halwa
   roast: "{Den semolina+cashew} {im ghee} bei mäßiger Hitze {time} unter Rühren goldgelb rösten."

@@ -43,10 +43,10 @@ pt-PT:
   tips: "O polme deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte-os ao recheio, para dar um toque estaladiço."
 fr:
   title: Vada pav
-  fill: "Faites éclater {le seed} dans une cuillerée {de oil} et ajoutez {le garlic+hot+turmeric}. Écrasez avec {le potato} et les deux tiers {du salt}, laissez tiédir et formez des boules de {6 cm}."
+  fill: "Faites éclater {le seed} dans une cuillerée {de oil}, puis ajoutez {le garlic+hot+turmeric}. Écrasez {le potato} avec ce mélange et les deux tiers {du salt}. Laissez tiédir et formez des boules de {6 cm}."
   batter: "Mélangez {le besan} avec le reste {du salt} et ajoutez {le water} peu à peu, pour obtenir une pâte épaisse et lisse."
-  fry: "Trempez-y les boules et faites-les dorer {time}. Glissez-les dans {le roll}."
-  tips: "La pâte doit napper le doigt sans couler. Faites frire le reste en gouttes et ajoutez-les pour le croquant."
+  fry: "Trempez les boules dans cette pâte et faites-les frire {time}, jusqu'à ce qu'elles soient dorées. Glissez-les dans {le roll}."
+  tips: "La pâte doit napper le doigt sans couler. S'il en reste, faites-en tomber des gouttes dans la friture et ajoutez-les aux sandwichs pour leur donner du croquant."
   serve: "Avec du chutney vert et du chutney sec à l'ail."
 de:
   title: Vada Pav

@@ -60,7 +60,7 @@ fr:
   boil: "Faites cuire {le rice} {time} dans {le stock}[ avec {le saffron}], jusqu'à ce que le liquide soit absorbé. Incorporez {le butter}, étalez la préparation sur un plateau et laissez-la refroidir {time2} au frais."
   filling: "Pendant ce temps, faites revenir {le onion+mince} dans une cuillerée {de oil}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato+pea+salt}, faites bien réduire {time2} et laissez refroidir."
   shape: "Avec les mains mouillées, prenez une poignée {de rice} et formez un creux au centre. Déposez-y une cuillerée de sauce et un peu {de cheese}, puis refermez en façonnant une boule bien serrée. Formez les autres boules de la même façon."
-  coat: "Fouettez {le flour+water} en une pâte lisse. Trempez-y chaque boule, puis roulez-la dans {le crumbs}."
+  coat: "Fouettez {le flour+water} jusqu'à obtenir une pâte lisse. Trempez-y chaque boule, puis roulez-la dans {le crumbs}."
   fry: "Faites frire les boules {time} en plusieurs fois, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez sur du papier absorbant."
   tips: "Rebouchez la moindre fissure, sinon les arancini éclateront à la friture."
 de:

@@ -39,9 +39,9 @@ fr:
   title: "Bruschetta à la tomate"
   aka: [bruschettas]
   dress: "Mélangez {le tomato+basil} avec {le salt} et la moitié {du oil}. Laissez reposer {time}."
-  toast: "Faites griller {le bread} sur un gril bien chaud et frottez aussitôt avec {le garlic}."
-  top: "Répartissez la garniture dessus, sans l'excès de jus. Arrosez du reste d'huile et servez tout de suite."
-  tips: "Coupez des tranches épaisses pour garder un cœur moelleux."
+  toast: "Faites dorer {le bread} sur un gril bien chaud et {bread=frottez-le} aussitôt avec {le garlic}."
+  top: "Répartissez la garniture sur les tartines, en l'égouttant un peu. Arrosez du reste d'huile et servez aussitôt."
+  tips: "Coupez {le bread} en tranches épaisses pour que le cœur reste moelleux."
 de:
   title: "Bruschetta mit {tomato.pl}"
   aka: [Tomatenbruschetta]

@@ -37,10 +37,10 @@ pt-PT:
   tips: "Uma folha de papel vegetal sob a tampa retém o vapor."
 fr:
   title: "Artichauts à la romaine"
-  trim: "Ôtez les feuilles dures {du artichoke}, coupez les pointes, pelez les tiges et retirez le foin. Réservez dans de l'eau avec {le lemon}."
-  stuff: "Mélangez {le garlic+mint+parsley+salt} et garnissez-en les cœurs."
+  trim: "Ôtez les feuilles dures {du artichoke}, coupez les pointes, pelez les tiges et retirez le foin. Réservez {le artichoke} dans de l'eau additionnée du jus {du lemon}."
+  stuff: "Mélangez {le garlic+mint+parsley+salt}, puis garnissez le cœur {du artichoke} de ce mélange."
   braise: "Rangez-les bien serrés, tige en l'air, dans une casserole avec {le oil+water}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'une lame entre facilement dans le fond."
-  tips: "Un papier cuisson sous le couvercle retient la vapeur."
+  tips: "Glissez une feuille de papier cuisson sous le couvercle pour retenir la vapeur."
 de:
   title: "Artischocken auf römische Art"
   trim: "{Den artichoke} von harten Blättern, Spitzen und Heu befreien, die Stiele schälen. In eine Schüssel mit Wasser und dem Saft {vom lemon} legen."

@@ -41,8 +41,8 @@ fr:
   title: "Chiacchiere"
   aka: [oreillettes, bugnes italiennes]
   knead: "Pétrissez {le flour+egg+sugar+butter+grappa+zest} {time}. Couvrez et laissez reposer {time2}."
-  roll: "Étalez la pâte, pliez-la et étalez-la de nouveau sur {1 mm}. Découpez à la roulette des rectangles larges de {5 cm}, fendus au milieu."
-  fry: "Faites-les frire {time} par fournées, en les retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez, laissez refroidir et poudrez {de icing}."
+  roll: "Étalez la pâte, pliez-la et étalez-la de nouveau sur {1 mm} d'épaisseur. Découpez à la roulette des rectangles de {5 cm} de large et fendez-les au milieu."
+  fry: "Faites frire les rectangles de pâte {time}, par petites quantités et en les retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez-les, laissez-les refroidir et saupoudrez-les {de icing}."
   tips: "Plus la pâte est fine, plus elle cloque."
 de:
   title: "Chiacchiere"

@@ -44,10 +44,10 @@ pt-PT:
 fr:
   title: "Côte de veau à la milanaise"
   aka: [côtelette milanaise, escalope milanaise]
-  flatten: "Entaillez le bord {du veal} en gardant l'os, et aplatissez la viande à {15 mm}."
+  flatten: "Entaillez le bord {du veal} sans retirer l'os, puis aplatissez la viande jusqu'à {15 mm} d'épaisseur."
   coat: "Passez-la dans {le egg}, puis dans {le crumbs}, en appuyant bien avec la paume."
-  fry: "Chauffez {le butter} à feu moyen dans une grande poêle. Faites dorer en plusieurs fois, {time} par face, en arrosant près de l'os, jusqu'à cuisson à cœur."
-  finish: "Égouttez sur une grille et saupoudrez {de salt}.[ Servez avec {le lemon}.]"
+  fry: "Faites chauffer {le butter} à feu moyen dans une grande poêle. Faites-y dorer la viande en plusieurs fois, {time} de chaque côté, en l'arrosant près de l'os, jusqu'à ce qu'elle soit cuite à cœur."
+  finish: "Égouttez la viande sur une grille et saupoudrez-la {de salt}.[ Servez avec {le lemon}.]"
   tips: "Ne salez qu'après la cuisson, sinon la croûte se décolle."
 de:
   title: "Cotoletta alla milanese"

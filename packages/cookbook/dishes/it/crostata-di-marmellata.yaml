@@ -45,10 +45,10 @@ pt-PT:
 fr:
   title: "Crostata à la confiture"
   aka: [tarte italienne à la confiture, tarte à la confiture]
-  dough: "Sablez {le butter} avec {le flour+salt}. Ajoutez {le sugar+egg+yolk+zest} et rassemblez vite en un disque."
-  line: "Abaissez les deux tiers de la pâte à {5 mm} et foncez un moule graissé de {pan 24}. Piquez le fond et étalez {le jam}."
-  lattice: "Abaissez le reste, coupez des bandes et disposez-les en croisillons, en les soudant au bord."
-  bake: "Faites dorer {time} en bas du four. Laissez refroidir {time2} avant de démouler."
+  dough: "Sablez {le butter} avec {le flour+salt}. Ajoutez {le sugar+egg+yolk+zest}, puis rassemblez rapidement la pâte et aplatissez-la en disque."
+  line: "Abaissez les deux tiers de la pâte sur {5 mm} d'épaisseur et foncez-en un moule graissé de {pan 24}. Piquez le fond et étalez-y {le jam}."
+  lattice: "Abaissez le reste de la pâte, découpez-y des bandes et disposez-les en croisillons sur la tarte, en les soudant au bord."
+  bake: "Faites dorer la tarte {time} dans le bas du four. Laissez-la refroidir {time2} avant de la démouler."
   tips: "Si les bandes ramollissent, passez-les un instant au froid."
 de:
   title: "Crostata mit {jam}"

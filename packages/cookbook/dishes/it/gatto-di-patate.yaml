@@ -33,7 +33,7 @@ pt-PT:
   tips: "Escorra bem {o mozzarella} para não largar água."
 fr:
   title: "Gâteau de pommes de terre napolitain"
-  layer: "Écrasez {le potato} avec l'essentiel {du butter}, puis ajoutez {le egg+parmesan+ham+salt}. Étalez la moitié dans un plat graissé de {pan 24}, répartissez {le mozzarella} et couvrez du reste."
+  layer: "Écrasez {le potato} avec la plus grande partie {du butter}, puis ajoutez {le egg+parmesan+ham+salt}. Étalez la moitié de cette préparation dans un plat graissé de {pan 24}, répartissez {le mozzarella} dessus et couvrez avec l'autre moitié."
   bake: "Terminez par {le breadcrumbs} et le reste {du butter}. Enfournez {time}, puis laissez reposer {time2}."
   tips: "Égouttez bien {le mozzarella} pour ne pas détremper le plat."
 de:

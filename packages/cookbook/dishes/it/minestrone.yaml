@@ -46,11 +46,11 @@ pt:
 fr:
   title: "Minestrone"
   aka: [soupe minestrone, soupe italienne aux légumes]
-  soften: "Faites fondre {le onion+carrot+celery} dans la moitié {du oil}, dans un faitout, {time} à feu moyen-doux."
+  soften: "Dans un faitout, faites fondre {le onion+carrot+celery} dans la moitié {du oil}, {time} à feu moyen-doux."
   simmer: "Ajoutez {le potato+cabbage+tomato+water+salt}. Portez à ébullition et laissez mijoter {time} à demi couvert."
   more: "Ajoutez {le zucchini+beans+pasta} et faites cuire {time} en remuant souvent, jusqu'à ce que tout soit tendre et la soupe épaisse."
   finish: "Laissez reposer {time} et servez avec le reste d'huile[ et {le cheese}]."
-  tips: "Une croûte {de parmesan} dans le faitout donne plus de goût."
+  tips: "Pour donner plus de goût à la soupe, faites-y mijoter une croûte {de parmesan}."
 de:
   title: "Minestrone"
   aka: [italienische Gemüsesuppe]

@@ -16,7 +16,7 @@ steps: { fill: 5, coat: 5, heat-frying-oil: "5, 175C, of oil, during", fry: 8 }
 en:
   title: Mozzarella in carrozza
   fill: "Trim the crusts from {the bread}. Sandwich {the mozzarella} between the slices, leaving a border, then press shut and cut into triangles."
-  coat: "Beat {the egg} with {the milk}. Dip the triangles in {the flour}, the beaten mixture and {the crumbs}, sealing every edge."
+  coat: "Beat {the egg} with {the milk}. Dip the triangles in {the flour}, then in the egg mixture and finally in {the crumbs}, sealing every edge."
   fry: "Fry a few at a time, turning once, until golden. Drain and eat hot."
   tips: "Coat the triangles twice so that nothing leaks out."
 es:

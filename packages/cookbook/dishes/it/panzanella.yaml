@@ -41,9 +41,9 @@ fr:
   title: "Panzanella"
   aka: [salade de pain toscane]
   steep: "Faites mariner {le onion} {time} dans {le vinegar}. Mélangez {le tomato} avec {le salt} dans un saladier."
-  wet: "Humectez {le bread} d'eau froide, pressez bien et émiettez grossièrement dans le saladier."
+  wet: "Humectez {le bread} d'eau froide, {bread=pressez-le} bien entre vos mains et {bread=émiettez-le} grossièrement dans le saladier."
   toss: "Ajoutez {le onion} avec la marinade, puis {le cucumber+basil+oil}. Mélangez et laissez reposer au moins {time}."
-  tips: "Prenez une miche à mie dense : une mie tendre tourne en bouillie."
+  tips: "Choisissez une miche à la mie dense : une mie trop tendre se transformerait en bouillie."
 de:
   title: "Panzanella"
   aka: [toskanischer Brotsalat, italienischer Brotsalat, Brotsalat]

@@ -17,7 +17,7 @@ en:
   aka: [Tuscan tomato and bread soup]
   sauce: "Gently fry {the garlic} in half of {the oil}, without letting it brown. Add {the tomato+salt}, crush with a spoon and simmer for {time}."
   pap: "Slice {the bread} thinly and add to the pan with {the stock}. Cook over a low heat for {time}, beating with a whisk until the soup is thick and soft."
-  finish: "Stir in {the basil}, cover and rest for {time}. Serve warm with the remaining oil."
+  finish: "Stir in {the basil}, cover and rest for {time}. Serve warm, drizzled with the remaining oil."
   tips: "Use a dense country loaf that is a few days old."
 es:
   title: "Pappa al pomodoro"

@@ -22,7 +22,7 @@ en:
   simmer: "Add {the chickpea+water+salt} and simmer for {time}. Remove {the garlic+rosemary}, then crush about a third of {the chickpea} against the side of the pan."
   cook: "Add {the pasta} and cook for about {time}, stirring often, until al dente in a thick, creamy broth."
   finish: "Leave to stand for {time}, then serve drizzled with the remaining oil and seasoned with {pepper}."
-  tips: "It is a good way to use up leftover bits of pasta, broken into small pieces."
+  tips: "This soup is a good way to use up odds and ends of dried pasta, broken into small pieces."
 es:
   title: "Pasta e ceci"
   aka: [pasta con garbanzos]

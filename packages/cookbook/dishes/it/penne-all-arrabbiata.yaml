@@ -41,13 +41,13 @@ fr:
   title: "Penne all'arrabbiata"
   aka: [pâtes à l'arrabiata, sauce arrabiata]
   sizzle: "Faites blondir {le garlic+chilli} dans {le oil} {time} à feu moyen-doux."
-  sauce: "Ajoutez {le tomato+salt} et écrasez à la fourchette. Laissez réduire {time} à feu moyen, jusqu'à ce que l'huile remonte."
+  sauce: "Ajoutez {le tomato+salt}, puis écrasez le tout à la fourchette. Laissez réduire {time} à feu moyen, jusqu'à ce que l'huile remonte à la surface."
   toss: "Faites sauter {le pasta} dans la sauce avec un peu d'eau de cuisson.[ Terminez avec {le parsley+cheese}.]"
   tips: "La sauce se corse en réduisant : goûtez avant de la relever davantage."
 de:
   title: "Penne all'arrabbiata"
   sizzle: "{Den garlic+chilli} {im oil} bei mäßiger Hitze {time} hell anbraten."
-  sauce: "{Den tomato+salt} zugeben und zerdrücken. Bei mittlerer Hitze {time} einkochen, bis sich das Öl absetzt."
+  sauce: "{Den tomato} zugeben, zerdrücken und mit {dem salt} würzen. Bei mittlerer Hitze {time} einkochen, bis sich das Öl absetzt."
   toss: "{Den pasta} mit etwas Kochwasser in der heißen Sauce schwenken.[ Mit {dem parsley+cheese} bestreuen.]"
   tips: "Die Sauce wird beim Einkochen schärfer, also erst am Ende nachwürzen."
 it:

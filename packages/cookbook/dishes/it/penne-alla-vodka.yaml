@@ -36,7 +36,7 @@ pt-PT:
 fr:
   title: Penne à la vodka
   fry: "Faites fondre {le onion+chilli} {time} dans {le oil}. Versez {le vodka} hors du feu, loin de toute flamme, puis laissez réduire {time2}."
-  sauce: "Ajoutez {le tomato} et laissez épaissir {time}. Incorporez {le cream} et rectifiez l'assaisonnement en {salt}."
+  sauce: "Ajoutez {le tomato} et laissez épaissir {time}. Incorporez {le cream}, puis goûtez et ajoutez {du salt} si nécessaire."
   toss: "Mélangez {le pasta+cheese} à la sauce, avec un peu d'eau de cuisson."
 de:
   title: Penne alla vodka

@@ -77,7 +77,7 @@ de:
   title: "Pasta mit Ragù Bolognese"
   aka:
     [Bolognesesauce, Sauce Bolognese, Nudeln Bolognese, Nudeln mit Hackfleischsoße, Pasta asciutta]
-  soften: "{Den oil} in einem schweren Topf erhitzen und {den pork+onion+carrot+celery} darin bei milder Hitze {time} weich dünsten."
+  soften: "{Den oil} in einem schweren Topf erhitzen und {den pork+onion+carrot+celery} darin bei milder Hitze {time} andünsten."
   brown: "{Den mince} zugeben und bei starker Hitze {time} krümelig braun braten, bis nichts mehr rosa ist.[ Mit {dem wine} ablöschen und einkochen lassen.]"
   simmer: "{Den tomato+water+salt} zugeben. Halb zugedeckt bei kleiner Hitze {time} dicklich einkochen, bei Bedarf Wasser nachgießen.[ Nach der Hälfte der Zeit {den dairy} einrühren.]"
   toss: "{Den pasta} mit der Sauce und etwas Kochwasser mischen[ und mit {dem topping} servieren]."

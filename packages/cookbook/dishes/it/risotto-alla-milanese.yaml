@@ -41,8 +41,8 @@ fr:
   title: "Risotto à la milanaise"
   aka: [risotto au safran, risotto milanais]
   toast: "Faites infuser {le saffron} dans une louche {de stock}. Faites fondre {le onion} {time} à feu doux dans la moitié {du butter}, puis nacrez {le rice} {time2}."
-  ladle: "[Versez {le wine} et laissez évaporer. ]Ajoutez le bouillon louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que le grain soit al dente. Incorporez {le saffron} à mi-cuisson."
-  finish: "Hors du feu, incorporez vivement le reste {du butter}[ et {le cheese}]. Rectifiez l'assaisonnement en {salt}, couvrez et laissez reposer {time}."
+  ladle: "[Versez {le wine} et {wine=laissez-le} s'évaporer. ]Ajoutez le bouillon louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que {le rice} soit al dente. Incorporez {le saffron} à mi-cuisson."
+  finish: "Hors du feu, incorporez vivement le reste {du butter}[ et {le cheese}]. Goûtez et ajoutez {du salt} si nécessaire, puis couvrez et laissez reposer {time}."
   tips: "Le risotto doit onduler quand on secoue la casserole ; sinon, ajoutez un peu de liquide."
 de:
   title: "Risotto alla milanese"

@@ -46,11 +46,11 @@ pt-PT:
 fr:
   title: "Spaghettis alle vongole"
   aka: [spaghettis aux palourdes, pâtes aux palourdes, linguine aux coques]
-  purge: "Faites dégorger {le clam} {time} dans de l'eau froide bien salée, puis rincez. Jetez les coquillages cassés ou qui ne se referment pas."
-  boil: "Faites cuire {le pasta} dans une eau peu salée, en arrêtant juste avant la cuisson al dente. Égouttez en gardant une louche d'eau."
-  open: "Pendant ce temps, faites revenir {le garlic+chilli} {time} dans {le oil}. Ajoutez {le clam+wine}, couvrez et faites ouvrir {time2} à feu vif. Retirez les coquillages et jetez ceux qui restent fermés."
-  toss: "Finissez de cuire {le pasta} dans le jus, en remuant avec un peu d'eau de cuisson pour lier. Ajoutez {le clam+parsley}."
-  tips: "Si le jus est sableux, filtrez-le d'abord."
+  purge: "Faites dégorger {le clam} {time} dans de l'eau froide bien salée, puis {clam=rincez-le}. Jetez les coquillages qui sont cassés ou qui ne se referment pas."
+  boil: "Faites cuire {le pasta} dans de l'eau bouillante peu salée, en arrêtant la cuisson juste avant {pasta=qu'il soit} al dente. {pasta=Égouttez-le} en réservant une louche d'eau de cuisson."
+  open: "Pendant ce temps, faites revenir {le garlic+chilli} {time} dans {le oil}. Ajoutez {le clam+wine}, couvrez et faites cuire {time2} à feu vif pour que les coquillages s'ouvrent. Sortez-les de la poêle et jetez ceux qui sont restés fermés."
+  toss: "Terminez la cuisson {du pasta} dans le jus des coquillages, en remuant et en ajoutant un peu d'eau de cuisson pour lier la sauce. Ajoutez {le clam+parsley}."
+  tips: "Si le jus des coquillages contient du sable, filtrez-le avant de l'utiliser."
 de:
   title: "Spaghetti alle vongole"
   aka: [Spaghetti mit Venusmuscheln, Spaghetti mit Muscheln]

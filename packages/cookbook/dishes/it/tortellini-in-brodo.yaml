@@ -40,10 +40,10 @@ pt-PT:
   cook: "Coza {o tortellini} no caldo durante {time}, em fervura branda. Sirva em pratos aquecidos[, com {o parmesan}]."
 fr:
   title: "Tortellini au bouillon"
-  broth: "Portez lentement à ébullition {le beef+chicken+onion+carrot+celery} dans {le water}. Écumez et laissez frémir {time2}, jusqu'à ce que la viande soit cuite à cœur et se défasse."
-  strain: "Filtrez, dégraissez et ajoutez {le salt}."
+  broth: "Mettez {le beef+chicken+onion+carrot+celery} dans un faitout avec {le water} et portez lentement à ébullition. Écumez et laissez frémir {time2}, jusqu'à ce que la viande soit cuite à cœur et se défasse."
+  strain: "Filtrez le bouillon, dégraissez-le et ajoutez {le salt}."
   cook: "Pochez {le tortellini} {time} dans le bouillon. Servez dans des assiettes chaudes[ avec {le parmesan}]."
-  tips: "Servez la viande bouillie en second plat."
+  tips: "Servez ensuite la viande bouillie en plat principal."
 de:
   title: "Tortellini in brodo"
   aka: [Tortellini in Brühe, Tortellinisuppe]

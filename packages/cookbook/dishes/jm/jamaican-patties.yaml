@@ -50,10 +50,10 @@ pt-PT:
   tips: "Para uma massa mais folhada, estenda-a e dobre-a em três algumas vezes antes de a levar ao frigorífico."
 fr:
   title: Pâtés jamaïcains
-  dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
+  dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez la pâte avec {le cold} et réfrigérez-la {time2}."
   filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le curry+allspice+thyme+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis laissez refroidir."
-  shape: "Abaissez la pâte à {3 mm} et découpez des disques de {15 cm}. Garnissez, humectez le bord, repliez et soudez à la fourchette."
-  bake: "Piquez le dessus et enfournez {time} sur une plaque chemisée, jusqu'à ce que les pâtés croustillent."
+  shape: "Abaissez la pâte sur {3 mm} d'épaisseur et découpez des disques de {15 cm}. Garnissez-les de farce, humectez-en le bord, puis repliez-les et soudez-les à la fourchette."
+  bake: "Posez les pâtés sur une plaque tapissée de papier cuisson, piquez-en le dessus et enfournez-les pour {time}, jusqu'à ce qu'ils soient croustillants."
   tips: "Pour une pâte plus feuilletée, abaissez-la et pliez-la plusieurs fois en portefeuille avant de la réfrigérer."
 de:
   title: Jamaikanische Patties

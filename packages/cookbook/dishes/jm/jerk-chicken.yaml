@@ -47,10 +47,10 @@ pt-PT:
 fr:
   title: "Poulet jerk"
   aka: [poulet jamaïcain]
-  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Entaillez {le chicken}, frottez la viande de cette pâte en portant des gants et laissez mariner au moins {time} au frais."
-  roast: "Rôtissez {time}, peau dessus, en arrosant une fois, jusqu'à ce que la viande soit cuite jusqu'à l'os."
+  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} pour obtenir une pâte. Entaillez {le chicken}, enfilez des gants pour {chicken|le|la|les|les} frotter avec cette pâte et laissez mariner au moins {time} au frais."
+  roast: "Faites rôtir la viande {time}, côté peau vers le haut, en l'arrosant une fois : elle doit être cuite jusqu'à l'os."
   char: "Terminez la cuisson pendant {time} sur la braise ou sous le gril, jusqu'à ce que la peau noircisse par endroits. Laissez reposer {time2}."
-  tips: "Gardez les graines pour retrouver tout le piquant de la version jamaïcaine."
+  tips: "Pour retrouver tout le piquant de la version jamaïcaine, n'épépinez pas {le chilli}."
   serve: "Avec {du rice} et {du plantain} à la poêle."
 de:
   title: "Jamaikanisches Jerk Chicken"

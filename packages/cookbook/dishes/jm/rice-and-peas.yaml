@@ -42,9 +42,9 @@ fr:
   title: "Riz jamaïcain aux haricots rouges"
   aka: [riz jamaïcain]
   infuse: "Faites frémir {le beans+coconut+water+green+garlic+thyme+allspice+salt} pendant {time}."
-  cook: "Ajoutez {le rice}[ et posez {le chilli} dessus, sans {chilli=le} percer]. Couvrez bien et cuisez {time} à feu minimal, jusqu'à absorption."
-  rest: "Laissez reposer {time} hors du feu. Retirez les aromates et égrenez."
-  tips: "Remplacez une partie de l'eau par le jus de la conserve, pour la couleur."
+  cook: "Ajoutez {le rice}[ et posez {le chilli} dessus, sans {chilli=le} percer]. Couvrez bien et faites cuire {time} à feu très doux, jusqu'à ce que le liquide soit absorbé."
+  rest: "Laissez reposer {time} hors du feu. Retirez les aromates et égrenez {le rice} à la fourchette."
+  tips: "Pour une plus belle couleur, remplacez une partie de l'eau par le jus de la boîte {de beans}."
 de:
   title: "Jamaikanischer Reis mit Bohnen"
   aka: [jamaikanischer Reis]

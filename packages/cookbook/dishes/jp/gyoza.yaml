@@ -55,10 +55,10 @@ pt-PT:
 fr:
   title: "Gyozas"
   aka: [raviolis japonais]
-  fill: "Mélangez {le cabbage} et {le salt}, laissez dégorger {time} et pressez. Malaxez avec {le meat+green+garlic+ginger+soy+sesame} jusqu'à ce que la farce se tienne."
-  fold: "Répartissez la farce sur {le wrapper}, une petite cuillerée à la fois. Mouillez le bord, pliez en deux et fermez en plissant."
+  fill: "Mélangez {le cabbage} avec {le salt}, {cabbage=laissez-le} dégorger {time}, puis {cabbage=pressez-le}. {cabbage=Malaxez-le} avec {le meat+green+garlic+ginger+soy+sesame} jusqu'à ce que la farce se tienne."
+  fold: "Répartissez la farce sur {le wrapper}, à raison d'une petite cuillerée par gyoza. Mouillez le bord de la pâte, pliez-la en deux et fermez-la en formant de petits plis."
   fry: "Dorez le dessous des gyozas {time} dans {le oil}, dans une grande poêle antiadhésive. Versez {le water}, couvrez et comptez {time2} à feu moyen, jusqu'à ce que la farce soit cuite à cœur."
-  crisp: "Découvrez et laissez cuire {time}, jusqu'à ce que la poêle soit sèche et le dessous croustillant."
+  crisp: "Retirez le couvercle et laissez cuire {time}, jusqu'à ce que l'eau se soit évaporée et que le dessous des gyozas soit croustillant."
   tips: "Les gyozas se congèlent crus et se cuisent sans décongélation."
   serve: "Avec {du soy-sauce} et {du rice-vinegar} à parts égales."
 de:

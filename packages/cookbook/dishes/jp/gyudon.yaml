@@ -44,10 +44,10 @@ pt-PT:
 fr:
   title: "Gyudon"
   aka: [donburi au bœuf]
-  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec une fois et quart son volume d'eau, sans sel. Portez à ébullition, couvrez et faites cuire {time} à feu très doux, puis laissez reposer {time2} à couvert, hors du feu."
   base: "Portez {le dashi+soy+mirin+sugar} à ébullition dans une sauteuse. Ajoutez {le onion} et laissez fondre {time}."
   simmer: "Ajoutez {le beef} en séparant les tranches. Écumez et laissez frémir {time}."
-  bowl: "Dressez sur des bols {de rice} et arrosez d'un peu de jus.[ Garnissez {de pickle}.]"
+  bowl: "Répartissez {le rice} dans des bols, disposez la viande dessus et arrosez d'un peu de jus de cuisson.[ Garnissez {de pickle}.]"
   tips: "À demi congelée, la viande se tranche très finement."
 de:
   title: "Gyudon"

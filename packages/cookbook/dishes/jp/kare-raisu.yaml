@@ -47,9 +47,9 @@ pt-PT:
 fr:
   title: "Curry japonais"
   aka: [riz au curry japonais]
-  fry: "Faites fondre {le onion} dans {le oil} {time} à feu moyen. Ajoutez {le meat} et faites dorer {time2}."
+  fry: "Dans une cocotte, faites fondre {le onion} {time} dans {le oil}, à feu moyen. Ajoutez {le meat} et {meat=faites-le} dorer {time2}."
   simmer: "Ajoutez {le potato+carrot+water}. Portez à ébullition, écumez et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre et cuit à cœur."
-  steam: "Pendant ce temps, lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
+  steam: "Pendant ce temps, lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec une fois et quart son volume d'eau, sans sel. Portez à ébullition, couvrez et faites cuire {time} à feu très doux, puis laissez reposer {time2} à couvert, hors du feu."
   thicken: "Hors du feu, faites fondre {le roux} dans la cocotte. Laissez épaissir {time} à feu doux en remuant et servez avec {le rice}."
   tips: "Râpez un peu {de apple.sg} dans la sauce pour l'adoucir."
 de:

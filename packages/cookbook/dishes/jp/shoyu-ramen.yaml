@@ -62,4 +62,4 @@ it:
   broth: "Soffriggete {il ginger+garlic} {nel sesame} per {time}. Unite {il stock} e fate sobbollire {time2} con il coperchio."
   toppings: "Intanto scaldate le ciotole.[ Lessate {il egg} per {time}, in modo che il tuorlo resti morbido, poi {egg=raffreddatelo}, {egg=sgusciatelo} e {egg=tagliatelo} a metà.][ Rosolate {il pork} a fuoco vivo fino a cottura completa.]"
   bowl: "Dividete {il soy+mirin} nelle ciotole e filtratevi il brodo bollente. Unite {il noodles} e completate con {il pork+egg+green+nori}."
-  tips: "Preparate prima tutte le guarnizioni: la pasta scuoce in fretta nel brodo."
+  tips: "Preparate prima tutte le guarnizioni: nel brodo {il noodles} {noodles=scuoce/scuociono} in fretta."

@@ -66,7 +66,7 @@ it:
   title: "Tempura"
   aka: [tempura di verdure, tempura di gamberi]
   batter: "Mescolate brevemente {il water+yolk} con {il flour} usando le bacchette, senza eliminare i grumi."
-  dust: "Asciugate bene {il sweet+eggplant+bell+shrimp} e spolverate con {il starch}."
+  dust: "Asciugate bene {il sweet+eggplant+bell+shrimp} e spolverate tutti i pezzi con {il starch}."
   fry: "Immergete pochi pezzi alla volta nella pastella e friggeteli per {time}, finché sono croccanti, chiari e cotti. Scolate su una griglia e cospargete di {salt}."
   tips: "Tenete la pastella fredda e mescolatela appena, o diventa pesante."
   serve: "Appena fritta, da intingere in una miscela di {dashi}, {soy-sauce} e {mirin}."

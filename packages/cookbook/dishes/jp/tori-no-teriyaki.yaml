@@ -38,10 +38,10 @@ pt-PT:
   fry: "Aloure a carne {no oil} durante {time} em lume médio-forte. Vire-a, tape e cozinhe durante mais {time2}, até deixar de estar rosada por dentro."
 fr:
   title: "Poulet teriyaki"
-  mix: "Mélangez {le soy+mirin+sugar+ginger}. Entaillez les parties épaisses {du chicken} pour égaliser l'épaisseur."
-  fry: "Dorez la viande dans {le oil} {time} à feu assez vif. Retournez, couvrez et poursuivez {time2}, jusqu'à ce qu'elle ne soit plus rosée à cœur."
-  glaze: "Épongez le gras, versez la sauce et faites réduire {time} en arrosant, jusqu'à ce qu'elle soit sirupeuse et brillante. Tranchez la viande et nappez-la de sauce."
-  tips: "Surveillez la dernière minute : la laque brûle vite."
+  mix: "Mélangez {le soy+mirin+sugar+ginger}. Entaillez les parties les plus charnues {du chicken} pour obtenir une épaisseur régulière."
+  fry: "Faites dorer la viande {time} dans {le oil}, à feu assez vif. Retournez-la, couvrez et poursuivez la cuisson {time2}, jusqu'à ce qu'elle ne soit plus rosée à cœur."
+  glaze: "Épongez le gras de la poêle, versez la sauce et faites-la réduire {time} en arrosant la viande, jusqu'à obtenir un sirop brillant. Tranchez la viande et nappez-la de sauce."
+  tips: "Surveillez bien la fin de la cuisson : la sauce brûle vite."
   serve: "Avec {du rice} et {du cabbage} en fines lanières."
 de:
   title: "Teriyaki-{chicken}"

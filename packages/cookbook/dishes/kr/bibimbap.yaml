@@ -51,9 +51,9 @@ pt-PT:
 fr:
   title: "Bibimbap"
   aka: [bol de riz coréen]
-  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
-  blanch: "Blanchissez {le spinach+sprout} à l'eau bouillante. Rafraîchissez, pressez et assaisonnez avec la moitié {du garlic+soy+sesame}."
-  fry: "Dans {le oil}, à feu vif, faites sauter {le carrot}, puis {le mushroom+beef} avec le reste {du garlic+soy}, jusqu'à cuisson complète. Réservez séparément.[ Cuisez {le egg} au plat.]"
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec une fois et quart son volume d'eau, sans sel. Portez à ébullition, couvrez et faites cuire {time} à feu très doux, puis laissez reposer {time2} à couvert, hors du feu."
+  blanch: "Blanchissez {le spinach+sprout} à l'eau bouillante. Rafraîchissez ces légumes, pressez-les et assaisonnez-les avec la moitié {du garlic+soy+sesame}."
+  fry: "Faites sauter {le carrot} à feu vif dans {le oil}, puis faites cuire à cœur {le mushroom+beef} avec le reste {du garlic+soy}. Réservez chaque garniture séparément.[ Faites cuire {le egg} au plat.]"
   bowl: "Détendez {le paste} avec {le sugar}, le reste {du sesame} et un filet d'eau. Disposez les garnitures en petits tas sur {le rice} et ajoutez une cuillerée de sauce."
   tips: "Mélangez bien le tout à table avant de goûter."
 de:

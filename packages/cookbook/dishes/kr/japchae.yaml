@@ -44,10 +44,10 @@ pt-PT:
 fr:
   title: "Japchae"
   aka: [nouilles coréennes sautées]
-  dress: "Mélangez {le soy+sugar+sesame+garlic}. Raccourcissez {le noodles} aux ciseaux et assaisonnez dans un saladier avec la moitié de cette sauce."
-  fry: "Faites sauter séparément {le onion+carrot+mushroom+beef} dans {le oil}, à feu vif, en versant au fur et à mesure dans le saladier. Faites tomber {le spinach} en dernier et pressez."
+  dress: "Mélangez {le soy+sugar+sesame+garlic}. Raccourcissez {le noodles} aux ciseaux, {noodles=mettez-le} dans un saladier et {noodles=assaisonnez-le} avec la moitié de cette sauce."
+  fry: "Faites sauter séparément {le onion+carrot+mushroom+beef} dans {le oil}, à feu vif, en les versant au fur et à mesure dans le saladier. Faites tomber {le spinach} en dernier, puis {spinach=pressez-le} avant de {spinach|l'ajouter|l'ajouter|les ajouter|les ajouter}."
   toss: "Mélangez le tout avec le reste de sauce[ et {le seeds}]. Servez tiède."
-  tips: "Cherchez les nouilles coréennes (dangmyeon), plus élastiques."
+  tips: "Choisissez si possible des nouilles coréennes (dangmyeon) : elles sont plus élastiques."
 de:
   title: "Japchae"
   aka: [koreanische Glasnudeln]

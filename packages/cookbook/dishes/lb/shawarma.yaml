@@ -46,11 +46,11 @@ pt-PT:
 fr:
   title: "Chawarma au poulet"
   aka: [shawarma de poulet]
-  marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez mariner au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
-  roast: "Rôtissez {time} sur une plaque, jusqu'à ce que la viande soit dorée et cuite à cœur."
-  crisp: "Émincez-la et saisissez-la {time} à la poêle avec le jus, jusqu'à ce que les bords croustillent."
-  roll: "Tartinez {le bread} de sauce, ajoutez la viande avec {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
-  tips: "Faites mariner toute une nuit si possible."
+  marinate: "Mélangez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez mariner au moins {time} au frais. Pour la sauce, mélangez le reste {du yogurt+lemon+garlic}[ avec {le tahini}]."
+  roast: "Faites rôtir la viande {time} sur une plaque, jusqu'à ce qu'elle soit dorée et cuite à cœur."
+  crisp: "Émincez-la et saisissez-la {time} à la poêle avec son jus de cuisson, jusqu'à ce que les bords croustillent."
+  roll: "Tartinez {le bread} de sauce, ajoutez la viande avec {le tomato+pickle}, puis roulez les chawarmas en serrant bien. Faites-les dorer un instant à la poêle."
+  tips: "Si possible, faites mariner la viande toute une nuit."
 de:
   title: "{Chicken~-Schawarma}"
   aka: [Schawarma, Hähnchen-Shawarma]

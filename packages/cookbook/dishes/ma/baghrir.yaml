@@ -38,8 +38,8 @@ pt-PT:
 fr:
   title: "Baghrir (crêpes mille trous)"
   aka: [crêpes mille trous]
-  blend: "Mixez {le semolina+flour+yeast+powder+water+salt} {time}, jusqu'à obtenir une pâte très lisse. Couvrez et laissez mousser {time2}."
-  cook: "Versez de petites louches dans une poêle antiadhésive sèche, à feu moyen. Cuisez d'un seul côté, jusqu'à ce que le dessus soit troué et sec."
+  blend: "Mixez {le semolina+flour+yeast+powder+water+salt} pendant {time}, jusqu'à obtenir une pâte très lisse. Couvrez-la et laissez-la reposer {time2}, le temps qu'elle devienne mousseuse."
+  cook: "Versez une petite louche de pâte dans une poêle antiadhésive non graissée, à feu moyen. Faites cuire la crêpe d'un seul côté, jusqu'à ce que le dessus soit sec et criblé de trous. Recommencez avec le reste de la pâte."
   dress: "Faites fondre {le butter} avec {le honey} et arrosez-en les crêpes."
   tips: "S'il y a peu de trous, détendez la pâte avec un peu d'eau."
 de:

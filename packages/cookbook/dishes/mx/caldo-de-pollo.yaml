@@ -47,10 +47,10 @@ pt-PT:
 fr:
   title: Soupe de poulet mexicaine
   aka: [caldo de pollo]
-  broth: "Portez à ébullition {le chicken+onion+garlic+salt} dans {le water}. Écumez et laissez frémir {time2}."
+  broth: "Mettez {le chicken+onion+garlic+salt} dans un faitout avec {le water} et portez à ébullition. Écumez, puis laissez frémir {time2}."
   roots: "Ajoutez {le carrot+potato+corn} et poursuivez la cuisson {time}."
   soft: "Ajoutez {le zucchini+cilantro} et cuisez {time}, jusqu'à ce que les légumes soient tendres et la viande cuite à cœur."
-  finish: "Retirez {le onion+garlic} et servez dans des bols[, avec {le lime} à presser]."
+  finish: "Retirez {le onion+garlic}, puis servez la soupe dans des bols[, avec {le lime} à presser]."
   serve: "Avec une cuillerée {de rice} et {du avocado.sg} dans chaque bol."
 de:
   title: Mexikanische Hühnersuppe

@@ -34,7 +34,7 @@ pt-PT:
 fr:
   title: Épis de maïs à la mexicaine
   boil: "Faites cuire {le corn} {time} à l'eau bouillante. {corn=Égouttez-le} et piquez un bâtonnet dans chaque épi."
-  dress: "Enduisez les épis {de mayonnaise}, roulez-les dans {le cheese} et saupoudrez-les avec {le chilli+salt}. Pressez {le lime} dessus."
+  dress: "Enduisez les épis {de mayonnaise}, roulez-les dans {le cheese} et saupoudrez-les {de chilli+salt}. Pressez {le lime} dessus."
   tips: "Laissez sécher les épis un instant après la cuisson, pour que l'enrobage adhère bien."
 de:
   title: "Mexikanische Elotes"

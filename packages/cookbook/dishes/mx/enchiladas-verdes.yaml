@@ -49,11 +49,11 @@ pt-PT:
 fr:
   title: Enchiladas verdes
   aka: [enchiladas au poulet]
-  boil: "Pochez {le tomatillo+chilli+garlic} {time} dans l'eau. Mixez avec {le salt}[, {le cilantro}], la moitié {du onion} et une louche d'eau de cuisson."
+  boil: "Pochez {le tomatillo+chilli+garlic} {time} dans de l'eau. Égouttez-les et mixez-les avec {le salt}[, {le cilantro}], la moitié {du onion} et une louche d'eau de cuisson."
   sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez bien {le filling} dans un peu de sauce."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, pour les assouplir."
-  roll: "Garnissez, roulez et nappez de sauce chaude. Terminez par[ {le cream+cheese}, puis] le reste {du onion}."
-  tips: "Gardez l'eau frémissante : des fruits éclatés rendent la sauce amère."
+  roll: "Répartissez {le filling} sur {le tortilla}, roulez-les et nappez-les de sauce chaude. Terminez par[ {le cream+cheese}, puis par] le reste {du onion}."
+  tips: "L'eau doit à peine frémir : si {le tomatillo} {tomatillo=éclate/éclatent}, la sauce sera amère."
 de:
   title: Enchiladas verdes
   aka: [Hähnchen-Enchiladas]

@@ -40,9 +40,9 @@ fr:
   title: Frijoles de la olla
   aka: [haricots mijotés à la mexicaine]
   boil: "Mettez {le beans+onion+garlic+oil} dans une marmite avec {le water} et faites bouillir {time} à gros bouillons."
-  simmer: "Laissez mijoter {time} à demi couvert, jusqu'à ce que les grains soient tendres. Gardez-les couverts d'eau chaude."
-  season: "Ajoutez {le salt+epazote} et poursuivez {time}, pour lier le jus. Retirez les aromates."
-  tips: "Congelez-en une partie dans le jus, pour une purée un autre jour."
+  simmer: "Laissez mijoter {time} en couvrant à demi, jusqu'à ce que {le beans} {beans=soit tendre}. Rajoutez de l'eau chaude au besoin pour {beans=qu'il soit} toujours {beans=immergé}."
+  season: "Ajoutez {le salt+epazote}, puis poursuivez la cuisson {time} pour épaissir le jus. Retirez les aromates."
+  tips: "Congelez une partie {du beans} dans leur jus : vous en ferez une purée un autre jour."
 de:
   title: Frijoles de la olla
   aka: [mexikanische Bohnen]

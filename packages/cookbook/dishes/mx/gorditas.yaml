@@ -40,11 +40,11 @@ pt-PT:
   tips: "Mantenha as gorditas embrulhadas num pano, para que não rachem quando as abrir."
 fr:
   title: Gorditas mexicaines
-  dough: "Pétrissez {le masa+salt} avec {le water} en une pâte souple, qui ne se fend pas sous le doigt."
-  shape: "Formez deux boules par personne et aplatissez-les sur {8 mm}."
+  dough: "Pétrissez {le masa+salt} avec {le water} jusqu'à obtenir une pâte souple, qui ne se fendille pas sous le doigt."
+  shape: "Formez deux boules par personne et aplatissez-les en galettes de {8 mm} d'épaisseur."
   cook: "Faites-les cuire {time} à sec dans une grande poêle à feu moyen, en les retournant, jusqu'à ce qu'elles soient tachetées et un peu gonflées. Réchauffez {le beans}."
-  fill: "Fendez-les encore chaudes sur le côté et garnissez-les avec {le beans+cheese+salsa}."
-  tips: "Gardez-les dans un torchon : elles s'ouvriront sans casser."
+  fill: "Fendez les galettes encore chaudes sur le côté et garnissez-les avec {le beans+cheese+salsa}."
+  tips: "Gardez les galettes au chaud dans un torchon : elles s'ouvriront sans se casser."
 de:
   title: Mexikanische Gorditas
   dough: "{Den masa+salt} mit {dem water} zu einem weichen Teig kneten, der beim Drücken nicht reißt."

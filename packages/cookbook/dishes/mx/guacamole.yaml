@@ -39,7 +39,7 @@ fr:
   title: Guacamole
   pound: "Pilez {le onion+chilli} avec {le salt} au mortier pour en faire sortir le jus."
   mash: "Ajoutez la chair {du avocado} et écrasez-la en laissant des morceaux."
-  finish: "[Incorporez {le tomato+cilantro}. ]Pressez {le lime} peu à peu, en goûtant, et servez aussitôt."
+  finish: "[Incorporez {le tomato+cilantro}. ]Ajoutez peu à peu le jus {du lime}, en goûtant, et servez aussitôt."
   tips: "Si le guacamole doit attendre, filmez-le au contact pour qu'il reste vert."
 de:
   title: Guacamole

@@ -42,10 +42,10 @@ pt-PT:
 fr:
   title: Huevos rancheros
   aka: [œufs rancheros]
-  char: "Grillez {le tomato+chilli} à sec {time}, puis mixez grossièrement avec {le onion+garlic+salt}."
-  sauce: "Faites épaissir la sauce {time} dans un tiers {du oil}."
+  char: "Faites griller {le tomato+chilli} à sec pendant {time}, puis mixez-les grossièrement avec {le onion+garlic+salt}."
+  sauce: "Faites chauffer un tiers {du oil} dans une poêle, versez-y la sauce et laissez-la épaissir {time}."
   soften: "Dans une autre poêle, passez {le tortilla} quelques secondes dans le reste d'huile chaude et posez-les sur les assiettes."
-  fry: "Dans la même poêle, cuisez {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. Déposez sur les galettes et nappez de sauce."
+  fry: "Dans la même poêle, faites cuire {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. {egg=Déposez-le} sur {le tortilla} et nappez de sauce."
   serve: "Avec {du refried-beans}."
 de:
   title: Huevos rancheros

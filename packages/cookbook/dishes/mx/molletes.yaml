@@ -41,10 +41,10 @@ pt-PT:
   tips: "Espalhe a cobertura até às bordas do pão, para que estas não se queimem."
 fr:
   title: "Molletes mexicains"
-  toast: "Retirez un peu de mie {du bread}, tartinez {de butter} et faites griller {time} au four."
-  melt: "Étalez {le beans}, couvrez avec {le cheese} et gratinez {time}."
-  top: "Mélangez {le tomato+onion+chilli+cilantro} avec {du salt} et répartissez dessus."
-  tips: "Garnissez jusqu'aux bords pour qu'ils ne brûlent pas."
+  toast: "Retirez un peu de mie {du bread}, {bread=tartinez-le} {de butter} et {bread=faites-le} griller {time} au four."
+  melt: "Étalez {le beans} sur les tartines, couvrez-les {de cheese} et faites-les gratiner {time}."
+  top: "Mélangez {le tomato+onion+chilli+cilantro} avec {du salt}, puis répartissez cette garniture sur les molletes."
+  tips: "Garnissez les tartines jusqu'aux bords pour éviter qu'elles ne brûlent."
 de:
   title: "Molletes"
   toast: "{Den bread} etwas aushöhlen, mit {dem butter} bestreichen und {time} im Ofen rösten."

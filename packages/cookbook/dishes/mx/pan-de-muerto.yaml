@@ -46,11 +46,11 @@ pt-PT:
 fr:
   title: Pan de muerto
   aka: [pain des morts]
-  knead: "Pétrissez {le flour+yeast+egg+milk+zest+blossom+salt} {time} avec les deux tiers {du sugar}, puis {time2} avec les trois quarts {du butter}."
-  shape: "Réservez un quart de la pâte et formez deux boules sur une plaque chemisée. Avec la pâte réservée, façonnez des boudins noueux à croiser dessus, et une bille pour chaque sommet. Laissez lever {time2}."
+  knead: "Mélangez {le flour+yeast+egg+milk+zest+blossom+salt} avec les deux tiers {du sugar} et pétrissez {time}. Incorporez les trois quarts {du butter} et pétrissez encore {time2}."
+  shape: "Réservez un quart de la pâte. Avec le reste, formez deux boules et posez-les sur une plaque tapissée de papier cuisson. Dans la pâte réservée, façonnez des boudins en forme d'os et deux billes. Disposez les boudins en croix sur les pains et posez une bille au sommet de chacun. Laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à ce que les pains soient dorés et sonnent creux."
   coat: "Laissez tiédir {time}. Faites fondre le reste {du butter}, badigeonnez-en les pains et couvrez-les du reste {de sugar}."
-  tips: "La pâte colle au début : continuez de pétrir sans rien ajouter."
+  tips: "La pâte est collante au début : continuez de la pétrir sans ajouter {de flour}."
 de:
   title: Pan de muerto
   aka: [mexikanisches Totenbrot]

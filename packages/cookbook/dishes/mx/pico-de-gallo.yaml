@@ -30,7 +30,7 @@ pt:
   tips: "Pique tudo à faca: no processador, a mistura fica aguada."
 fr:
   title: Pico de gallo
-  steep: "Pressez {le lime} sur {le onion+chilli}, ajoutez {le salt} et laissez reposer {time} pour en adoucir le piquant."
+  steep: "Pressez {le lime} sur {le onion+chilli}, ajoutez {le salt} et laissez reposer {time} pour atténuer le piquant."
   mix: "Incorporez {le tomato+cilantro} et attendez {time} avant de servir."
   tips: "Taillez tout au couteau : au robot, les légumes rendent de l'eau."
 de:

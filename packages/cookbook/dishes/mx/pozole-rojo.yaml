@@ -45,10 +45,10 @@ pt-PT:
   finish: "Desfie a carne, volte a pô-la na panela e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
 fr:
   title: Pozole rouge
-  broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."
-  paste: "Faites tremper {le guajillo} {time} dans l'eau chaude. Retirez {le onion+garlic} de la marmite et mixez le tout avec une louche de bouillon."
-  simmer: "Tamisez la purée dans la marmite, ajoutez {le hominy} et laissez mijoter {time}, jusqu'à ce que tout soit très tendre."
-  finish: "Effilochez la viande, remettez-la dans la marmite et servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]."
+  broth: "Mettez {le meat+onion+garlic+salt} dans une marmite avec {le water} et laissez frémir {time}, en écumant."
+  paste: "Faites tremper {le guajillo} {time} dans de l'eau chaude. Retirez {le onion+garlic} de la marmite et mixez-les avec {le guajillo} et une louche de bouillon."
+  simmer: "Passez cette purée au tamis au-dessus de la marmite, ajoutez {le hominy} et laissez mijoter {time}, jusqu'à ce que tout soit très tendre."
+  finish: "Effilochez la viande et remettez-la dans la marmite. Répartissez le pozole dans des bols, émiettez {le oregano} dessus et servez[ avec {le lettuce+radish+lime}]."
   tips: "Le pozole est encore meilleur réchauffé le lendemain."
 de:
   title: Pozole rojo
@@ -62,7 +62,7 @@ it:
   title: Pozole rosso
   broth: "Fate sobbollire {il meat+onion+garlic+salt} {nel water} per {time}, schiumando."
   paste: "Ammollate {il guajillo} in acqua calda per {time}. Prelevate dalla pentola {il onion+garlic} e frullateli con {il guajillo} e un mestolo di brodo."
-  simmer: "Setacciate la salsa nella pentola, unite {il hominy} e cuocete {time}, finché tutto è tenerissimo."
+  simmer: "Filtrate la salsa con un colino direttamente nella pentola, unite {il hominy} e cuocete per {time}, finché tutto è tenerissimo."
   finish: "Sfilacciate la carne, rimettetela in pentola e servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]."
   tips: "Riscaldato il giorno dopo è ancora più buono."
 variants:
@@ -72,6 +72,6 @@ variants:
     en: { title: Mushroom pozole, finish: "Ladle the soup into bowls. Crumble {the oregano} over the top[ and serve with {the lettuce+radish+lime}]." }
     es: { title: "Pozole de {meat}", finish: "Sirve el pozole en platos hondos. Desmenuza {el oregano} con los dedos por encima[ y acompaña con {el lettuce+radish+lime}]." }
     pt: { title: Pozole de cogumelos, finish: "Sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]." }
-    fr: { title: Pozole aux champignons, finish: "Servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]." }
+    fr: { title: Pozole aux champignons, finish: "Répartissez le pozole dans des bols, émiettez {le oregano} dessus et servez[ avec {le lettuce+radish+lime}]." }
     de: { title: Pozole mit Pilzen, finish: "Die Suppe in Schalen füllen. {Den oregano} darüberreiben[ und {den lettuce+radish+lime} dazu reichen]." }
     it: { title: Pozole ai funghi, finish: "Servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]." }

@@ -26,7 +26,7 @@ es:
   boil: "Cuece {el tomatillo+chilli} en agua {time} a fuego suave, hasta que cambien de color sin reventar."
   cool: "Sácalos y déjalos entibiar {time}; guarda el agua de cocción."
   blend: "Tritura brevemente {el tomatillo+chilli} con {el garlic+onion+cilantro+salt}, y aligera la salsa con un poco del agua de cocción."
-  tips: "Para un sabor ahumado, ásalos en el comal en lugar de hervirlos."
+  tips: "Para darle a la salsa un sabor ahumado, asa {el tomatillo+chilli} en el comal en lugar de hervirlos."
 es-MX: { title: Salsa verde }
 pt:
   title: Molho verde mexicano
@@ -48,7 +48,7 @@ de:
   aka: [grüne Salsa]
   boil: "{Den tomatillo+chilli} {time} in Wasser köcheln, bis sie olivgrün, aber nicht geplatzt sind."
   cool: "Das Gemüse herausheben und {time} abkühlen lassen. Das Kochwasser aufbewahren."
-  blend: "Mit {dem garlic+onion+cilantro+salt} kurz mixen und mit etwas Kochwasser verdünnen."
+  blend: "{Den tomatillo+chilli} mit {dem garlic+onion+cilantro+salt} kurz mixen und die Salsa mit etwas Kochwasser verdünnen."
   tips: "Rauchiger wird die Salsa, wenn man das Gemüse ohne Fett röstet."
 it:
   title: Salsa verde messicana

@@ -37,9 +37,9 @@ pt-PT:
   griddle: "Coza os discos, poucos de cada vez, numa chapa sem gordura, em lume médio, até ganharem pintas dos dois lados. Enquanto ainda estão quentes, aperte-os com os dedos a toda a volta, para formar um rebordo."
 fr:
   title: "Sopes mexicains"
-  knead: "Pétrissez {le masa+water+salt} en une pâte souple. Formez des disques de {8 cm}, épais de {6 mm}."
-  griddle: "Cuisez-les à sec à feu moyen, par fournées, jusqu'à ce que les deux faces soient tachetées. Pincez le pourtour encore chaud pour former un rebord."
-  top: "Faites dorer le dessous dans {le oil}. Étalez {le beans} et garnissez avec {le salsa+lettuce+cheese+cream}."
+  knead: "Pétrissez {le masa+water+salt} jusqu'à obtenir une pâte souple. Formez des disques de {8 cm} de diamètre et de {6 mm} d'épaisseur."
+  griddle: "Faites-les cuire à sec dans une poêle, à feu moyen et en plusieurs fois, jusqu'à ce que les deux faces soient tachetées de brun. Pendant qu'ils sont encore chauds, pincez-en le pourtour pour former un rebord."
+  top: "Faites dorer le dessous des sopes dans {le oil}. Tartinez-les {de beans} et garnissez-les avec {le salsa+lettuce+cheese+cream}."
   tips: "Si les bords se fendent, ajoutez un peu d'eau à la pâte."
 de:
   title: "Sopes"

@@ -61,7 +61,7 @@ de:
 it:
   title: Tacos di carne asada
   aka: [tacos di manzo]
-  season: "Strofinate {il steak} con {il garlic+oil+salt} e spremete sopra un terzo {del lime}. Lasciate marinare {time}."
+  season: "Strofinate {il steak} con {il garlic+oil+salt} e irrorate con il succo di una parte {del lime}. Lasciate marinare per {time}."
   sear: "Asciugate la carne e scottatela sulla brace o in una padella rovente {time} per lato."
   rest: "Fate riposare {time} mentre scaldate {il tortilla}, poi affettate la carne controfibra e sminuzzatela."
   fill: "Farcite {il tortilla} con la carne, completate con {il onion+cilantro+sauce} e spremetevi sopra il resto {del lime}."

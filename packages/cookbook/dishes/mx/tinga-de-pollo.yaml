@@ -40,7 +40,7 @@ pt-PT:
 fr:
   title: Tinga de poulet
   poach: "Pochez {le base} {time} dans l'eau, jusqu'à ce que la chair soit cuite à cœur. Effilochez-la et gardez le bouillon."
-  fry: "Faites fondre {le onion} {time} dans {le oil}, sans colorer."
+  fry: "Dans une poêle, faites fondre {le onion} {time} dans {le oil}, sans coloration."
   blend: "Mixez {le tomato+chipotle+garlic+salt} avec une louche de bouillon."
   simmer: "Ajoutez la sauce et {le base} dans la poêle et laissez réduire {time}, jusqu'à ce que tout soit bien enrobé."
   serve: "Sur {du corn-tortilla} frites, avec {du lettuce} et {du avocado.sg}."

@@ -38,8 +38,8 @@ pt-PT:
 fr:
   title: Tortillas de blé maison
   knead: "Sablez {le fat} avec {le flour+powder+salt}. Ajoutez {le water} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
-  rest: "Formez des boules grosses comme une balle de golf, couvrez et laissez reposer {time}."
-  roll: "Étalez chacune en un disque de {20 cm}, presque translucide."
+  rest: "Formez des boules de la taille d'une balle de golf, couvrez-les et laissez-les reposer {time}."
+  roll: "Étalez chaque boule en un disque de {20 cm}, presque translucide."
   cook: "Faites cuire les galettes {time} par face dans une poêle sèche bien chaude, jusqu'à ce qu'elles cloquent. Empilez-les dans un linge."
   tips: "Si la pâte se rétracte, laissez-la reposer davantage."
 de:

@@ -38,7 +38,7 @@ pt-PT:
 fr:
   title: Efo riro
   blanch: "Ébouillantez {le greens}, {greens=passez-le} sous l'eau froide et {greens=pressez-le} fortement."
-  fry: "Mixez grossièrement {le capsicum+onion+hot} et faites revenir {time} dans {le palm} à feu assez vif, jusqu'à ce que l'huile se sépare."
+  fry: "Mixez grossièrement {le capsicum+onion+hot}, puis faites revenir cette purée {time} dans {le palm} à feu assez vif, jusqu'à ce que l'huile se sépare."
   finish: "Ajoutez {le stock+meat+fish+salt} et laissez mijoter {time}. Incorporez {le greens} et laissez cuire seulement {time2}, à découvert."
   tips: "Une cuillerée d'iru (soumbala) donne au plat son goût authentique."
 de:

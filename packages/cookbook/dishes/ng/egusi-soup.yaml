@@ -50,9 +50,9 @@ fr:
   title: Sauce egusi
   aka: [soupe egusi, sauce pistache]
   boil: "Faites mijoter {le meat} {time} à couvert avec {le water}, {le salt} et la moitié {du onion}, jusqu'à ce que la viande soit tendre. Gardez le bouillon."
-  fry: "Mixez {le capsicum+hot} avec le reste {du onion} et faites revenir {time} dans {le palm} à feu moyen. Mouillez avec la moitié du bouillon."
-  curds: "Humectez {le egusi} pour obtenir une pâte épaisse et déposez-la par cuillerées. Couvrez et laissez prendre {time} sans remuer."
-  finish: "Ajoutez {le meat+shrimp+fish}, détendez au bouillon et laissez mijoter {time}. Incorporez {le spinach} et cuisez {time2}."
+  fry: "Mixez {le capsicum+hot} avec le reste {du onion} et faites revenir cette purée {time} dans {le palm}, à feu moyen. Mouillez avec la moitié du bouillon."
+  curds: "Humectez {le egusi} pour obtenir une pâte épaisse et déposez-la par cuillerées dans la sauce. Couvrez et laissez prendre {time} sans remuer."
+  finish: "Ajoutez {le meat+shrimp+fish}, détendez la sauce avec du bouillon et laissez mijoter {time}. Incorporez {le spinach} et laissez cuire {time2}."
   tips: "La pâte doit tenir sur la cuillère. Trop humide, elle se dissout au lieu de prendre."
   serve: "Avec de l'igname pilée ou de l'eba."
 de:

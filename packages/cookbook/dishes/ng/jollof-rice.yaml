@@ -61,7 +61,7 @@ de:
   blend: "{Den tomato+bell+chilli} mit der Hälfte {vom onion} fein pürieren."
   fry: "Den Rest {vom onion} in einem schweren Topf {im oil} dünsten. {Den paste+curry+thyme+bay} mitrösten, bis die Mischung ziegelrot ist."
   reduce: "Das pürierte Gemüse zugießen und bei mittlerer Hitze {time} einkochen, bis sich das Öl absetzt."
-  steam: "{Den stock+salt+rice} zugeben und aufkochen. Mit Alufolie und Deckel verschließen und bei kleiner Hitze {time} garen, einmal wenden."
+  steam: "{Den stock+salt+rice} zugeben und aufkochen. Den Topf mit Alufolie und Deckel verschließen und {den rice} bei kleiner Hitze {time} garen, dabei einmal wenden."
   finish: "Die Hitze für {time} erhöhen, damit {der rice} am Topfboden leicht anröstet. Zugedeckt {time2} ruhen lassen."
   serve: "Mit gebratenen {plantain.pl}."
 it:

@@ -41,9 +41,9 @@ pt-PT:
   steam: "Cubra as forminhas com papel de alumínio e ponha-as numa panela com água a ferver até um terço da sua altura. Tape, ferva em lume forte durante {time2} e deixe cozer durante mais {time}, repondo a água, até que uma faca espetada no centro saia limpa."
 fr:
   title: Moi moi
-  peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."
-  blend: "Mixez très finement avec {le capsicum+onion+hot+shrimp+water}. Incorporez {le oil+salt} et versez dans des ramequins graissés[, en y glissant {le egg}]."
-  steam: "Couvrez d'aluminium et placez dans un faitout, avec de l'eau bouillante au tiers de leur hauteur. Faites bouillir {time2} à couvert à feu vif, puis {time} à feu moyen en rajoutant de l'eau au besoin, jusqu'à ce qu'une lame ressorte propre."
+  peel: "Faites tremper {le beans} {time}, puis {beans=frottez-le} entre vos paumes et {beans=rincez-le} plusieurs fois pour éliminer les peaux."
+  blend: "Mixez très finement {le beans} avec {le capsicum+onion+hot+shrimp+water}. Incorporez {le oil+salt}, puis versez la préparation dans des ramequins graissés[, en y glissant {le egg}]."
+  steam: "Couvrez les ramequins de papier d'aluminium, placez-les dans un faitout et versez de l'eau bouillante jusqu'au tiers de leur hauteur. Faites cuire à couvert {time2} à feu vif, puis {time} à feu moyen en rajoutant de l'eau au besoin, jusqu'à ce que la lame d'un couteau ressorte propre."
   tips: "Ne remplissez pas les moules à ras, car le moi moi gonfle, et attendez un peu pour démouler : il se raffermit en tiédissant."
 de:
   title: Moi-Moi

@@ -35,8 +35,8 @@ fr:
   title: Sauce gombo nigériane
   aka: [sauce gombo]
   base: "Faites fondre {le onion+hot} {time} dans {le palm}. Ajoutez {le stock+fish} et laissez frémir {time2}."
-  cook: "Ajoutez {le okra+shrimp} et cuisez {time} à découvert, jusqu'à ce que la sauce file et que tout soit juste cuit.[ Faites-y tomber {le spinach}.]"
-  tips: "Plus vous hachez finement, plus la sauce file."
+  cook: "Ajoutez {le okra+shrimp}, puis faites cuire {time} à découvert, jusqu'à ce que la sauce devienne filante et que tout soit juste cuit.[ Incorporez {le spinach} et {spinach=laissez-le} fondre.]"
+  tips: "Plus vous hachez {le okra} finement, plus la sauce sera filante."
 de:
   title: Nigerianische Okrasuppe
   base: "{Den onion+hot} {im palm} {time} dünsten. {Den stock+fish} zugeben und {time2} köcheln lassen."

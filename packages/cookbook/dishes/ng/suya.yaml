@@ -23,7 +23,7 @@ en:
   serve: "With sliced raw {onion.sg} and {tomato.sg}."
 es:
   title: Suya (brochetas nigerianas)
-  spice: "Muele {el peanut} con pulsaciones cortas, {peanut=sécalo} con papel de cocina y {peanut=mézclalo} con {el cayenne+paprika+ginger+garlic+salt}. Reserva una cucharada de esta mezcla de especias."
+  spice: "Muele {el peanut} en un procesador, con pulsaciones cortas. {peanut=Presiónalo} con papel de cocina para quitar el exceso de grasa y {peanut=mézclalo} con {el cayenne+paprika+ginger+garlic+salt}. Reserva una cucharada de esta mezcla de especias."
   coat: "Ensarta {el beef} en zigzag en unas brochetas, píntalas con {el oil} y rebózalas en las especias. Refrigéralas {time}."
   grill: "Ásalas {time} a la brasa o a la plancha, girándolas, hasta que se tuesten los bordes. Espolvoréalas con las especias reservadas."
   tips: "Congela ligeramente la carne para poder cortarla muy fina. Remoja los palitos de madera para que no se quemen."

@@ -42,7 +42,7 @@ pt-PT:
   tips: "A sopa engrossa ao repousar: dilua-a com água quente."
 fr:
   title: "Aguadito (soupe verte péruvienne)"
-  brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo} et faites revenir {time2}, en incorporant la purée verte à la fin."
+  brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo}, puis faites revenir {time2}. Incorporez enfin la purée {de cilantro}."
   simmer: "Ajoutez le reste de l'eau et {le salt}, puis laissez frémir {time}."
   finish: "Ajoutez {le rice+potato+carrot+pea} et cuisez {time}, jusqu'à ce que tout soit tendre et la viande cuite à cœur."
   tips: "La soupe épaissit en reposant : détendez-la à l'eau chaude."

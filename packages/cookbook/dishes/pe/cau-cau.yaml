@@ -27,7 +27,7 @@ es:
   title: "Cau cau"
   boil: "Cocina {el tripe} {time} en abundante agua con la mitad {del mint}, hasta que {tripe=esté tierno}. {tripe=Escúrrelo} y {tripe=córtalo} en cuadritos de {1 cm}."
   fry: "Sofríe {el onion+garlic+amarillo+turmeric} en {el oil} durante {time} a fuego medio."
-  simmer: "Añade {el tripe+potato+pea+water+salt} y cocina {time}, hasta que todo esté tierno y el guiso espese. Pica el resto {del mint} e incorpóralo."
+  simmer: "Añade {el tripe+potato+pea+water+salt} y cocina {time}, hasta que todo esté tierno y el guiso espese. Pica {el mint} que queda y {mint=incorpóralo}."
   tips: "Corta {el tripe+potato} en trozos del mismo tamaño."
   serve: "Con {rice}."
 pt:

@@ -48,7 +48,7 @@ fr:
   title: Lomo saltado
   aka: [bœuf sauté péruvien]
   crisp: "Faites dorer {le fries} {time} au four."
-  sear: "Pendant ce temps, assaisonnez {le beef} {de pepper}. Chauffez très fort {le oil} dans un wok, saisissez la viande {time} par petites quantités et réservez."
+  sear: "Pendant ce temps, assaisonnez {le beef} {de pepper}. Faites chauffer {le oil} à feu très vif dans un wok, saisissez-y la viande {time}, par petites quantités, puis réservez-la."
   toss: "Faites sauter {le onion+chilli+garlic} {time}. Ajoutez {le tomato+vinegar+soy-sauce}, remettez la viande avec son jus et remuez {time2}. Hors du feu, incorporez {le fries+cilantro}."
   tips: "Ne surchargez pas le wok : le goût fumé vient du feu très vif."
   serve: "Avec {du rice}."

@@ -20,7 +20,7 @@ steps: { boil: 50, fruit: 12, thicken: 5 }
 en:
   title: "Mazamorra morada"
   boil: "Scrub and peel {the pineapple}. Boil the peel with {the corn+cinnamon+clove+water} for {time}, until the liquid is deep purple, then strain."
-  fruit: "Dice the peeled fruit and simmer it in the strained liquid with {the apple+prune+sugar} for {time}."
+  fruit: "Dice {the pineapple} and simmer it in the strained liquid with {the apple+prune+sugar} for {time}."
   thicken: "Mix {the starch} with a little cold water, pour it into the pan and stir for {time}, until thick and glossy. Add the juice of {the lime} and serve warm or cold."
   tips: "In Peru it is thickened with sweet potato starch; use that if you find it."
 es:

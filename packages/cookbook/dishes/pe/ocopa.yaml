@@ -40,9 +40,9 @@ pt-PT:
 fr:
   title: "Ocopa"
   fry: "Faites dorer {le aji+onion+garlic} {time} dans {le oil} à feu moyen. Ajoutez {le huacatay} hors du feu."
-  blend: "Mixez avec {le peanut+cheese+milk+cracker} en une sauce épaisse et lisse, puis rectifiez l'assaisonnement en {salt}."
-  plate: "Pelez {le potato}, coupez en rondelles et nappez de sauce[, puis décorez avec {le olive}]."
-  tips: "Ôtez les tiges de l'herbe, qui sont amères."
+  blend: "Mixez le contenu de la poêle avec {le peanut+cheese+milk+cracker} pour obtenir une sauce épaisse et lisse. Goûtez et ajoutez {du salt} si nécessaire."
+  plate: "Pelez {le potato}, {potato=coupez-le} en rondelles et nappez-les de sauce[, puis décorez avec {le olive}]."
+  tips: "N'utilisez que les feuilles {du huacatay} : les tiges sont amères."
 de:
   title: "Ocopa"
   fry: "{Den aji+onion+garlic} {im oil} bei mittlerer Hitze {time} bräunen. Vom Herd nehmen und {den huacatay} einrühren."

@@ -43,7 +43,7 @@ fr:
 de:
   title: Papa a la huancaína
   blend: "{Den aji+garlic} {im oil} bei mittlerer Hitze {time} anbraten. Mit {dem cheese+milk+cracker} zu einer dicklichen Sauce pürieren und mit {salt} abschmecken."
-  plate: "{Den potato} etwas abkühlen lassen, in dicke Scheiben schneiden und[ auf {dem lettuce}] anrichten. Mit der Sauce überziehen.[ {Den egg} vierteln.][ Mit {dem egg+olive} garnieren.]"
+  plate: "{Den potato} etwas abkühlen lassen, in dicke Scheiben schneiden und[ auf {dem lettuce}] anrichten. Mit der Sauce überziehen.[ {Den egg} vierteln und dazulegen.][ Mit {dem olive} garnieren.]"
   tips: "Ohne die weißen Trennwände der Schoten wird die Sauce milder."
 it:
   title: Papa a la huancaína

@@ -34,8 +34,8 @@ pt-PT:
 fr:
   title: Boisson péruvienne au quinoa et à la pomme
   simmer: "Faites frémir {le quinoa+apple+cinnamon+clove} {time} dans {le water}, jusqu'à ce que les grains éclatent."
-  finish: "Retirez les épices et ajoutez {le sugar}.[ Délayez {le starch} dans un peu d'eau froide, versez et faites épaissir légèrement.] Servez chaud, dans des verres."
-  tips: "Rincez les grains jusqu'à ce qu'ils ne moussent plus, sinon ils sont amers."
+  finish: "Retirez les épices et ajoutez {le sugar}.[ Délayez {le starch} dans un peu d'eau froide, {starch=versez-le} dans la casserole et laissez épaissir légèrement.] Servez la boisson chaude, dans des verres."
+  tips: "Rincez {le quinoa} jusqu'à ce que l'eau ne mousse plus, pour en ôter l'amertume."
 de:
   title: Peruanisches Quinoa-Apfel-Getränk
   simmer: "{Den quinoa+apple+cinnamon+clove} {im water} {time} köcheln lassen, bis die Körner aufplatzen."

@@ -45,10 +45,10 @@ pt-PT:
   finish: "Junte {o carrot+pea} e cozinhe sem tampa durante {time}, até a carne ficar bem tenra e o molho engrossar."
 fr:
   title: Seco de res
-  brown: "Assaisonnez {le beef} avec {le salt}, dorez {time} à feu vif dans {le oil} et réservez. Mixez {le cilantro} avec {le water}."
-  base: "Faites fondre {le onion+garlic+paste+cumin} {time} dans la cocotte. Versez {le beer} et faites bouillir {time2}."
-  stew: "Ajoutez la viande et la purée verte. Couvrez et laissez mijoter {time}."
-  finish: "Ajoutez {le carrot+pea} et poursuivez {time} à découvert, jusqu'à ce que la viande soit fondante et la sauce épaisse."
+  brown: "Assaisonnez {le beef} avec {le salt}. Dans une cocotte, {beef=faites-le} dorer {time} à feu vif dans {le oil}, puis {beef=réservez-le}. Mixez {le cilantro} avec {le water}."
+  base: "Dans la même cocotte, faites revenir {le onion+garlic+paste+cumin} pendant {time}. Versez {le beer} et faites bouillir {time2}."
+  stew: "Ajoutez la viande et la purée {de cilantro}. Couvrez et laissez mijoter {time}."
+  finish: "Ajoutez {le carrot+pea}, puis poursuivez la cuisson {time} à découvert, jusqu'à ce que la viande soit fondante et la sauce épaisse."
   serve: "Avec {du rice} et {du white-bean.pl}."
 de:
   title: Seco de res

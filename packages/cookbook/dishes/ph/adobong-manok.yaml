@@ -46,7 +46,7 @@ fr:
   aka: [adobo philippin]
   brown: "Dorez {le chicken} dans {le oil} {time} à feu assez vif. Ajoutez {le garlic} et faites revenir {time2}."
   simmer: "Ajoutez {le soy+vinegar+water+bay+peppercorn} et faites bouillir {time} sans couvrir ni remuer. Couvrez et laissez mijoter {time2}, jusqu'à ce que la viande soit tendre et cuite à cœur."
-  reduce: "Découvrez[, ajoutez {le sugar}] et faites réduire {time} en arrosant, jusqu'à ce que la sauce brille."
+  reduce: "Retirez le couvercle[, ajoutez {le sugar}] et faites réduire {time} en arrosant la viande, jusqu'à ce que la sauce soit brillante."
   tips: "Ce plat est encore meilleur le lendemain."
   serve: "Avec beaucoup {de rice}."
 de:

@@ -36,10 +36,10 @@ pt-PT:
   cook: "Grelhe as espetadas nas brasas ou no grelhador durante {time}, virando-as, até ficarem tostadas e bem cozinhadas por dentro."
 fr:
   title: Seekh kebab
-  knead: "Malaxez {le meat} {time} avec {le onion+garlic+ginger+hot+cilantro+masala+salt}, jusqu'à ce que la farce colle. Réservez {time2} au frais."
-  shape: "Les mains mouillées, façonnez des cylindres de {25 mm} d'épaisseur sur des brochettes et badigeonnez {de oil}."
-  cook: "Faites griller {time} sur la braise ou sous le gril, en tournant, jusqu'à cuisson à cœur."
-  tips: "Une viande grasse et une farce sèche tiennent mieux sur la brochette."
+  knead: "Malaxez {le meat} {time} avec {le onion+garlic+ginger+hot+cilantro+masala+salt}, jusqu'à ce que la farce devienne collante. Réservez-la {time2} au frais."
+  shape: "Les mains mouillées, façonnez la farce autour des brochettes en cylindres de {25 mm} d'épaisseur, puis badigeonnez-les {de oil}."
+  cook: "Faites griller les brochettes {time} sur la braise ou sous le gril, en les retournant, jusqu'à ce qu'elles soient cuites à cœur."
+  tips: "La farce tient mieux sur la brochette si la viande est assez grasse et {le onion} bien {onion=essoré}."
 de:
   title: Seekh Kebab
   knead: "{Den meat} mit {dem onion+garlic+ginger+hot+cilantro+masala+salt} {time} kneten, bis die Masse klebt. {time2} kalt stellen."

@@ -22,7 +22,7 @@ en:
   title: Bigos
   aka: [Polish hunter's stew]
   boil: "Simmer {the kraut+cabbage+porcini+bay} in {the water} in a large covered pot for {time}."
-  brown: "Meanwhile, brown {the pork} in {the fat} for {time}. Add {the sausage+onion} and fry for {time2}."
+  brown: "Meanwhile, brown {the pork} in {the fat} in a frying pan for {time}. Add {the sausage+onion} and fry for {time2}."
   stew: "Tip the contents of the pan into the pot[, add {the prune}] and stew gently for {time}, stirring often, until the meat is cooked through and very tender."
   finish: "Stir in {the paste}, cook uncovered for {time} until thick, and season with {salt+pepper}."
   tips: "Make the stew a day ahead, as it darkens and mellows overnight."

@@ -39,9 +39,9 @@ pt-PT:
 fr:
   title: Açorda alentejana
   aka: [soupe au pain portugaise]
-  pound: "Pilez {le garlic+cilantro+salt} au mortier. Mettez dans une soupière et ajoutez {le oil}."
-  boil: "Portez {le water} à ébullition.[ Baissez le feu, pochez {le egg} jusqu'à ce que le blanc soit pris et réservez.]"
-  pour: "Versez le liquide bouillant dans la soupière et remuez. Tranchez {le bread}, plongez les tranches dans la soupe, couvrez et attendez {time}.[ Servez avec {le egg}.]"
+  pound: "Pilez {le garlic+cilantro+salt} au mortier. Mettez cette pâte dans une soupière et ajoutez {le oil}."
+  boil: "Portez {le water} à ébullition.[ Baissez le feu, pochez {le egg} jusqu'à ce que le blanc soit pris, puis {egg=réservez-le}.]"
+  pour: "Versez {le water} bouillante dans la soupière et remuez. Tranchez {le bread}, plongez les tranches dans la soupe, couvrez et laissez reposer {time}.[ Servez avec {le egg}.]"
   tips: "Choisissez une miche à mie dense, qui ne se délite pas."
 de:
   title: Açorda alentejana

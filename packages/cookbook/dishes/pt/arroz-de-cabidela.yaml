@@ -51,7 +51,7 @@ fr:
   brown: "Mélangez {le blood} avec {le vinegar} et gardez au frais. Faites fondre {le onion+garlic+bay} {time} dans {le oil}, puis dorez {le chicken} {time2}."
   stew: "Ajoutez {le wine+water+salt}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur."
   grains: "Versez {le rice} et cuisez {time} : il doit rester un peu ferme et baigner dans le jus."
-  finish: "Incorporez le mélange réservé et laissez bouillonner {time} en remuant, jusqu'à ce que toute la sauce brunisse. Servez aussitôt."
+  finish: "Incorporez {le blood} vinaigré et laissez bouillonner {time} en remuant, jusqu'à ce que la sauce soit uniformément brune. Servez aussitôt."
   tips: "Commandez le sang au volailler. S'il est déjà vinaigré, goûtez avant d'ajouter du vinaigre."
 de:
   title: Arroz de cabidela (Hühnerreis mit Blut)

@@ -45,9 +45,9 @@ pt-PT:
 fr:
   title: Riz au canard à la portugaise
   aka: [riz au canard]
-  simmer: "Faites mijoter {le duck+chorizo+bay} {time} à couvert avec la moitié {du onion}, ainsi que {le water+salt}, jusqu'à ce que la chair se détache."
+  simmer: "Mettez {le duck+chorizo+bay} dans une cocotte avec la moitié {du onion}. Ajoutez {le water+salt}, couvrez et laissez mijoter {time}, jusqu'à ce que la chair se détache des os."
   shred: "Filtrez et dégraissez le bouillon, en gardant la graisse. Effilochez la viande et tranchez {le chorizo}."
-  rice: "Hachez le reste {du onion} et faites revenir avec {le garlic} dans un peu de graisse. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
+  rice: "Hachez le reste {du onion} et faites-le revenir avec {le garlic} dans un peu de la graisse réservée. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
   bake: "Dans un plat, étalez la viande entre deux couches {de rice}. Couvrez avec {le chorizo} et enfournez {time}, jusqu'à ce que le dessus croustille."
   serve: "Avec des tranches {de orange.sg}."
 de:

@@ -41,9 +41,9 @@ pt-PT:
   tips: "Não deixe o peixe ferver, senão as lascas ficam secas."
 fr:
   title: Morue à la Gomes de Sá
-  scald: "Couvrez {le cod} d'eau bouillante et laissez reposer {time} à couvert, hors du feu. Effeuillez la chair en retirant la peau et les arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
-  onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez et tranchez {le potato}, puis ajoutez les rondelles avec {le cod} et un peu {de pepper}."
-  bake: "Enfournez {time} dans un plat, jusqu'à ce que tout grésille. Garnissez avec {le egg} en rondelles[, puis ajoutez {le olive+parsley}]."
+  scald: "Couvrez {le cod} d'eau bouillante et {cod=laissez-le} reposer {time} à couvert, hors du feu. Effeuillez la chair en retirant la peau et les arêtes.[ Laissez-la tremper {time2} dans {le milk}, puis égouttez-la.]"
+  onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez {le potato}, {potato=coupez-le} en rondelles et ajoutez-les avec {le cod} et un peu {de pepper}."
+  bake: "Versez le tout dans un plat et enfournez pour {time}, jusqu'à ce que la préparation grésille. Garnissez avec {le egg} en rondelles[, puis ajoutez {le olive+parsley}]."
   tips: "Ne faites jamais bouillir le poisson, il deviendrait sec."
 de:
   title: Bacalhau à Gomes de Sá

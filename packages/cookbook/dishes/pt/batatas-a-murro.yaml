@@ -14,7 +14,7 @@ en:
   title: Batatas a murro
   aka: [Portuguese punched potatoes]
   roast: "Toss {the potato}, whole and still wet, with {the salt}. Roast for {time}, until a knife slides in easily."
-  punch: "Shake off the loose salt. Cover with a folded tea towel and give each one a light punch, just to split it."
+  punch: "Shake off the loose salt. Cover {the potato} with a folded tea towel and give each one a light punch, just to split it."
   finish: "Add {the garlic+bay}, pour over {the oil} and roast for {time} more, until the edges are crisp."
   tips: "Choose small potatoes of the same size, so that they cook evenly."
 es:
@@ -38,8 +38,8 @@ pt-PT:
 fr:
   title: Batatas a murro
   aka: [pommes de terre au coup de poing]
-  roast: "Roulez {le potato}, sans les couper ni les sécher, dans {le salt}. Enfournez {time}, jusqu'à ce qu'une lame entre facilement."
-  punch: "Secouez l'excès de sel. Couvrez d'un torchon épais et donnez un léger coup de poing sur chacune, pour la fendre."
+  roast: "Roulez {le potato} encore humides dans {le salt}, sans les couper. Enfournez-les pour {time}, jusqu'à ce que la lame d'un couteau s'y enfonce facilement."
+  punch: "Secouez {le potato} pour ôter l'excédent de sel. Couvrez-les d'un torchon épais et donnez un léger coup de poing sur chacune pour la fendre."
   finish: "Ajoutez {le garlic+bay}, arrosez {de oil} et enfournez encore {time}, jusqu'à ce que les bords croustillent."
   tips: "Choisissez de petites pommes de terre de même taille."
 de:

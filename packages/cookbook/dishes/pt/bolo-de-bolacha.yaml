@@ -16,6 +16,8 @@ en:
   layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee} and lay seven in a flower shape on a plate. Spread thinly with the filling and repeat until all the layers are stacked."
   cover: "Coat the top and sides with the remaining filling, and crumble the reserved {biscuit.pl} over the cake."
   tips: "Dip each one for barely a second, or the layers will go soggy and collapse."
+en-US:
+  layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee}, and lay two or three side by side on a plate to form the first layer. Spread thinly with the filling and repeat until all the layers are stacked."
 es:
   title: Bolo de bolacha
   aka: [tarta de galletas portuguesa]

@@ -63,5 +63,5 @@ it:
   simmer: "Portate piano a bollore {il chicken+onion} {nel water} con {il salt}. Schiumate e fate sobbollire {time}, finché la carne si stacca dall'osso."
   shred: "Filtrate il brodo e rimettetelo in pentola. Sfilacciate la carne, senza pelle né ossa."
   cook: "Unite al brodo {il rice+carrot} e cuocete per non più di {time}, finché tutto è tenero."
-  finish: "Rimettete la carne e scaldate.[ Mettete {il mint} nei piatti e versatevi la minestra.]"
+  finish: "Rimettete la carne in pentola e fatela scaldare.[ Distribuite {il mint} nei piatti e versatevi la minestra.]"
   tips: "Se avanza, il giorno dopo la minestra sarà più densa: allungatela con un po' d'acqua."

@@ -49,9 +49,9 @@ fr:
   aka: [porc aux palourdes]
   marinate: "Faites mariner {le pork} {time} au réfrigérateur avec {le paste+garlic+bay+wine}."
   potatoes: "Faites rissoler {le potato} {time} à feu assez vif dans les deux tiers {du fat}."
-  brown: "Égouttez et séchez la viande, puis dorez-la {time} dans le reste {du fat}. Versez la marinade, faites bouillir et laissez mijoter {time2} à couvert, jusqu'à cuisson à cœur."
-  clams: "Ajoutez {le clam}, couvrez et laissez cuire {time} ; jetez les coquilles restées fermées. Rectifiez l'assaisonnement en {salt} et mélangez avec {le potato+cilantro}."
-  tips: "Faites dégorger {le clam} dans l'eau froide salée pendant la marinade."
+  brown: "Égouttez et séchez la viande, puis faites-la dorer {time} dans le reste {du fat}. Versez la marinade, portez à ébullition et laissez mijoter {time2} à couvert, jusqu'à ce que la viande soit cuite à cœur."
+  clams: "Ajoutez {le clam}, couvrez et laissez cuire {time}, puis jetez les coquillages restés fermés. Goûtez, ajoutez {du salt} si nécessaire et mélangez le tout avec {le potato+cilantro}."
+  tips: "Faites dégorger {le clam} dans de l'eau froide salée pendant que la viande marine."
 de:
   title: Porco à alentejana
   aka: [Schweinefleisch mit Venusmuscheln]

@@ -34,9 +34,9 @@ pt:
   tips: "Abra a cataplana só à mesa, tomando cuidado com o vapor."
 fr:
   title: "Cataplana de fruits de mer"
-  base: "Faites fondre {le onion+pepper+garlic} {time} dans {le oil}, dans une cataplana ou une cocotte. Ajoutez {le tomato+wine+salt} et cuisez {time2}."
-  steam: "Disposez {le fish+shrimp+clam}, fermez et cuisez {time} à feu moyen. Jetez les coquilles restées fermées.[ Parsemez {de cilantro}.]"
-  tips: "Ouvrez à table, en prenant garde à la vapeur."
+  base: "Dans une cataplana ou une cocotte, faites fondre {le onion+pepper+garlic} {time} dans {le oil}. Ajoutez {le tomato+wine+salt}, puis laissez cuire {time2}."
+  steam: "Disposez {le fish+shrimp+clam} sur les légumes, couvrez et faites cuire {time} à feu moyen. Jetez les coquillages restés fermés.[ Parsemez {de cilantro}.]"
+  tips: "Soulevez le couvercle à table, en prenant garde à la vapeur."
 de:
   title: "Cataplana mit Meeresfrüchten"
   base: "{Den onion+pepper+garlic} in der Cataplana oder einem Topf {im oil} {time} dünsten. {Den tomato+wine+salt} zugeben und {time2} köcheln."

@@ -52,10 +52,10 @@ pt-PT:
 fr:
   title: Cozido à portuguesa
   aka: [pot-au-feu portugais]
-  meats: "Portez {le beef+pork} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}."
-  links: "Piquez {le chorizo+blood+farinheira} et pochez {time} dans la marmite. Retirez chaque viande dès qu'elle est tendre et réservez avec un peu de bouillon."
+  meats: "Mettez {le beef+pork} dans une marmite avec {le water+salt}, puis portez à ébullition. Écumez, couvrez et laissez frémir {time}."
+  links: "Piquez {le chorizo+blood+farinheira}, puis pochez la charcuterie {time} dans la marmite. Retirez chaque viande dès qu'elle est tendre et réservez-la avec un peu de bouillon."
   veg: "Faites cuire {le carrot+turnip+potato} {time} dans le bouillon, en ajoutant {le cabbage} à mi-cuisson."
-  finish: "[Faites cuire {le rice} {time} à couvert dans deux fois son volume de bouillon. ]Tranchez les viandes, réchauffez-les et dressez le tout sur un plat, arrosé de bouillon."
+  finish: "[Faites cuire {le rice} {time} à couvert dans deux fois son volume de bouillon. ]Tranchez les viandes et réchauffez-les, puis dressez le tout sur un plat et arrosez de bouillon."
   tips: "Gardez le reste du bouillon pour la soupe du lendemain."
 de:
   title: Cozido à portuguesa

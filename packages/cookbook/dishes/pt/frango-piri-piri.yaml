@@ -51,8 +51,8 @@ pt-PT:
 fr:
   title: Poulet piri-piri
   aka: [poulet grillé à la portugaise, poulet portugais]
-  paste: "Mixez {le chilli+garlic+paprika+salt+oil} avec le jus {du lemon}. Réservez-en un tiers au frais pour la fin."
-  marinate: "Fendez {le chicken} par le dos, aplatissez la volaille et entaillez les cuisses. Enduisez-la du reste de marinade[, ajoutez {le bay}] et réfrigérez {time}."
+  paste: "Mixez {le chilli+garlic+paprika+salt+oil} avec le jus {du lemon}. Réservez un tiers de cette marinade au frais pour la fin de la cuisson."
+  marinate: "Fendez {le chicken} par le dos, {chicken=aplatissez-le} et entaillez les cuisses. Enduisez la volaille du reste de la marinade[, ajoutez {le bay}] et réfrigérez {time}."
   grill: "Faites griller la volaille {time} sur des braises modérées, en commençant par le côté des os et en la retournant souvent, jusqu'à ce que le jus qui s'écoule de la cuisse soit clair."
   brush: "Faites bouillir une minute la marinade réservée et badigeonnez-en la volaille avec un pinceau propre. Laissez reposer {time} avant de découper."
   tips: "Sans barbecue, faites rôtir la volaille à four chaud, peau vers le haut, pendant à peu près le même temps."

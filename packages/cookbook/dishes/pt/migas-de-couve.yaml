@@ -34,10 +34,10 @@ pt-PT:
   blanch: "Escalde {o greens} durante {time} e {greens=escorra-o}. Esfarele {o bread} grosseiramente."
 fr:
   title: Migas portugaises au chou
-  blanch: "Faites bouillir {le greens} {time} et égouttez. Émiettez grossièrement {le bread}."
-  fry: "Chauffez {le garlic} dans {le oil}, dans une sauteuse, ajoutez les miettes et faites-les blondir {time} à feu moyen."
+  blanch: "Faites cuire {le greens} {time} à l'eau bouillante, puis {greens=égouttez-le}. Émiettez grossièrement {le bread}."
+  fry: "Dans une sauteuse, faites chauffer {le oil} avec {le garlic}, puis ajoutez {le bread} {bread=émietté} et {bread=faites-le} blondir {time} à feu moyen."
   toss: "Ajoutez {le greens+beans+salt} et faites sauter {time}, jusqu'à ce que tout soit chaud et moelleux."
-  tips: "Si vous en trouvez, prenez de la broa, la miche dense du Portugal."
+  tips: "Si vous en trouvez, utilisez de la broa, une miche portugaise à la mie dense."
 de:
   title: Portugiesische Migas
   blanch: "{Den greens} {time} knapp gar kochen und abgießen. {Den bread} grob zerbröseln."

@@ -43,8 +43,8 @@ pt-PT:
 fr:
   title: Polvo à lagareiro
   aka: [poulpe à la lagareiro, poulpe au four à la portugaise]
-  simmer: "Faites frémir {le octopus+onion} {time} à couvert dans de l'eau non salée, jusqu'à ce qu'une fourchette entre dans la partie la plus épaisse. Égouttez et séparez les tentacules."
-  potatoes: "Roulez {le potato} dans {le salt} et enfournez {time}. Fendez-les d'un coup de poing, à travers un torchon."
+  simmer: "Faites cuire {le octopus+onion} {time} à couvert dans de l'eau frémissante non salée, jusqu'à ce qu'une fourchette s'enfonce facilement dans la partie la plus épaisse. Égouttez {le octopus} et séparez les tentacules."
+  potatoes: "Roulez {le potato} dans {le salt} et enfournez-les pour {time}. Couvrez-les d'un torchon et fendez-les d'un léger coup de poing."
   roast: "Ajoutez les tentacules avec {le garlic+bay}, arrosez {de oil} et faites rôtir {time}, jusqu'à ce que les pointes croustillent.[ Parsemez {de cilantro}.]"
   tips: "La congélation attendrit la chair : achetez du poulpe surgelé."
 de:

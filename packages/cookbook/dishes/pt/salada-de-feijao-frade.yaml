@@ -40,7 +40,7 @@ pt-PT:
 fr:
   title: Salade de cornilles à la portugaise
   steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg} à l'eau bouillante, puis {egg=passez-le} sous l'eau froide et {egg=écalez-le}.]"
-  mix: "Ajoutez {le oil} et un peu {de pepper}, puis {le beans+parsley}.[ Incorporez {le tuna} en gros morceaux.]"
+  mix: "Ajoutez {le oil} et un peu {de pepper} {au onion}, puis mélangez avec {le beans+parsley}.[ Incorporez {le tuna} en gros morceaux.]"
   rest: "Laissez reposer {time}.[ Garnissez avec {le egg} en quartiers.]"
   tips: "Cette salade se garde une nuit au frais, mais se sert à température ambiante."
 de:

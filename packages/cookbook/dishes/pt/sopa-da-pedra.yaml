@@ -60,5 +60,5 @@ it:
   aka: [zuppa di pietra]
   meats: "Fate sobbollire {il pork+onion+garlic+bay} {nel water} per {time}, con il coperchio. Unite {il chorizo+morcela} e cuocete altri {time2}, finché la carne è tenera. Prelevate le carni."
   simmer: "Schiacciate un terzo {del beans}. Versate in pentola la purea e {il beans} {beans=rimasto}, unite {il potato} e cuocete per {time}."
-  finish: "Tagliate le carni, scaldatele {time} nella zuppa e completate con {salt+cilantro}."
+  finish: "Tagliate le carni a pezzetti, scaldatele per {time} nella zuppa e completate con {salt+cilantro}."
   tips: "Bucherellate gli insaccati perché non scoppino."

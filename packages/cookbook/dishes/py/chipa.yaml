@@ -37,8 +37,8 @@ pt-PT:
 fr:
   title: Chipa
   dough: "Battez {le fat+egg+cheese+aniseed+salt}. Incorporez {le starch+baking-powder} en versant {le milk} peu à peu, jusqu'à obtenir une pâte lisse qui ne colle pas."
-  bake: "Formez des boules de {4 cm} ou des anneaux et enfournez {time}, jusqu'à ce qu'ils craquellent et blondissent. Servez chaud."
-  tips: "Congelez-les crus et enfournez-les tels quels, en comptant quelques minutes de plus."
+  bake: "Façonnez la pâte en boules de {4 cm} ou en anneaux. Enfournez les chipas pour {time}, jusqu'à ce que leur croûte se craquelle et blondisse. Servez chaud."
+  tips: "Vous pouvez congeler les chipas avant cuisson et les enfourner sans décongélation, en comptant quelques minutes de plus."
 de:
   title: Chipa
   dough: "{Den fat+egg+cheese+aniseed+salt} verrühren. {Den starch+baking-powder} einarbeiten und {den milk} nach und nach zugeben, bis der Teig glatt ist und nicht klebt."

@@ -39,9 +39,9 @@ pt-PT:
 fr:
   title: Ajvar maison
   aka: [caviar de poivrons]
-  roast: "Piquez {le bell+eggplant} et enfournez {time} en retournant une fois, jusqu'à ce que la peau noircisse. Laissez reposer {time2} à couvert dans un saladier."
-  peel: "Pelez, épépinez et égouttez {time}, puis hachez très finement."
-  cook: "Faites réduire {time} à feu doux avec {le oil+garlic}, en remuant, jusqu'à ce que la cuillère laisse un sillon. Assaisonnez avec {le vinegar+salt}."
+  roast: "Piquez {le bell+eggplant}, puis enfournez-les pour {time} en les retournant une fois, jusqu'à ce que leur peau noircisse. Laissez-les reposer {time2} dans un saladier couvert."
+  peel: "Pelez et épépinez les légumes, laissez-les s'égoutter {time}, puis hachez-les très finement."
+  cook: "Faites réduire cette purée {time} à feu doux avec {le oil+garlic}, en remuant, jusqu'à ce que la cuillère y laisse un sillon. Assaisonnez avec {le vinegar+salt}."
   tips: "Gardez l'ajvar au frais et mangez-le dans la semaine, ou congelez-le."
 de:
   title: Selbst gemachtes Ajvar

@@ -37,8 +37,8 @@ fr:
   title: Prebranac serbe
   aka: [haricots au four à la serbe]
   soften: "Faites confire {le onion} {time} dans {le oil}, à feu moyen-doux. Hors du feu, ajoutez {le paprika+garlic+salt}."
-  layer: "Disposez ce mélange dans un plat en alternant avec {le beans+bay} et versez {le water} à hauteur."
-  bake: "Enfournez {time}, jusqu'à formation d'une croûte brune."
+  layer: "Dans un plat à four, disposez ce mélange en couches, en alternance avec {le beans+bay}, puis versez {le water} à hauteur."
+  bake: "Enfournez pour {time}, jusqu'à ce qu'une croûte brune se forme."
   serve: "Chaud ou froid, avec {du bread}."
 de:
   title: Serbischer Prebranac

@@ -47,7 +47,7 @@ pt-PT:
 fr:
   title: Bœuf Stroganoff
   aka: [bœuf strogonoff]
-  sear: "Saisissez {le beef} {time} dans {le oil}, en plusieurs fois et à feu très vif. Réservez et assaisonnez avec {le salt+pepper}."
+  sear: "Saisissez {le beef} {time} dans {le oil}, en plusieurs fois et à feu très vif. {beef=Réservez-le} et {beef=assaisonnez-le} avec {le salt+pepper}."
   fry: "Faites dorer {le onion+mushroom} {time} dans {le butter}, à feu moyen."
   sauce: "Ajoutez {le flour}, puis {le stock+mustard}, et laissez frémir {time}."
   finish: "Baissez le feu, ajoutez {le cream} et la viande avec son jus, et chauffez {time} sans faire bouillir."

@@ -58,7 +58,7 @@ de:
   knead: "{Den flour+milk+yeast+sugar+cardamom+salt} mit {dem butter} {time} zu einem glatten, elastischen Teig kneten."
   fill: "Den Teig zu einem {5 mm} dünnen Rechteck ausrollen. {Den spread+sweet+cinnamon} für die Füllung verrühren, aufstreichen und den Teig dreilagig falten."
   twist: "Den Teig in {2 cm} breite Streifen schneiden, diese verdrehen und zu Knoten schlingen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
-  bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]In {time} goldbraun backen."
+  bake: "[Die Schnecken mit {dem egg} bestreichen. ][{Den pearl} darüberstreuen. ]Das Blech in den Ofen schieben und die Schnecken in {time} goldbraun backen."
   tips: "Unter einem Tuch abkühlen lassen, so bleiben die Schnecken weich."
 it:
   title: Girelle svedesi alla cannella

@@ -40,9 +40,9 @@ pt-PT:
   shape: "Deixe {o crumbs} de molho {no milk} durante {time}. {crumbs=Misture-o} com {o meat+onion+egg+allspice+salt} e faça bolinhas de {3 cm} com as mãos molhadas."
 fr:
   title: Boulettes suédoises
-  shape: "Faites gonfler {le crumbs} {time} dans {le milk}. Mélangez avec {le meat+onion+egg+allspice+salt} et roulez des boules de {3 cm}, les mains mouillées."
-  fry: "Faites-les dorer {time} dans {le butter} à feu moyen, en secouant la poêle, jusqu'à cuisson à cœur. Réservez."
-  sauce: "Versez {le flour} dans le gras, délayez au fouet avec {le stock+cream+soy} et laissez frémir {time}. Remettez la viande dans la sauce."
+  shape: "Faites gonfler {le crumbs} {time} dans {le milk}. Ajoutez {le meat+onion+egg+allspice+salt}, mélangez, puis façonnez des boulettes de {3 cm} avec les mains mouillées."
+  fry: "Faites-les dorer {time} dans {le butter} à feu moyen, en secouant la poêle, jusqu'à ce qu'elles soient cuites à cœur. Réservez-les."
+  sauce: "Versez {le flour} dans le gras de cuisson, délayez au fouet avec {le stock+cream+soy}, puis laissez frémir {time}. Remettez les boulettes dans la sauce."
   serve: "Avec {du mashed-potato} et des airelles."
 de:
   title: Köttbullar

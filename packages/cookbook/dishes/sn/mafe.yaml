@@ -45,7 +45,7 @@ fr:
   aka: [sauce arachide, mafé de bœuf, poulet mafé]
   brown: "Saisissez {le meat} dans {le oil} à feu vif. Ajoutez {le onion+garlic+paste} et faites revenir jusqu'à ce que le mélange fonce."
   simmer: "Ajoutez {le water+salt}, couvrez et laissez mijoter {time}."
-  thicken: "Délayez {le peanut} avec une louche de bouillon et versez dans la marmite. Ajoutez {le sweet+carrot+chilli} et laissez cuire {time} à feu doux en remuant souvent, jusqu'à ce que tout soit tendre et que l'huile perle.[ Retirez {le chilli} avant de servir.]"
+  thicken: "Délayez {le peanut} avec une louche de bouillon et versez ce mélange dans la marmite. Ajoutez {le sweet+carrot+chilli}, puis laissez cuire {time} à feu doux en remuant souvent, jusqu'à ce que tout soit tendre et que l'huile perle à la surface.[ Retirez {le chilli} avant de servir.]"
   serve: "Sur {du rice}."
 de:
   title: Mafé
@@ -72,6 +72,6 @@ variants:
     en: { title: Vegetable mafé, brown: "Soften {the onion+garlic} in {the oil}, add {the paste} and fry until it darkens.", simmer: "Add {the cabbage+water+salt}, cover and simmer for {time}." }
     es: { title: Mafé de verduras, brown: "Sofríe {el onion+garlic} en {el oil}, añade {el paste} y cocina hasta que el sofrito se oscurezca.", simmer: "Agrega {el cabbage+water+salt}, tapa y cuece {time}." }
     pt: { title: Mafé de legumes, brown: "Refogue {o onion+garlic} {no oil}, junte {o paste} e frite até escurecer.", simmer: "Acrescente {o cabbage+water+salt}, tampe e cozinhe por {time}." }
-    fr: { title: Mafé de légumes, brown: "Faites fondre {le onion+garlic} dans {le oil}, ajoutez {le paste} et laissez foncer.", simmer: "Ajoutez {le cabbage+water+salt}, couvrez et laissez mijoter {time}." }
+    fr: { title: Mafé de légumes, brown: "Faites fondre {le onion+garlic} dans {le oil}, ajoutez {le paste} et faites revenir jusqu'à ce que le mélange prenne une couleur foncée.", simmer: "Ajoutez {le cabbage+water+salt}, couvrez et laissez mijoter {time}." }
     de: { title: Gemüse-Mafé, brown: "{Den onion+garlic} {im oil} dünsten und {den paste} dunkel mitrösten.", simmer: "{Den cabbage+water+salt} zufügen und zugedeckt {time} köcheln lassen." }
     it: { title: Mafé di verdure, brown: "Soffriggete {il onion+garlic} {nel oil}, unite {il paste} e fate scurire.", simmer: "Aggiungete {il cabbage+water+salt}, coprite e cuocete per {time}." }

@@ -36,8 +36,8 @@ pt-PT:
   cook: "Aloure as pupusas na chapa, em lume médio-forte, durante {time} de cada lado, até incharem um pouco."
 fr:
   title: Pupusas
-  dough: "Pétrissez {le masa+salt} avec {le water} en une pâte très souple qui ne se fend pas. Laissez reposer {time}."
-  shape: "Humectez vos mains avec de l'eau et {le oil}. Formez deux boules par personne, creusez-les et garnissez avec {le beans+cheese}. Refermez et aplatissez à {1 cm}."
+  dough: "Pétrissez {le masa+salt} avec {le water} jusqu'à obtenir une pâte très souple, qui ne se fendille pas. Laissez-la reposer {time}."
+  shape: "Enduisez vos mains d'un peu d'eau et {de oil}. Formez deux boules par personne, creusez-les et garnissez-les avec {le beans+cheese}. Refermez-les et aplatissez-les en galettes de {1 cm} d'épaisseur."
   cook: "Faites cuire les pupusas à la poêle à feu assez vif, {time} par face, jusqu'à ce qu'elles soient tachetées et un peu gonflées."
   serve: "Avec du curtido et {du tomato-sauce}."
 de:

@@ -31,7 +31,7 @@ es:
   fry: "Sofríe {el paste} en {el oil} {time} a fuego medio, añadiendo poco a poco un cucharón de {coconut}, hasta que asome un aceite rojo."
   coat: "Rehoga {el chicken} {time} en esa base."
   simmer: "Vierte el resto {del coconut} y añade {el water+bamboo+bell+leaf}. Cuece {time}, hasta que todo esté bien hecho."
-  finish: "Sazona con {el fish+sugar}: la salsa debe quedar sabrosa y ligeramente dulce.[ Incorpora {el basil}.]"
+  finish: "Sazona con {el fish+sugar}: el guiso debe quedar sabroso y ligeramente dulce.[ Incorpora {el basil}.]"
   tips: "La salsa ha de ser fluida, para empapar el arroz."
   serve: "Con {jasmine-rice}."
 pt:

@@ -46,8 +46,8 @@ pt-PT:
 fr:
   title: "Pad kra pao"
   aka: [porc au basilic thaï, poulet au basilic thaï]
-  pound: "Pilez grossièrement {le garlic+chilli}. Chauffez {le oil} au wok, à feu vif.[ Faites-y frire {le egg} jusqu'à ce que les bords croustillent, puis réservez. Retirez prudemment la moitié de la matière grasse.]"
-  fry: "Saisissez le mélange pilé quelques secondes, ajoutez {le meat} et faites sauter {time} en émiettant, jusqu'à cuisson complète."
+  pound: "Pilez grossièrement {le garlic+chilli}. Faites chauffer {le oil} dans un wok, à feu vif.[ Faites-y frire {le egg} jusqu'à ce que les bords soient croustillants, puis {egg=réservez-le}. Retirez prudemment la moitié de la matière grasse.]"
+  fry: "Faites revenir le mélange pilé quelques secondes, ajoutez {le meat} et {meat=faites-le} sauter {time} en {meat|l'émiettant|l'émiettant|les émiettant|les émiettant}, jusqu'à ce {meat=qu'il soit cuit} à cœur."
   finish: "Ajoutez {le oyster+soy+fish+sugar}, ainsi qu'un filet d'eau. Hors du feu, incorporez {le basil}.[ Posez {le egg} dessus.]"
   tips: "Si vous en trouvez, prenez du basilic sacré, plus poivré."
   serve: "Sur {du jasmine-rice}."

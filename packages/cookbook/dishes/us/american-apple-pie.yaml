@@ -44,14 +44,14 @@ pt:
   tips: "Misture {apple.pl} ácidas e doces. Ao assar, ponha uma assadeira por baixo da forma, para o caso de o recheio escorrer."
 pt-PT: { title: Tarte de maçã americana, dough: "Com a ponta dos dedos, misture {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Junte {o water} para ligar a massa, divida-a em dois discos e leve-os ao frigorífico durante {time2}.", fill: "Estenda um dos discos e forre com ele uma tarteira de {pan 23}. Misture {o apple} com {o sugar+cornstarch+cinnamon+lemon} e disponha este recheio sobre a massa, sem deixar espaços.", bake: "Coza na parte de baixo do forno durante {time} e depois a {temp} durante {time2}, até a massa dourar e o recheio borbulhar.", tips: "Misture {apple.pl} ácidas e doces. No forno, ponha um tabuleiro por baixo da tarteira, para o caso de o recheio escorrer." }
 fr:
-  title: Apple pie américaine
+  title: "Tarte aux pommes à l'américaine"
   aka: [tourte aux pommes, tarte aux pommes américaine]
-  dough: "Sablez {le butter} avec {le flour+salt} en gardant de petits morceaux. Liez avec {le water}, partagez en deux disques, le fond et le couvercle, et réfrigérez {time2}."
-  fill: "Étalez le fond et foncez un moule de {pan 23}. Mélangez {le apple} avec {le sugar+cornstarch+cinnamon+lemon} et garnissez en serrant bien."
-  close: "Étalez le couvercle, posez-le, pincez le bord et entaillez le dessus."
-  bake: "Faites cuire {time} en bas du four, puis {time2} à {temp}, jusqu'à ce que la pâte soit dorée et que le jus bouillonne."
+  dough: "Sablez {le butter} avec {le flour+salt}, en laissant de petits morceaux {de butter}. Liez la pâte avec {le water}, partagez-la en deux disques et réfrigérez-les {time2}."
+  fill: "Étalez le premier disque et foncez-en un moule de {pan 23}. Mélangez {le apple} avec {le sugar+cornstarch+cinnamon+lemon}, puis garnissez-en le moule en tassant bien."
+  close: "Étalez le second disque et posez-le sur les fruits. Pincez le bord pour le souder et entaillez le dessus."
+  bake: "Faites cuire la tarte {time} dans le bas du four, puis {time2} à {temp}, jusqu'à ce que la pâte soit dorée et que le jus bouillonne."
   rest: "Laissez refroidir {time} pour que la garniture se tienne."
-  tips: "Mélangez variétés acidulées et douces, et glissez une plaque sous le moule."
+  tips: "Mélangez des variétés {de apple.pl} acidulées et douces, et glissez une plaque sous le moule pour recueillir le jus."
 de:
   title: Amerikanischer Apple Pie
   aka: [amerikanischer Apfelkuchen]

@@ -56,7 +56,7 @@ de:
   title: Cinnamon Rolls
   aka: [amerikanische Zimtschnecken]
   knead: "{Den flour+yeast+milk+eggs+salt} mit einem Viertel {vom sugar} mischen. Die Hälfte {vom butter} zugeben und alles {time} zu einem geschmeidigen Teig kneten."
-  roll: "Den Teig {5 mm} dick zu einem Rechteck ausrollen, den Rest von {butter+sugar} sowie {den cinnamon} darauf verteilen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
+  roll: "Den Teig {5 mm} dick zu einem Rechteck ausrollen, mit dem Rest {vom butter} bestreichen und mit dem Rest {vom sugar} sowie {dem cinnamon} bestreuen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
   bake: "Die Schnecken {time} goldgelb backen."
   ice: "{Den icing} mit [{dem frosting}//wenigen Tropfen Wasser] glatt rühren und auf die warmen Schnecken streichen."
   tips: "Die Rolle mit einem Faden schneiden, dann bleiben die Scheiben rund."

@@ -46,10 +46,10 @@ pt-PT:
 fr:
   title: Pain de viande américain
   aka: [pain de viande]
-  mix: "Faites gonfler {le breadcrumbs} {time} dans {le milk}. Ajoutez {le meat+egg+onion+worcester+salt+pepper} et mélangez à la main sans tasser."
-  bake: "Façonnez un pain de {6 cm} de haut sur une plaque chemisée et enfournez {time}."
-  glaze: "Mélangez {le ketchup+sugar+mustard} et nappez-en le dessus. Remettez au four {time}, jusqu'à ce que le pain soit cuit à cœur, et attendez {time2} avant de trancher."
-  tips: "Cuit sans moule, le pain a plus de croûte."
+  mix: "Faites gonfler {le breadcrumbs} {time} dans {le milk}. Ajoutez {le meat+egg+onion+worcester+salt+pepper}, puis mélangez à la main, sans tasser."
+  bake: "Sur une plaque tapissée de papier cuisson, façonnez la farce en un pain de {6 cm} de haut et enfournez-le pour {time}."
+  glaze: "Mélangez {le ketchup+sugar+mustard}, puis nappez le pain de cette sauce. Remettez-le au four {time}, jusqu'à ce qu'il soit cuit à cœur, et attendez {time2} avant de le trancher."
+  tips: "Cuit sans moule, le pain de viande dore sur toutes ses faces."
   serve: "Avec {du mashed-potato} et {du green-bean}."
 de:
   title: Amerikanischer Hackbraten

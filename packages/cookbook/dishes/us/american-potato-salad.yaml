@@ -36,9 +36,9 @@ pt-PT:
   tips: "Esmague alguns pedaços de {potato.sg} no molho, para o tornar mais cremoso."
 fr:
   title: Salade de pommes de terre américaine
-  cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg} {time2}, écalez et hachez.]"
-  mix: "Mélangez {le mayonnaise+mustard+celery+onion+gherkin}, incorporez {le potato+egg} et assaisonnez bien {de salt+pepper}."
-  tips: "Écrasez quelques morceaux dans la sauce pour la lier."
+  cool: "Arrosez aussitôt {le potato} {de vinegar} et {potato=laissez-le} refroidir {time}.[ Pendant ce temps, faites cuire {le egg} {time2} à l'eau bouillante, puis {egg=écalez-le} et {egg=hachez-le}.]"
+  mix: "Mélangez {le mayonnaise+mustard+celery+onion+gherkin}. Incorporez {le potato+egg}, puis assaisonnez généreusement {de salt+pepper}."
+  tips: "Écrasez quelques morceaux {de potato.sg} dans la sauce pour la lier."
 de:
   title: "{potato~salat} auf amerikanische Art"
   aka: [amerikanischer Kartoffelsalat]

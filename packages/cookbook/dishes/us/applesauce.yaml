@@ -40,9 +40,9 @@ fr:
   title: "Compote de pommes à la cannelle"
   aka: [compote pomme cannelle]
   simmer: "Portez {le apple+water+lemon+salt} à ébullition dans une casserole à fond épais. Couvrez et laissez mijoter {time2} à feu doux, en remuant de temps en temps, jusqu'à ce que les fruits se défassent."
-  mash: "Écrasez pour garder des morceaux, ou mixez pour une compote lisse. Incorporez {le cinnamon}.[ Goûtez, puis ajoutez {du sugar} à votre goût.]"
-  cool: "Laissez tiédir {time} : la compote épaissit en reposant. Servez tiède ou bien frais."
-  tips: "Elle se garde cinq jours au réfrigérateur et se congèle bien."
+  mash: "Écrasez les fruits pour une compote avec des morceaux, ou mixez-les pour une compote lisse. Incorporez {le cinnamon}.[ Goûtez, puis ajoutez {du sugar} si nécessaire.]"
+  cool: "Laissez tiédir la compote {time} : elle épaissit en reposant. Servez-la tiède ou bien froide."
+  tips: "Cette compote se conserve cinq jours au réfrigérateur et se congèle bien."
   serve: "En collation, ou avec {du pork-chop.pl}."
 de:
   title: "Apfelmus mit Zimt"

@@ -37,9 +37,9 @@ pt-PT:
   bake: "Disponha-os juntos num tabuleiro forrado e leve-os ao forno durante {time}, até crescerem e dourarem."
 fr:
   title: Petits pains américains au babeurre
-  rub: "Mélangez {le flour+baking-powder+sugar+salt} et sablez grossièrement avec {le butter}. Ajoutez {le milk} sans pétrir."
-  fold: "Aplatissez, pliez et recommencez plusieurs fois. Abaissez à {25 mm} et découpez des disques de {6 cm}."
-  bake: "Serrez-les sur une plaque chemisée et enfournez {time}, jusqu'à ce qu'ils soient levés et dorés."
+  rub: "Mélangez {le flour+baking-powder+sugar+salt}, puis sablez grossièrement ce mélange avec {le butter}. Incorporez {le milk} sans pétrir."
+  fold: "Aplatissez la pâte, pliez-la et recommencez plusieurs fois. Abaissez-la sur {25 mm} d'épaisseur et découpez des disques de {6 cm}."
+  bake: "Disposez-les côte à côte sur une plaque tapissée de papier cuisson et enfournez-les pour {time}, jusqu'à ce qu'ils soient gonflés et dorés."
   tips: "Enfoncez l'emporte-pièce sans le tourner, pour ne pas souder les couches."
 de:
   title: Amerikanische Buttermilch-Biscuits

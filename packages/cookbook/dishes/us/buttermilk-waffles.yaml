@@ -36,8 +36,8 @@ pt-PT:
   tips: "Mantenha os waffles prontos sobre uma grelha, no forno a baixa temperatura; se os empilhar, amolecem."
 fr:
   title: "Gaufres américaines"
-  mix: "Chauffez le gaufrier. Fouettez {le egg+buttermilk+butter} et mélangez avec {le flour+sugar+powder+salt}, sans chercher à lisser."
-  cook: "Graissez les plaques et cuisez une louche à la fois, jusqu'à ce que la gaufre dore et qu'il ne s'échappe plus de vapeur.[ Servez avec {le syrup}.]"
+  mix: "Faites chauffer le gaufrier. Fouettez {le egg+buttermilk+butter}, puis incorporez {le flour+sugar+powder+salt}, sans chercher à obtenir une pâte lisse."
+  cook: "Graissez les plaques, versez-y une louche de pâte et faites cuire jusqu'à ce que la gaufre soit dorée et qu'il ne s'échappe plus de vapeur. Recommencez avec le reste de la pâte.[ Servez avec {le syrup}.]"
   tips: "Gardez les gaufres sur une grille à four doux ; empilées, elles ramollissent."
 de:
   title: "Amerikanische Waffeln"

@@ -47,10 +47,10 @@ pt-PT:
 fr:
   title: Cheeseburger maison
   aka: [burger maison, hamburger maison]
-  shape: "Sans pétrir, façonnez {le beef} en un steak de {15 mm} par personne et creusez un peu le centre. Assaisonnez avec {le salt+pepper}."
-  toast: "Faites griller {le bun} côté mie dans une poêle épaisse et réservez."
-  fry: "Chauffez {le oil} à feu vif et saisissez les steaks {time}. Retournez, posez {le cheese}, couvrez et laissez cuire {time2} à feu moyen, jusqu'à ce qu'ils soient cuits à cœur."
-  build: "Tartinez {le bun} {de ketchup} et garnissez avec les steaks[, puis {le lettuce+tomato+gherkin}]."
+  shape: "Façonnez {le beef}, sans {beef|le|la|les|les} pétrir, en steaks de {15 mm} d'épaisseur, à raison d'un par personne, et creusez-les un peu au centre. Assaisonnez-les avec {le salt+pepper}."
+  toast: "Faites griller {le bun} côté mie dans une poêle à fond épais, puis {bun=réservez-le}."
+  fry: "Faites chauffer {le oil} à feu vif et saisissez les steaks {time}. Retournez-les, posez {le cheese} dessus, couvrez et laissez cuire {time2} à feu moyen, jusqu'à ce qu'ils soient cuits à cœur."
+  build: "Tartinez {le bun} {de ketchup} et {bun=garnissez-le} avec les steaks[, puis ajoutez {le lettuce+tomato+gherkin}]."
   tips: "Prenez une viande assez grasse et ne l'écrasez pas pendant la cuisson."
 de:
   title: Klassischer Cheeseburger

@@ -44,11 +44,11 @@ pt-PT:
   tips: "Não destape a panela: é o vapor que coze a parte de cima dos bolinhos."
 fr:
   title: "Poulet aux dumplings"
-  soften: "Faites suer {le onion+carrot+celery} {time} dans la moitié {du butter}. Ajoutez quelques cuillerées {de flour}."
-  simmer: "Ajoutez {le stock+chicken} et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Effilochez-la et remettez-la."
-  dough: "Faites fondre le reste {du butter} et mélangez avec {le milk+powder+salt}, ainsi que le reste {du flour}, sans pétrir."
-  steam: "Déposez de petites cuillerées de pâte, couvrez et laissez frémir {time}, jusqu'à ce qu'elles soient gonflées et sèches à cœur."
-  tips: "Ne soulevez pas le couvercle : la vapeur cuit le dessus."
+  soften: "Dans une cocotte, faites suer {le onion+carrot+celery} {time} dans la moitié {du butter}. Ajoutez quelques cuillerées {de flour}."
+  simmer: "Ajoutez {le stock+chicken}, puis laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Effilochez-la et remettez-la dans la cocotte."
+  dough: "Faites fondre le reste {du butter} et {butter=mélangez-le} avec {le milk+powder+salt}, ainsi que le reste {du flour}, sans pétrir la pâte."
+  steam: "Déposez de petites cuillerées de pâte à la surface du bouillon, couvrez et laissez frémir {time}, jusqu'à ce que les dumplings soient gonflés et cuits à cœur."
+  tips: "Ne soulevez pas le couvercle : c'est la vapeur qui cuit le dessus des dumplings."
 de:
   title: "Hühnereintopf mit Klößchen"
   soften: "{Den onion+carrot+celery} in der Hälfte {vom butter} {time} dünsten. Einige Löffel {flour} einrühren."

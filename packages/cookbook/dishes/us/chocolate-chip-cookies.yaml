@@ -47,10 +47,10 @@ pt-PT:
 fr:
   title: "Cookies {au chocolate-chip}"
   aka: [cookies aux pépites de chocolat, cookies américains, biscuits aux brisures de chocolat]
-  cream: "Battez {le butter+sugar} {time} en crème, puis ajoutez {le egg+vanilla}."
-  mix: "Incorporez {le flour+soda+salt}, puis {le chips}. Déposez des boules de la taille d'une noix sur des plaques chemisées, à {6 cm} d'écart."
-  bake: "Enfournez {time} : les bords doivent être dorés et le centre encore mou. Laissez durcir {time2} sur la plaque."
-  tips: "Une nuit au frais donne des cookies plus épais et plus moelleux."
+  cream: "Battez {le butter+sugar} {time}, jusqu'à obtenir un mélange crémeux, puis ajoutez {le egg+vanilla}."
+  mix: "Incorporez {le flour+soda+salt}, puis {le chips}. Déposez des boules de pâte de la taille d'une noix sur des plaques tapissées de papier cuisson, en les espaçant de {6 cm}."
+  bake: "Enfournez pour {time} : les bords doivent être dorés et le centre encore mou. Laissez durcir les cookies {time2} sur la plaque."
+  tips: "Laissez reposer la pâte une nuit au frais : les cookies seront plus épais et plus moelleux."
 de:
   title: Chocolate Chip Cookies
   aka: [amerikanische Cookies, Schokocookies]

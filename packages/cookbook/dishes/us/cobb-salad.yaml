@@ -36,9 +36,9 @@ pt-PT:
   fry: "Aloure {o bacon} em lume médio, {bacon=escorra-o} e {bacon=parta-o} em pedacinhos."
 fr:
   title: "Salade Cobb"
-  fry: "Faites dorer {le bacon} à feu moyen, égouttez et émiettez."
-  build: "Fouettez {le oil+vinegar+mustard} avec {du salt} et mêlez-en la moitié {au romaine}. Hachez {le egg} et {egg=disposez-le} en rangées avec {le chicken+bacon+avocado+tomato+cheese}. Arrosez du reste de sauce."
-  tips: "Coupez tout à la même taille et mélangez à table."
+  fry: "Faites dorer {le bacon} à feu moyen, puis {bacon=égouttez-le} et {bacon=émiettez-le}."
+  build: "Fouettez {le oil+vinegar+mustard} avec {du salt} et mélangez la moitié de cette vinaigrette avec {le romaine}. Hachez {le egg} et {egg=disposez-le} en rangées sur la salade, avec {le chicken+bacon+avocado+tomato+cheese}. Arrosez du reste de vinaigrette."
+  tips: "Coupez tous les ingrédients en morceaux de même taille et mélangez la salade à table."
 de:
   title: "Cobb-Salat"
   fry: "{Den bacon} bei mittlerer Hitze knusprig braten, abtropfen lassen und zerbröseln."

@@ -44,7 +44,7 @@ fr:
   title: Chaudrée de maïs
   soften: "Faites revenir {le bacon+onion} {time} dans {le butter}, à feu moyen."
   simmer: "Ajoutez {le potato+corn+stock+thyme} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
-  blend: "Mixez le tiers de la soupe et reversez-le avec {le cream}. Réchauffez et assaisonnez {de salt+pepper}."
+  blend: "Mixez un tiers de la soupe et reversez-le dans la casserole avec {le cream}. Réchauffez le tout et assaisonnez {de salt+pepper}."
   tips: "Si vous égrenez des épis frais, faites infuser les rafles dans la soupe."
 de:
   title: Corn Chowder

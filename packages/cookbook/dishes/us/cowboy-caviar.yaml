@@ -40,7 +40,7 @@ fr:
   title: Cowboy caviar (salade texane)
   dress: "Fouettez {le lime+oil+cumin+salt} dans un saladier."
   toss: "Ajoutez {le beans+peas+corn+tomato+peppers+onion+jalapeno}, mélangez et laissez reposer {time}.[ Incorporez en dernier {le avocado+cilantro}.]"
-  tips: "Taillez tout à la grosseur des grains."
+  tips: "Coupez tous les légumes en dés de la taille des grains {de corn}."
   serve: "Avec {du tortilla-chips}."
 de:
   title: Cowboy Caviar (texanischer Bohnensalat)

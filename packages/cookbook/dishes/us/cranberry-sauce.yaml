@@ -36,8 +36,8 @@ fr:
   aka: [sauce aux canneberges, sauce aux atocas]
   syrup: "Portez {le sugar+water+cinnamon} à ébullition[ avec le zeste et le jus {du orange}]."
   simmer: "Ajoutez {le cranberry} et laissez compoter {time}, jusqu'à ce que les fruits éclatent."
-  cool: "Versez dans un bol et laissez tiédir au moins {time} : la sauce épaissit en reposant."
-  tips: "Elle se garde une semaine au réfrigérateur."
+  cool: "Versez la sauce dans un bol et laissez-la tiédir au moins {time} : elle épaissit en reposant."
+  tips: "Cette sauce se conserve une semaine au réfrigérateur."
 de:
   title: Cranberrysauce
   aka: [Cranberry-Soße]

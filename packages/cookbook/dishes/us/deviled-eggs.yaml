@@ -36,8 +36,8 @@ pt-PT:
 fr:
   title: Œufs à la diable
   aka: [œufs farcis]
-  mash: "Coupez {le egg} dans la longueur. Retirez les jaunes et écrasez-les finement avec {le mayonnaise+mustard+vinegar+salt}."
-  fill: "Garnissez les creux à la poche ou à la cuillère[ et saupoudrez {de paprika}]. Gardez au frais."
+  mash: "Coupez {le egg} en deux dans la longueur. Retirez les jaunes et écrasez-les finement avec {le mayonnaise+mustard+vinegar+salt}."
+  fill: "Garnissez les blancs de cette farce, à la poche à douille ou à la cuillère[, et saupoudrez-les {de paprika}]. Réservez au frais."
   tips: "Passez la farce au tamis pour la rendre soyeuse."
 de:
   title: Deviled Eggs (Teufelseier)
@@ -48,6 +48,6 @@ de:
 it:
   title: Uova alla diavola
   aka: [uova ripiene americane]
-  mash: "Tagliate {il egg} per il lungo. Prelevate i tuorli e schiacciateli finemente con {il mayonnaise+mustard+vinegar+salt}."
+  mash: "Tagliate {il egg} a metà per il lungo. Prelevate i tuorli e schiacciateli finemente con {il mayonnaise+mustard+vinegar+salt}."
   fill: "Con una tasca da pasticciere o un cucchiaino, riempite gli albumi con la crema[ e spolverate con {il paprika}]. Tenete in frigorifero fino al momento di servire."
   tips: "Passate il ripieno al setaccio per renderlo vellutato."

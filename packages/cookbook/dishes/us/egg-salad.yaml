@@ -32,7 +32,7 @@ pt-PT:
 fr:
   title: Salade aux œufs à l'américaine
   aka: [salade d'œufs]
-  mix: "Écrasez les jaunes refroidis avec {le mayo+mustard}. Hachez les blancs, incorporez-les avec {le celery+chives+pepper} et rectifiez l'assaisonnement en {salt}. Gardez au frais."
+  mix: "Séparez les jaunes refroidis des blancs et écrasez-les avec {le mayo+mustard}. Hachez les blancs et incorporez-les avec {le celery+chives+pepper}. Goûtez, ajoutez {du salt} si nécessaire et réservez au frais."
   serve: "Entre des tranches {de sandwich-bread}, avec {du lettuce}."
 de:
   title: Eiersalat

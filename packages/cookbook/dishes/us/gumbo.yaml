@@ -25,7 +25,7 @@ en:
   soften: "Carefully add {the onion+peppers+celery} and stir for {time}, then add {the garlic+spice}."
   simmer: "Gradually whisk in {the stock}. Add {the chicken+sausage} and simmer for {time}, until cooked through, skimming off the fat."
   finish: "Shred {the chicken} and return to the pot[ with {the okra}]. Simmer for {time} and season with {salt}."
-  tips: "Black specks mean that the roux has burnt: start again."
+  tips: "If you see black specks, the roux has burned and you will need to start again."
   serve: "Ladled over {rice}."
 es:
   title: Gumbo de Luisiana
@@ -48,11 +48,11 @@ pt-PT:
 fr:
   title: Gumbo de Louisiane
   aka: [gombo louisianais]
-  roux: "Remuez sans arrêt {le oil+flour} dans une cocotte, {time} à feu moyen-doux, jusqu'à obtenir un roux brun foncé."
+  roux: "Dans une cocotte, faites cuire {le oil+flour} {time} à feu moyen-doux, sans cesser de remuer, jusqu'à obtenir un roux brun foncé."
   soften: "Ajoutez prudemment {le onion+peppers+celery}, remuez {time}, puis ajoutez {le garlic+spice}."
   simmer: "Délayez peu à peu avec {le stock}. Ajoutez {le chicken+sausage} et laissez mijoter {time} en dégraissant, jusqu'à ce que la viande soit cuite à cœur."
-  finish: "Effilochez {le chicken} et remettez la viande dans la cocotte[ avec {le okra}]. Laissez mijoter {time} et rectifiez l'assaisonnement en {salt}."
-  tips: "Des points noirs signalent un roux brûlé : recommencez."
+  finish: "Effilochez {le chicken} et remettez la viande dans la cocotte[ avec {le okra}]. Laissez mijoter {time}, puis goûtez et ajoutez {du salt} si nécessaire."
+  tips: "Si des points noirs apparaissent dans le roux, c'est qu'il a brûlé : il faut le recommencer."
   serve: "Sur {du rice}."
 de:
   title: Gumbo aus Louisiana

@@ -19,7 +19,7 @@ es:
   title: Hash browns
   aka: [papas hash brown, patatas hash brown]
   wring: "Lava {el potato} hasta que el agua salga limpia. Pon {el potato+onion} en un paño y retuércelo con fuerza para eliminar el líquido. Después, sazona con {el salt+pepper}."
-  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende {el potato} en una capa de {1 cm} y deja que se dore {time} sin tocarla. Divídela en porciones, dales la vuelta y dóralas {time2} más."
+  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende {el potato} en una capa de {1 cm}, por tandas si hace falta, y deja que se dore {time} sin tocarla. Divídela en porciones, dales la vuelta y dóralas {time2} más."
   tips: "Cuanto mejor escurras {el potato}, más {potato=crujiente} {potato=quedará/quedarán}."
 pt:
   title: Hash browns

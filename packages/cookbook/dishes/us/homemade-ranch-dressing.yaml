@@ -36,9 +36,9 @@ pt:
 fr:
   title: Sauce ranch maison
   aka: [sauce ranch, vinaigrette ranch]
-  mix: "Fouettez {le mayonnaise+cream+lemon} et détendez avec {le milk}."
+  mix: "Fouettez {le mayonnaise+cream+lemon}, puis détendez le mélange avec {le milk}."
   herbs: "Incorporez {le garlic-powder+onion-powder+dill+chives+salt+pepper}."
-  tips: "Pour y tremper des crudités, ne mettez qu'un trait de liquide."
+  tips: "Pour une sauce plus épaisse où tremper des crudités, ne mettez qu'un trait {de milk}."
 de:
   title: Selbstgemachtes Ranch-Dressing
   mix: "{Den mayonnaise+cream+lemon} glatt rühren und mit {dem milk} verdünnen."

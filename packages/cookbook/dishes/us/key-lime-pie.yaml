@@ -24,7 +24,7 @@ es:
   base: "Mezcla {el biscuit} con {el butter}. Cubre con esta mezcla el fondo y las paredes de un molde de {pan 23}, presionando bien, y hornea {time}."
   fill: "Bate {el yolk} con una cucharada de ralladura de {lime.sg}. Añade {el milk} y el zumo {del lime} y vierte el relleno en la base."
   bake: "Hornea {time}, hasta que el relleno esté apenas cuajado, y deja enfriar {time2}."
-  cool: "Refrigera al menos {time}.[ Bate {el cream} hasta que espese y decora la superficie.]"
+  cool: "Refrigera al menos {time}.[ Bate {el cream} hasta que espese y decora con {cream|él|ella|ellos|ellas} la superficie.]"
   tips: "Ralla solo la parte verde de la piel, porque la blanca amarga."
 pt:
   title: Key lime pie

@@ -37,10 +37,10 @@ pt-PT:
   tips: "Só junte os ingredientes que largam líquido depois de tirar os nachos do forno."
 fr:
   title: Nachos gratinés
-  layer: "Étalez la moitié {du chips} sur une plaque chemisée et couvrez de la moitié {du beans+cheese+jalapeno}. Recommencez."
+  layer: "Étalez la moitié {du chips} sur une plaque tapissée de papier cuisson et répartissez dessus la moitié {du beans+cheese+jalapeno}. Formez une seconde couche de la même façon."
   bake: "Faites gratiner {time}."
   top: "Garnissez avec {le tomato+onion+avocado+sour-cream} et servez aussitôt."
-  tips: "Les garnitures humides s'ajoutent après cuisson, pour garder le croquant."
+  tips: "Ajoutez les garnitures humides après la cuisson, pour que les nachos restent croustillants."
 de:
   title: Überbackene Nachos
   layer: "Jeweils die Hälfte {vom chips+beans+cheese+jalapeno} auf einem Blech mit Backpapier verteilen. Die andere Hälfte ebenso daraufschichten."

@@ -35,8 +35,8 @@ fr:
   title: "Crab cakes du Maryland"
   aka: [galettes de crabe]
   mix: "Fouettez {le egg+mayonnaise+mustard+sauce+paprika}. Incorporez {le crab+crumbs} et formez des palets épais de {2.5 cm}."
-  fry: "Faites-les dorer dans {le oil} à feu moyen, {time} d'un côté et {time2} de l'autre.[ Servez avec {le lemon}.]"
-  tips: "Mélangez délicatement pour garder de beaux morceaux."
+  fry: "Faites dorer les palets dans {le oil} à feu moyen, {time} d'un côté et {time2} de l'autre.[ Servez-les avec {le lemon}.]"
+  tips: "Mélangez délicatement pour garder de beaux morceaux {de crab}."
 de:
   title: "Maryland Crab Cakes"
   aka: [Krabbenküchlein]

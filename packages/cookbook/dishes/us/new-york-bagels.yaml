@@ -42,9 +42,9 @@ pt-PT:
 fr:
   title: "Bagels new-yorkais"
   knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, jusqu'à obtenir une pâte ferme et lisse."
-  shape: "Façonnez des boules de la taille d'un poing. Percez-les, élargissez le trou à {4 cm} et laissez reposer {time2} à couvert."
-  boil: "Faites bouillir de l'eau avec le reste {du syrup}. Pochez les anneaux une minute par face et égouttez.[ Parsemez {de sesame}.]"
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que les bagels soient bien dorés."
+  shape: "Façonnez des boules de la taille d'un poing. Percez-les au centre, élargissez le trou jusqu'à {4 cm} de diamètre et laissez-les reposer {time2} à couvert."
+  boil: "Faites bouillir de l'eau avec le reste {du syrup}. Pochez-y les bagels une minute de chaque côté, puis égouttez-les.[ Parsemez-les {de sesame}.]"
+  bake: "Posez les bagels sur une plaque tapissée de papier cuisson et enfournez-les pour {time}, jusqu'à ce qu'ils soient bien dorés."
   tips: "Les bagels sont prêts à être pochés quand l'un d'eux flotte dans l'eau froide."
 de:
   title: "New York Bagels"

@@ -41,10 +41,10 @@ pt-PT: { title: Cheesecake de Nova Iorque, base: "Misture {o biscuit+butter}, ca
 fr:
   title: Cheesecake new-yorkais
   aka: [gâteau au fromage]
-  base: "Mélangez {le biscuit+butter}, tassez dans un moule à charnière graissé de {pan 24} et enfournez {time}."
-  fill: "Lissez {le cheese+sugar+starch} à petite vitesse. Ajoutez {le cream+vanilla+zest}, puis peu à peu {le egg}, et versez sur le fond."
-  bake: "Baissez le four à {temp} et faites cuire {time} : seul le centre doit trembloter. Laissez reposer {time2} dans le four éteint et entrouvert, puis décollez le bord au couteau."
-  tips: "Fouettez le moins possible : c'est l'air qui fait craquer le dessus."
+  base: "Mélangez {le biscuit+butter}, tassez ce mélange au fond d'un moule à charnière graissé de {pan 24} et enfournez pour {time}."
+  fill: "Battez {le cheese+sugar+starch} à petite vitesse, jusqu'à obtenir un mélange lisse. Ajoutez {le cream+vanilla+zest}, puis peu à peu {le egg}, et versez la préparation dans le moule."
+  bake: "Baissez le four à {temp} et faites cuire le cheesecake {time} : seul le centre doit trembloter. Laissez-le reposer {time2} dans le four éteint et entrouvert, puis décollez-en le bord au couteau."
+  tips: "Fouettez la préparation le moins possible : c'est l'air incorporé qui fait se fissurer le dessus."
 de:
   title: New York Cheesecake
   aka: [amerikanischer Käsekuchen]

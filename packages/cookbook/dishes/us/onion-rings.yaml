@@ -37,8 +37,8 @@ pt-PT:
 fr:
   title: Onion rings
   aka: [rondelles d'oignon frites, beignets d'oignon]
-  batter: "Poudrez {le onion} de quelques cuillerées {de flour}. Mélangez le reste avec {le cornstarch+baking-powder+paprika+salt} et délayez rapidement avec {le fizz}."
-  fry: "Trempez-y les anneaux et faites-les dorer {time} par petites quantités, en les retournant. Égouttez sur une grille."
+  batter: "Saupoudrez {le onion} de quelques cuillerées {de flour}. Mélangez le reste {du flour} avec {le cornstarch+baking-powder+paprika+salt}, puis délayez rapidement avec {le fizz}."
+  fry: "Trempez les rondelles dans cette pâte et faites-les frire {time}, par petites quantités, en les retournant. Égouttez-les sur une grille quand elles sont dorées."
   tips: "Plus la pâte est froide, plus les anneaux croustillent."
 de:
   title: Frittierte Zwiebelringe

@@ -33,9 +33,9 @@ pt-PT:
   toast: "Aloure as sanduíches na frigideira, em lume brando, durante {time} de cada lado, apertando-as, até o pão tostar e {o cheese} derreter."
 fr:
   title: "Sandwich Reuben"
-  build: "Mélangez {le mayonnaise+ketchup+gherkin} et tartinez-en {le bread}. Garnissez avec {le cheese+beef+sauerkraut}, refermez et étalez {le butter} à l'extérieur."
-  toast: "Faites dorer à la poêle {time} par face à feu moyen-doux, en pressant."
-  tips: "Couvrez au début pour chauffer le cœur."
+  build: "Mélangez {le mayonnaise+ketchup+gherkin}, puis tartinez {le bread} de cette sauce. Garnissez la moitié des tranches avec {le cheese+beef+sauerkraut}, refermez les sandwichs et étalez {le butter} sur leurs faces extérieures."
+  toast: "Faites dorer les sandwichs à la poêle à feu moyen-doux, {time} de chaque côté, en appuyant dessus."
+  tips: "Couvrez la poêle en début de cuisson pour bien réchauffer la garniture."
 de:
   title: "Reuben-Sandwich"
   build: "{Den mayonnaise+ketchup+gherkin} verrühren und auf {den bread} streichen. Mit {dem cheese+beef+sauerkraut} belegen, zuklappen und außen mit {dem butter} bestreichen."

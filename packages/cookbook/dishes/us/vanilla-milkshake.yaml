@@ -34,7 +34,7 @@ pt-PT:
 fr:
   title: "Milk-shake à la vanille"
   soften: "Laissez ramollir {le icecream} {time} et placez les verres au congélateur."
-  blend: "Mixez brièvement avec {le milk+vanilla} et servez aussitôt.[ Couronnez {de top}.]"
+  blend: "Mixez brièvement {le icecream} avec {le milk+vanilla}, puis versez le milk-shake dans les verres.[ Garnissez {de top}.] Servez aussitôt."
   tips: "Trop mixé, le milk-shake se réchauffe et devient liquide."
 de:
   title: "Vanille-Milchshake"

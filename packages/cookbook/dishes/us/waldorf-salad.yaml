@@ -28,8 +28,8 @@ pt-PT:
   toast: "Toste {o walnut} numa frigideira sem gordura durante {time}, em lume médio. {walnut=Deixe-o} arrefecer e {walnut=parta-o} em pedaços."
 fr:
   title: Salade Waldorf
-  toast: "Faites griller {le walnut} {time} à sec, à feu moyen. Laissez refroidir et concassez."
-  mix: "Arrosez {le apple} avec {le lemon}. Incorporez {le celery+grape+mayo}, rectifiez l'assaisonnement en {salt} et ajoutez {le walnut} au moment de servir."
+  toast: "Faites griller {le walnut} {time} à sec, à feu moyen. {walnut=Laissez-le} refroidir et {walnut=concassez-le}."
+  mix: "Arrosez {le apple} avec {le lemon}. Incorporez {le celery+grape+mayo}, ainsi qu'un peu {de salt} si nécessaire. Ajoutez {le walnut} au moment de servir."
 de:
   title: Waldorfsalat
   toast: "{Den walnut} ohne Fett bei mittlerer Hitze {time} rösten. Abkühlen lassen und in grobe Stücke brechen."

@@ -41,10 +41,10 @@ pt-PT:
   tips: "Deixe o pão amornar antes de o cortar, para que não se desfaça."
 fr:
   title: "Pan de jamón (pain de Noël vénézuélien)"
-  knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg} {time}, jusqu'à obtenir une pâte élastique."
-  roll: "[Faites revenir {le bacon}. ]Abaissez la pâte en rectangle sur {5 mm} et couvrez avec {le ham+bacon+raisin+olive}. Roulez, soudez les bouts et laissez lever {time2} sur une plaque chemisée, soudure dessous."
-  bake: "Piquez, dorez avec le reste {du egg} et enfournez {time}, jusqu'à ce que le pain soit doré et cuit à cœur."
-  tips: "Laissez tiédir avant de trancher, pour que la spirale tienne."
+  knead: "Mélangez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg}, puis pétrissez {time}, jusqu'à obtenir une pâte élastique."
+  roll: "[Faites revenir {le bacon}. ]Abaissez la pâte en un rectangle de {5 mm} d'épaisseur et répartissez dessus {le ham+bacon+raisin+olive}. Roulez-la, soudez les extrémités et laissez lever le pain {time2} sur une plaque tapissée de papier cuisson, soudure en dessous."
+  bake: "Piquez le pain, badigeonnez-le avec le reste {du egg} et enfournez-le pour {time}, jusqu'à ce qu'il soit doré et cuit à cœur."
+  tips: "Laissez tiédir le pain avant de le couper, pour que les tranches se tiennent bien."
 de:
   title: "Pan de jamón (Schinkenbrot aus Venezuela)"
   knead: "{Den flour+milk+yeast+sugar+butter+salt} mit der Hälfte {vom egg} {time} zu einem elastischen Teig kneten."

@@ -48,10 +48,10 @@ pt-PT:
 fr:
   title: Bobotie
   aka: [gratin de viande sud-africain]
-  soften: "Faites tremper {le bread} dans {le milk}, puis pressez en gardant le liquide."
-  fry: "Faites fondre {le onion} dans {le oil} et ajoutez {le curry}. Ajoutez {le meat} et faites cuire à cœur."
-  fill: "Incorporez {le bread+chutney+raisin+vinegar+salt} et tassez dans un plat à gratin."
-  bake: "Battez {le egg} avec le liquide réservé et versez dessus.[ Décorez avec {le bay}.] Enfournez {time}, jusqu'à ce que le dessus soit pris et doré."
+  soften: "Faites tremper {le bread} dans {le milk}, puis {bread=essorez-le} en réservant {le milk}."
+  fry: "Faites fondre {le onion} dans {le oil} et saupoudrez {de curry}. Ajoutez {le meat} et {meat=faites-le} cuire à cœur."
+  fill: "Incorporez {le bread+chutney+raisin+vinegar+salt}, puis tassez la préparation dans un plat à gratin."
+  bake: "Battez {le egg} avec {le milk} {milk=réservé} et versez ce mélange sur la viande.[ Décorez avec {le bay}.] Enfournez pour {time}, jusqu'à ce que le dessus soit pris et doré."
   serve: "Avec {du rice} {au turmeric}."
 de:
   title: Bobotie

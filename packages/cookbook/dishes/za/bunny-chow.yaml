@@ -42,9 +42,9 @@ pt-PT:
 fr:
   title: Bunny chow
   fry: "Dorez {le onion+leaf} {time} dans {le oil}. Ajoutez {le paste+curry+cayenne}, puis {le meat}, et faites revenir {time2}."
-  simmer: "Ajoutez {le tomato+water+salt}, couvrez et laissez mijoter {time}. Ajoutez {le potato} et poursuivez {time2}, jusqu'à ce que tout soit tendre."
-  fill: "Coupez {le bread} en un bloc par personne et évidez en laissant un fond. Remplissez de curry et posez la mie dessus, pour saucer."
-  tips: "Prenez un pain blanc moulé, non tranché."
+  simmer: "Ajoutez {le tomato+water+salt}, couvrez et laissez mijoter {time}. Ajoutez {le potato} et poursuivez la cuisson {time2}, jusqu'à ce que tout soit tendre."
+  fill: "Coupez {le bread} en gros tronçons, à raison d'un par personne, et évidez-les sans percer le fond. Remplissez-les de curry et posez la mie dessus : elle servira à saucer."
+  tips: "Choisissez un pain blanc moulé, non tranché."
 de:
   title: Bunny Chow
   fry: "{Den onion+leaf} {im oil} {time} bräunen. {Den paste+curry+cayenne} einrühren und {den meat} {time2} mitbraten."

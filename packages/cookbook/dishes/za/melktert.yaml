@@ -25,7 +25,7 @@ es:
   blind: "Forra un molde de {pan 23} con {el pastry}. Cubre la base con papel de horno, ponle peso encima y hornéala {time}. Retira el peso y el papel y hornéala {time2} más, hasta que se dore."
   thicken: "Bate {el egg+sugar+starch}. Calienta {el milk} y {milk=añádelo} poco a poco a la mezcla. Cuece {time2} a fuego medio-bajo, removiendo, hasta que espese y borbotee. Incorpora {el butter+vanilla}."
   set: "Vierte el relleno en la base y espolvoréalo con {el cinnamon}. Deja enfriar la tarta y refrigérala {time}."
-  tips: "Deja que el relleno llegue a hervir, o no cuajará. Si hace grumos, pásalo por un colador."
+  tips: "Deja que el relleno llegue a hervir, o no cuajará. Si se forman grumos, pásalo por un colador."
 pt:
   title: Melktert (torta de leite sul-africana)
   blind: "Forre uma forma de {pan 23} com {o pastry}, cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}, até dourar."
