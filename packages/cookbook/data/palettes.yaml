@@ -30,7 +30,7 @@ greek:
   foods: [oregano, lemon, lemon-juice, lemon-zest, garlic, dill, mint, parsley, thyme, rosemary, bay-leaf, cumin, cinnamon, paprika, vinegar, white-wine, tomato-paste, caper]
 levantine:
   signature: [cumin, mint]
-  foods: [cumin, mint, garlic, parsley, cilantro, sumac, zaatar, baharat, allspice, cinnamon, ground-coriander, turmeric, paprika, chilli-flakes, dill, lemon, lemon-juice, tomato-paste, red-pepper-paste, pomegranate-molasses, sesame-seed]
+  foods: [cumin, mint, garlic, parsley, cilantro, sumac, zaatar, baharat, allspice, cinnamon, ground-coriander, turmeric, paprika, chilli-flakes, dill, lemon, lemon-juice, tomato-paste, red-pepper-paste, pomegranate-molasses]
 maghreb:
   signature: [ras-el-hanout, cilantro]
   foods: [ras-el-hanout, cilantro, cumin, garlic, ginger, ground-ginger, cinnamon, turmeric, paprika, saffron, ground-coriander, caraway, harissa, parsley, mint, lemon, lemon-juice, tomato-paste]

@@ -3,10 +3,17 @@ serves: 4
 prep: 2
 apart:
   - [soaked, green-bean]
+  - [black-bean, fennel]
+  - [kidney-bean, fennel]
+  - [mixed-vegetables, zucchini]
+  - [mixed-vegetables, kale]
+  - [garlic, garlic-powder]
+  - [black-bean, artichoke]
+  - [kidney-bean, artichoke]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
-fewest: 3
+fewest: 4
 items:
-  oil: olive-oil or oil 3 tbsp, minor
+  oil: olive-oil or oil 2 tbsp, minor
   liquid: water or stock 500 ml, minor
   base: onion or shallot 1, minor, chopped
   salt: to-taste
@@ -94,15 +101,15 @@ en:
   aka: ["stew", "stewed"]
   title: "{pulse.sg} stew[ with {protein+veg}]"
   boil: "Cover {the soaked} with plenty of fresh water and boil hard for {time2}. Lower the heat, simmer for about {time}, until soft, and drain."
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then.[{?aside} Transfer to a plate.]"
-  soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and cook over a medium heat for {time}, until soft and golden."
+  brown: "Heat {the oil} in a heavy pot. Brown {the protein} over a medium-high heat for {time}, stirring now and then.[{?aside} Transfer to a plate.]"
+  soften: "[{!protein}Heat {the oil} in a heavy pot. ]Add {the base} and cook over a medium heat for {time}, until soft and golden."
   fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the pulse+tomatoes+liquid} and simmer for {time}[, until {the raw} {raw=is/are} cooked through]."
   braise: "Cover and simmer gently for another {time}, until {the slow} {slow=is/are} tender and cooked through."
-  simmer: "Add {the firm}, cover and simmer for {time}, until tender. Top up with hot water if the pan gets dry."
+  simmer: "Add {the firm}, cover and simmer for {time}, until [{?green}almost ]tender. Top up with hot water if the pot gets dry."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
-  finish: "Crush a few spoonfuls of {the pulse} against the side of the pan and simmer for {time} to thicken. [Return {the aside} to the pan and heat through. ][Remove {the bay}. ]Season with {salt+pepper}.[ Scatter with {the herb}.]"
+  finish: "Crush a few spoonfuls of {the pulse} against the side of the pot and simmer for {time} to thicken. [Return {the aside} to the pot and heat through. ][Remove {the bay}. ]Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+paprika} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]
   serve: "With rice or {bread}."
 es:
@@ -114,7 +121,7 @@ es:
   fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse+tomatoes+liquid} y cuece {time} a fuego suave[, hasta que {el raw} {raw=esté} bien {raw=hecho}]."
   braise: "Tapa y cuece {time} más a fuego suave, hasta que {el slow} {slow=esté tierno} y bien {slow=hecho}."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}. Añade agua caliente si se seca."
+  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté} [{?green}casi ]{firm=tierno}. Añade agua caliente si se seca."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
   finish: "Aplasta unas cucharadas de {pulse} y cuece {time} más para que espese. [Devuelve {el aside} a la cazuela y calienta bien. ][Retira {el bay}. ]Sazona con {salt+pepper}.[ Termina con {el herb}.]"
@@ -124,12 +131,12 @@ pt:
   aka: ["ensopado", "guisado", "estufado"]
   title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
   boil: "Cubra {o soaked} com bastante água limpa e ferva em fogo alto por {time2}. Abaixe o fogo, cozinhe por cerca de {time}, até {soaked=ficar macio}, e escorra."
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo.[{?aside} Reserve em um prato.]"
-  soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio, até dourar."
+  brown: "Aqueça {o oil} em uma panela. Doure {o protein} por {time} em fogo médio-alto, mexendo.[{?aside} Reserve em um prato.]"
+  soften: "[{!protein}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue por {time} em fogo médio, até dourar."
   fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
   start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe por {time} em fogo baixo[, até {o raw} {raw=estar} bem {raw=cozido}]."
   braise: "Tampe e cozinhe por mais {time} em fogo baixo, até {o slow} {slow=ficar macio} e bem {slow=cozido}."
-  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}. Junte água quente se secar."
+  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar/ficarem} [{?green}quase ]{firm=macio}. Junte água quente se secar."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "Amasse algumas colheradas de {pulse} e deixe apurar por {time} para engrossar. [Devolva {o aside} à panela e deixe aquecer bem. ][Retire {o bay}. ]Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
@@ -144,7 +151,7 @@ fr:
   fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
   start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse+tomatoes+liquid} et laissez mijoter {time}[, jusqu'à ce que {le raw} {raw=soit/soient} {raw=cuit} à cœur]."
   braise: "Couvrez et laissez mijoter encore {time}, jusqu'à ce que {le slow} {slow=soit/soient} {slow=tendre} et {slow=cuit} à cœur."
-  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}. Ajoutez de l'eau chaude si nécessaire."
+  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} [{?green}presque ]{firm=tendre}. Ajoutez de l'eau chaude si nécessaire."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "Écrasez quelques cuillerées {de pulse} contre la paroi et laissez épaissir {time}. [Remettez {le aside} dans la cocotte et réchauffez bien. ][Retirez {le bay}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
@@ -154,12 +161,12 @@ de:
   aka: ["Eintopf"]
   title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
   boil: "{Den soaked} mit reichlich frischem Wasser {time2} sprudelnd kochen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten.[{?aside} Herausnehmen und beiseitestellen.]"
-  soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} goldgelb dünsten."
+  brown: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten.[{?aside} Herausnehmen und beiseitestellen.]"
+  soften: "[{!protein}{Den oil} in einem Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} goldgelb dünsten."
   fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse+tomatoes+liquid} zugeben und {time} köcheln lassen[, bis {der raw} durchgegart {raw=ist/sind}]."
   braise: "Zugedeckt weitere {time} sanft schmoren, bis {der slow} zart und durchgegart {slow=ist/sind}."
-  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen. Bei Bedarf heißes Wasser nachgießen."
+  simmer: "{Den firm} zugeben und zugedeckt {time} [{?green}fast ]weich köcheln lassen. Bei Bedarf heißes Wasser nachgießen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
   finish: "Ein paar Löffel {pulse} am Topfrand zerdrücken und {time} sämig einkochen. [{Den aside} zurück in den Topf geben und heiß werden lassen. ][{Den bay} entfernen. ]Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
@@ -174,7 +181,7 @@ it:
   fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
   start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse+tomatoes+liquid} e fate sobbollire per {time}[, finché {il raw} {raw=è} ben {raw=cotto}]."
   braise: "Coprite e cuocete ancora per {time} a fuoco basso, finché {il slow} {slow=è tenero} e ben {slow=cotto}."
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}. Aggiungete acqua calda se si asciuga."
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è} [{?green}quasi ]{firm=tenero}. Aggiungete acqua calda se si asciuga."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "Schiacciate qualche cucchiaiata di {pulse} contro il bordo e fate addensare per {time}. [Rimettete {il aside} nella casseruola e fate scaldare bene. ][Eliminate {il bay}. ]Regolate di {salt+pepper}.[ Completate con {il herb}.]"

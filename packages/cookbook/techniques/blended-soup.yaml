@@ -61,10 +61,19 @@ apart:
   - [tomato-paste, jerusalem-artichoke]
   - [tomato-paste, chestnut]
   - [tomato-paste, cooked-chestnut]
+  - [tomato, plenty]
+  - [mushroom, pea]
+  - [mushroom, sweetcorn]
+  - [tomato-paste, turnip]
+  - [garlic, garlic-powder]
+  - [body, firm]
+  - [body, fried]
+  - [body, green]
+  - [body, quick]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, west-african, indian, thai, american, mexican, caribbean, andean, argentine, brazilian]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
-  liquid: water or stock 750 ml, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -103,6 +112,9 @@ slots:
       sweetcorn: 600 g, drained, 8 min, as green
       pea: 600 g, 5 min, as quick
       spinach: 600 g, washed, 3 min, as leafy
+  # A potato gives body to a soup of leaves alone.
+  body: { pick: 0-1, usually: 1, role: minor, from: { potato: "250 g, peeled-diced, 15 min, as firm" } }
+  liquid: { pick: 1, role: minor, from: { plenty: water or stock 750 ml, little: water or stock 400 ml } }
   base:
     pick: 1
     role: minor
@@ -117,12 +129,12 @@ slots:
 steps: { soften: 5, fry: "fried, if fried", start: 6, simmer: "firm, if firm", greens: "green, if green", leaves: "leafy, if leafy", last: "quick, if quick", blend: 3 }
 en:
   title: "{veg.sg} soup"
-  soften: "Heat {the oil} in a large pan and soften {the base} for {time} over a medium heat."
+  soften: "Heat {the oil} in a heavy pot and soften {the base} for {time} over a medium heat."
   fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   start: "[Stir in {the aromatic+spice} and cook for a minute. ][Add {the firm} and stir for a few minutes. ]Pour in {the liquid}[{?firm}, topping up if needed so that everything is barely covered,] and bring to the boil.[{?fried}{!firm+green} Simmer for {time}.]"
   simmer: "Cover and simmer for {time}, until tender."
-  greens: "Add {the green} and simmer for {time}, until just tender."
-  leaves: "Add {the leafy} a handful at a time, letting each one wilt, then simmer for {time}."
+  greens: "Add {the green} and simmer for {time}, until soft."
+  leaves: "Add {the leafy} a handful at a time, letting the leaves wilt, then simmer for {time}."
   last: "Add {the quick} and cook for {time}."
   blend: "[Remove {the woody}. ]Take off the heat and blend until smooth, thinning with hot water if needed. [Stir in {the rich} and season//Season] with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "Hot soup expands in a jug blender: fill it only halfway, and hold the lid down with a cloth.", "For a silkier soup, pass it through a sieve after blending."]
@@ -141,7 +153,7 @@ es:
   serve: "Con {bread} o un puñado de {pumpkin-seed}."
 pt:
   title: "Creme de {veg.sg}"
-  soften: "Aqueça {o oil} em uma panela grande e refogue {o base} por {time} em fogo médio."
+  soften: "Aqueça {o oil} em uma panela e refogue {o base} por {time} em fogo médio."
   fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
   start: "[Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o firm} e refogue por alguns minutos. ]Junte {o liquid}[{?firm}, complete se for preciso para quase cobrir tudo] e deixe ferver.[{?fried}{!firm+green} Cozinhe por {time} em fogo baixo.]"
   simmer: "Tampe e cozinhe em fogo baixo por {time}, até tudo ficar macio."
@@ -165,7 +177,7 @@ fr:
   serve: "Avec {du bread} ou une poignée {de pumpkin-seed}."
 de:
   title: "{veg~suppe}"
-  soften: "{Den oil} in einem großen Topf erhitzen und {den base} darin bei mittlerer Hitze {time} dünsten."
+  soften: "{Den oil} in einem Topf erhitzen und {den base} darin bei mittlerer Hitze {time} dünsten."
   fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den firm} einige Minuten mitdünsten. ]{Den liquid} angießen[{?firm}, bei Bedarf auffüllen, bis alles knapp bedeckt ist,] und aufkochen.[{?fried}{!firm+green} {time} köcheln lassen.]"
   simmer: "Zugedeckt {time} köcheln lassen, bis alles weich ist."

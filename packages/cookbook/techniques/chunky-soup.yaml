@@ -2,7 +2,7 @@ family: soup
 serves: 4
 prep: 2
 # Leaves alone make a watery soup, so `leafy` and `quick` vegetables need company.
-needs: [more, firm, fried, green, medley, protein, pulse, starch]
+needs: [more, firm, sweated, fried, green, medley, protein, pulse, starch]
 apart:
   - [sea, topping]
   - [sea, pulse]
@@ -39,8 +39,19 @@ apart:
   - [topping, harissa]
   - [topping, ras-el-hanout]
   - [topping, sesame-seed]
+  - [mixed-vegetables, zucchini]
+  - [mixed-vegetables, cauliflower]
+  - [mixed-vegetables, leafy]
+  - [beetroot, broccoli]
+  - [beetroot, black-bean]
+  - [fennel, black-bean]
+  - [fennel, kidney-bean]
+  - [starch, cassava]
+  - [starch, yam]
+  - [starch, taro]
+  - [garlic, garlic-powder]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
-fewest: 3
+fewest: 4
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 1.2 l, minor
@@ -58,10 +69,10 @@ slots:
       beetroot: 600 g, peeled-diced, 30 min, as firm
       pumpkin: 800 g, peeled-diced, 15 min, as firm
       kohlrabi: 700 g, peeled-diced, 18 min, as firm
-      leek: 600 g, sliced, 15 min, as firm
+      leek: 600 g, sliced, as sweated
       cabbage: 600 g, shredded, 18 min, as firm
       chayote: 600 g, peeled-diced, 18 min, as firm
-      bell-pepper: 600 g, diced, 15 min, as firm
+      bell-pepper: 500 g, diced, as sweated
       mushroom: 500 g, sliced, 8 min, as fried
       cauliflower: 600 g, florets, 10 min, as green
       kale: 300 g, shredded, 9 min, as leafy
@@ -70,7 +81,7 @@ slots:
       chard: 400 g, shredded, 5 min, as quick
       pea: 450 g, 5 min, as quick
       zucchini: 700 g, diced, 8 min, as green
-      broccoli: 600 g, florets, 6 min, as green
+      broccoli: 600 g, florets, 5 min, as quick
       mixed-vegetables: 500 g, 8 min, as medley
       soup-greens: 500 g, diced-small, 10 min, as medley
   more:
@@ -78,6 +89,9 @@ slots:
     use: [simmer-extra]
     from:
       carrot: 2, peeled-sliced, 15 min, as firm
+      celery: 2 stalk, sliced-thin, as sweated
+      leek: 1, sliced, as sweated
+      bell-pepper: 1, diced, as sweated
       mushroom: 150 g, sliced, 5 min, as fried
       corn-cob: 2, sliced-thick, 15 min, as firm
   protein:
@@ -161,9 +175,9 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   brown: 5, if meaty slow bony cured
-  soften: 5
+  soften: 7
   fry: fried, if fried
-  start: 8
+  start: 10
   stew: protein, if slow bony
   grains: 25, if chewy
   simmer: firm, if firm
@@ -172,86 +186,86 @@ steps:
   finish: 4
 en:
   title: "[{?medley}[{protein.sg} and vegetable//{pulse.sg} and vegetable//Chunky vegetable] soup[ with {starch}]//{?protein}{?pulse}{protein+pulse.sg} soup with {veg}//[{?meaty+slow+bony+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//{?starch}{veg.sg}//Chunky {veg.sg}] soup[ with {starch}]]"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+slow+bony+cured} over a medium-high heat for {time}, stirring now and then."
-  soften: "[{!meaty+slow+bony+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  brown: "Heat {the oil} in a heavy pot. Brown {the meaty+slow+bony+cured} over a medium-high heat for {time}, stirring now and then."
+  soften: "[{!meaty+slow+bony+cured}Heat {the oil} in a heavy pot. ]Add {the base+sweated} and soften for {time} over a medium heat."
   fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
-  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!slow+bony+chewy+firm} Simmer for {time}.]"
+  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!slow+bony+chewy+firm+green+medley+leafy} Simmer for {time}.]"
   stew: "Cover and simmer for {time}, until {the slow+bony} {slow+bony=is/are} tender and cooked through.[ Lift out {the bony}, pull the meat from the bones and return it to the pan.]"
   grains: "Add {the chewy}, cover and simmer for {time}."
-  simmer: "Add {the firm}, cover and simmer for {time}, until tender."
+  simmer: "Add {the firm}, cover and simmer for {time}, until [{?green+medley+leafy}almost ]tender."
   greens: "Add {the green+medley+leafy} and simmer for {time}, until just tender."
-  last: "Add {the quick} and cook for {time}."
+  last: "[{?green+medley+leafy}Stir in {the quick} for the last {time} of cooking.//Add {the quick} and cook for {time}.]"
   finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ][Check that {the meaty} {meaty=is/are} cooked through. ][Remove {the bay}. ]Thin the soup with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "Cut everything to a similar size, so that it cooks evenly and fits on a spoon."]
   serve: "With toasted {bread}."
 es:
   title: "Sopa de [{pulse} con {protein+veg}//{sea} con {veg}//{meaty+slow+bony.sg} con {veg}//{veg}[ con {protein.sg}// con {starch}]]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty+slow+bony+cured} {time} a fuego medio-alto, removiendo."
-  soften: "[{!meaty+slow+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  soften: "[{!meaty+slow+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base+sweated} y sofríe {time} a fuego medio."
   fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!slow+bony+chewy+firm} Cuece {time}.]"
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!slow+bony+chewy+firm+green+medley+leafy} Cuece {time}.]"
   stew: "Tapa y cuece {time} a fuego suave, hasta que {el slow+bony} {slow+bony=esté tierno} y bien {slow+bony=hecho}.[ Saca {el bony}, desmenuza la carne y devuélvela a la sopa.]"
   grains: "Añade {el chewy}, tapa y cuece {time} a fuego suave."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
+  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté} [{?green+medley+leafy}casi ]{firm=tierno}."
   greens: "Agrega {el green+medley+leafy} y cuece {time}, hasta que {green+medley+leafy=esté tierno}."
-  last: "Añade {el quick} y cocina {time}."
+  last: "[{?green+medley+leafy}Incorpora {el quick} {time} antes del final de la cocción.//Añade {el quick} y cocina {time}.]"
   finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ][Comprueba que {el meaty} {meaty=esté} bien {meaty=hecho}. ][Retira {el bay}. ]Aligera la sopa con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Corta todo de un tamaño parecido, para que se haga por igual y quepa en la cuchara."]
   serve: "Con {bread} tostado."
 pt:
   title: "Sopa de [{?protein}{pulse} com {protein+veg.sg}//{meaty+slow+bony+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}// com {starch}]]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+slow+bony+cured} por {time} em fogo médio-alto, mexendo."
-  soften: "[{!meaty+slow+bony+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  brown: "Aqueça {o oil} em uma panela. Doure {o meaty+slow+bony+cured} por {time} em fogo médio-alto, mexendo."
+  soften: "[{!meaty+slow+bony+cured}Aqueça {o oil} em uma panela. ]Junte {o base+sweated} e refogue por {time} em fogo médio."
   fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
-  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!slow+bony+chewy+firm} por {time}]."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!slow+bony+chewy+firm+green+medley+leafy} por {time}]."
   stew: "Tampe e cozinhe por {time} em fogo baixo, até {o slow+bony} {slow+bony=ficar macio} e bem {slow+bony=cozido}.[ Retire {o bony}, desfie a carne e devolva à panela.]"
   grains: "Junte {o chewy}, tampe e cozinhe por {time} em fogo baixo."
-  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
+  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar/ficarem} [{?green+medley+leafy}quase ]{firm=macio}."
   greens: "Junte {o green+medley+leafy} e cozinhe por {time}, até {green+medley+leafy=ficar macio}."
-  last: "Adicione {o quick} e cozinhe por {time}."
+  last: "[{?green+medley+leafy}Acrescente {o quick} {time} antes do fim do cozimento.//Adicione {o quick} e cozinhe por {time}.]"
   finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ][Verifique se {o meaty} {meaty=está/estão} bem {meaty=cozido}. ][Retire {o bay}. ]Se for preciso, dilua a sopa com água quente. Ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Corte tudo em tamanho parecido, para cozinhar por igual e caber na colher."]
   serve: "Com {bread} torrado."
 fr:
   title: "Soupe [{de pulse} {au protein+veg}//{de sea} {au veg}//{de veg}[ {au protein}// {au starch}]]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow+bony+cured} {time} à feu assez vif, en remuant."
-  soften: "[{!meaty+slow+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  soften: "[{!meaty+slow+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base+sweated} et faites fondre {time} à feu moyen."
   fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!slow+bony+chewy+firm} Laissez frémir {time}.]"
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!slow+bony+chewy+firm+green+medley+leafy} Laissez frémir {time}.]"
   stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le slow+bony} {slow+bony=soit/soient} {slow+bony=tendre} et {slow+bony=cuit} à cœur.[ Sortez {le bony}, effilochez la chair et remettez-la dans la soupe.]"
   grains: "Ajoutez {le chewy}, couvrez et laissez frémir {time}."
-  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} [{?green+medley+leafy}presque ]{firm=tendre}."
   greens: "Ajoutez {le green+medley+leafy} et laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
-  last: "Ajoutez {le quick} et laissez cuire {time}."
+  last: "[{?green+medley+leafy}Ajoutez {le quick} {time} avant la fin de la cuisson.//Ajoutez {le quick} et laissez cuire {time}.]"
   finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ][Vérifiez que {le meaty} {meaty=est/sont} {meaty=cuit} à cœur. ][Retirez {le bay}. ]Allongez la soupe d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Taillez tout en morceaux réguliers, pour une cuisson uniforme."]
   serve: "Avec {du bread} grillé."
 de:
   title: "[{?protein}{pulse~suppe} mit {protein+veg}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{veg~suppe} mit {starch}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
   aka: [Gemüsesuppe]
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+slow+bony+cured} darin bei kräftiger Hitze {time} unter Wenden anbraten."
-  soften: "[{!meaty+slow+bony+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  brown: "{Den oil} in einem Topf erhitzen. {Den meaty+slow+bony+cured} darin bei kräftiger Hitze {time} unter Wenden anbraten."
+  soften: "[{!meaty+slow+bony+cured}{Den oil} in einem Topf erhitzen. ]{Den base+sweated} zugeben und bei mittlerer Hitze {time} dünsten."
   fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
-  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!slow+bony+chewy+firm} {time} köcheln lassen.]"
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!slow+bony+chewy+firm+green+medley+leafy} {time} köcheln lassen.]"
   stew: "Zugedeckt {time} köcheln lassen, bis {der slow+bony} zart und durchgegart {slow+bony=ist/sind}.[ {Den bony} herausnehmen, das Fleisch von den Knochen lösen und zurück in den Topf geben.]"
   grains: "{Den chewy} zugeben und zugedeckt {time} köcheln lassen."
-  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
+  simmer: "{Den firm} zugeben und zugedeckt {time} [{?green+medley+leafy}fast ]weich köcheln lassen."
   greens: "{Den green+medley+leafy} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} zugeben und {time} garen."
+  last: "[{?green+medley+leafy}{Den quick} {time} vor Ende der Garzeit zugeben.//{Den quick} zugeben und {time} garen.]"
   finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ][Prüfen, ob {der meaty} durchgegart {meaty=ist/sind}. ][{Den bay} entfernen. ]Die Suppe bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Alles etwa gleich groß schneiden, damit es gleichmäßig gart und auf den Löffel passt."]
   serve: "Mit geröstetem {bread}."
 it:
   title: "Zuppa di [{pulse} con {protein+veg}//{sea} con {veg}//{veg}[ con {protein.sg}// con {starch}]]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+slow+bony+cured} per {time} a fuoco vivace, mescolando."
-  soften: "[{!meaty+slow+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  soften: "[{!meaty+slow+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base+sweated} e fate appassire per {time} a fuoco medio."
   fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Unite {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!slow+bony+chewy+firm} Fate sobbollire per {time}.]"
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Unite {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!slow+bony+chewy+firm+green+medley+leafy} Fate sobbollire per {time}.]"
   stew: "Coprite e fate sobbollire per {time}, finché {il slow+bony} {slow+bony=è tenero} e ben {slow+bony=cotto}.[ Prelevate {il bony}, sfilacciate la carne e rimettetela nella zuppa.]"
   grains: "Unite {il chewy}, coprite e fate sobbollire per {time}."
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è} [{?green+medley+leafy}quasi ]{firm=tenero}."
   greens: "Unite {il green+medley+leafy} e cuocete per {time}, finché {green+medley+leafy=è tenero}."
-  last: "Aggiungete {il quick} e cuocete per {time}."
+  last: "[{?green+medley+leafy}Aggiungete {il quick} {time} prima della fine della cottura.//Aggiungete {il quick} e cuocete per {time}.]"
   finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ][Controllate che {il meaty} {meaty=sia/siano} ben {meaty=cotto}. ][Eliminate {il bay}. ]Allungate la zuppa con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Tagliate tutto in pezzi di grandezza simile, per una cottura uniforme."]
   serve: "Con {bread} tostato."

@@ -14,6 +14,9 @@ apart:
   - [thai, rich]
   - [sea, cabbage]
   - [coconut-cream, rich]
+  - [coconut-milk, rich]
+  - [canned-tomato, tomato]
+  - [medley, green]
 fewest: 3
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor
@@ -35,8 +38,10 @@ slots:
       pork-tenderloin: 550 g, cubed, as meaty
       pork-loin: 550 g, cubed, as meaty
       ground-meat: 500 g, as meaty
-      ground-lamb: 500 g, as meaty
-      ground-chicken: 500 g, as meaty
+      ground-beef: 500 g, as mince
+      ground-pork: 500 g, as mince
+      ground-lamb: 500 g, as mince
+      ground-chicken: 500 g, as mince
       shrimp: 500 g, deveined, as sea
       white-fish: 550 g, skinless, chunks, as sea
       salmon: 550 g, skinless, chunks, as sea
@@ -48,7 +53,7 @@ slots:
       black-eyed-pea: 480 g, drained-rinsed, as ready
       tofu: 350 g, cubed, as ready
       paneer: 350 g, cubed, as ready
-      tempeh: 350 g, cubed, as ready
+      tempeh: 350 g, cubed, as meaty
       cooked-chicken: 400 g, pulled, as ready
       young-jackfruit: 450 g, drained, as ready
   veg:
@@ -66,12 +71,12 @@ slots:
       green-bean: 450 g, bite-size, 12 min, as firm
       okra: 400 g, bite-size, 8 min, as fried
       cabbage: 550 g, shredded, 12 min, as firm
-      zucchini: 500 g, chunks, 8 min, as firm
-      broccoli: 450 g, florets, 7 min, as firm
+      zucchini: 500 g, chunks, 8 min, as green
+      broccoli: 450 g, florets, 7 min, as green
       mixed-vegetables: 500 g, 8 min, as medley
       spinach: 450 g, washed, 3 min, as leafy
       pea: 350 g, 4 min, as quick
-      kale: 300 g, shredded, 8 min, as firm
+      kale: 300 g, shredded, 8 min, as green
       chard: 450 g, shredded, 4 min, as leafy
       snow-pea: 400 g, sliced, 4 min, as quick
       pak-choi: 500 g, sliced, 4 min, as leafy
@@ -80,7 +85,7 @@ slots:
     from:
       carrot: 1, peeled-sliced, 15 min, as firm
       bell-pepper: 1, chunks, 10 min, as firm
-      zucchini: 1, chunks, 8 min, as firm
+      zucchini: 1, chunks, 8 min, as green
       pea: 120 g, 4 min, as quick
       spinach: 120 g, washed, 2 min, as quick
   blend:
@@ -139,7 +144,7 @@ slots:
       peanut: 40 g, toasted
   grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
 steps:
-  brown: 5, if meaty slow, during
+  brown: 5, if meaty mince slow, during
   soften: 6, during
   fry: fried, if fried, during
   start: 2, during
@@ -147,35 +152,35 @@ steps:
   cook-rice: 12 + 5, of rice, if grain
   stew: 10, during
   simmer: firm, if firm, during
-  warm: medley, if medley, during
+  warm: 8, if green medley, during
   last: 4, if quick leafy, during
   add: 5, if sea ready, during
   finish: 1, during
 en:
-  title: "[{?medley}[{protein.sg} and vegetable//Mixed vegetable]//{protein+veg.sg}] curry"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+slow} over a medium-high heat for {time}, stirring now and then."
-  soften: "[{!meaty+slow}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  title: "[{?thai}Thai-style ][{?mince}minced ][{?medley}[{protein.sg} and vegetable//mixed vegetable]//{protein+veg.sg}] curry"
+  brown: "Heat {the oil} in a deep, heavy pan. Brown {the meaty+mince+slow} over a medium-high heat for {time}, stirring now and then."
+  soften: "[{!meaty+mince+slow}Heat {the oil} in a deep, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
   fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   start: "Stir in {the blend+aromatic+spice} and fry for a minute, until fragrant. Add {the body+liquid} and bring to a simmer."
-  braise: "Cover and cook gently for {time}, until {the slow} {slow=is/are} tender. Add water if the pan gets dry."
-  stew: "[{?grain}While the rice cooks, simmer//Simmer] the curry uncovered for {time}, until the sauce starts to thicken[ and {the meaty+slow} {meaty+slow=is/are} cooked through]."
-  simmer: "Add {the firm}, cover and simmer for {time}, until tender. Add a splash of water if the sauce gets too thick."
-  warm: "Add {the medley}, bring back to a simmer and cook for {time}, until tender."
+  braise: "Cover and cook gently for {time}, until {the slow} {slow=is/are} tender and cooked through. Add water if the pan gets dry."
+  stew: "[{?grain}While the rice cooks, simmer//Simmer] the curry uncovered for {time}, until the sauce starts to thicken[ and {the meaty+mince} {meaty+mince=is/are} cooked through].[{!firm+slow} Add a splash of water if it gets too dry.]"
+  simmer: "Add {the firm}, cover and simmer for {time}, until [{?green+medley}almost ]tender. Add a splash of water if the sauce gets too thick."
+  warm: "Add {the green+medley}, bring back to a simmer and cook for {time}, until tender."
   add: "Add {the sea+ready} and simmer gently for {time}, until [{?sea}just cooked through//hot right through]."
   last: "Stir in {the quick+leafy}[{?leafy}, a handful at a time,] and cook for {time}."
-  finish: "[Off the heat, stir in {the rich}. ]Season with {salt+acid}.[ Scatter with {the herb}.][ Serve with {the grain}.]"
+  finish: "[Off the heat, stir in {the rich}. ]Season to taste with {salt+acid}.[ Scatter with {the herb}.][ Serve with {the grain}.]"
   tips: "Blends and pastes vary in heat, so start with a little less if you like it mild."
   serve: "{!grain}With steamed rice."
 es:
   title: "Curry de [{protein}[ con {veg}]//{veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+slow} {time} a fuego medio-alto, removiendo."
-  soften: "[{!meaty+slow}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+mince+slow} {time} a fuego medio-alto, removiendo."
+  soften: "[{!meaty+mince+slow}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   start: "Añade {el blend+aromatic+spice} y rehoga un minuto, hasta que huela bien. Agrega {el body+liquid} y lleva a un hervor suave."
-  braise: "Tapa y cocina {time} a fuego suave, hasta que {el slow} {slow=esté tierno}. Añade agua si se seca."
-  stew: "[{?grain}Mientras se hace el arroz, cuece//Cuece] todo {time} sin tapar, hasta que la salsa empiece a espesar[ y {el meaty+slow} {meaty+slow=esté} bien {meaty+slow=hecho}]."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}. Añade un chorrito de agua si la salsa espesa demasiado."
-  warm: "Añade {el medley}, espera a que vuelva a hervir y cuece {time}, hasta que {medley=esté tierno}."
+  braise: "Tapa y cocina {time} a fuego suave, hasta que {el slow} {slow=esté tierno} y bien {slow=hecho}. Añade agua si se seca."
+  stew: "[{?grain}Mientras se hace el arroz, cuece//Cuece] todo {time} sin tapar, hasta que la salsa empiece a espesar[ y {el meaty+mince} {meaty+mince=esté} bien {meaty+mince=hecho}].[{!firm+slow} Añade un chorrito de agua si se seca demasiado.]"
+  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté} [{?green+medley}casi ]{firm=tierno}. Añade un chorrito de agua si la salsa espesa demasiado."
+  warm: "Añade {el green+medley}, espera a que vuelva a hervir y cuece {time}, hasta que {green+medley=esté tierno}."
   add: "Añade {el sea+ready} y cuece {time} a fuego suave[{?sea}, hasta que {sea=esté} en su punto]."
   last: "Incorpora {el quick+leafy}[{?leafy} a puñados] y cocina {time}."
   finish: "[Fuera del fuego, incorpora {el rich}. ]Sazona con {salt+acid}.[ Termina con {el herb}.][ Sirve con {el grain}.]"
@@ -183,14 +188,14 @@ es:
   serve: "{!grain}Con arroz blanco."
 pt:
   title: "Curry de [{protein.sg}[ com {veg.sg}]//{veg}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+slow} por {time} em fogo médio-alto, mexendo."
-  soften: "[{!meaty+slow}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  brown: "Aqueça {o oil} em uma panela. Doure {o meaty+mince+slow} por {time} em fogo médio-alto, mexendo."
+  soften: "[{!meaty+mince+slow}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue por {time} em fogo médio."
   fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
   start: "Junte {o blend+aromatic+spice} e refogue por um minuto, até perfumar. Acrescente {o body+liquid} e deixe levantar fervura."
-  braise: "Tampe e cozinhe por {time} em fogo baixo, até {o slow} {slow=ficar macio}. Junte água se secar."
-  stew: "[{?grain}Enquanto o arroz cozinha, deixe//Deixe] o molho apurar sem tampa por {time}, até começar a engrossar[ e {o meaty+slow} {meaty+slow=estar} bem {meaty+slow=cozido}]."
-  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}. Junte um pouco de água se o molho engrossar demais."
-  warm: "Junte {o medley}, espere voltar a ferver e cozinhe por {time}, até {medley=ficar macio}."
+  braise: "Tampe e cozinhe por {time} em fogo baixo, até {o slow} {slow=ficar macio} e bem {slow=cozido}. Junte água se secar."
+  stew: "[{?grain}Enquanto o arroz cozinha, deixe//Deixe] o molho apurar sem tampa por {time}, até começar a engrossar[ e {o meaty+mince} {meaty+mince=estar} bem {meaty+mince=cozido}].[{!firm+slow} Junte um pouco de água se secar demais.]"
+  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar/ficarem} [{?green+medley}quase ]{firm=macio}. Junte um pouco de água se o molho engrossar demais."
+  warm: "Junte {o green+medley}, espere voltar a ferver e cozinhe por {time}, até {green+medley=ficar macio}."
   add: "Junte {o sea+ready} e cozinhe por {time} em fogo baixo[{?sea}, até perder a transparência]."
   last: "Acrescente {o quick+leafy}[{?leafy} aos punhados] e cozinhe por {time}."
   finish: "[Fora do fogo, misture {o rich}. ]Tempere com {salt+acid}.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
@@ -198,14 +203,14 @@ pt:
   serve: "{!grain}Com arroz soltinho."
 fr:
   title: "Curry [{de protein}[ {au veg}]//{de veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow} {time} à feu assez vif, en remuant."
-  soften: "[{!meaty+slow}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+mince+slow} {time} à feu assez vif, en remuant."
+  soften: "[{!meaty+mince+slow}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
   start: "Ajoutez {le blend+aromatic+spice} et faites revenir une minute pour libérer les parfums. Versez {le body+liquid} et portez à frémissement."
-  braise: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le slow} {slow=soit/soient} {slow=tendre}. Ajoutez de l'eau si nécessaire."
-  stew: "[{?grain}Pendant la cuisson du riz, laissez//Laissez] mijoter le tout {time} à découvert, jusqu'à ce que la sauce commence à épaissir[ et que {le meaty+slow} {meaty+slow=soit/soient} {meaty+slow=cuit} à cœur]."
-  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}. Ajoutez un peu d'eau si la sauce épaissit trop."
-  warm: "Ajoutez {le medley} et comptez {time} à partir de la reprise de l'ébullition."
+  braise: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le slow} {slow=soit/soient} {slow=tendre} et {slow=cuit} à cœur. Ajoutez de l'eau si nécessaire."
+  stew: "[{?grain}Pendant la cuisson du riz, laissez//Laissez] mijoter le tout {time} à découvert, jusqu'à ce que la sauce commence à épaissir[ et que {le meaty+mince} {meaty+mince=soit/soient} {meaty+mince=cuit} à cœur].[{!firm+slow} Ajoutez un peu d'eau si elle réduit trop.]"
+  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} [{?green+medley}presque ]{firm=tendre}. Ajoutez un peu d'eau si la sauce épaissit trop."
+  warm: "Ajoutez {le green+medley} et comptez {time} à partir de la reprise de l'ébullition."
   add: "Ajoutez {le sea+ready} et laissez frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]."
   last: "Incorporez {le quick+leafy}[{?leafy} poignée par poignée] et laissez cuire {time}."
   finish: "[Hors du feu, incorporez {le rich}. ]Goûtez et assaisonnez {de salt+acid}.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
@@ -213,14 +218,14 @@ fr:
   serve: "{!grain}Avec du riz nature."
 de:
   title: "[{?protein}{?veg}Curry mit {protein+veg}//{protein+veg~curry}]"
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+slow} darin bei kräftiger Hitze {time} rundum anbraten."
-  soften: "[{!meaty+slow}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  brown: "{Den oil} in einem Topf erhitzen. {Den meaty+mince+slow} darin bei kräftiger Hitze {time} rundum anbraten."
+  soften: "[{!meaty+mince+slow}{Den oil} in einem Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
   start: "{Den blend+aromatic+spice} zugeben und eine Minute anrösten, bis es duftet. {Den body+liquid} zugeben und aufkochen."
-  braise: "Zugedeckt {time} schmoren, bis {der slow} zart {slow=ist/sind}. Bei Bedarf Wasser nachgießen."
-  stew: "[{?grain}Während der Reis gart, das//Das] Curry offen {time} köcheln lassen, bis die Soße sämig wird[ und {der meaty+slow} durchgegart {meaty+slow=ist/sind}]."
-  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen. Wird die Soße zu dick, etwas Wasser zugeben."
-  warm: "{Den medley} zugeben, wieder aufkochen und {time} weich garen."
+  braise: "Zugedeckt {time} schmoren, bis {der slow} zart und durchgegart {slow=ist/sind}. Bei Bedarf Wasser nachgießen."
+  stew: "[{?grain}Während der Reis gart, das//Das] Curry offen {time} köcheln lassen, bis die Sauce sämig wird[ und {der meaty+mince} durchgegart {meaty+mince=ist/sind}].[{!firm+slow} Bei Bedarf etwas Wasser nachgießen.]"
+  simmer: "{Den firm} zugeben und zugedeckt {time} [{?green+medley}fast ]weich köcheln lassen. Wird die Sauce zu dick, etwas Wasser zugeben."
+  warm: "{Den green+medley} zugeben, wieder aufkochen und {time} weich garen."
   add: "{Den sea+ready} zugeben und {time} sanft [{?sea}gar ]ziehen lassen."
   last: "{Den quick+leafy}[{?leafy} portionsweise] unterrühren und {time} garen."
   finish: "[Vom Herd nehmen und {den rich} einrühren. ]Mit {salt+acid} abschmecken.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
@@ -228,18 +233,20 @@ de:
   serve: "{!grain}Dazu passt Reis."
 it:
   title: "Curry di [{protein}[ con {veg}]//{veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+slow} per {time} a fuoco vivace, mescolando."
-  soften: "[{!meaty+slow}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+mince+slow} per {time} a fuoco vivace, mescolando."
+  soften: "[{!meaty+mince+slow}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
   start: "Unite {il blend+aromatic+spice} e tostate per un minuto, finché si sente il profumo. Aggiungete {il body+liquid} e portate a leggero bollore."
-  braise: "Coprite e cuocete per {time} a fuoco basso, finché {il slow} {slow=è tenero}. Aggiungete acqua se si asciuga."
-  stew: "[{?grain}Mentre il riso cuoce, fate//Fate] sobbollire il curry senza coperchio per {time}, finché la salsa comincia ad addensarsi[ e {il meaty+slow} {meaty+slow=è} ben {meaty+slow=cotto}]."
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}. Unite poca acqua se la salsa si addensa troppo."
-  warm: "Unite {il medley}, riportate a bollore e cuocete per {time}, finché {medley=è tenero}."
+  braise: "Coprite e cuocete per {time} a fuoco basso, finché {il slow} {slow=è tenero} e ben {slow=cotto}. Aggiungete acqua se si asciuga."
+  stew: "[{?grain}Mentre il riso cuoce, fate//Fate] sobbollire il curry senza coperchio per {time}, finché la salsa comincia ad addensarsi[ e {il meaty+mince} {meaty+mince=è} ben {meaty+mince=cotto}].[{!firm+slow} Unite poca acqua se si asciuga troppo.]"
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è} [{?green+medley}quasi ]{firm=tenero}. Unite poca acqua se la salsa si addensa troppo."
+  warm: "Unite {il green+medley}, riportate a bollore e cuocete per {time}, finché {green+medley=è tenero}."
   add: "Unite {il sea+ready} e fate sobbollire per {time}[{?sea}, finché la polpa è opaca]."
   last: "Aggiungete {il quick+leafy}[{?leafy} una manciata alla volta] e cuocete per {time}."
   finish: "[Fuori dal fuoco incorporate {il rich}. ]Regolate di {salt}[ e profumate con {il acid}].[ Completate con {il herb}.][ Servite con {il grain}.]"
   tips: "Le miscele di spezie sono più o meno piccanti: se lo preferite delicato, usatene un po' meno."
   serve: "{!grain}Con riso bianco."
+en-US:
+  title: "[{?thai}Thai-style ][{?mince}ground ][{?medley}[{protein.sg} and vegetable//mixed vegetable]//{protein+veg.sg}] curry"
 pt-PT:
   title: "Caril de [{protein}[ com {veg}]//{veg}]"

@@ -36,7 +36,12 @@ apart:
   - [coconut-milk, swede]
   - [coconut-milk, jerusalem-artichoke]
   - [mint, cheese]
+  - [garlic, garlic-powder]
+  - [cauliflower, cassava]
+  - [cauliflower, yam]
+  - [cauliflower, green-plantain]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, american, caribbean, andean, argentine, brazilian]
+fewest: 3
 items:
   fat: olive-oil or butter or oil 3 tbsp, minor
   salt: to-taste
@@ -74,28 +79,28 @@ en:
   boil: "Cover {the firm} with cold salted water, bring to the boil and simmer for {time}, until completely tender."
   add: "[{?firm}Add {the quick} to the same pan and cook//Cook {the quick} in boiling salted water] for {time}, until soft."
   fry: "Meanwhile, fry {the crisp} in a third of {the fat} over a medium heat for {time}, until golden and crisp at the edges."
-  mash: "Drain {the veg}, saving a cup of the water, and leave to steam dry for a minute. Mash with [{?crisp}the rest of ]{the fat}[, then beat in {the dairy+cheese} over a low heat]. Loosen with the saved water as needed."
+  mash: "Drain {the veg}, saving some of the water, and leave to steam dry for a minute. Mash with [{?crisp}the rest of ]{the fat}[, then beat in {the dairy+cheese} over a low heat]. Loosen with the saved water as needed."
   finish: "Season with {salt+pepper+spice}.[ Top with {the crisp+herb}.]"
   tips: ["Mash while everything is still hot, and add liquid only a little at a time.", "{!firm}For a smoother purée, use a stick blender."]
-  serve: "Beside a roast, a stew or anything with a sauce."
+  serve: "As a side dish, with a roast, a stew or anything in a sauce."
 es:
   title: "Puré de {veg}[ con {cheese+crisp}]"
   boil: "Cubre {el firm} con agua fría con sal, lleva a ebullición y cuece {time}, hasta que {firm=esté tierno}."
   add: "[{?firm}Añade {el quick} a la misma olla y cuece//Cuece {el quick} en agua hirviendo con sal] {time}."
   fry: "Mientras, fríe {el crisp} con un tercio {del fat} {time} a fuego medio, hasta que {crisp=esté dorado}."
-  mash: "Escurre {el veg}, reservando una taza del agua, y deja salir el vapor. Aplasta con [{?crisp}el resto {del fat}//{el fat}][ e incorpora {el dairy+cheese} a fuego suave]. Aligera con el agua reservada si hace falta."
+  mash: "Escurre {el veg}, reservando un poco del agua, y deja salir el vapor. Aplasta con [{?crisp}el resto {del fat}//{el fat}][ e incorpora {el dairy+cheese} a fuego suave]. Aligera con el agua reservada si hace falta."
   finish: "Sazona con {salt+pepper+spice}.[ Termina con {el crisp+herb}.]"
   tips: ["Aplasta en caliente y añade el líquido poco a poco.", "{!firm}Para un puré más fino, usa la batidora de mano."]
-  serve: "Con un asado, un guiso o cualquier plato con salsa."
+  serve: "Como guarnición de un asado, un guiso o cualquier plato con salsa."
 pt:
   title: "Purê de {veg.sg}[ com {cheese+crisp}]"
   boil: "Cubra {o firm} com água fria e sal, deixe ferver e cozinhe por {time}, até {firm=ficar macio}."
   add: "[{?firm}Junte {o quick} à mesma panela e cozinhe//Cozinhe {o quick} em água fervente com sal] por {time}."
   fry: "Enquanto isso, frite {o crisp} em um terço {do fat} por {time} em fogo médio, até dourar."
-  mash: "Escorra {o veg}, guardando uma xícara da água, e deixe sair o vapor. Amasse com [{?crisp}o restante {do fat}//{o fat}][ e misture {o dairy+cheese} em fogo baixo]. Ajuste o ponto com a água reservada."
+  mash: "Escorra {o veg}, guardando um pouco da água, e deixe sair o vapor. Amasse com [{?crisp}o restante {do fat}//{o fat}][ e misture {o dairy+cheese} em fogo baixo]. Ajuste o ponto com a água reservada."
   finish: "Tempere com {salt+pepper+spice}.[ Finalize com {o crisp+herb}.]"
   tips: ["Amasse ainda quente e junte o líquido aos poucos.", "{!firm}Para um purê mais liso, use um mixer."]
-  serve: "Com um assado, um ensopado ou qualquer prato com molho."
+  serve: "Como acompanhamento de um assado, um ensopado ou qualquer prato com molho."
 pt-PT:
   title: "Puré de {veg}[ com {cheese+crisp}]"
 fr:
@@ -103,25 +108,25 @@ fr:
   boil: "Couvrez {le firm} d'eau froide salée, portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "[{?firm}Ajoutez {le quick} dans la casserole et laissez cuire//Faites cuire {le quick} à l'eau bouillante salée] {time}."
   fry: "Pendant ce temps, faites dorer {le crisp} {time} à feu moyen dans un tiers {du fat}."
-  mash: "Égouttez {le veg} en gardant une tasse d'eau de cuisson et laissez la vapeur s'échapper. Écrasez avec [{?crisp}le reste {du fat}//{le fat}][, puis incorporez {le dairy+cheese} à feu doux]. Détendez avec l'eau réservée si besoin."
+  mash: "Égouttez {le veg} en gardant un peu d'eau de cuisson et laissez la vapeur s'échapper. Écrasez avec [{?crisp}le reste {du fat}//{le fat}][, puis incorporez {le dairy+cheese} à feu doux]. Détendez avec l'eau réservée si besoin."
   finish: "Assaisonnez {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
   tips: ["Écrasez à chaud et ajoutez le liquide petit à petit.", "{!firm}Pour une purée plus lisse, utilisez un mixeur plongeant."]
-  serve: "Avec un plat mijoté ou tout ce qui a de la sauce."
+  serve: "En accompagnement d'un plat mijoté ou de tout plat en sauce."
 de:
   title: "{veg~stampf}[ mit {cheese+crisp}]"
   boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} ganz weich garen."
   add: "[{?firm}{Den quick} mit in den Topf geben und//{Den quick} in kochendem Salzwasser] {time} weich garen."
   fry: "Inzwischen {den crisp} in einem Drittel {vom fat} bei mittlerer Hitze {time} goldbraun braten."
-  mash: "{Den veg} abgießen, dabei eine Tasse Kochwasser auffangen, und kurz ausdampfen lassen. Mit [{?crisp}dem Rest {vom fat}//{dem fat}] zerstampfen[ und bei kleiner Hitze {den dairy+cheese} unterrühren]. Nach Bedarf mit Kochwasser lockern."
+  mash: "{Den veg} abgießen, dabei etwas Kochwasser auffangen, und kurz ausdampfen lassen. Mit [{?crisp}dem Rest {vom fat}//{dem fat}] zerstampfen[ und bei kleiner Hitze {den dairy+cheese} unterrühren]. Nach Bedarf mit Kochwasser lockern."
   finish: "Mit {salt+pepper+spice} abschmecken.[ {Den crisp+herb} darübergeben.]"
   tips: ["Noch heiß stampfen und Flüssigkeit nur nach und nach zugeben.", "{!firm}Feiner wird das Püree mit dem Stabmixer."]
-  serve: "Zu Geschmortem und allem, was Soße hat."
+  serve: "Als Beilage zu Geschmortem und allem, was Sauce hat."
 it:
   title: "Purè di {veg}[ con {cheese+crisp}]"
   boil: "Coprite {il firm} di acqua fredda salata, portate a bollore e cuocete per {time}, finché {firm=è tenero}."
   add: "[{?firm}Unite {il quick} nella stessa pentola e cuocete//Lessate {il quick} in acqua bollente salata] per {time}."
   fry: "Intanto rosolate {il crisp} con un terzo {del fat} per {time} a fuoco medio."
-  mash: "Scolate {il veg} tenendo una tazza di acqua di cottura e lasciate uscire il vapore. Schiacciate con [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."
+  mash: "Scolate {il veg} tenendo un po' di acqua di cottura e lasciate uscire il vapore. Schiacciate con [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."
   finish: "Condite con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
   tips: ["Schiacciate a caldo e aggiungete il liquido poco per volta.", "{!firm}Per un purè più liscio, usate il frullatore a immersione."]
-  serve: "Con un arrosto, uno stufato o qualsiasi piatto con del sugo."
+  serve: "Come contorno di un arrosto, di uno stufato o di qualsiasi piatto con del sugo."

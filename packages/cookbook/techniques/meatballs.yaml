@@ -23,11 +23,13 @@ apart:
   - [coconut-milk, mixed-herbs]
   - [coconut-milk, herbes-de-provence]
   - [coconut-milk, dill]
+  - [fish, soured]
+  - [soured, cheese]
+  - [garlic, garlic-powder]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
-fewest: 3
+fewest: 4
 items:
   oil: olive-oil or oil 2 tbsp, minor
-  egg: 1, optional
   pepper: to-taste
 slots:
   meat:
@@ -43,86 +45,94 @@ slots:
       plant-mince: 450 g, as meatless
       white-fish: 500 g, skinless, chopped-fine, as fish
   binder: { pick: 1, role: minor, from: { breadcrumbs: "50 g, as crumbs", bread: "60 g, crumbled, as crumbs", oats: "40 g, as crumbs", cracker: "or rusk 40 g, crushed, as crumbs", cooked-rice: 120 g, flour: 2 tbsp, cornmeal: or semolina 3 tbsp } }
+  bond: { pick: 0-1, usually: 1, role: minor, from: { egg: 1 } }
   sauce:
     pick: 1
     from:
       water: 100 ml, 6 min, as juices
       canned-tomato: 600 g, 15 min, as red
       tomato: 700 g, chopped-fine, 20 min, as red
-      cream: or cooking-cream or sour-cream 250 ml, 10 min, as creamy
+      cream: or cooking-cream 250 ml, 8 min, as creamy
+      sour-cream: or creme-fraiche 200 g, 8 min, as soured
       coconut-milk: 300 ml, 10 min, as creamy
   # Sausage meat is salted already.
   salting: { pick: 1, role: minor, from: { plenty: salt 0.75 tsp, little: salt 1 pinch } }
   cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated", feta: "80 g, crumbled", cheese: "60 g, grated" } }
-  allium: { pick: 0-1, usually: 1, role: minor, from: { onion: "0.5, grated", spring-onion: "2, chopped-fine" } }
+  allium: { pick: 1, role: minor, from: { onion: "0.5, grated", spring-onion: "2, chopped-fine" } }
   veg: { pick: 0-1, role: minor, from: { zucchini: "150 g, grated, squeezed-dry", carrot: "100 g, grated-fine", spinach: "60 g, chopped-fine" } }
   spice: { pick: 0-3, seasoning: true, use: [spices], from: { garlic: "2 clove, grated-fine", mustard: 2 tsp, ginger: "15 g, peeled-grated", worcestershire-sauce: 2 tsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, use: [salad-herbs] }
   side: { pick: 0-1, from: { rice: "280 g, as steamed", pasta: "spaghetti 320 g, as boiled", potato: "800 g, peeled-chunks, as spuds" } }
-steps: { mix: "4, during", shape: "6, during", cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: "sauce, if juices", simmer: "sauce, if red creamy", boil: "12, if boiled, during", plate: "1, if side" }
+steps: { mix: "4, during", shape: "6, during", cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: "sauce, if juices", simmer: "sauce, if red creamy", enrich: "sauce, if soured", boil: "12, if boiled, during", plate: "1, if side" }
 en:
-  title: "[{fish.sg} balls//{?hen}Chicken meatballs//{?bird}Turkey meatballs//{?mutton}Lamb meatballs//{?meatless}Veggie balls//{?plain}Meatballs][{?red} in tomato sauce//{?creamy} in a creamy sauce][ with {side}]"
-  mix: "[Moisten {the crumbs} with a few spoonfuls of water in a large bowl//Put {the binder} in a large bowl]. Add {the meat+egg+cheese+allium+veg+spice+herb}, season with {salting+pepper} and mix just until it holds together."
+  title: "[{fish.sg} polpette//{?hen}Chicken meatballs//{?bird}Turkey meatballs//{?mutton}Lamb meatballs//{?meatless}Plant-based meatballs//{?plain}[{?juices}Pan-fried meatballs//Meatballs]][{?red} in tomato sauce//{?creamy+soured} in a creamy sauce][ with {side}]"
+  mix: "[Moisten {the crumbs} with a few spoonfuls of water in a bowl//Put {the binder} in a bowl]. Add {the meat+bond+cheese+allium+veg+spice+herb}, season with {salting+pepper} and mix just until it holds together."
   shape: "With wet hands, roll the mixture into balls about {4 cm} across."
-  brown: "Heat {the oil} in a large frying pan over a medium-high heat. Fry the [{?fish+meatless}balls//meatballs] for {time}, turning them gently, until browned all over."
+  brown: "Heat {the oil} in a large frying pan over a medium-high heat. Fry the [{?fish}polpette//meatballs] for {time}, turning them gently, until browned all over."
   finish: "Lower the heat, add {the juices}, cover and cook for {time}, until cooked through to the centre. Turn them in the pan juices to coat."
-  simmer: "Lower the heat, add {the sauce} and simmer gently for {time}, until the sauce has thickened and [{?fish+meatless}everything is//the meatballs are] cooked through. Taste for seasoning."
+  simmer: "Lower the heat, add {the sauce} and simmer gently for {time}, until the sauce has thickened and the [{?fish}polpette//meatballs] are cooked through. Taste for seasoning."
+  enrich: "Lower the heat, add a ladleful of water, cover and simmer for {time}, until cooked through to the centre. Take off the heat, stir in {the soured} and taste for seasoning."
   boil: "Meanwhile, cook {the boiled} in plenty of boiling salted water for the time on the packet, and drain."
   plate: "Serve with {the side}."
   tips: "Fry a teaspoon of the mixture and taste it before you shape the rest."
-  serve: "{!side}With rice or {bread}, and a green salad."
+  serve: "{!side}With rice and a green salad."
 es:
-  title: "Albóndigas[ de {fish.sg}//{?hen} de pollo//{?bird} de pavo//{?mutton} de cordero//{?meatless} vegetales][{?red} en salsa de {tomato.sg}//{?creamy} en salsa cremosa][ con {side}]"
-  mix: "[Humedece {el crumbs} con unas cucharadas de agua en un bol//Pon {el binder} en un bol]. Añade {el meat+egg+cheese+allium+veg+spice+herb}, sazona con {salting+pepper} y mezcla lo justo para que ligue."
+  title: "Albóndigas[ de {fish.sg}//{?hen} de pollo//{?bird} de pavo//{?mutton} de cordero//{?meatless} vegetales][{?red} en salsa de {tomato.sg}//{?creamy+soured} en salsa cremosa][ con {side}]"
+  mix: "[Humedece {el crumbs} con unas cucharadas de agua en un bol//Pon {el binder} en un bol]. Añade {el meat+bond+cheese+allium+veg+spice+herb}, sazona con {salting+pepper} y mezcla lo justo para que ligue."
   shape: "Con las manos mojadas, forma bolas de {4 cm}."
   brown: "Calienta {el oil} en una sartén grande y dóralas por todos lados {time} a fuego medio-alto."
   finish: "Baja el fuego, añade {el juices}, tapa y cocina {time}, hasta que estén hechas por dentro. Báñalas con el jugo de la sartén."
   simmer: "Agrega {el sauce} y cuece {time} a fuego suave, hasta que la salsa espese y estén hechas por dentro. Rectifica la sazón."
+  enrich: "Baja el fuego, añade un cucharón de agua, tapa y cuece {time}, hasta que estén hechas por dentro. Fuera del fuego, incorpora {el soured} y rectifica la sazón."
   boil: "Mientras tanto, cuece {el boiled} en abundante agua hirviendo con sal el tiempo que indique el paquete y escurre."
   plate: "Sirve con {el side}."
   tips: "Fríe una cucharadita de la mezcla y pruébala antes de formar el resto."
-  serve: "{!side}Con arroz o {bread} y una ensalada verde."
+  serve: "{!side}Con arroz y una ensalada verde."
 pt:
-  title: "Almôndegas[ de {fish.sg}//{?hen} de frango//{?bird} de peru//{?mutton} de {lamb}//{?meatless} vegetais][{?red} ao molho de tomate//{?creamy} ao molho cremoso][ com {side}]"
-  mix: "[Em uma tigela, molhe {o crumbs} com algumas colheres de água//Coloque {o binder} em uma tigela]. Junte {o meat+egg+cheese+allium+veg+spice+herb}, tempere com {salting+pepper} e misture só até dar liga."
+  title: "Almôndegas[ de {fish.sg}//{?hen} de frango//{?bird} de peru//{?mutton} de {lamb}//{?meatless} vegetais][{?red} ao molho de tomate//{?creamy+soured} ao molho cremoso][ com {side}]"
+  mix: "[Em uma tigela, molhe {o crumbs} com algumas colheres de água//Coloque {o binder} em uma tigela]. Junte {o meat+bond+cheese+allium+veg+spice+herb}, tempere com {salting+pepper} e misture só até dar liga."
   shape: "Com as mãos molhadas, faça bolas de {4 cm}."
   brown: "Aqueça {o oil} em uma frigideira grande e doure-as de todos os lados por {time} em fogo médio-alto."
   finish: "Abaixe o fogo, junte {o juices}, tampe e cozinhe por {time}, até ficarem cozidas por dentro. Regue-as com o molho da frigideira."
   simmer: "Acrescente {o sauce} e cozinhe em fogo baixo por {time}, até o molho encorpar e ficarem cozidas por dentro. Acerte o tempero."
+  enrich: "Abaixe o fogo, junte uma concha de água, tampe e cozinhe por {time}, até ficarem cozidas por dentro. Fora do fogo, misture {o soured} e acerte o tempero."
   boil: "Enquanto isso, cozinhe {o boiled} em bastante água fervente com sal pelo tempo indicado na embalagem e escorra."
   plate: "Sirva com {o side}."
   tips: "Frite uma colherzinha da mistura e prove antes de moldar o restante."
-  serve: "{!side}Com arroz ou {bread} e uma salada verde."
+  serve: "{!side}Com arroz e uma salada verde."
 fr:
-  title: "Boulettes[ {de fish}//{?hen} de poulet//{?bird} de dinde//{?mutton} d'agneau//{?meatless} végétales// de viande][{?red} à la sauce tomate//{?creamy} en sauce crémeuse][ et {side}]"
-  mix: "[Dans un saladier, humectez {le crumbs} de quelques cuillerées d'eau//Mettez {le binder} dans un saladier]. Ajoutez {le meat+egg+cheese+allium+veg+spice+herb}, assaisonnez {de salting+pepper} et mélangez sans trop travailler."
+  title: "Boulettes[ {de fish}//{?hen} de poulet//{?bird} de dinde//{?mutton} d'agneau//{?meatless} végétales// de viande][{?red} à la sauce tomate//{?creamy+soured} en sauce crémeuse][ et {side}]"
+  mix: "[Dans un saladier, humectez {le crumbs} de quelques cuillerées d'eau//Mettez {le binder} dans un saladier]. Ajoutez {le meat+bond+cheese+allium+veg+spice+herb}, assaisonnez {de salting+pepper} et mélangez sans trop travailler."
   shape: "Avec les mains mouillées, façonnez des boules de {4 cm}."
   brown: "Faites chauffer {le oil} dans une grande poêle et faites-les dorer {time} sur toutes les faces, à feu assez vif."
   finish: "Baissez le feu, ajoutez {le juices}, couvrez et laissez cuire {time}, jusqu'à cuisson à cœur. Roulez-les dans le jus de cuisson."
   simmer: "Baissez le feu, ajoutez {le sauce} et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et qu'elles soient cuites à cœur. Rectifiez l'assaisonnement."
+  enrich: "Baissez le feu, ajoutez une louche d'eau, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur. Hors du feu, incorporez {le soured} et rectifiez l'assaisonnement."
   boil: "Pendant ce temps, faites cuire {le boiled} à l'eau bouillante salée le temps indiqué sur le paquet, puis égouttez."
   plate: "Servez avec {le side}."
   tips: "Faites cuire une petite cuillerée de farce et goûtez-la avant de façonner le reste."
-  serve: "{!side}Avec du riz ou {du bread}, et une salade verte."
+  serve: "{!side}Avec du riz et une salade verte."
 de:
-  title: "[{fish~bällchen}//{?hen+bird}Geflügelbällchen//{?mutton}Lammbällchen//{?meatless}Veggiebällchen//Fleischbällchen][{?red} in Tomatensoße//{?creamy} in cremiger Soße][ mit {side}]"
-  mix: "[{Den crumbs} in einer Schüssel mit ein paar Löffeln Wasser anfeuchten//{Den binder} in eine Schüssel geben]. {Den meat+egg+cheese+allium+veg+spice+herb} zugeben, mit {salting+pepper} würzen und nur kurz verkneten."
+  title: "[{fish~bällchen}//{?hen+bird}Geflügelbällchen//{?mutton}Lammbällchen//{?meatless}Veggiebällchen//Fleischbällchen][{?red} in Tomatensauce//{?creamy+soured} in cremiger Sauce][ mit {side}]"
+  mix: "[{Den crumbs} in einer Schüssel mit ein paar Löffeln Wasser anfeuchten//{Den binder} in eine Schüssel geben]. {Den meat+bond+cheese+allium+veg+spice+herb} zugeben, mit {salting+pepper} würzen und nur kurz verkneten."
   shape: "Mit nassen Händen Kugeln von {4 cm} formen."
   brown: "{Den oil} in einer großen Pfanne erhitzen und die Bällchen bei kräftiger Hitze {time} rundum anbraten."
   finish: "Die Hitze verringern, {den juices} zugeben und zugedeckt {time} garen, bis die Bällchen innen ganz durch sind. Im Bratensaft wenden."
-  simmer: "{Den sauce} zugeben und {time} sanft köcheln lassen, bis die Soße sämig ist und die Bällchen durchgegart sind. Abschmecken."
+  simmer: "{Den sauce} zugeben und {time} sanft köcheln lassen, bis die Sauce sämig ist und die Bällchen durchgegart sind. Abschmecken."
+  enrich: "Die Hitze verringern, eine Kelle Wasser zugeben und zugedeckt {time} köcheln lassen, bis die Bällchen durchgegart sind. Vom Herd nehmen, {den soured} einrühren und abschmecken."
   boil: "Inzwischen {den boiled} in reichlich Salzwasser nach Packungsangabe kochen und abgießen."
   plate: "Mit {dem side} servieren."
   tips: "Vor dem Formen einen Teelöffel der Masse braten und probieren."
-  serve: "{!side}Mit Reis oder {bread} und grünem Salat."
+  serve: "{!side}Mit Reis und grünem Salat."
 it:
-  title: "Polpette[ di {fish}//{?hen} di pollo//{?bird} di tacchino//{?mutton} di agnello//{?meatless} vegetali][{?red} al sugo//{?creamy} in salsa cremosa// in padella][ con {side}]"
-  mix: "[In una ciotola inumidite {il crumbs} con qualche cucchiaio d'acqua//Mettete {il binder} in una ciotola]. Unite {il meat+egg+cheese+allium+veg+spice+herb}, insaporite con {salting+pepper} e impastate quanto basta."
+  title: "Polpette[ di {fish}//{?hen} di pollo//{?bird} di tacchino//{?mutton} di agnello//{?meatless} vegetali][{?red} al sugo//{?creamy+soured} in salsa cremosa// in padella][ con {side}]"
+  mix: "[In una ciotola inumidite {il crumbs} con qualche cucchiaio d'acqua//Mettete {il binder} in una ciotola]. Unite {il meat+bond+cheese+allium+veg+spice+herb}, insaporite con {salting+pepper} e impastate quanto basta."
   shape: "Con le mani bagnate formate palline di {4 cm}."
   brown: "Scaldate {il oil} in una padella ampia e rosolatele su tutti i lati per {time} a fuoco vivace."
   finish: "Abbassate il fuoco, unite {il juices}, coprite e cuocete per {time}, finché sono cotte al cuore. Rigiratele nel fondo di cottura."
   simmer: "Abbassate il fuoco, aggiungete {il sauce} e fate sobbollire per {time}, finché la salsa si addensa e sono cotte al cuore. Regolate di sale."
+  enrich: "Abbassate il fuoco, unite un mestolo d'acqua, coprite e cuocete per {time}, finché sono cotte al cuore. Fuori dal fuoco incorporate {il soured} e regolate di sale."
   boil: "Nel frattempo lessate {il boiled} in abbondante acqua salata per il tempo indicato sulla confezione e scolate."
   plate: "Servite con {il side}."
   tips: "Cuocete un cucchiaino di impasto e assaggiatelo prima di formare il resto."
-  serve: "{!side}Con {bread} e un'insalata verde."
+  serve: "{!side}Con un'insalata verde."

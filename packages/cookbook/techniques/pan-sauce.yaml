@@ -12,10 +12,11 @@ apart:
   - [orange, oregano]
   - [lime, olive]
   - [lime, rosemary]
+palettes: [brazilian, italian, french, spanish, greek, british, german]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 150 ml, minor
-  flour: or cornstarch or gluten-free-flour 2 tbsp, optional
   salt: to-taste
   pepper: to-taste
 slots:
@@ -35,12 +36,13 @@ slots:
     pick: 1
     role: core
     from:
-      lemon: 1, zested-juiced, 4 min, as citrus
+      lemon: 1, zested-juiced, 2 min, as citrus
       canned-tomato: 500 g, 12 min, as red
       tomato: 600 g, chopped, 15 min, as red
-      mustard: 2 tbsp, 3 min, as stirred
-      orange: 2, zested-juiced, 5 min, as citrus
-      lime: 2, zested-juiced, 4 min, as citrus
+      mustard: 2 tbsp, 2 min, as stirred
+      orange: 2, zested-juiced, 3 min, as citrus
+      lime: 2, zested-juiced, 2 min, as citrus
+  dusting: { pick: 0-1, usually: 1, role: minor, from: { flour: or cornstarch or gluten-free-flour 2 tbsp } }
   rich: { pick: 0-1, usually: 1, role: minor, from: { cream: or cooking-cream 150 ml, creme-fraiche: or sour-cream 120 g } }
   extra: { pick: 0-2, role: minor, from: { butter: 25 g, caper: "1 tbsp, drained", olive: "60 g, pitted" } }
   base: { pick: 0-1, role: minor, use: [simmer-base] }
@@ -57,56 +59,56 @@ steps:
 en:
   title: "[{protein} in {citrus+stirred.sg} sauce//{protein} in tomato sauce{?accent}]"
   aka: [lemon chicken]
-  season: "Pat {the protein} dry and season with {salt+pepper}.[ Dust with {the flour} and shake off the excess.]"
-  brown: "Heat {the oil} in a large frying pan. Brown {the protein} over a medium-high heat for {time} on each side, then transfer to a plate."
+  season: "Pat {the protein} dry and season with {salt+pepper}.[ Dust with {the dusting}, shaking off the excess.]"
+  brown: "Heat {the oil} in a frying pan. Brown {the protein} over a medium-high heat for {time} on each side, then transfer to a plate."
   soften: "Soften {the base} in the same pan for {time} over a medium heat."
   sauce: "[{!base}Lower the heat to medium. ][Add {the aromatic} and stir for a minute. ]Pour in {the liquid} and scrape up the browned bits.[ Add the zest and juice of {the citrus}.// Add {the red}.] Simmer for {time}, until [{?red}thick//slightly reduced]."
-  finish: "[Stir in {the stirred+rich+extra}. ]Return {the protein} to the pan and simmer gently for {time}, spooning the sauce over, until cooked through. Taste for seasoning.[ Scatter with {the herb}.][ Serve with {the grain}.]"
+  finish: "[Stir in {the stirred+rich+extra}. ]Return {the protein} to the pan and simmer gently for {time}, spooning the sauce over, until cooked through. Add a splash of water if the sauce gets too thick, and taste for seasoning.[ Scatter with {the herb}.][ Serve with {the grain}.]"
   tips: "Keep the sauce at a bare simmer at the end, so that nothing dries out."
   serve: "{!grain}With rice or {bread} to mop up the sauce."
 es:
   title: "{protein} [{al citrus+stirred.sg}//en salsa de {tomato.sg}{?accent}]"
-  season: "Seca {el protein} con papel de cocina y sazona con {salt+pepper}.[ Pasa por {el flour} y sacude el exceso.]"
-  brown: "Calienta {el oil} en una sartén grande. Dora {el protein} a fuego medio-alto, {time} por cada lado, y reserva en un plato."
+  season: "Seca {el protein} con papel de cocina y sazona con {salt+pepper}.[ Pasa por {el dusting} y sacude el exceso.]"
+  brown: "Calienta {el oil} en una sartén. Dora {el protein} a fuego medio-alto, {time} por cada lado, y reserva en un plato."
   soften: "Sofríe {el base} {time} a fuego medio en la misma sartén."
   sauce: "[{!base}Baja a fuego medio. ][Añade {el aromatic} y remueve un minuto. ]Vierte {el liquid} y raspa el fondo de la sartén.[ Agrega la ralladura y el zumo {del citrus}.// Agrega {el red}.] Deja reducir {time}[{?red}, hasta que la salsa espese]."
-  finish: "[Incorpora {el stirred+rich+extra}. ]Devuelve {el protein} a la sartén y cocina {time} a fuego suave, bañando con la salsa, hasta que {protein=esté} bien {protein=hecho}. Rectifica la sazón.[ Termina con {el herb}.][ Sirve con {el grain}.]"
+  finish: "[Incorpora {el stirred+rich+extra}. ]Devuelve {el protein} a la sartén y cocina {time} a fuego suave, bañando con la salsa, hasta que {protein=esté} bien {protein=hecho}. Añade un chorrito de agua si la salsa se reduce demasiado y rectifica la sazón.[ Termina con {el herb}.][ Sirve con {el grain}.]"
   tips: "Al final la salsa apenas debe hervir, para que nada se reseque."
   serve: "{!grain}Con arroz, o con {bread} para mojar."
 pt:
   title: "{protein} com molho de [{citrus+stirred.sg}//tomate{?accent}]"
-  season: "Seque {o protein} com papel-toalha e tempere com {salt+pepper}.[ Passe {no flour} e retire o excesso.]"
-  brown: "Aqueça {o oil} em uma frigideira grande. Doure {o protein} em fogo médio-alto por {time} de cada lado e reserve em um prato."
+  season: "Seque {o protein} com papel-toalha e tempere com {salt+pepper}.[ Passe {no dusting} e retire o excesso.]"
+  brown: "Aqueça {o oil} em uma frigideira. Doure {o protein} em fogo médio-alto por {time} de cada lado e reserve em um prato."
   soften: "Refogue {o base} na mesma frigideira por {time} em fogo médio."
   sauce: "[{!base}Abaixe para fogo médio. ][Junte {o aromatic} e mexa por um minuto. ]Regue com {o liquid} e raspe o fundo da frigideira.[ Acrescente as raspas e o suco {do citrus}.// Acrescente {o red}.] Deixe apurar por {time}[{?red}, até o molho encorpar]."
-  finish: "[Misture {o stirred+rich+extra}. ]Devolva {o protein} à frigideira e cozinhe por {time} em fogo baixo, regando com o molho, até cozinhar por dentro. Acerte o tempero.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
+  finish: "[Misture {o stirred+rich+extra}. ]Devolva {o protein} à frigideira e cozinhe por {time} em fogo baixo, regando com o molho, até cozinhar por dentro. Junte um pouco de água se o molho reduzir demais e acerte o tempero.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
   tips: "No fim, o molho mal deve ferver, para nada ficar seco."
   serve: "{!grain}Com arroz, ou com {bread} para aproveitar o molho."
 fr:
   title: "{protein} [{au citrus+stirred.sg}//à la tomate{?accent}]"
-  season: "Épongez {le protein} et assaisonnez {de salt+pepper}.[ Passez dans {le flour} et tapotez pour ôter l'excédent.]"
-  brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y dorer {le protein} à feu assez vif, {time} par face, puis réservez sur une assiette."
+  season: "Épongez {le protein} et assaisonnez {de salt+pepper}.[ Passez dans {le dusting} et tapotez pour ôter l'excédent.]"
+  brown: "Faites chauffer {le oil} dans une poêle. Faites-y dorer {le protein} à feu assez vif, {time} par face, puis réservez sur une assiette."
   soften: "Faites fondre {le base} {time} à feu moyen dans la même poêle."
   sauce: "[{!base}Baissez à feu moyen. ][Faites revenir {le aromatic} une minute. ]Déglacez avec {le liquid} en grattant les sucs.[ Ajoutez le zeste et le jus {du citrus}.// Ajoutez {le red}.] Laissez réduire {time}[{?red}, jusqu'à ce que la sauce épaississe]."
-  finish: "[Incorporez {le stirred+rich+extra}. ]Remettez {le protein} dans la poêle et laissez frémir {time} en arrosant de sauce, jusqu'à cuisson à cœur. Rectifiez l'assaisonnement.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
+  finish: "[Incorporez {le stirred+rich+extra}. ]Remettez {le protein} dans la poêle et laissez frémir {time} en arrosant de sauce, jusqu'à cuisson à cœur. Ajoutez un filet d'eau si la sauce réduit trop et rectifiez l'assaisonnement.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
   tips: "En fin de cuisson, la sauce doit à peine frémir pour que rien ne se dessèche."
   serve: "{!grain}Avec du riz, ou {du bread} pour saucer."
 de:
-  title: "{protein} in [{citrus+stirred~soße}//Tomatensoße{?accent}]"
+  title: "{protein} in [{citrus+stirred~sauce}//Tomatensauce{?accent}]"
   aka: [Zitronenhähnchen, Zitronenhuhn]
-  season: "{Den protein} trocken tupfen und mit {salt+pepper} würzen.[ In {dem flour} wenden und leicht abklopfen.]"
-  brown: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze pro Seite {time} anbraten und herausnehmen."
+  season: "{Den protein} trocken tupfen und mit {salt+pepper} würzen.[ In {dem dusting} wenden und leicht abklopfen.]"
+  brown: "{Den oil} in einer Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze pro Seite {time} anbraten und herausnehmen."
   soften: "{Den base} im Bratfett bei mittlerer Hitze {time} dünsten."
   sauce: "[{!base}Auf mittlere Hitze zurückschalten. ][{Den aromatic} eine Minute anschwitzen. ]Mit {dem liquid} ablöschen und den Bratensatz lösen.[ Abgeriebene Schale und Saft {vom citrus} zugeben.// {Den red} zugeben.] {time}[{?red} dicklich] einkochen lassen."
-  finish: "[{Den stirred+rich+extra} einrühren. ]{Den protein} in die Soße legen und bei kleiner Hitze in {time} ganz durchgaren. Abschmecken.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
-  tips: "Zum Schluss darf die Soße nur noch leise köcheln, dann bleibt alles saftig."
+  finish: "[{Den stirred+rich+extra} einrühren. ]{Den protein} in die Sauce legen und bei kleiner Hitze in {time} ganz durchgaren. Die Sauce bei Bedarf mit etwas Wasser verdünnen und abschmecken.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
+  tips: "Zum Schluss darf die Sauce nur noch leise köcheln, dann bleibt alles saftig."
   serve: "{!grain}Mit Reis oder mit {bread} zum Auftunken."
 it:
   title: "{protein} [{al citrus+stirred.sg}//al pomodoro{?accent}]"
-  season: "Tamponate {il protein} e condite con {salt+pepper}.[ Passate {nel flour} e scuotete l'eccesso.]"
-  brown: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} a fuoco vivace per {time} per lato, poi tenete da parte in un piatto."
+  season: "Tamponate {il protein} e condite con {salt+pepper}.[ Passate {nel dusting} e scuotete l'eccesso.]"
+  brown: "Scaldate {il oil} in una padella. Rosolate {il protein} a fuoco vivace per {time} per lato, poi tenete da parte in un piatto."
   soften: "Nella stessa padella fate appassire {il base} per {time} a fuoco medio."
   sauce: "[{!base}Abbassate il fuoco a metà. ][Unite {il aromatic} e fate insaporire per un minuto. ]Bagnate con {il liquid} e staccate il fondo di cottura.[ Aggiungete la scorza e il succo {del citrus}.// Aggiungete {il red}.] Fate restringere per {time}[{?red}, finché il sugo è denso]."
-  finish: "[Incorporate {il stirred+rich+extra}. ]Rimettete {il protein} in padella e portate a cottura completa per {time} a fuoco dolce, irrorando con il sugo. Assaggiate e regolate di sale.[ Completate con {il herb}.][ Servite con {il grain}.]"
+  finish: "[Incorporate {il stirred+rich+extra}. ]Rimettete {il protein} in padella e portate a cottura completa per {time} a fuoco dolce, irrorando con il sugo. Unite poca acqua se il sugo si restringe troppo e regolate di sale.[ Completate con {il herb}.][ Servite con {il grain}.]"
   tips: "Alla fine il sugo deve sobbollire appena, così nulla si asciuga."
   serve: "{!grain}Con riso, o con {bread} per fare la scarpetta."

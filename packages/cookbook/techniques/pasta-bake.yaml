@@ -14,7 +14,16 @@ apart:
   - [tortellini, balls]
   - [tortellini, cooked-lentil]
   - [tortellini, frankfurter]
+  - [mixed-vegetables, veg]
+  - [canned-tomato, tomato]
+  - [garlic, garlic-powder]
+  - [milky, feta]
+  - [milky, goat-cheese]
+  - [gnocchi, milky]
+  - [spaetzle, milky]
+  - [tortellini, milky]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian, german, british]
+fewest: 4
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
@@ -104,12 +113,12 @@ steps:
 en:
   title: "[{?plain}[{protein.sg}//{?red}Tomato//Creamy] pasta bake[ with {veg}]//{shape} bake with {protein+veg}//[{?red}Tomato//Creamy] {shape} bake]"
   boil: "Boil {the shape} in salted water, stopping a little short of the time on the packet. Save a cup of the cooking water, then drain."
-  sear: "Meanwhile, heat {the oil} in a large, deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+balls}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+balls+seared+sea}Meanwhile, heat {the oil} in a large, deep frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
-  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Meanwhile, heat {the oil} in a large, deep frying pan. ][Add {the aromatic+spice} and stir for a minute. ][Stir in {the quick} and cook for {time}.]"
-  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Meanwhile, heat {the oil} in a large, deep frying pan. ]Add {the red} and simmer for {time}."
-  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Meanwhile, heat {the oil} in a large, deep frying pan. ]Stir in {the thickener} and cook for a minute. Gradually pour in {the milky} and simmer for {time}, stirring, until the sauce thickens."
-  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Grease an ovenproof dish with {the oil}. Mix {the shape+protein} with {the white+milky}//{?thickener}Stir in {the shape+protein}//Stir in {the white+milky+shape+protein}].[{?milky} Mix in half of {the topping}.] Add enough of the saved water to make a loose sauce, and season with {salt+pepper}. Tip into [{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}the//an ovenproof] dish and top with [{?milky}the rest of ]{the topping}."
+  sear: "Meanwhile, heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+balls}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+balls+seared+sea}Meanwhile, heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
+  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the aromatic+spice} and stir for a minute. ][Stir in {the quick} and cook for {time}.]"
+  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the red} and simmer for {time}."
+  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Stir in {the thickener} and cook for a minute. Gradually pour in {the milky} and simmer for {time}, stirring, until the sauce thickens."
+  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Toss {the shape} with {the oil}, then stir in {the white+milky+protein}//{?thickener}Stir in {the shape+protein}//Stir in {the white+milky+shape+protein}][{?milky}, followed by half of {the topping}]. Season with {salt+pepper}, and loosen with some of the saved water if the sauce is thick. Tip into an ovenproof dish and top with [{?milky}the rest of ]{the topping}."
   bake: "Bake for {time}, until golden and bubbling."
   stand: "Leave to stand for {time} before serving."
   tips: "If the top browns too fast, cover it loosely with foil."
@@ -117,12 +126,12 @@ en:
 es:
   title: "{shape} {shape=gratinado}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
   boil: "Cuece {el shape} en agua con sal algo menos de lo que indica el paquete. Reserva una taza del agua y escurre."
-  sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+balls}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+balls+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
-  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el quick} y cocina {time}.]"
-  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Mientras tanto, calienta {el oil} en una sartén grande. ]Agrega {el red} y cocina {time} a fuego suave."
-  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Mientras tanto, calienta {el oil} en una sartén grande. ]Añade {el thickener} y remueve un minuto. Vierte {el milky} poco a poco y cuece {time} sin dejar de remover, hasta que la salsa espese."
-  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Engrasa una fuente de horno con {el oil}. Mezcla {el shape+protein} con {el white+milky}//{?thickener}Incorpora {el shape+protein}//Incorpora {el white+milky+shape+protein}].[{?milky} Añade la mitad {del topping}.] Aligera con parte del agua reservada hasta obtener una salsa fluida y sazona con {salt+pepper}. Pasa a [{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}la fuente//una fuente de horno] y cubre con [{?milky}el resto {del topping}//{el topping}]."
+  sear: "Mientras tanto, calienta {el oil} en una sartén honda. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+balls}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  fry: "[{!raw+balls+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
+  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el quick} y cocina {time}.]"
+  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el red} y cocina {time} a fuego suave."
+  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Añade {el thickener} y remueve un minuto. Vierte {el milky} poco a poco y cuece {time} sin dejar de remover, hasta que la salsa espese."
+  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Mezcla {el shape} con {el oil} e incorpora {el white+milky+protein}//{?thickener}Incorpora {el shape+protein}//Incorpora {el white+milky+shape+protein}].[{?milky} Añade la mitad {del topping}.] Sazona con {salt+pepper} y, si la salsa queda espesa, aligérala con un poco del agua reservada. Pasa a una fuente de horno y cubre con [{?milky}el resto {del topping}//{el topping}]."
   bake: "Hornea {time}, hasta que la superficie esté dorada y burbujee."
   stand: "Deja reposar {time} antes de servir."
   tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
@@ -130,12 +139,12 @@ es:
 pt:
   title: "{shape} de forno[ com {protein+veg.sg}]"
   boil: "Cozinhe {o shape} em água com sal, um pouco menos tempo do que o indicado na embalagem. Reserve uma concha da água e escorra."
-  sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+balls}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+balls+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
-  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o quick} e cozinhe por {time}.]"
-  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Junte {o red} e deixe apurar por {time}."
-  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Junte {o thickener} e mexa por um minuto. Acrescente {o milky} aos poucos e cozinhe por {time}, mexendo, até o molho engrossar."
-  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Unte um refratário com {o oil}. Misture {o shape+protein} com {o white+milky}//{?thickener}Junte {o shape+protein}//Junte {o white+milky+shape+protein}].[{?milky} Acrescente metade {do topping}.] Solte com um pouco da água reservada, até o molho ficar fluido, e tempere com {salt+pepper}. Passe para [{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}o refratário//um refratário] e cubra com [{?milky}o restante {do topping}//{o topping}]."
+  sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+balls}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+balls+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
+  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o quick} e cozinhe por {time}.]"
+  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Junte {o red} e deixe apurar por {time}."
+  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Junte {o thickener} e mexa por um minuto. Acrescente {o milky} aos poucos e cozinhe por {time}, mexendo, até o molho engrossar."
+  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Misture {o shape} com {o oil} e junte {o white+milky+protein}//{?thickener}Junte {o shape+protein}//Junte {o white+milky+shape+protein}].[{?milky} Acrescente metade {do topping}.] Tempere com {salt+pepper} e, se o molho estiver espesso, junte um pouco da água reservada. Passe para um refratário e cubra com [{?milky}o restante {do topping}//{o topping}]."
   bake: "Asse por {time}, até dourar e borbulhar."
   stand: "Deixe descansar por {time} antes de servir."
   tips: "Se dourar depressa demais, cubra com papel-alumínio."
@@ -143,12 +152,12 @@ pt:
 fr:
   title: "Gratin {de shape}[ {au protein+veg}]"
   boil: "Faites cuire {le shape} à l'eau salée, un peu moins longtemps qu'indiqué sur le paquet. Gardez une louche d'eau de cuisson et égouttez."
-  sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+balls}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+balls+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
-  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le quick} et laissez cuire {time}.]"
-  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Versez {le red} et laissez mijoter {time}."
-  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le thickener} et remuez une minute. Versez {le milky} petit à petit et laissez épaissir {time} en remuant."
-  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Graissez un plat à gratin avec {le oil}. Mélangez {le shape+protein} avec {le white+milky}//{?thickener}Incorporez {le shape+protein}//Incorporez {le white+milky+shape+protein}].[{?milky} Ajoutez la moitié {du topping}.] Ajoutez assez d'eau réservée pour obtenir une sauce fluide et assaisonnez {de salt+pepper}. Versez dans [{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}le plat//un plat à gratin] et couvrez [{?milky}avec le reste {du topping}//{de topping}]."
+  sear: "Pendant ce temps, faites chauffer {le oil} dans une sauteuse. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+balls}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  fry: "[{!raw+balls+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une sauteuse. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
+  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Pendant ce temps, faites chauffer {le oil} dans une sauteuse. ][Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le quick} et laissez cuire {time}.]"
+  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Pendant ce temps, faites chauffer {le oil} dans une sauteuse. ]Versez {le red} et laissez mijoter {time}."
+  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Pendant ce temps, faites chauffer {le oil} dans une sauteuse. ]Ajoutez {le thickener} et remuez une minute. Versez {le milky} petit à petit et laissez épaissir {time} en remuant."
+  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Mélangez {le shape} avec {le oil}, puis incorporez {le white+milky+protein}//{?thickener}Incorporez {le shape+protein}//Incorporez {le white+milky+shape+protein}].[{?milky} Ajoutez la moitié {du topping}.] Assaisonnez {de salt+pepper} et, si la sauce est épaisse, détendez-la avec un peu d'eau réservée. Versez dans un plat à gratin et couvrez [{?milky}avec le reste {du topping}//{de topping}]."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit bien gratiné."
   stand: "Laissez reposer {time} avant de servir."
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
@@ -156,12 +165,12 @@ fr:
 de:
   title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
   boil: "{Den shape} in Salzwasser etwas kürzer kochen, als auf der Packung steht. Eine Kelle Kochwasser abnehmen, dann abgießen."
-  sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+balls+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
-  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den quick} untermischen und {time} garen.]"
-  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den red} zugeben und {time} köcheln lassen."
-  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den thickener} einrühren und eine Minute anschwitzen. Nach und nach {den milky} zugießen und unter Rühren {time} sämig köcheln lassen."
-  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Eine Auflaufform mit {dem oil} einfetten. {Den shape+protein} mit {dem white+milky} mischen//{?thickener}{Den shape+protein} untermischen//{Den white+milky+shape+protein} untermischen].[{?milky} Die Hälfte {vom topping} unterrühren.] So viel Kochwasser zugeben, dass eine cremige Soße entsteht, und mit {salt+pepper} würzen. In [{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}die Form//eine Auflaufform] füllen und [{?milky}den Rest {vom topping}//{den topping}] darauf verteilen."
+  sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+balls+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
+  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den quick} untermischen und {time} garen.]"
+  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den red} zugeben und {time} köcheln lassen."
+  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den thickener} einrühren und eine Minute anschwitzen. Nach und nach {den milky} zugießen und unter Rühren {time} sämig köcheln lassen."
+  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}{Den shape} mit {dem oil} mischen, dann {den white+milky+protein} unterheben//{?thickener}{Den shape+protein} untermischen//{Den white+milky+shape+protein} untermischen].[{?milky} Die Hälfte {vom topping} unterrühren.] Mit {salt+pepper} würzen und etwas Kochwasser zugeben, falls die Sauce zu dick ist. In eine Auflaufform füllen und [{?milky}den Rest {vom topping}//{den topping}] darauf verteilen."
   bake: "{time} goldbraun überbacken."
   stand: "Vor dem Servieren {time} ruhen lassen."
   tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
@@ -169,12 +178,12 @@ de:
 it:
   title: "{shape} al forno[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
   boil: "Lessate {il shape} in acqua salata un po' meno del tempo indicato sulla confezione. Tenete da parte un mestolo di acqua di cottura e scolate."
-  sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+balls}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+balls+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
-  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il quick} e cuocete per {time}.]"
-  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Intanto scaldate {il oil} in una padella ampia. ]Versate {il red} e fate sobbollire per {time}."
-  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Intanto scaldate {il oil} in una padella ampia. ]Unite {il thickener} e mescolate per un minuto. Versate {il milky} poco alla volta e fate addensare per {time}, mescolando."
-  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Ungete una pirofila con {il oil}. Mescolate {il shape+protein} con {il white+milky}//{?thickener}Incorporate {il shape+protein}//Incorporate {il white+milky+shape+protein}].[{?milky} Unite metà {del topping}.] Ammorbidite con un po' dell'acqua tenuta da parte, fino a ottenere una salsa fluida, e regolate di {salt+pepper}. Trasferite [{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}nella pirofila//in una pirofila] e coprite con [{?milky}il resto {del topping}//{il topping}]."
+  sear: "Intanto scaldate {il oil} in un tegame. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+balls}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
+  fry: "[{!raw+balls+seared+sea}Intanto scaldate {il oil} in un tegame. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
+  warm: "[{!raw+balls+seared+sea+firm}{?aromatic+spice+quick}Intanto scaldate {il oil} in un tegame. ][Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il quick} e cuocete per {time}.]"
+  simmer: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Intanto scaldate {il oil} in un tegame. ]Versate {il red} e fate sobbollire per {time}."
+  thicken: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick}Intanto scaldate {il oil} in un tegame. ]Unite {il thickener} e mescolate per un minuto. Versate {il milky} poco alla volta e fate addensare per {time}, mescolando."
+  fill: "[{!raw+balls+seared+sea+firm+aromatic+spice+quick+red+thickener}Condite {il shape} con {il oil}, poi incorporate {il white+milky+protein}//{?thickener}Incorporate {il shape+protein}//Incorporate {il white+milky+shape+protein}].[{?milky} Unite metà {del topping}.] Regolate di {salt+pepper} e, se la salsa è densa, allungatela con un po' dell'acqua tenuta da parte. Trasferite in una pirofila e coprite con [{?milky}il resto {del topping}//{il topping}]."
   bake: "Infornate per {time}, finché si forma una crosticina dorata."
   stand: "Fate riposare per {time} prima di servire."
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."

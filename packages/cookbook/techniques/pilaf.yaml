@@ -21,8 +21,12 @@ apart:
   - [squid, sweet-potato]
   - [squid, buckwheat]
   - [sea, sage]
+  - [mixed-vegetables, veg]
+  - [mixed-vegetables, pea]
+  - [mixed-vegetables, sweetcorn]
+  - [garlic, garlic-powder]
 palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
-fewest: 3
+fewest: 4
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 600 ml, hot, minor
@@ -106,9 +110,8 @@ slots:
       pea: 120 g, as quick
       sweetcorn: 120 g, drained, as quick
   base:
-    pick: 0-1
+    pick: 1
     role: minor
-    usually: 1
     use: [saute-base]
   tomatoes:
     pick: 0-1
@@ -147,63 +150,63 @@ steps:
   rest: 5
 en:
   aka: ["pilaf", "one-pot rice"]
-  title: "[{?protein+veg}One-pot {grain} with {protein+veg}//{?tomatoes}Tomato {grain}//{grain} pilaf[ with {fruit+topping}// with {aromatic+spice}]]"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+cured} over a medium heat for {time}, turning now and then."
-  fry: "[{!meaty+cured}Heat {the oil} in a large, heavy pan. ]Add {the firm} and fry over a medium heat for {time}, stirring often."
-  toast: "[{!meaty+cured+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
+  title: "[{?protein+veg}One-pot {grain} with {protein+veg}//{?tomatoes}One-pot tomato {grain}//{grain} pilaf[ with {fruit+topping}// with {aromatic+spice}]]"
+  brown: "Heat {the oil} in a heavy pan with a lid. Fry {the meaty+cured} over a medium heat for {time}, until lightly browned all over."
+  fry: "[{!meaty+cured}Heat {the oil} in a heavy pan with a lid. ]Add {the firm} and fry over a medium heat for {time}, stirring often."
+  toast: "Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
   simmer: "Cover and cook over a low heat for {time}, until the liquid is absorbed[ and {the meaty} {meaty=is/are} cooked through].[ Six minutes before the end, spread {the sea+ready+quick} over the top and put the lid back on.][ {The sea} should be opaque and cooked through.]"
   rest: "Leave covered off the heat for {time}, then fluff with a fork.[ Scatter with {the topping+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+cumin} in the fat before the liquid goes in.", "Don't stir once the lid is on, and the grains will stay separate."]
-  serve: "[{?protein+veg}With a crisp green salad.//As a side dish, with a stew or roasted vegetables.]"
+  serve: "[{?protein}With a crisp green salad.//As a side dish, with a stew or roasted vegetables.]"
 es:
   aka: ["arroz", "pilaf"]
   title: "{grain}[ con {protein+veg}// con {tomatoes.sg}// con {fruit+topping}// con {aromatic+spice.sg}// pilaf]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time}, removiendo."
   fry: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el firm} y sofríe {time} a fuego medio."
-  toast: "[{!meaty+cured+firm}Calienta {el oil} en una cazuela. ]Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
+  toast: "Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
   simmer: "Tapa y cocina {time} a fuego suave[; seis minutos antes del final, reparte por encima {el sea+ready+quick}]. Apaga cuando se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}]."
   rest: "Deja reposar {time} fuera del fuego, sin destapar, y suelta los granos con un tenedor.[ Termina con {el topping+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "No remuevas después de tapar: así el grano queda suelto."]
-  serve: "[{?protein+veg}Con una ensalada verde.//Como guarnición de un guiso o de unas verduras asadas.]"
+  serve: "[{?protein}Con una ensalada verde.//Como guarnición de un guiso o de unas verduras asadas.]"
 pt:
   aka: ["arroz", "pilaf"]
   title: "{grain}[ com {protein+veg.sg}// com {tomatoes.sg}// com {fruit+topping}// com {aromatic+spice.sg}// {grain=refogado}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time}, mexendo."
-  fry: "[{!meaty+cured}Aqueça {o oil} em uma panela grande. ]Junte {o firm} e refogue por {time} em fogo médio."
-  toast: "[{!meaty+cured+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
+  brown: "Aqueça {o oil} em uma panela. Doure {o meaty+cured} por {time}, mexendo."
+  fry: "[{!meaty+cured}Aqueça {o oil} em uma panela. ]Junte {o firm} e refogue por {time} em fogo médio."
+  toast: "Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
   simmer: "Tampe e cozinhe por {time} em fogo baixo, até o líquido secar[ e {o meaty} {meaty=estar} bem {meaty=cozido}].[ Seis minutos antes do fim, espalhe por cima {o sea+ready+quick}[{?sea} e deixe cozinhar por dentro].]"
   rest: "Deixe descansar por {time} fora do fogo, sem abrir, e solte os grãos com um garfo.[ Finalize com {o topping+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Não mexa depois de tampar: assim os grãos ficam soltos."]
-  serve: "[{?protein+veg}Com uma salada verde.//Como acompanhamento de um ensopado ou de legumes assados.]"
+  serve: "[{?protein}Com uma salada verde.//Como acompanhamento de um ensopado ou de legumes assados.]"
 fr:
   aka: ["pilaf"]
   title: "{grain} pilaf[ {au protein+veg}// {au tomatoes.sg}// {au fruit+topping}// {au aromatic+spice.sg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} en remuant."
   fry: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm} et faites revenir {time} à feu moyen."
-  toast: "[{!meaty+cured+firm}Faites chauffer {le oil} dans une cocotte. ]Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
+  toast: "Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
   simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur]."
   rest: "Laissez reposer {time} à couvert hors du feu, puis égrenez à la fourchette.[ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."]
-  serve: "[{?protein+veg}Avec une salade verte.//En accompagnement d'un plat mijoté ou de légumes rôtis.]"
+  serve: "[{?protein}Avec une salade verte.//En accompagnement d'un plat mijoté ou de légumes rôtis.]"
 de:
   aka: ["Pilaw", "Reistopf"]
   title: "{grain~pfanne}[ mit {veg} und {meaty+cured.sg}// mit {meaty+cured.sg}// mit {protein+veg}// mit {tomatoes}// mit {fruit+topping}// mit {aromatic+spice}]"
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+cured} darin {time} rundum anbraten."
-  fry: "[{!meaty+cured}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
-  toast: "[{!meaty+cured+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
+  brown: "{Den oil} in einem Topf erhitzen. {Den meaty+cured} darin {time} rundum anbraten."
+  fry: "[{!meaty+cured}{Den oil} in einem Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
+  toast: "{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
   simmer: "Zugedeckt bei kleiner Hitze {time} garen[, dabei sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen]. Am Ende soll die Flüssigkeit aufgesogen[ und {der meaty+sea} durchgegart] sein."
   rest: "Neben dem Herd zugedeckt {time} ruhen lassen, dann mit einer Gabel auflockern.[ Mit {topping+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+cumin}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."]
-  serve: "[{?protein+veg}Dazu passt ein grüner Salat.//Als Beilage zu Geschmortem oder Ofengemüse.]"
+  serve: "[{?protein}Dazu passt ein grüner Salat.//Als Beilage zu Geschmortem oder Ofengemüse.]"
 it:
   aka: ["pilaf"]
   title: "{grain} pilaf[ con {veg} e {meaty+cured.sg}// con {meaty+cured.sg}// con {protein+veg}// {al tomatoes.sg}// con {fruit+topping}// con {aromatic+spice}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time}, mescolando."
   fry: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il firm} e fate insaporire per {time} a fuoco medio."
-  toast: "[{!meaty+cured+firm}Scaldate {il oil} in una casseruola. ]Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
+  toast: "Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
   simmer: "Coprite e cuocete per {time} a fuoco basso[, distribuendo sopra {il sea+ready+quick} a sei minuti dalla fine]. Spegnete quando il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}]."
   rest: "Fate riposare per {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."]
-  serve: "[{?protein+veg}Con un'insalata verde.//Come contorno di uno stufato o di verdure al forno.]"
+  serve: "[{?protein}Con un'insalata verde.//Come contorno di uno stufato o di verdure al forno.]"
 pt-PT:
   title: "{grain}[ de {protein+veg}// de {tomatoes.sg}// com {fruit+topping}// de {aromatic+spice.sg}// {grain=solto}]"

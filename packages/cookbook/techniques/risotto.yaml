@@ -2,6 +2,7 @@ family: risotto
 serves: 4
 difficulty: medium
 prep: 2
+needs: [veg, protein, topping, spice, chewy]
 apart:
   - [sea, topping]
   - [sea, beetroot]
@@ -45,11 +46,10 @@ apart:
   - [blue-cheese, bell-pepper]
   - [blue-cheese, saffron]
 palettes: [italian, french]
-fewest: 3
+fewest: 4
 items:
   oil: olive-oil or oil 2 tbsp, minor
   liquid: stock 1.2 l, hot, minor
-  butter: 40 g, cold, optional
   salt: to-taste
   pepper: to-taste
 slots:
@@ -62,6 +62,32 @@ slots:
       short-grain-rice: 320 g, 17 min
       pearl-barley: 300 g, 35 min, as chewy
       farro: 300 g, 30 min, as chewy
+  veg:
+    pick: 0-2
+    from:
+      mushroom: 400 g, sliced, 8 min, as fried
+      pumpkin: 450 g, peeled, diced-small, as firm
+      leek: 350 g, sliced-thin, as firm
+      fennel: 350 g, sliced-thin, as firm
+      artichoke: 4, pared-sliced, as firm
+      zucchini: 400 g, diced, as firm
+      radicchio: 250 g, shredded, as firm
+      kale: 250 g, shredded, as firm
+      bell-pepper: 300 g, diced-small, as firm
+      carrot: 300 g, diced-small, as firm
+      beetroot: 300 g, peeled-grated, as firm
+      cauliflower: 350 g, chopped, as firm
+      tomato: 400 g, chopped, as firm
+      asparagus: 400 g, bite-size, as quick
+      pea: 250 g, as quick
+      broad-bean: 250 g, shelled, as quick
+      spinach: 200 g, shredded, as quick
+      chard: 200 g, shredded, as quick
+      broccoli: 300 g, chopped, as quick
+      artichoke-heart: 200 g, sliced, as quick
+      palm-heart: 200 g, sliced, as quick
+      cooked-chestnut: 200 g, chopped-rough, as quick
+      sun-dried-tomato: 80 g, strips, as quick
   protein:
     pick: 0-1
     from:
@@ -80,38 +106,12 @@ slots:
       smoked-salmon: 120 g, strips, as ready
       cooked-chicken: 250 g, pulled, as ready
       cooked-shrimp: 200 g, shelled, as ready
-  veg:
-    pick: 0-2
-    from:
-      mushroom: 400 g, sliced, 8 min, as fried
-      pumpkin: 450 g, peeled, diced-small, 7 min, as firm
-      leek: 350 g, sliced-thin, 7 min, as firm
-      fennel: 350 g, sliced-thin, 7 min, as firm
-      artichoke: 4, pared-sliced, 8 min, as firm
-      zucchini: 400 g, diced, 4 min, as firm
-      radicchio: 250 g, shredded, 4 min, as firm
-      kale: 250 g, shredded, 4 min, as firm
-      bell-pepper: 300 g, diced-small, 6 min, as firm
-      carrot: 300 g, diced-small, 6 min, as firm
-      beetroot: 300 g, peeled-grated, 6 min, as firm
-      cauliflower: 350 g, chopped, 5 min, as firm
-      tomato: 400 g, chopped, 5 min, as firm
-      asparagus: 400 g, bite-size, as quick
-      pea: 250 g, as quick
-      broad-bean: 250 g, shelled, as quick
-      spinach: 200 g, shredded, as quick
-      chard: 200 g, shredded, as quick
-      broccoli: 300 g, chopped, as quick
-      artichoke-heart: 200 g, sliced, as quick
-      palm-heart: 200 g, sliced, as quick
-      cooked-chestnut: 200 g, chopped-rough, as quick
-      sun-dried-tomato: 80 g, strips, as quick
   base:
     pick: 1
     role: minor
     from:
-      onion: 1, chopped-fine, 5 min, as firm
-      shallot: 2, chopped-fine, 4 min, as firm
+      onion: 1, chopped-fine
+      shallot: 2, chopped-fine
   wine:
     pick: 0-1
     role: minor
@@ -133,6 +133,7 @@ slots:
       thyme: 1 tsp, leaves
       rosemary: 1 tsp, chopped-fine
       sage: 1 tsp, chopped-fine
+  knob: { pick: 0-1, role: minor, usually: 1, from: { butter: "40 g, cold" } }
   topping:
     pick: 0-1
     usually: 1
@@ -155,70 +156,70 @@ slots:
       lemon-zest: 1 tsp
 steps:
   sear: protein, if raw seared sea
-  fry: firm, if firm
+  fry: 7
   brown: fried, if fried
   toast: 3
   ladle: grain
   finish: 2
 en:
-  title: "[{?chewy}{grain} risotto[ with {protein+veg}]//{protein+veg.sg} risotto//{topping} risotto//{spice} risotto//Simple risotto]"
-  sear: "Heat {the oil} in a large, heavy pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Heat {the oil} in a large, heavy pan. ]Soften {the firm} over a medium heat for {time}."
+  title: "[{?chewy}{grain} risotto[ with {protein+veg}// with {topping}]//{protein+veg.sg} risotto//{topping} risotto//{spice} risotto//Simple risotto]"
+  sear: "Heat {the oil} in a heavy pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+seared+sea}Heat {the oil} in a heavy pan. ]Soften {the base+firm} over a medium heat for {time}."
   brown: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   toast: "Add {the grain+aromatic+spice} and stir for two minutes.[ Pour in {the wine} and let it evaporate.]"
-  ladle: "Add {the liquid} a ladle at a time, stirring often, for about {time}, until the grains are tender with a little bite. Carry on with hot water if you run out.[ Stir in {the quick} for the last six minutes.]"
-  finish: "[Add {the protein} and heat through. ][Off the heat, beat in {the butter+topping}. //Take off the heat and stir vigorously until creamy. ]Season with {salt+pepper}. Cover and rest for {time}.[ Scatter with {the herb}.]"
-  tips: "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."
+  ladle: "Add {the liquid} a ladle at a time, stirring often, for about {time}, until the grains are tender with a little bite. Continue with hot water if you run out.[ Stir in {the quick} for the last six minutes.]"
+  finish: "[Add {the protein} and heat through. ][Off the heat, beat in {the knob+topping}. //Take off the heat and stir vigorously until creamy. ]Season with {salt+pepper}. Cover and rest for {time}.[ Scatter with {the herb}.]"
+  tips: ["{!knob}For a richer risotto, beat in a little cold {butter} just before it rests.", "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."]
   serve: "Straight away, in warm bowls."
 es:
   title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {veg} y {raw.sg}// de {raw.sg}// de {protein+veg}// de {topping}// {al spice}// blanco]"
   sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el firm} {time} a fuego medio."
+  fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el base+firm} {time} a fuego medio."
   brown: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   toast: "Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
   ladle: "Ve añadiendo {el liquid} cucharón a cucharón, removiendo a menudo, durante unos {time}, hasta que el grano esté al dente. Si falta líquido, sigue con agua caliente.[ Incorpora {el quick} seis minutos antes del final.]"
-  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el butter+topping} removiendo con energía. //Fuera del fuego, remueve con energía hasta que quede cremoso. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
-  tips: "Debe extenderse despacio en el plato. Si queda compacto, aligéralo con un poco de agua caliente."
+  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el knob+topping} removiendo con energía. //Fuera del fuego, remueve con energía hasta que quede cremoso. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
+  tips: ["{!knob}Para que quede más cremoso, incorpora un poco de {butter} justo antes del reposo.", "Debe extenderse despacio en el plato. Si queda compacto, aligéralo con un poco de agua caliente."]
   serve: "Al momento, en platos calientes."
 pt:
   title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
-  sear: "Aqueça {o oil} em uma panela grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela grande. ]Refogue {o firm} por {time} em fogo médio."
+  sear: "Aqueça {o oil} em uma panela. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela. ]Refogue {o base+firm} por {time} em fogo médio."
   brown: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
   toast: "Junte {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
   ladle: "Vá juntando {o liquid}, uma concha de cada vez, mexendo sempre, por cerca de {time}, até o grão ficar al dente. Se faltar líquido, continue com água quente.[ Acrescente {o quick} seis minutos antes do fim.]"
-  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o butter+topping}. //Fora do fogo, mexa vigorosamente até ficar cremoso. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
-  tips: "Ele deve se espalhar devagar no prato. Se ficar firme, solte com um pouco de água quente."
+  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o knob+topping}. //Fora do fogo, mexa vigorosamente até ficar cremoso. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
+  tips: ["{!knob}Para ficar mais cremoso, misture um pouco de {butter} logo antes do descanso.", "Ele deve se espalhar devagar no prato. Se ficar firme, solte com um pouco de água quente."]
   serve: "Na hora, em pratos aquecidos."
 fr:
   title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// {au spice}// nature]"
   sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le firm} {time} à feu moyen."
+  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le base+firm} {time} à feu moyen."
   brown: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
   toast: "Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
   ladle: "Versez {le liquid} louche par louche, en remuant souvent, pendant environ {time}, jusqu'à ce que les grains soient al dente. S'il manque du liquide, continuez avec de l'eau chaude.[ Ajoutez {le quick} six minutes avant la fin.]"
-  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. //Hors du feu, remuez vivement pour rendre le risotto crémeux. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
-  tips: "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."
+  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le knob+topping}. //Hors du feu, remuez vivement pour rendre le risotto crémeux. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
+  tips: ["{!knob}Pour un risotto plus onctueux, incorporez une noix {de butter} juste avant le repos.", "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."]
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Risotto mit {spice}//Einfaches Risotto]"
-  sear: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} in einem großen Topf erhitzen. ]{Den firm} bei mittlerer Hitze {time} andünsten."
+  sear: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+seared+sea}{Den oil} in einem Topf erhitzen. ]{Den base+firm} bei mittlerer Hitze {time} andünsten."
   brown: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
   toast: "{Den grain+aromatic+spice} zugeben und zwei Minuten anschwitzen.[ Mit {dem wine} ablöschen und einkochen lassen.]"
   ladle: "{Den liquid} kellenweise zugeben und unter häufigem Rühren etwa {time} garen, bis die Körner nur noch leichten Biss haben. Reicht die Flüssigkeit nicht, heißes Wasser nehmen.[ Sechs Minuten vor Schluss {den quick} unterrühren.]"
-  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den butter+topping} kräftig unterrühren. //Vom Herd nehmen und kräftig cremig rühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
-  tips: "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."
+  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den knob+topping} kräftig unterrühren. //Vom Herd nehmen und kräftig cremig rühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
+  tips: ["{!knob}Noch cremiger wird es, wenn man vor dem Ruhen etwas {butter} unterrührt.", "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."]
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {veg} e {raw.sg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto {al spice}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il firm} per {time} a fuoco medio."
+  fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il base+firm} per {time} a fuoco medio."
   brown: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
   toast: "Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"
   ladle: "Versate {il liquid} un mestolo alla volta, mescolando spesso, per circa {time}, finché i chicchi sono al dente. Se il liquido non basta, proseguite con acqua calda.[ A sei minuti dalla fine aggiungete {il quick}.]"
-  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il butter+topping}. //Fuori dal fuoco mescolate con energia per renderlo cremoso. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
-  tips: "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."
+  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il knob+topping}. //Fuori dal fuoco mescolate con energia per renderlo cremoso. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
+  tips: ["{!knob}Per un risotto più cremoso, mantecate con una noce di {butter} prima del riposo.", "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."]
   serve: "Subito, in piatti caldi."
 pt-PT:
   title: "Risoto[{?chewy} de {grain.sg}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
