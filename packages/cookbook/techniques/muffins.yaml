@@ -86,7 +86,7 @@ en:
   fold: "Fold in {the pieces+chips+nut}."
   bake: "Line a muffin tin with paper cases and fill each three-quarters full. Bake for {time}, until they are well risen and a skewer comes out clean."
   tips: "A few lumps do no harm: too much stirring makes muffins tough."
-  serve: "While still warm, or cold in a lunchbox."
+  serve: "While still warm, or cold in a packed lunch."
 es:
   title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//de {nut}//de {spicy}//{?vanillic}de vainilla//caseros]"
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
