@@ -11,7 +11,7 @@ apart:
   - [black-bean, artichoke]
   - [kidney-bean, artichoke]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil 2 tbsp, minor
   liquid: water or stock 500 ml, minor

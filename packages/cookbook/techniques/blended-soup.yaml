@@ -71,7 +71,6 @@ apart:
   - [body, green]
   - [body, quick]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, west-african, indian, thai, american, mexican, caribbean, andean, argentine, brazilian]
-fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste

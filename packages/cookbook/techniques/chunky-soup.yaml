@@ -51,7 +51,7 @@ apart:
   - [starch, taro]
   - [garlic, garlic-powder]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 1.2 l, minor

@@ -45,7 +45,6 @@ apart:
   - [paprika, fresh-chorizo]
   - [radicchio, hard]
 palettes: [italian, french, german, british, nordic, american, argentine, brazilian]
-fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
@@ -82,7 +81,8 @@ slots:
       sweetcorn: 200 g, drained, 2 min, as quick
   # The sauce needs one of these. With garlic here, an onion goes to `base`.
   allium:
-    pick: 1
+    pick: 0-1
+    usually: 1
     role: minor
     from:
       garlic: 2 clove, chopped-fine, as cloves

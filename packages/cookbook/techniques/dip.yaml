@@ -2,7 +2,7 @@ family: dip
 serves: 4
 least: 2
 prep: 2
-fewest: 4
+fewest: 3
 needs: [star]
 palettes: [levantine, greek, french, italian, spanish, portuguese, german, british, nordic, maghreb, american, mexican, brazilian]
 apart:

@@ -1,7 +1,6 @@
 family: salad
 serves: 4
 prep: 2
-fewest: 4
 needs: [veg, protein, cheese, fruit]
 apart:
   [

@@ -29,7 +29,7 @@ palettes: [chinese, japanese, korean, thai]
 fewest: 3
 items:
   oil: 3 tbsp, minor
-  soy-sauce: or tamari 2.5 tbsp
+  soy-sauce: or tamari 2.5 tbsp, optional
   salt: to-taste
   pepper: to-taste
 slots:

@@ -113,7 +113,7 @@ palettes:
     argentine,
     brazilian,
   ]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil 3 tbsp, minor
   acid: lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, minor

@@ -2,7 +2,6 @@ family: grill
 serves: 4
 prep: 3
 needs: [protein]
-fewest: 3
 apart:
   - [garlic, garlic-powder]
   - [protein, nutmeg]

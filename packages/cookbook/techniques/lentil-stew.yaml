@@ -38,7 +38,7 @@ apart:
   - [dal, paprika]
   - [dal, artichoke]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil 2 tbsp, minor
   base: onion or shallot 1, minor, chopped

@@ -41,7 +41,6 @@ apart:
   - [cauliflower, yam]
   - [cauliflower, green-plantain]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, american, caribbean, andean, argentine, brazilian]
-fewest: 3
 items:
   fat: olive-oil or butter or oil 3 tbsp, minor
   salt: to-taste

@@ -2,7 +2,7 @@ family: stew
 serves: 4
 least: 2
 prep: 3
-fewest: 4
+fewest: 3
 needs: [protein]
 apart:
   - [prune, olive]

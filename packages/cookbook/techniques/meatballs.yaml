@@ -27,7 +27,7 @@ apart:
   - [soured, cheese]
   - [garlic, garlic-powder]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil 2 tbsp, minor
   pepper: to-taste
@@ -58,7 +58,7 @@ slots:
   # Sausage meat is salted already.
   salting: { pick: 1, role: minor, from: { plenty: salt 0.75 tsp, little: salt 1 pinch } }
   cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated", feta: "80 g, crumbled", cheese: "60 g, grated" } }
-  allium: { pick: 1, role: minor, from: { onion: "0.5, grated", spring-onion: "2, chopped-fine" } }
+  allium: { pick: 0-1, usually: 1, role: minor, from: { onion: "0.5, grated", spring-onion: "2, chopped-fine" } }
   veg: { pick: 0-1, role: minor, from: { zucchini: "150 g, grated, squeezed-dry", carrot: "100 g, grated-fine", spinach: "60 g, chopped-fine" } }
   spice: { pick: 0-3, seasoning: true, use: [spices], from: { garlic: "2 clove, grated-fine", mustard: 2 tsp, ginger: "15 g, peeled-grated", worcestershire-sauce: 2 tsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, use: [salad-herbs] }

@@ -60,6 +60,7 @@ apart:
   - [topping, thin-beef-steak]
   - [lime-juice, white-asparagus]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 4 tbsp, minor
   salt: to-taste
@@ -96,7 +97,8 @@ slots:
       broad-bean: 200 g, shelled, 4 min, as hard
   # The sauce needs one of these. With garlic here, an onion goes to `base`.
   allium:
-    pick: 1
+    pick: 0-1
+    usually: 1
     role: minor
     from:
       garlic: 4 clove, sliced-thin, as cloves

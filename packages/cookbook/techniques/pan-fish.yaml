@@ -46,7 +46,6 @@ apart:
   - [mixed-herbs, oregano]
   - [mixed-herbs, thyme]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
-fewest: 3
 items:
   oil: olive-oil or oil 3 tbsp, minor
   salt: to-taste

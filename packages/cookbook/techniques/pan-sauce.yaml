@@ -13,7 +13,6 @@ apart:
   - [lime, olive]
   - [lime, rosemary]
 palettes: [brazilian, italian, french, spanish, greek, british, german]
-fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 150 ml, minor

@@ -23,7 +23,7 @@ apart:
   - [spaetzle, milky]
   - [tortellini, milky]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian, german, british]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste

@@ -26,7 +26,7 @@ apart:
   - [mixed-vegetables, sweetcorn]
   - [garlic, garlic-powder]
 palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 600 ml, hot, minor
@@ -110,7 +110,8 @@ slots:
       pea: 120 g, as quick
       sweetcorn: 120 g, drained, as quick
   base:
-    pick: 1
+    pick: 0-1
+    usually: 1
     role: minor
     use: [saute-base]
   tomatoes:

@@ -1,7 +1,6 @@
 family: porridge
 serves: 2
 prep: 1
-fewest: 3
 needs: [grain, fruit, flavour, spice]
 apart:
   [

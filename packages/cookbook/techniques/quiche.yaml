@@ -2,7 +2,7 @@ family: quiche
 serves: 6
 prep: 3
 needs: [veg, meat, cheese]
-fewest: 5
+fewest: 4
 apart:
   - [fish, strong]
   - [fish, pumpkin]

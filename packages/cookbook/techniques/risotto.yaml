@@ -46,7 +46,7 @@ apart:
   - [blue-cheese, bell-pepper]
   - [blue-cheese, saffron]
 palettes: [italian, french]
-fewest: 4
+fewest: 3
 items:
   oil: olive-oil or oil 2 tbsp, minor
   liquid: stock 1.2 l, hot, minor

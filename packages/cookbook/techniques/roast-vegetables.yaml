@@ -1,7 +1,6 @@
 family: roast
 serves: 4
 prep: 5
-fewest: 3
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]

@@ -25,7 +25,7 @@ apart:
   - [mixed-vegetables, veg]
   - [mixed-vegetables, more]
 palettes: [chinese, japanese, korean, thai]
-fewest: 4
+fewest: 3
 items:
   oil: 3 tbsp, minor
   soy: soy-sauce or tamari or teriyaki-sauce or oyster-sauce 4 tbsp
@@ -62,7 +62,7 @@ slots:
     from:
       onion: 1, sliced, 3 min, as firm
   aromatic:
-    pick: 1-2
+    pick: 0-2
     seasoning: true
     usually: 1
     use: [stir-fry-aromatics]

@@ -25,7 +25,6 @@ apart:
   - [mixed-vegetables, veg]
   - [mixed-vegetables, more]
 palettes: [chinese, japanese, korean, thai]
-fewest: 3
 items:
   oil: 3 tbsp, minor
   soy: soy-sauce or tamari or teriyaki-sauce or oyster-sauce 3 tbsp
@@ -49,7 +48,7 @@ slots:
     from:
       onion: 1, wedges, 3 min, as firm
   aromatic:
-    pick: 1-3
+    pick: 0-3
     seasoning: true
     usually: 2
     use: [stir-fry-aromatics]

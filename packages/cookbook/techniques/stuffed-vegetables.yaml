@@ -2,7 +2,7 @@ family: stuffed
 serves: 4
 prep: 5
 needs: [shell]
-fewest: 4
+fewest: 3
 apart:
   - [tuna, feta]
   - [tuna, goat-cheese]

@@ -59,7 +59,6 @@ apart:
   - [tomatoes, turmeric]
   - [tomatoes, ground-annatto]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
-fewest: 3
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste
@@ -99,7 +98,8 @@ slots:
     use: [pasta-greens, saute-veg, saute-veg-pasta]
   # The sauce needs one of these. With garlic here, an onion goes to `base`.
   allium:
-    pick: 1
+    pick: 0-1
+    usually: 1
     role: minor
     from:
       garlic: 2 clove, chopped-fine, as cloves

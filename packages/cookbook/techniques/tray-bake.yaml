@@ -2,7 +2,6 @@ family: roast
 serves: 4
 prep: 3
 needs: [protein]
-fewest: 3
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]

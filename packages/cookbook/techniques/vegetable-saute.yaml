@@ -231,7 +231,6 @@ apart:
   - [paprika, taco-seasoning]
   - [garlic-powder, cajun-seasoning]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
-fewest: 3
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste

@@ -163,3 +163,22 @@ test("any pantry's recipes pass the phone's validator untouched, and mark only w
     { seed: 8, numRuns: 1500, unbiased: true },
   );
 });
+
+test("most everyday pantries get a card that needs no shopping", () => {
+  const everyday = `eggs onion garlic potatoes tomatoes rice pasta chicken carrots milk butter flour
+    cheddar bread tuna courgette mince bacon mushrooms spinach lemon yogurt apples chickpeas ham`;
+  const pantry = fc.shuffledSubarray(everyday.split(/\s+/), { minLength: 3, maxLength: 6 });
+  const ready = fc
+    .sample(pantry, { seed: 11, numRuns: 200 })
+    .filter((entries) =>
+      ask("en/GB", entries).recipes.some((it) => missingIngredients(lexicon, it).length === 0),
+    );
+  expect(ready.length).toBeGreaterThanOrEqual(160);
+});
+
+test("one food with only oil and salt does not lead", () => {
+  for (const food of ["prawns", "broccoli", "pasta"]) {
+    const [first] = ask("en/GB", [food]).recipes;
+    expect(missingIngredients(lexicon, first), first.title).not.toEqual([]);
+  }
+});

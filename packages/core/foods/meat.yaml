@@ -68,7 +68,7 @@ pork:
   it: maiale m | carne di maiale, suino, carne suina
 lamb:
   contains: [meat]
-  covers: [lamb-shoulder, lamb-chop, lamb-leg]
+  covers: [lamb-shoulder, lamb-chop, lamb-leg, ground-lamb]
   safety: cook
   en: lamb | lamb meat, mutton, hogget
   es: cordero m | carne de cordero, borrego, carnero, ternasco, lechazo

@@ -45,6 +45,8 @@ export function withAdjective(
   return foodOf(joined) === foodOf(name) ? joined : undefined;
 }
 
+const isAction = (id: string): boolean => !/^(?:for|to)-/.test(id) && !ADJECTIVES.includes(id);
+
 /** The preps as one note, without any that the name says already: "plátanos maduros". */
 export function joinPreps(
   preps: { id: string; text: string }[],
@@ -55,7 +57,6 @@ export function joinPreps(
   const needed = preps.filter(({ text }) => text && !said.includes(` ${fold(text)} `));
   const texts = needed.map(({ text }) => text);
   const isPair =
-    needed.length === 2 &&
-    needed.every(({ id, text }) => !/^(?:for|to)-/.test(id) && !hasAnd(text, language));
+    needed.length === 2 && needed.every(({ id, text }) => isAction(id) && !hasAnd(text, language));
   return isPair ? joinList(texts, language) : texts.join(", ");
 }

@@ -41,7 +41,8 @@ const specific = ({ name, plural }: Mentioned): Mentioned =>
     ? inFull({ name: { ...name, stem: name.stem ?? "Fleisch" }, plural })
     : { name, plural };
 
-export function writeTitle(situation: Situation, plan: Plan, place: Place): string {
+/** The title without its diets. Nothing, when it names a food that the plan lacks. */
+export function plainTitle(situation: Situation, plan: Plan, place: Place): string | undefined {
   const scope = withAnyFood({ ...situation, diets: [] }, plan, scopeOf(situation, plan, place, 1));
   function foods(key: string): Mentioned[] {
     const choices = chosenFor(plan.choices, key);
@@ -54,7 +55,11 @@ export function writeTitle(situation: Situation, plan: Plan, place: Place): stri
       });
     });
   }
-  const title = writeSentence(textOf(plan.formula, localeOf(place)).title, { ...scope, foods });
+  return writeSentence(textOf(plan.formula, localeOf(place)).title, { ...scope, foods });
+}
+
+export function writeTitle(situation: Situation, plan: Plan, place: Place): string {
+  const title = plainTitle(situation, plan, place);
   if (!title) throw new Error("the title names a food that is left out");
   const versions = adaptedFor(situation, plan).map((diet) => PHRASES[place.language].version[diet]);
   return versions.length > 0 ? `${title} (${versions.join(", ")})` : title;

@@ -349,8 +349,6 @@ roast-veg:
   tomato: 900 g, halved, as tender
   green-bean: 750 g, trimmed, as tender
   asparagus: 700 g, trimmed, as brief
-roast-garlic:
-  garlic: 3 clove, crushed
 
 # Vegetables beside meat or fish: `root` and `hard` ones are boiled before they are fried.
 saute-side:

@@ -39,7 +39,7 @@ pt:
 pt-PT:
   title: "Tarte de Linz"
   fill: "Calque dois terços da massa numa forma forrada de {pan 26} e espalhe por cima {o jam}, sem chegar à borda."
-  lattice: "Faça rolinhos finos com o resto da massa e disponha-os em grelha sobre o recheio e a toda a volta da tarte.[ Espalhe {o flakes} pela borda.]"
+  lattice: "Faça rolinhos finos com o resto da massa. Cruze alguns sobre o recheio, formando uma grade, e disponha os outros a toda a volta da tarte.[ Espalhe {o flakes} pela borda.]"
   tips: "Embrulhe a tarte e espere alguns dias antes de a servir: fica mais macia e perfumada."
 fr:
   title: Tarte de Linz

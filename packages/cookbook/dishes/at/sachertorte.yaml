@@ -43,9 +43,9 @@ pt:
   serve: "Com {whipped-cream} sem adoçar."
 pt-PT:
   title: "Bolo Sacher (Sachertorte)"
-  batter: "Bata {o butter} com metade {do sugar}. Junte {o chocolate} {chocolate=derretido} e as gemas {do egg}. Bata as claras em castelo com o resto {do sugar} e envolva-as na massa, com {o flour}."
+  batter: "Separe as gemas das claras {do egg}. Bata {o butter} com metade {do sugar} e junte {o chocolate} {chocolate=derretido} e as gemas. Bata as claras em castelo com o resto {do sugar} e envolva-as na massa, com {o flour}."
   fill: "Corte o bolo ao meio, na horizontal. Aqueça {o jam}, {jam=passe-o} por um passador e {jam=use-o} para rechear e cobrir o bolo. Deixe secar durante {time}."
-  ice: "Ferva {o syrup+water} durante {time}. Deixe a calda amornar e junte-a aos poucos {ao glaze}, até obter uma cobertura brilhante. Deite-a de uma só vez sobre o bolo, alise os lados e deixe solidificar durante {time2}."
+  ice: "Para a cobertura, ferva {o syrup+water} durante {time}. Deixe a calda amornar e junte-a aos poucos {ao glaze}, até obter um creme liso e brilhante. Deite-o de uma só vez sobre o bolo, alise os lados e deixe solidificar durante {time2}."
   serve: "Com {whipped-cream} sem açúcar."
 fr:
   title: Sachertorte

@@ -29,7 +29,7 @@ es:
 pt:
   title: Quadrados de tâmara e aveia
   stew: "Cozinhe {o date+water+lemon} por {time}, amassando até formar uma pasta."
-  layer: "Com a ponta dos dedos, misture {o butter} com {o oats+flour+sugar+soda}, até ficar esfarelado. Aperte pouco mais da metade dessa massa em uma forma forrada de {pan 20x20}, cubra com a pasta de {date} e espalhe o restante da massa por cima."
+  layer: "Com a ponta dos dedos, misture {o butter} com {o oats+flour+sugar+soda}, até formar uma farofa. Aperte pouco mais da metade dessa massa em uma forma forrada de {pan 20x20}, cubra com a pasta de {date} e espalhe o restante da massa por cima."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} e corte em quadrados."
   tips: "Os quadrados ficam mais fáceis de cortar quando o doce está bem frio."
 pt-PT:

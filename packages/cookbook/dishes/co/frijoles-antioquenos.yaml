@@ -33,12 +33,12 @@ es:
 pt:
   title: Feijão à moda de Antioquia
   aka: [feijão colombiano]
-  boil: "Ponha {o beans+pork+carrot} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até os grãos ficarem quase macios."
+  boil: "Ponha {o beans+pork+carrot} em uma panela com {o water}. Ferva em fogo alto por {time}, tampe e cozinhe em fogo baixo por {time2}, até os grãos ficarem quase macios."
   hogao: "Enquanto isso, refogue {o scallion+garlic+tomato+cumin} {no oil} por {time}, até formar um molho espesso."
   finish: "Despeje o molho na panela {do beans} e junte {o plantain+salt}. Cozinhe sem tampa por {time}, até tudo ficar macio e o caldo engrossar."
   serve: "Com {rice}, {avocado.sg} e arepa."
 pt-PT:
-  boil: "Ponha {o beans+pork+carrot} numa panela com {o water}. Ferva em lume forte durante {time} e deixe cozer em lume brando durante {time2}, até os grãos ficarem quase macios."
+  boil: "Ponha {o beans+pork+carrot} numa panela com {o water}. Ferva em lume forte durante {time}, tape e deixe cozer em lume brando durante {time2}, até os grãos ficarem quase macios."
 fr:
   title: Haricots à la colombienne
   boil: "Mettez {le beans+pork+carrot} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2} à demi couvert."

@@ -26,7 +26,7 @@ pt:
   title: "Chocolate quente cremoso"
   aka: [chocolate quente]
   warm: "Dissolva {o starch} em um pouco {do milk}. Aqueça o restante com {o sugar} até soltar vapor."
-  thicken: "Junte {o chocolate} à panela e mexa até derreter. Acrescente {o starch} {starch=dissolvido} e cozinhe em fogo baixo por {time}, mexendo sempre, até a bebida engrossar e cobrir as costas da colher."
+  thicken: "Junte {o chocolate} e mexa até derreter. Acrescente {o starch} {starch=dissolvido} e cozinhe em fogo baixo por {time}, mexendo sempre, até a bebida engrossar e cobrir as costas da colher."
   tips: "O chocolate engrossa ao descansar: retire-o do fogo ainda fluido."
 pt-PT:
   warm: "Dissolva {o starch} num pouco {do milk}. Aqueça o restante com {o sugar} até começar a fumegar."

@@ -30,7 +30,7 @@ es:
 pt:
   title: Salada campera espanhola
   dress: "Bata {o oil+vinegar+salt}, despeje sobre {o potato} ainda {potato=morno} e deixe esfriar por {time}."
-  mix: "Misture com cuidado {o tomato+pepper+onion+tuna+olive}[ e finalize com {o egg}]."
+  mix: "Junte {ao potato} {o tomato+pepper+onion+tuna+olive} e misture com cuidado.[ Finalize com {o egg}.]"
   tips: "Fica melhor depois de algumas horas na geladeira."
 pt-PT:
   dress: "Bata {o oil+vinegar+salt}, deite este molho sobre {o potato} ainda {potato=morno} e deixe arrefecer durante {time}."

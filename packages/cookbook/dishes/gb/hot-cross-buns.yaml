@@ -37,11 +37,11 @@ pt:
   title: Hot cross buns
   knead: "Sove {o flour+yeast+sugar+spice+salt+milk+egg+butter} por {time}, até a massa ficar elástica, e incorpore {o fruit}."
   shape: "Divida a massa em bolas de {6 cm} e disponha-as bem próximas em uma assadeira forrada. Cubra e deixe crescer por {time2}."
-  cross: "Para a cobertura, misture {o paste} com {o water}, ponha em um saco de confeitar e desenhe uma cruz sobre cada pãozinho."
+  cross: "Para as cruzes, misture {o paste} com {o water}, ponha essa pasta em um saco de confeitar e desenhe uma cruz sobre cada pãozinho."
   bake: "Asse por {time}, até dourar bem.[ Pincele os pães ainda quentes com {o jam}.]"
   serve: "Abertos e tostados, com {butter}."
 pt-PT:
-  cross: "Para a cobertura, misture {o paste} com {o water}, ponha a mistura num saco de pasteleiro e desenhe uma cruz sobre cada pãozinho."
+  cross: "Para as cruzes, misture {o paste} com {o water}, ponha a mistura num saco de pasteleiro e desenhe uma cruz sobre cada pãozinho."
 fr:
   title: Hot cross buns
   aka: [brioches du Vendredi saint]

@@ -29,10 +29,10 @@ es:
 pt:
   title: Rasgulla
   curdle: "Ferva {o milk}, tire do fogo e junte {o lemon}, mexendo até talhar. Coe em um pano, enxágue a massa que ficou nele e esprema. Amarre o pano e deixe-o pendurado por {time2}, para escorrer."
-  knead: "Sove a massa com a palma da mão por {time}, até ficar lisa. Faça bolinhas de {25 mm} sem fendas."
+  knead: "Sove a massa com a palma da mão por {time}, até ficar lisa. Faça bolinhas de {25 mm}, sem rachaduras."
   boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem de tamanho."
   cool: "Deixe esfriar e leve à geladeira, na calda, por {time}."
-  tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas podem desfazer-se; se estiver seca demais, ficam duras."
+  tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas podem se desmanchar; se estiver seca demais, ficam duras."
 pt-PT:
   curdle: "Ferva {o milk}, {milk=retire-o} do lume e junte {o lemon}, mexendo até talhar. Coe por um pano, passe por água a coalhada que ficou nele e esprema-a. Ate o pano e deixe-o pendurado durante {time2}, para escorrer."
   knead: "Amasse a coalhada com a palma da mão durante {time}, até obter uma massa lisa. Faça bolinhas de {25 mm} sem fendas."

@@ -36,7 +36,7 @@ pt:
   title: "Pasta e patate napolitana"
   aka: [macarrão com batata]
   soften: "Refogue {o onion+carrot+celery+pork} {no oil} por {time}, em fogo médio."
-  simmer: "Junte {o potato+paste+salt} com metade {do water}. Tampe, cozinhe por {time} e esmague alguns pedaços."
+  simmer: "Junte {o potato+paste+salt} com metade {do water}. Tampe, cozinhe por {time} e esmague parte {do potato}."
   cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Cozinhe por cerca de {time}, mexendo, até a massa ficar al dente e o caldo, cremoso."
   finish: "Tire a panela do fogo[, incorpore {o cheese}] e deixe descansar, com tampa, por {time}."
   tips: "Ponha na panela uma casca de {parmesan}, como em Nápoles."

@@ -28,7 +28,7 @@ es:
   tips: "Una pizca de {sugar} suaviza el exceso de acidez."
 pt:
   title: "Arroz frito com kimchi"
-  fry: "Refogue {o kimchi+green} {no oil} por {time} em fogo médio-alto, até tostar nas bordas."
+  fry: "Refogue {o kimchi+green} {no oil} por {time} em fogo médio-alto, até {o kimchi} começar a tostar nas bordas."
   toss: "Junte {o soy+paste} com algumas colheres do líquido da conserva. Acrescente {o rice} e salteie por {time}, até ficar vermelho e bem quente."
   crust: "Misture {o sesame}, aperte o arroz contra o fundo da frigideira e deixe por {time} sem mexer, para formar uma crosta.[ Frite {o egg} à parte e sirva por cima.][ Finalize com {o nori}.]"
   tips: "Uma pitada de {sugar} equilibra o excesso de acidez."

@@ -47,6 +47,7 @@ pt:
 pt-PT:
   nogada: "Escalde {o walnut} e {walnut=retire-lhe/retire-lhes} a pele. {walnut=Triture-o} com {o cheese+milk+sugar} até obter um molho espesso e liso."
   fill: "Recheie {o poblano} com o refogado, {poblano=cubra-o} com o molho frio e decore com {o seeds+parsley}."
+  fry: "Refogue {o onion+meat} {no oil} durante {time}, até a carne ficar bem cozinhada. Junte {o tomato+apple+peach+raisin+cinnamon+salt} e cozinhe durante {time2}, até o líquido quase secar."
 fr:
   title: "Chiles en nogada"
   char: "Faites griller {le poblano} {time} sur la flamme et {poblano=laissez-le} reposer {time2} à couvert. {poblano=Pelez-le}, {poblano=fendez-le} d'un côté et retirez les graines."

@@ -32,9 +32,9 @@ es:
 pt:
   title: Obe ata (ensopado nigeriano)
   boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, triture {o tomato+capsicum+hot+onion}."
-  brown: "Retire a carne, seque-a e guarde o líquido. Doure a carne {no oil} por {time} e reserve, deixando a gordura na panela."
+  brown: "Retire {o chicken} da panela e guarde o líquido do cozimento. Seque bem a carne, doure-a {no oil} por {time} e reserve, deixando a gordura na panela."
   fry: "Despeje com cuidado os legumes triturados no óleo e refogue em fogo médio por {time}, mexendo, até o molho escurecer e o óleo subir à superfície."
-  finish: "Junte a carne e o líquido reservado e deixe no fogo por {time}, até a carne cozinhar por completo."
+  finish: "Junte {o chicken} e o líquido reservado e deixe no fogo por {time}, até a carne cozinhar por completo."
   tips: "Se o molho ainda estiver ácido, refogue-o por mais tempo. Deixe a tampa entreaberta, porque ele espirra."
 pt-PT:
   title: "Obe ata (guisado nigeriano)"

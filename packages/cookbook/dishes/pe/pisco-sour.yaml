@@ -25,7 +25,7 @@ es:
 pt:
   title: Pisco sour
   syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
-  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe para copos frios.[ Polvilhe {o cinnamon}.] Não encha a coqueteleira além da metade: se for preciso, prepare a bebida por etapas."
+  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo, coe e sirva em copos gelados.[ Polvilhe {o cinnamon}.] Não encha a coqueteleira além da metade: se for preciso, prepare a bebida por etapas."
   tips: "Como a clara não é cozida, prefira a pasteurizada. Em Lima, a bebida é finalizada com gotas de angostura."
 pt-PT:
   shake: "Agite bem esta calda no shaker com {o pisco+lime+white} até fazer espuma. Junte {o ice}, agite de novo e coe para copos frios.[ Polvilhe com {o cinnamon}.] Não encha o shaker mais do que até meio: se for preciso, prepare a bebida por etapas."

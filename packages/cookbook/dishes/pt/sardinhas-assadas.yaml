@@ -36,7 +36,7 @@ pt:
   tips: "Não tire as escamas: elas evitam que o peixe grude na grelha."
 pt-PT:
   season: "Tempere {o sardine} com {o salt} e {sardine=deixe-o} repousar durante {time}."
-  char: "Asse {o pepper} na brasa, retire a pele e {pepper=corte-o} em tiras. Tempere as tiras com {o onion+oil+vinegar}."
+  char: "Asse {o pepper} na brasa, retire a pele e {pepper=corte-o} em tiras. Faça uma salada, misturando as tiras com {o onion+oil+vinegar}."
   tips: "Não tire as escamas, porque evitam que o peixe se pegue à grelha."
 fr:
   title: "Sardines grillées à la portugaise"

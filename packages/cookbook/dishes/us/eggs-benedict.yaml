@@ -36,7 +36,7 @@ pt:
   toast: "Toste {o muffin}[ e aqueça {o ham} em uma frigideira]."
   poach: "Ponha {o vinegar} em uma panela com água quase fervente. Com a ajuda de uma xícara, coloque {o egg} na água com cuidado, cozinhe por {time}, até a clara firmar, e escorra."
   build: "Disponha {o ham+egg} sobre {o muffin} e cubra com o molho."
-  tips: "Se o molho talhar, ponha uma colherada de água morna em outra tigela e junte-o gota a gota, batendo sempre."
+  tips: "Se o molho talhar, ponha uma colherada de água morna em outra tigela e junte o molho talhado gota a gota, batendo sempre."
 pt-PT:
   poach: "Ponha {o vinegar} num tacho com água quase a ferver. Com a ajuda de uma chávena, deite {o egg} na água com cuidado, {egg=escalfe-o} durante {time}, até a clara prender, e {egg=escorra-o}."
   tips: "Se o molho talhar, ponha uma colherada de água morna noutra taça e junte-lhe o molho gota a gota, batendo sempre."

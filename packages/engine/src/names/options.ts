@@ -1,10 +1,9 @@
 import { similarity, wordsOf } from "@finder/core";
 import type { Formula } from "../cookbook";
 import { type Choice, isSoldIn, type Situation } from "../planning/choose";
-import { chosenFor, type Plan, planItems } from "../planning/plan";
+import { type Plan, planItems } from "../planning/plan";
 import { planTechnique } from "../planning/techniques";
-import { allNodes, parseTemplate } from "../text/template";
-import { writeTitle } from "../title";
+import { plainTitle, writeTitle } from "../title";
 import type { Reading } from "./read-name";
 
 /** A recipe that could answer a name, and how well. */
@@ -14,17 +13,18 @@ export type Option = { plan: Plan; reading: Reading; merit: number };
 export const echoes = (formula: Formula, { index, head, specific }: Reading): boolean =>
   specific || (index.keysOf.get(formula) ?? []).some((key) => key.includes(head));
 
-const inTitle = ({ formula, choices }: Plan): Choice[] =>
-  allNodes(parseTemplate(formula.text.en?.title ?? "")).flatMap((node) =>
-    "of" in node ? node.of.keys.flatMap((key) => chosenFor(choices, key)) : [],
-  );
-
 /** Whether the named foods are what the recipe is about, so that garlic soup is not any soup. */
-function features(plan: Plan, { foods, specific }: Reading): boolean {
-  const isAmong = (choices: Choice[], id: string): boolean =>
-    choices.some(({ entry }) => entry === id);
-  const stars = plan.choices.filter(({ item }) => specific || item.role === "core");
-  return foods.every(({ food }) => isAmong(stars, food.id) || isAmong(inTitle(plan), food.id));
+function features(situation: Situation, plan: Plan, { foods, specific, index }: Reading): boolean {
+  const place = { language: index.language, country: situation.country };
+  const titleWith = (choices: Choice[]) => plainTitle(situation, { ...plan, choices }, place);
+  const isInTitle = (choice: Choice): boolean =>
+    titleWith(plan.choices.filter((other) => other !== choice)) !== titleWith(plan.choices);
+  return foods.every(({ food }) =>
+    plan.choices.some(
+      (choice) =>
+        choice.entry === food.id && (specific || choice.item.role === "core" || isInTitle(choice)),
+    ),
+  );
 }
 
 /** The stems of a recipe's title, in the language of the name. */
@@ -84,6 +84,6 @@ export function optionsFor(situation: Situation, formula: Formula, reading: Read
       ? planTechnique(situation, formula, { maxMinutes: null, shopping: true }).slice(-1)
       : [planItems(situation, formula, true) ?? []].flat();
   return plans
-    .filter((plan) => features(plan, reading) && repeatsName(situation, plan, reading))
+    .filter((plan) => features(situation, plan, reading) && repeatsName(situation, plan, reading))
     .map((plan) => ({ plan, reading, merit: merit(situation, plan, reading) }));
 }

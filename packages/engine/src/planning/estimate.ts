@@ -2,6 +2,7 @@ import { append, memo } from "@finder/core";
 import type { Formula, Item } from "../cookbook";
 import type { Kitchen } from "../kitchen";
 import type { Situation } from "./choose";
+import { isNeeded } from "./fill-slots";
 import { type Candidate, localness, scoreOf, WEIGHT } from "./rank";
 import { minutesOf } from "./timing";
 
@@ -28,7 +29,7 @@ function partsOf(kitchen: Kitchen, { items, slots, needs }: Formula): Part[] {
   });
   return [
     ...items.map((item) => partOf([item], item.role === "optional" ? 0 : 1, 1, false)),
-    ...slots.map(({ key, fillers, min, max }) => partOf(fillers, min, max, needs.includes(key))),
+    ...slots.map((slot) => partOf(slot.fillers, slot.min, slot.max, isNeeded(slot, needs))),
   ];
 }
 

@@ -17,6 +17,10 @@ const foesOf = memo(({ apart }: Formula) => {
 
 export const foodsOf = memo(({ foods }: Palette): ReadonlySet<string> => new Set(foods));
 
+/** Whether a technique's `needs` name the slot, or a tag within it. */
+export const isNeeded = ({ key, fillers }: Slot, needs: string[]): boolean =>
+  needs.includes(key) || fillers.some(({ tag }) => needs.includes(tag ?? ""));
+
 /** A list of choices that refuses a food or an entry twice, and what must be kept apart. */
 function createBasket({ formula, choices: fixed }: Plan) {
   const foes = foesOf(formula);
