@@ -47,11 +47,11 @@ en:
 es:
   title: "Flan [de {flavour+tropical.sg}//de {spicy}//{?vanillic}de vainilla//de huevo] en vasitos[ con {fruit}]"
   aka: [flan, flan al horno]
-  warm: "Calienta {el dairy+rich}[ con {el powder+spice}] en una olla pequeña, removiendo, hasta que humee, sin que llegue a hervir.[ Añade la ralladura {del citrus} y deja infusionar un momento.]"
-  whisk: "Bate {el egg} con {el sweet} sin hacer espuma. Vierte poco a poco la mezcla caliente, sin dejar de batir, cuela y reparte en moldes individuales."
-  bake: "Ponlos en una fuente de horno con agua caliente hasta media altura. Hornea {time}, hasta que cuajen y el centro apenas tiemble."
-  cool: "Sácalos del agua y deja templar {time}. Sirve tibio o bien frío[, con {el fruit} por encima]."
-  tips: "El agua no debe hervir, o el flan saldrá lleno de agujeros."
+  warm: "Calienta {el dairy+rich}[ con {el powder+spice}] en una olla pequeña, removiendo, hasta que la mezcla empiece a humear, sin que llegue a hervir.[ Añade la ralladura {del citrus} y déjala infusionar un momento.]"
+  whisk: "Bate {el egg} con {el sweet}, procurando no hacer espuma. Vierte encima la mezcla caliente poco a poco, sin dejar de batir. Cuela la preparación y repártela en moldes individuales."
+  bake: "Coloca los moldes en una fuente de horno y vierte en ella agua caliente hasta cubrirlos por la mitad. Hornea {time}, hasta que los flanes estén cuajados y solo tiemblen un poco en el centro."
+  cool: "Saca los flanes del agua y déjalos templar {time}. Sírvelos tibios o bien fríos[, con {el fruit} por encima]."
+  tips: "Procura que el agua de la fuente no hierva; de lo contrario, los flanes saldrán llenos de agujeros."
 pt:
   title: "Pudinzinhos [de {flavour+tropical.sg}//de {spicy}//{?vanillic}de baunilha//de ovos][ com {fruit}]"
   aka: [pudim de forno, pudinzinho]

@@ -155,13 +155,13 @@ en:
 es:
   aka: ["al horno"]
   title: "{protein} al horno[ con {veg}]"
-  bed: "Mezcla [{?root}{el root+firm+dense+base}//{el veg+base}] con la mitad {del fat} en una fuente de horno y sazona ligeramente.[{?root+firm} Añade el agua justa para cubrir el fondo.][{?root+firm+dense} Hornea {time}, hasta que todo esté casi tierno.//{!whole} Hornea {time}.][{?root} Incorpora {el tender} [{?whole}al final//a media cocción].]"
-  onions: "[{!veg}Mezcla {el base} con la mitad {del fat} en una fuente de horno, sazona ligeramente y hornea {time}, hasta que {base=empiece/empiecen} a ablandarse.]"
-  season: "Seca {el protein} con papel de cocina[{?whole}, haz unos cortes en la piel] y sazona[{?whole} por dentro y por fuera] con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Unta con [{?veg+base}el resto {del fat}//{el fat}][ y {el aromatic}]."
-  bake: "Coloca {el protein} [{?veg+base}encima//en una fuente de horno][, añade {el wine+briny}] y hornea {time}, hasta que el interior esté opaco[{!shell} y se separe en lascas]."
-  finish: "Riega con los jugos de la fuente[ y termina con {el acid+herb}]."
-  tips: ["{!acid}Unas gotas de {lemon.sg} al servir realzan el sabor.", "{!shell}El tiempo depende del grosor: revisa las piezas finas unos minutos antes."]
-  serve: "[{?root}Con una ensalada verde.//Con arroz o {bread}[{!veg} y una ensalada verde].]"
+  bed: "En una fuente de horno, mezcla [{?root}{el root+firm+dense+base}//{el veg+base}] con la mitad {del fat} y sazona ligeramente.[{?root+firm} Añade el agua justa para cubrir el fondo.][{?root+firm+dense} Hornea {time}, hasta que todo esté casi tierno.//{!whole} Hornea {time}.][{?root} Incorpora {el tender} [{?whole}al cabo de ese tiempo//a media cocción].]"
+  onions: "[{!veg}En una fuente de horno, mezcla {el base} con la mitad {del fat}. {base=Sazónalo} ligeramente y {base=hornéalo} {time}, hasta que {base=empiece/empiecen} a ablandarse.]"
+  season: "Seca {el protein} con papel de cocina[{?whole}, {protein|hazle|hazle|hazles|hazles} unos cortes en la piel] y {protein=sazónalo}[{?whole} por dentro y por fuera] con [{?salted}{pepper+spice}//{salt+pepper+spice}]. [Mezcla {el aromatic} con //{protein=Úntalo} con ][{?veg+base}el resto {del fat}//{el fat}][{?aromatic} y unta {el protein} con este adobo]."
+  bake: "Coloca {el protein} [{?veg+base}en la fuente, sobre {el veg+base}//en una fuente de horno].[ Añade {el wine+briny}.] Hornea {time}, hasta que [{!shell}la carne esté opaca y se separe fácilmente con un tenedor//{protein=esté opaco} por dentro]."
+  finish: "Riega {el protein} con los jugos de la fuente[ y, justo antes de servir, añade {el acid+herb} por encima// y {protein=sírvelo} enseguida]."
+  tips: ["{!acid}Unas gotas de {lemon.sg} al servir realzan el sabor.", "{!shell}El tiempo de horno depende del grosor: si las piezas son finas, comprueba el punto unos minutos antes."]
+  serve: "[{?root}Con una ensalada verde.//Con [{!veg}una ensalada verde y un poco de ]arroz o {bread}.]"
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{protein} {protein=assado}[ com {veg.sg}]"

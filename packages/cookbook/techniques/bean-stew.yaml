@@ -115,17 +115,17 @@ en:
 es:
   aka: ["guiso", "potaje", "guisado"]
   title: "Guiso de {pulse}[ con {protein.sg} y {veg}// con {protein.sg}// con {veg}]"
-  boil: "Cubre {el soaked} con abundante agua limpia y hierve a borbotones {time2}. Baja el fuego, cuece unos {time}, hasta que {soaked=esté tierno}, y escurre."
-  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo.[{?aside} Reserva en un plato.]"
-  soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio, hasta que {base=esté dorado}."
-  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse+tomatoes+liquid} y cuece {time} a fuego suave[, hasta que {el raw} {raw=esté} bien {raw=hecho}]."
-  braise: "Tapa y cuece {time} más a fuego suave, hasta que {el slow} {slow=esté tierno} y bien {slow=hecho}."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté} [{?green}casi ]{firm=tierno}. Añade agua caliente si se seca."
-  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Añade {el quick} y cocina {time}."
-  finish: "Aplasta unas cucharadas de {pulse} y cuece {time} más para que espese. [Devuelve {el aside} a la cazuela y calienta bien. ][Retira {el bay}. ]Sazona con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+paprika} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
+  boil: "Pon {el soaked} en una olla con abundante agua limpia y {soaked=hiérvelo} a fuego fuerte durante {time2}. Baja el fuego y {soaked=cuécelo} unos {time}, hasta que {soaked=esté tierno}. Después, {soaked=escúrrelo}."
+  brown: "Calienta {el oil} en una cazuela y dora {el protein} a fuego medio-alto durante {time}, removiendo de vez en cuando.[{?aside} {protein=Resérvalo} en un plato.]"
+  soften: "[{!protein}Calienta {el oil} en una cazuela y sofríe {el base}//Agrega {el base} y {base=sofríelo}] a fuego medio durante {time}, hasta que {base=esté dorado}."
+  fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "[Añade {el aromatic+spice} y remueve durante un minuto. ]Incorpora {el pulse+tomatoes}, vierte {el liquid} y cuece a fuego suave durante {time}[, hasta que {el raw} {raw=esté} bien {raw=cocido}]."
+  braise: "Tapa y cuece {time} más a fuego suave, hasta que {el slow} {slow=esté tierno} y bien {slow=cocido}."
+  simmer: "Añade {el firm}, tapa y cuece a fuego suave durante {time}, hasta que {firm=esté} [{?green}casi ]{firm=tierno}. Si falta líquido, vierte un poco de agua caliente."
+  greens: "Agrega {el green} y cuece durante {time}, hasta que {green=esté tierno}."
+  last: "Echa {el quick} y cocina {time} más."
+  finish: "Aplasta unas cucharadas de {pulse} y cuece {time} más para que el guiso espese. [Devuelve {el aside} a la cazuela y deja que {aside=se caliente/calienten} bien. ][Retira {el bay}. ]Sazona con {salt+pepper}.[ Sirve con {el herb} por encima.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+paprika} antes de añadir el líquido.", "Está aún mejor al día siguiente y se conserva tres días en la nevera."]
   serve: "Con arroz o {bread}."
 pt:
   aka: ["ensopado", "guisado", "estufado"]
@@ -145,17 +145,17 @@ pt:
 fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de pulse}[ {au protein+veg}]"
-  boil: "Couvrez largement {le soaked} d'eau fraîche et faites bouillir {time2} à gros bouillons. Baissez le feu, laissez frémir environ {time}, jusqu'à ce {soaked=qu'il soit tendre}, puis égouttez."
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant.[{?aside} Réservez sur une assiette.]"
-  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites blondir {time} à feu moyen."
-  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse+tomatoes+liquid} et laissez mijoter {time}[, jusqu'à ce que {le raw} {raw=soit/soient} {raw=cuit} à cœur]."
+  boil: "Mettez {le soaked} dans une casserole, couvrez-{soaked|le|la|les|les} largement d'eau froide et faites-{soaked|le|la|les|les} bouillir {time2} à gros bouillons. Baissez le feu et laissez frémir environ {time}, jusqu'à ce {soaked=qu'il soit tendre}, puis égouttez-{soaked|le|la|les|les}."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant.[{?aside} Réservez-{protein|le|la|les|les} sur une assiette.]"
+  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites-{base|le|la|les|les} blondir {time} à feu moyen."
+  fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
+  start: "[Ajoutez {le aromatic+spice}, puis faites revenir une minute en remuant. ]Incorporez {le pulse+tomatoes}, versez {le liquid} et laissez mijoter {time}[, jusqu'à ce que {le raw} {raw=soit/soient} {raw=cuit} à cœur]."
   braise: "Couvrez et laissez mijoter encore {time}, jusqu'à ce que {le slow} {slow=soit/soient} {slow=tendre} et {slow=cuit} à cœur."
-  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} [{?green}presque ]{firm=tendre}. Ajoutez de l'eau chaude si nécessaire."
-  greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "Écrasez quelques cuillerées {de pulse} contre la paroi et laissez épaissir {time}. [Remettez {le aside} dans la cocotte et réchauffez bien. ][Retirez {le bay}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+paprika} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
+  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} [{?green}presque ]{firm=tendre}. Versez un peu d'eau chaude en cours de cuisson si nécessaire."
+  greens: "Ajoutez {le green}, puis laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
+  last: "Ajoutez {le quick}, puis laissez cuire {time}."
+  finish: "Écrasez quelques cuillerées {de pulse} contre la paroi de la cocotte et laissez la sauce épaissir {time}. [Incorporez {le aside} et laissez bien réchauffer. ][Retirez {le bay}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+paprika} avant de verser le liquide.", "Ce plat se conserve trois jours au réfrigérateur et il est encore meilleur réchauffé."]
   serve: "Avec du riz ou {du bread}."
 de:
   aka: ["Eintopf"]
@@ -175,18 +175,18 @@ de:
 it:
   aka: ["in umido", "stufato"]
   title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
-  boil: "Coprite {il soaked} con abbondante acqua pulita e fate bollire forte per {time2}. Abbassate la fiamma, cuocete per circa {time}, finché {soaked=è tenero}, e scolate."
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando.[{?aside} Tenete da parte in un piatto.]"
-  soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate imbiondire per {time} a fuoco medio."
-  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse+tomatoes+liquid} e fate sobbollire per {time}[, finché {il raw} {raw=è} ben {raw=cotto}]."
+  boil: "Mettete {il soaked} in una pentola con abbondante acqua fresca e {soaked=fatelo} bollire a fuoco alto per {time2}. Abbassate la fiamma e proseguite la cottura per circa {time}, finché {soaked=è tenero}, poi {soaked=scolatelo}."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando.[{?aside} {protein=Trasferitelo} in un piatto.]"
+  soften: "[{!protein}Scaldate {il oil} in una casseruola e fatevi imbiondire {il base}//Aggiungete {il base} e {base=fatelo} imbiondire] per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
+  start: "[Unite {il aromatic+spice} e fate insaporire per un minuto. ]Versate nella casseruola {il pulse+tomatoes+liquid} e lasciate sobbollire per {time}[, finché {il raw} {raw=è} ben {raw=cotto}]."
   braise: "Coprite e cuocete ancora per {time} a fuoco basso, finché {il slow} {slow=è tenero} e ben {slow=cotto}."
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è} [{?green}quasi ]{firm=tenero}. Aggiungete acqua calda se si asciuga."
-  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
+  simmer: "Aggiungete {il firm}, coprite e cuocete a fuoco dolce per {time}, finché {firm=è} [{?green}quasi ]{firm=tenero}. Se il fondo si asciuga troppo, bagnate con un po' di acqua calda."
+  greens: "Unite {il green} e proseguite la cottura per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "Schiacciate qualche cucchiaiata di {pulse} contro il bordo e fate addensare per {time}. [Rimettete {il aside} nella casseruola e fate scaldare bene. ][Eliminate {il bay}. ]Regolate di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+paprika} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
-  serve: "Con riso o {bread}."
+  finish: "Schiacciate qualche cucchiaiata di {pulse} contro la parete della casseruola e fate addensare il sugo per {time}. [Unite di nuovo {il aside} e {aside=fatelo} scaldare bene. ][Eliminate {il bay}. ]Regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+paprika} prima di versare il liquido.", "Questo piatto è ancora più buono il giorno dopo e si conserva in frigorifero per tre giorni."]
+  serve: "Con del riso o qualche fetta di {bread}."
 pt-PT:
   title: "Guisado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
 es-MX:

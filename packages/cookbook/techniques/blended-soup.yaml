@@ -140,16 +140,18 @@ en:
   serve: "With {bread} or a handful of toasted {pumpkin-seed}."
 es:
   title: "Crema de {veg}"
-  soften: "Calienta {el oil} en una olla y sofríe {el base} {time} a fuego medio."
-  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  start: "[Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el firm} y rehoga unos minutos. ]Vierte {el liquid}[{?firm}, añade más si hace falta para cubrirlo todo apenas] y lleva a ebullición.[{?fried}{!firm+green} Cuece {time} a fuego suave.]"
-  simmer: "Tapa y cuece {time} a fuego suave, hasta que todo esté tierno."
-  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  leaves: "Añade {el leafy} a puñados, a medida que {leafy=pierda/pierdan} volumen, y cuece {time}."
-  last: "Añade {el quick} y cuece {time}."
-  blend: "[Retira {el woody}. ]Fuera del fuego, tritura hasta obtener una crema fina; aligérala con agua caliente si hace falta. [Incorpora {el rich} y sazona//Sazona] con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Si trituras en vaso, llénalo solo hasta la mitad y sujeta la tapa con un paño.", "Para una crema más fina, pásala por un colador después de triturar."]
+  soften: "Calienta {el oil} en una olla y sofríe {el base} a fuego medio durante {time}."
+  fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "[Añade {el aromatic+spice} y remueve durante un minuto. ][Incorpora {el firm} y {firm=rehógalo} unos minutos. ]Vierte {el liquid}[{?firm} (si no llega a cubrir los ingredientes, añade un poco más)] y lleva a ebullición.[{?fried}{!firm+green} Cuece a fuego suave durante {time}.]"
+  simmer: "Tapa y cuece a fuego suave durante {time}, hasta que todo esté tierno."
+  greens: "Agrega {el green} y cuece durante {time}, hasta que {green=esté tierno}."
+  leaves: "Añade {el leafy} poco a poco, a medida que {leafy=vaya/vayan} perdiendo volumen, y cuece durante {time}."
+  last: "Echa {el quick} y cuece {time} más."
+  blend: "[Saca {el woody}. ]Retira la olla del fuego y tritura todo hasta obtener una crema fina; si queda muy espesa, aligérala con agua caliente. [Incorpora {el rich} y sazona//Sazona] con {salt+pepper}.[ Sirve con {el herb} por encima.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Si usas una batidora de vaso, llénala solo hasta la mitad y sujeta la tapa con un paño, porque el líquido caliente puede saltar.", "Si quieres una crema aún más fina, pásala por un colador antes de servirla."]
   serve: "Con {bread} o un puñado de {pumpkin-seed}."
+es-419:
+  blend: "[Saca {el woody}. ]Retira la olla del fuego y licúa todo hasta obtener una textura fina; si la sopa queda muy espesa, aligérala con agua caliente. [Incorpora {el rich} y sazona//Sazona] con {salt+pepper}.[ Sirve con {el herb} por encima.]"
 pt:
   title: "Creme de {veg.sg}"
   soften: "Aqueça {o oil} em uma panela e refogue {o base} por {time} em fogo médio."
@@ -165,14 +167,14 @@ pt:
 fr:
   title: "Velouté {de veg}"
   soften: "Faites chauffer {le oil} dans un faitout et faites-y revenir {le base} {time} à feu moyen."
-  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ][Faites-y suer {le firm} quelques minutes. ]Versez {le liquid}[{?firm}, complétez à hauteur si besoin] et portez à ébullition.[{?fried}{!firm+green} Laissez frémir {time}.]"
-  simmer: "Couvrez et laissez frémir {time}, jusqu'à ce que tout soit tendre."
-  greens: "Ajoutez {le green} et laissez cuire {time}, jusqu'à ce {green=qu'il soit tendre}."
-  leaves: "Ajoutez {le leafy} poignée par poignée, en laissant tomber les feuilles, puis laissez frémir {time}."
-  last: "Ajoutez {le quick} et comptez {time} de cuisson."
-  blend: "[Retirez {le woody}. ]Hors du feu, mixez finement, en allongeant d'eau chaude si besoin. [Incorporez {le rich} et assaisonnez//Assaisonnez] {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Au blender, ne remplissez le bol qu'à moitié et tenez le couvercle avec un torchon.", "Pour un velouté plus fin, passez-le au tamis après l'avoir mixé."]
+  fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
+  start: "[Ajoutez {le aromatic+spice}, puis faites revenir une minute en remuant. ][Incorporez {le firm}, puis laissez cuire quelques minutes en mélangeant. ]Versez {le liquid}[{?firm} (ajoutez-en si besoin pour couvrir les légumes)] et portez à ébullition.[{?fried}{!firm+green} Laissez frémir {time}.]"
+  simmer: "Couvrez et laissez frémir {time}, jusqu'à ce que les légumes soient bien tendres."
+  greens: "Ajoutez {le green}, puis laissez cuire {time}, jusqu'à ce {green=qu'il soit tendre}."
+  leaves: "Ajoutez {le leafy} poignée par poignée, à mesure que les feuilles réduisent, puis laissez frémir {time}."
+  last: "Incorporez {le quick}, puis poursuivez la cuisson {time}."
+  blend: "[Retirez {le woody}. ]Hors du feu, mixez finement la soupe, en l'allongeant avec un peu d'eau chaude si elle est trop épaisse. [Incorporez {le rich} et assaisonnez//Assaisonnez] {de salt+pepper}.[ Parsemez {de herb}.]"
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Si vous utilisez un blender, ne le remplissez qu'à moitié et maintenez le couvercle avec un torchon, car la soupe chaude peut gicler.", "Pour un velouté encore plus lisse, passez-le au tamis après l'avoir mixé."]
   serve: "Avec {du bread} ou une poignée {de pumpkin-seed}."
 de:
   title: "{veg~suppe}"
@@ -189,14 +191,14 @@ de:
 it:
   title: "Vellutata di {veg}"
   soften: "Scaldate {il oil} in una pentola e fate appassire {il base} per {time} a fuoco medio."
-  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il firm} e fate insaporire per qualche minuto. ]Versate {il liquid}[{?firm}, rabboccate se serve per coprire tutto a filo] e portate a bollore.[{?fried}{!firm+green} Fate sobbollire per {time}.]"
-  simmer: "Coprite e lasciate sobbollire per {time}, finché tutto è tenero."
-  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
-  leaves: "Unite {il leafy} una manciata alla volta, lasciando appassire le foglie, e fate sobbollire per {time}."
+  fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
+  start: "[Aggiungete {il aromatic+spice} e mescolate per un minuto. ][Unite {il firm} e {firm=fatelo} insaporire per qualche minuto. ]Versate {il liquid}[{?firm}, aggiungendone ancora se non basta a coprire le verdure,] e portate a bollore.[{?fried}{!firm+green} Fate sobbollire per {time}.]"
+  simmer: "Coprite e lasciate sobbollire per {time}, finché [{il firm} {firm=è tenero}//le verdure sono tenere]."
+  greens: "Unite {il green} e proseguite la cottura per {time}, finché {green=è tenero}."
+  leaves: "Unite {il leafy} una manciata alla volta, {leafy=lasciatelo} appassire e fate sobbollire per {time}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  blend: "[Eliminate {il woody}. ]Fuori dal fuoco frullate fino a ottenere una crema liscia, allungando con acqua calda se serve. [Incorporate {il rich} e regolate//Regolate] di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Se usate il frullatore a bicchiere, riempitelo solo a metà e tenete il coperchio con un canovaccio.", "Per una vellutata più liscia, passatela al setaccio dopo averla frullata."]
-  serve: "Con {bread} o una manciata di {pumpkin-seed}."
+  blend: "[Eliminate {il woody}. ]Togliete dal fuoco e frullate il tutto fino a ottenere una crema liscia; se è troppo densa, allungatela con un po' di acqua calda. [Incorporate {il rich} e regolate//Regolate] di {salt+pepper}.[ Completate con {il herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Se usate il frullatore a bicchiere, riempitelo solo a metà e tenete fermo il coperchio con un canovaccio.", "Per una vellutata più liscia, passatela al setaccio dopo averla frullata."]
+  serve: "Con qualche fetta di {bread} o una manciata di {pumpkin-seed}."
 pt-PT:
   title: "Creme de {veg}"

@@ -59,13 +59,13 @@ en:
 es:
   title: "{star} {star=empanado}[ con {side}]"
   aka: [empanado, empanada, empanizado, apanado, milanesa]
-  parboil: "Corta {el root} en láminas de {1 cm} y cuécelas {time}, hasta que estén casi tiernas. Escurre."
-  prepare: "[{?side}{!root}Mientras, ][filetea {el meat} si hace falta y aplana hasta {1 cm} de grosor.//aplana {el chop} hasta {1 cm} de grosor.//corta {el slab} en láminas de {1 cm} y seca bien.//seca bien {el star}.] Sazona[{?halloumi} muy ligeramente] con {salt+pepper}."
-  coat: "Bate {el egg}[ con {el spice}] en un plato hondo y [mezcla {el crumbs} con {el cheese}//pon {el crumbs}] en otro. Pasa cada pieza [por {el flour}, luego ]por {el egg.sg} y después por {el crumbs}, presionando."
-  fry: "Calienta {el oil} en una sartén grande hasta que una miga chisporrotee. Fríe por tandas a fuego medio {time} por lado, hasta que todo esté dorado y bien hecho por dentro."
-  drain: "Escurre sobre papel de cocina.[ Sirve con {el side+salad+sour}.]"
-  tips: "Diez minutos en la nevera antes de freír ayudan a que la costra no se despegue."
-  serve: "{!side+salad}Con arroz o {potato.pl} y una ensalada verde."
+  parboil: "Corta {el root} en láminas de {1 cm} y cuécelas en agua hirviendo durante {time}, hasta que estén casi tiernas. Escúrrelas bien."
+  prepare: "[{?side}{!root}Mientras tanto, ][corta {el meat} en filetes, si hace falta, y aplánalos hasta dejarlos de {1 cm} de grosor. Sazónalos//aplana {el chop} hasta {chop=dejarlo} de {1 cm} de grosor. {chop=Sazónalo}//corta {el slab} en láminas de {1 cm} y sécalas bien. Sazónalas//seca bien {el star} y {star=sazónalo}][{?halloumi} muy ligeramente] con {salt+pepper}."
+  coat: "Bate {el egg}[ con {el spice}] en un plato hondo y [mezcla {el crumbs} con {el cheese}//pon {el crumbs}] en otro. Pasa cada pieza primero [por {el flour}, luego ]por {el egg.sg} y después por {el crumbs}, presionando para que {crumbs=se adhiera/adhieran} bien."
+  fry: "Calienta {el oil} en una sartén grande hasta que, al echar una miga, esta chisporrotee. Fríe las piezas por tandas a fuego medio, {time} por cada lado, hasta que estén doradas por fuera y bien hechas por dentro."
+  drain: "Escúrrelas sobre papel de cocina[ y sírvelas con {el side+salad+sour}]."
+  tips: "Si dejas las piezas diez minutos en la nevera antes de freírlas, el rebozado se adhiere mejor."
+  serve: "{!side+salad}Con una ensalada verde y una guarnición de arroz o {potato.pl}."
 es-419:
   title: "[{?fish}{star} {star=apanado}//Milanesas de {star.sg}][ con {side}]"
 es-MX:

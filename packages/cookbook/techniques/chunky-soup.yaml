@@ -200,17 +200,17 @@ en:
   serve: "With toasted {bread}."
 es:
   title: "Sopa de [{pulse} con {protein+veg}//{sea} con {veg}//{meaty+slow+bony.sg} con {veg}//{veg}[ con {protein.sg}// con {starch}]]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+slow+bony+cured} {time} a fuego medio-alto, removiendo."
-  soften: "[{!meaty+slow+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base+sweated} y sofríe {time} a fuego medio."
-  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!slow+bony+chewy+firm+green+medley+leafy} Cuece {time}.]"
-  stew: "Tapa y cuece {time} a fuego suave, hasta que {el slow+bony} {slow+bony=esté tierno} y bien {slow+bony=hecho}.[ Saca {el bony}, desmenuza la carne y devuélvela a la sopa.]"
-  grains: "Añade {el chewy}, tapa y cuece {time} a fuego suave."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté} [{?green+medley+leafy}casi ]{firm=tierno}."
-  greens: "Agrega {el green+medley+leafy} y cuece {time}, hasta que {green+medley+leafy=esté tierno}."
-  last: "[{?green+medley+leafy}Incorpora {el quick} {time} antes del final de la cocción.//Añade {el quick} y cocina {time}.]"
-  finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ][Comprueba que {el meaty} {meaty=esté} bien {meaty=hecho}. ][Retira {el bay}. ]Aligera la sopa con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Corta todo de un tamaño parecido, para que se haga por igual y quepa en la cuchara."]
+  brown: "Calienta {el oil} en una cazuela y dora {el meaty+slow+bony+cured} a fuego medio-alto durante {time}, removiendo de vez en cuando."
+  soften: "[{!meaty+slow+bony+cured}Calienta {el oil} en una cazuela y sofríe {el base+sweated}//Agrega {el base+sweated} y {base+sweated=sofríelo}] a fuego medio durante {time}."
+  fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "[Añade {el aromatic+spice} y remueve durante un minuto. ]Vierte {el liquid}[, echa {el tomatoes+pulse}], sazona con {salt} y lleva a ebullición.[{!slow+bony+chewy+firm+green+medley+leafy} Cuece durante {time}.]"
+  stew: "Tapa y cuece a fuego suave durante {time}, hasta que {el slow+bony} {slow+bony=esté tierno} y bien {slow+bony=cocido}.[ Saca {el bony}, desmenuza la carne y devuélvela a la sopa.]"
+  grains: "Añade {el chewy}, tapa y cuece a fuego suave durante {time}."
+  simmer: "Incorpora {el firm}, tapa y cuece a fuego suave durante {time}, hasta que {firm=esté} [{?green+medley+leafy}casi ]{firm=tierno}."
+  greens: "Agrega {el green+medley+leafy} y cuece durante {time}, hasta que {green+medley+leafy=esté tierno}."
+  last: "[{?green+medley+leafy}Incorpora {el quick} {time} antes del final de la cocción.//Echa {el quick} y cuece {time} más.]"
+  finish: "[Añade {el sea+ready} y cuece a fuego muy suave durante {time}[{?sea}, hasta que {sea=esté} en su punto]. ][Comprueba que {el meaty} {meaty=esté} bien {meaty=cocido}. ][Retira {el bay}. ]Si la sopa ha quedado muy espesa, aligérala con agua caliente. Pruébala y ajusta el punto de {salt+pepper}.[ Sírvela con {el topping+herb} por encima.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Corta los ingredientes en trozos pequeños y de tamaño parecido, para que se cocinen por igual y quepan en la cuchara."]
   serve: "Con {bread} tostado."
 pt:
   title: "Sopa de [{?protein}{pulse} com {protein+veg.sg}//{meaty+slow+bony+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}// com {starch}]]"
@@ -229,16 +229,16 @@ pt:
 fr:
   title: "Soupe [{de pulse} {au protein+veg}//{de sea} {au veg}//{de veg}[ {au protein}// {au starch}]]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow+bony+cured} {time} à feu assez vif, en remuant."
-  soften: "[{!meaty+slow+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base+sweated} et faites fondre {time} à feu moyen."
-  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!slow+bony+chewy+firm+green+medley+leafy} Laissez frémir {time}.]"
+  soften: "[{!meaty+slow+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base+sweated}, puis faites-{base+sweated|le|la|les|les} fondre {time} à feu moyen."
+  fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
+  start: "[Ajoutez {le aromatic+spice}, puis faites revenir une minute en remuant. ]Versez {le liquid}[, incorporez {le tomatoes+pulse}], ajoutez un peu {de salt} et portez à ébullition.[{!slow+bony+chewy+firm+green+medley+leafy} Laissez frémir {time}.]"
   stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le slow+bony} {slow+bony=soit/soient} {slow+bony=tendre} et {slow+bony=cuit} à cœur.[ Sortez {le bony}, effilochez la chair et remettez-la dans la soupe.]"
   grains: "Ajoutez {le chewy}, couvrez et laissez frémir {time}."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} [{?green+medley+leafy}presque ]{firm=tendre}."
-  greens: "Ajoutez {le green+medley+leafy} et laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
-  last: "[{?green+medley+leafy}Ajoutez {le quick} {time} avant la fin de la cuisson.//Ajoutez {le quick} et laissez cuire {time}.]"
-  finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ][Vérifiez que {le meaty} {meaty=est/sont} {meaty=cuit} à cœur. ][Retirez {le bay}. ]Allongez la soupe d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Taillez tout en morceaux réguliers, pour une cuisson uniforme."]
+  greens: "Incorporez {le green+medley+leafy}, puis laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
+  last: "[{?green+medley+leafy}Ajoutez {le quick} {time} avant la fin de la cuisson.//Ajoutez {le quick}, puis laissez cuire {time}.]"
+  finish: "[Ajoutez {le sea+ready} et laissez cuire {time} à tout petits frémissements[{?sea}, jusqu'à ce que la chair soit opaque]. ][Vérifiez que {le meaty} {meaty=est/sont} {meaty=cuit} à cœur. ][Retirez {le bay}. ]Si la soupe est trop épaisse, allongez-la avec un peu d'eau chaude. Goûtez, puis rectifiez l'assaisonnement en {salt} et en {pepper}.[ Parsemez {de topping+herb}.]"
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Coupez les légumes en morceaux de même taille pour qu'ils cuisent uniformément."]
   serve: "Avec {du bread} grillé."
 de:
   title: "[{?protein}{pulse~suppe} mit {protein+veg}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{veg~suppe} mit {starch}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
@@ -256,19 +256,19 @@ de:
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Alles etwa gleich groß schneiden, damit es gleichmäßig gart und auf den Löffel passt."]
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Zuppa di [{pulse} con {protein+veg}//{sea} con {veg}//{veg}[ con {protein.sg}// con {starch}]]"
+  title: "Zuppa di [{pulse} con {protein+veg}//{sea} con {veg}//{veg}[ con {cured.sg}// con {protein}// con {starch}]]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+slow+bony+cured} per {time} a fuoco vivace, mescolando."
-  soften: "[{!meaty+slow+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base+sweated} e fate appassire per {time} a fuoco medio."
-  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Unite {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!slow+bony+chewy+firm+green+medley+leafy} Fate sobbollire per {time}.]"
-  stew: "Coprite e fate sobbollire per {time}, finché {il slow+bony} {slow+bony=è tenero} e ben {slow+bony=cotto}.[ Prelevate {il bony}, sfilacciate la carne e rimettetela nella zuppa.]"
+  soften: "[{!meaty+slow+bony+cured}Scaldate {il oil} in una casseruola e fatevi appassire {il base+sweated}//Aggiungete {il base+sweated} e {base+sweated=fatelo} appassire] per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
+  start: "[Aggiungete {il aromatic+spice} e fate insaporire per un minuto. ]Versate {il liquid}, [unite {il tomatoes+pulse}, ]insaporite con un po' di {salt} e portate a bollore.[{!slow+bony+chewy+firm+green+medley+leafy} Lasciate sobbollire per {time}.]"
+  stew: "Coprite e fate sobbollire per {time}, finché {il slow+bony} {slow+bony=è tenero} e ben {slow+bony=cotto}.[ Prelevate {il bony}, staccate la carne dalle ossa, sfilacciatela e rimettetela nella zuppa.]"
   grains: "Unite {il chewy}, coprite e fate sobbollire per {time}."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è} [{?green+medley+leafy}quasi ]{firm=tenero}."
-  greens: "Unite {il green+medley+leafy} e cuocete per {time}, finché {green+medley+leafy=è tenero}."
-  last: "[{?green+medley+leafy}Aggiungete {il quick} {time} prima della fine della cottura.//Aggiungete {il quick} e cuocete per {time}.]"
-  finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ][Controllate che {il meaty} {meaty=sia/siano} ben {meaty=cotto}. ][Eliminate {il bay}. ]Allungate la zuppa con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Tagliate tutto in pezzi di grandezza simile, per una cottura uniforme."]
-  serve: "Con {bread} tostato."
+  greens: "Unite {il green+medley+leafy} e proseguite la cottura per {time}, finché {green+medley+leafy=è} [{?starch}{green+medley+leafy=cotto} al punto giusto//{green+medley+leafy=tenero}]."
+  last: "[{?green+medley+leafy}A {time} dalla fine della cottura aggiungete {il quick}.//Mettete nella zuppa anche {il quick} e cuocete per {time}.]"
+  finish: "[Aggiungete {il sea+ready} e fate sobbollire dolcemente per {time}[, finché {sea=è cotto}]. ][Controllate che {il meaty} {meaty=sia/siano} ben {meaty=cotto}. ][Eliminate {il bay}. ]Se la zuppa è troppo densa, allungatela con un po' di acqua calda, poi regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Tagliate gli ingredienti a pezzi di dimensioni simili, così cuoceranno in modo uniforme."]
+  serve: "Con qualche fetta di {bread} tostato."
 es-MX:
   title: "Sopa de [{?protein}{pulse} con {protein+veg}//{meaty+slow+bony+sea.sg} con {veg}//{veg}[ con {protein.sg}// con {pulse}// con {starch}]]"
   serve: "Con tortillas calientes."

@@ -44,14 +44,12 @@ en:
     - "[{!spice}A pinch of {cinnamon} or a few drops of {vanilla} will round out the flavour.]"
   serve: "Warm or cold, on its own or over {yogurt}."
 es:
-  title: "Compota de {fruit.sg}"
-  syrup: "Lleva a ebullición {el water} en una olla con {el sweet+splash+spice+dried}."
-  stew: "Añade {el firm}[{?quince} con más agua hasta media altura], tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}; agrega un chorrito de agua si se seca."
-  poach: "Agrega {el soft} y cuece {time} sin tapar, hasta que {soft=se ablande/ablanden}."
-  cool: "Prueba y endulza más si hace falta. Déjala con trozos o aplástala con un tenedor, y deja templar {time}."
-  tips:
-    - "Aguanta cuatro días en la nevera y se congela bien."
-    - "[{!spice}Una pizca de {cinnamon} o unas gotas de {vanilla} redondean el sabor.]"
+  title: "Compota de {fruit}"
+  syrup: "Pon en una olla {el water} con {el sweet+splash+spice+dried}. Calienta hasta que empiece a hervir."
+  stew: "Añade {el firm}[{?quince} y más agua, hasta cubrir la fruta a medias]. Tapa la olla y cuece {time} a fuego suave, hasta que {firm=esté tierno}. Si se evapora el líquido, vierte un chorrito de agua."
+  poach: "Agrega {el soft} y {soft=cuécelo} {time} con la olla destapada, hasta que {soft=se ablande/ablanden}."
+  cool: "Prueba la compota y endúlzala más si hace falta. Puedes dejar la fruta en trozos o aplastarla con un tenedor. Deja templar {time} antes de servir."
+  tips: ["La compota se conserva cuatro días en la nevera y también se puede congelar.", "[{!spice}Para darle más aroma, añade una pizca de {cinnamon} o unas gotas de {vanilla}.]"]
   serve: "Tibia o fría, sola o con {yogurt}."
 pt:
   title: "Compota de {fruit.sg}"

@@ -38,12 +38,12 @@ en-US:
   title: "[{?chips}Chocolate chip cookies[ with {nut}]//{?oaty}Oatmeal cookies[ with {flavour}]//{flavour+nut.sg} cookies//{spicy} shortbread//{?vanillic}vanilla shortbread//Simple shortbread]"
 es:
   title: "Galletas [de {flavour+nut.sg}//de {spicy}//{?vanillic}de vainilla//de {butter}]"
-  whip: "Bate {el butter} con {el sugar+salt} {time}, hasta obtener una crema.[ Añade {el bind+paste+spice}.][ Agrega la ralladura {del citrus}.]"
-  dough: "Incorpora {el flour+powder}[ y después {el chips+nut}], solo hasta formar una masa. Si se desmigaja, añade una cucharada de agua fría."
-  roll: "Forma un cilindro de {5 cm} de grosor, envuélvelo y refrigera {time}."
-  bake: "Corta rodajas de {1 cm} y colócalas separadas sobre papel para hornear. Hornea {time}, hasta que la superficie esté seca y los bordes tomen color."
-  cool: "Déjalas {time} sin moverlas: se endurecen al enfriarse."
-  tips: "La masa se congela bien. Córtala y hornéala sin descongelar, con un par de minutos más."
+  whip: "Bate {el butter} con {el sugar+salt} durante {time}, hasta obtener una crema.[ Añade {el bind+paste+spice}.][ Agrega la ralladura {del citrus}.]"
+  dough: "Incorpora {el flour+powder}[ y, después, {el chips+nut}]. Mezcla lo justo para formar una masa; si se desmigaja, añade una cucharada de agua fría."
+  roll: "Forma con la masa un cilindro de {5 cm} de grosor, envuélvelo y refrigéralo {time}."
+  bake: "Corta el cilindro en rodajas de {1 cm} y colócalas, separadas, en una bandeja con papel de horno. Hornéalas {time}, hasta que la superficie esté seca y los bordes empiecen a dorarse."
+  cool: "Deja reposar las galletas {time} sin moverlas: se endurecen al enfriarse."
+  tips: "La masa se puede congelar. Córtala y hornéala sin descongelarla; solo necesitará un par de minutos más."
   serve: "Con {coffee}. Duran una semana en un recipiente hermético."
 pt:
   title: "Biscoitos [de {flavour+nut.sg}//de {spicy}//{?vanillic}de baunilha//amanteigados]"

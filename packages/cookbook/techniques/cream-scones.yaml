@@ -26,11 +26,11 @@ en:
 es:
   title: "Scones [de {bits}//rápidos]"
   aka: [scone, scon]
-  mix: "Mezcla {el flour+baking-powder+sugar+salt+bits}. Incorpora {el cream+spice} con un tenedor, solo hasta formar una masa irregular."
-  shape: "Une sin amasar y forma un disco de {3 cm} de grosor. Corta en triángulos y colócalos separados sobre papel para hornear."
-  bake: "Hornea {time}, hasta que suban y se doren."
-  cool: "Deja templar {time} en una rejilla y sirve[ con {el spread}]."
-  tips: "Cuanto menos toques la masa, más ligeros salen. Cómelos el mismo día."
+  mix: "Mezcla en un bol {el flour+baking-powder+sugar+salt+bits}. Añade {el cream+spice} y remueve con un tenedor lo justo para formar una masa irregular."
+  shape: "Une la masa sin amasarla y forma un disco de {3 cm} de grosor. Córtalo en triángulos y colócalos, separados, en una bandeja con papel de horno."
+  bake: "Hornea los scones {time}, hasta que suban y se doren."
+  cool: "Déjalos templar {time} sobre una rejilla[ y sírvelos con {el spread}// antes de servirlos]."
+  tips: "Cuanto menos trabajes la masa, más ligeros quedarán los scones. Es mejor comerlos el mismo día."
 pt:
   title: "Scones [de {bits}//rápidos]"
   aka: [scone]

@@ -47,10 +47,10 @@ en:
   serve: "With toasted {bread} or raw vegetable sticks."
 es:
   title: "[{?fish+bony+smoked}Dip de {star} con {creamy}//Dip de {creamy} con [{star}//{herb+clove.sg}]]"
-  beat: "[{?lumpy}Tritura {el creamy+acid} hasta que no queden grumos//Bate {el creamy+acid} en un bol hasta obtener una crema][{!loose}; añade agua fría a cucharadas hasta que se pueda untar con facilidad]."
+  beat: "[{?lumpy}Tritura {el creamy} con {el acid} hasta que no queden grumos//En un bol, bate {el creamy} con {el acid} hasta obtener una crema lisa].[{!loose} Añade agua fría, cucharada a cucharada, hasta que la mezcla se pueda untar con facilidad.]"
   mash: "Aplasta bien {el fish+bony} con un tenedor[{?bony} y retira las espinas que haya]."
-  stir: "[Incorpora {el star+herb}. ][Añade {el clove} poco a poco, al gusto, y sazona//Sazona] con {salt+pepper}. Extiende en un plato hondo y riega con {el oil}."
-  tips: "Media hora en la nevera, bien tapado, redondea el sabor."
+  stir: "[Incorpora {el star+herb}. ][Agrega {el clove} poco a poco, al gusto, y sazona//Sazona] con {salt+pepper}. Extiende el dip en un plato hondo y riégalo con {el oil}."
+  tips: "El dip gana sabor si lo dejas reposar media hora en la nevera, bien tapado."
   serve: "Con {bread} o bastones de verduras crudas."
 pt:
   title: "[{?fish+bony+smoked}Patê de {star.sg} com {creamy}//Patê de {creamy} com [{star.sg}//{herb+clove}]]"

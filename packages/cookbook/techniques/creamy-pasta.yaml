@@ -134,16 +134,16 @@ en:
 es:
   aka: ["pasta cremosa", "pasta con nata", "pasta a la crema"]
   title: "{shape} en salsa cremosa[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping}]"
-  blanch: "Pon a hervir abundante agua con sal. Cuece {el hard} hasta que {hard=esté} en su punto, unos {time}, y saca con una espumadera."
-  boil: "[{!hard}Pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete, procurando terminar a la vez que la salsa. Reserva una taza del agua de cocción y escurre."
-  sear: "Mientras tanto, calienta {el oil} en una sartén honda. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
-  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+spice} y remueve un minuto. ]Baja el fuego, incorpora {el rich} con un poco del agua de cocción y calienta {time} sin que hierva.[ Añade {el topping} y remueve.]"
-  toss: "[Agrega {el hard+protein} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Deja la salsa algo ligera: espesa enseguida en el plato."]
-  serve: "Al momento, en platos calientes."
+  blanch: "Pon a hervir abundante agua con sal. Cuece {el hard} unos {time}, hasta que {hard=esté} en su punto, y {hard=sácalo} con una espumadera."
+  boil: "[{!hard}Pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete, procurando que {shape=esté listo} a la vez que la salsa. {shape=Escúrrelo}, pero reserva antes una taza del agua de cocción."
+  sear: "Mientras tanto, calienta {el oil} en una sartén honda y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}]. {protein=Resérvalo} en un plato."
+  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda y sofríe//En la misma sartén, sofríe] {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y {firm=empiece} a dorarse."
+  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda y cocina {el quick}//Agrega {el quick} y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Ve agregando {el leafy} poco a poco y {leafy=saltéalo} unos {time}, hasta que {leafy=esté tierno}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+spice} y remueve durante un minuto. ]Con el fuego bajo, agrega {el rich} y un poco del agua de cocción, y cocina la salsa durante {time} sin dejar que hierva.[ Añade {el topping} y mezcla bien.]"
+  toss: "[Incorpora {el hard+protein} y deja que {hard+protein=se caliente/calienten} bien. ]Echa {el shape} en la sartén y remueve durante un minuto, añadiendo el agua de cocción necesaria para que la salsa quede cremosa. Sazona con {salt+pepper}.[ Sirve con {el herb} por encima.]"
+  tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe un poco de {garlic} al empezar la salsa.", "Deja la salsa un poco líquida, porque espesa enseguida en el plato."]
+  serve: "Enseguida, en platos calientes."
 pt:
   aka: ["macarrão cremoso"]
   title: "{shape} ao molho cremoso[ com {protein+veg.sg}// com {topping}]"
@@ -159,15 +159,15 @@ pt:
   serve: "Na hora, em pratos aquecidos."
 fr:
   aka: ["pâtes à la crème"]
-  title: "{shape} [{shape|crémeux|crémeuse|crémeux|crémeuses} {au protein+veg}//{shape|crémeux|crémeuse|crémeux|crémeuses} {au topping}//à la crème]"
-  blanch: "Portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} jusqu'à ce {hard=qu'il soit} juste {hard=tendre}, environ {time}, puis retirez avec une écumoire."
-  boil: "[{!hard}Portez à ébullition une grande casserole d'eau salée. ]Faites cuire {le shape}[{?hard} dans la même eau] le temps minimal indiqué sur le paquet, de façon à finir en même temps que la sauce. Gardez une tasse d'eau de cuisson, puis égouttez."
-  sear: "Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+spice} et remuez une minute. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et chauffez {time} sans faire bouillir.[ Incorporez {le topping}.]"
-  toss: "[Incorporez {le hard+protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  title: "{shape} [{shape|crémeux|crémeuse|crémeux|crémeuses} {au protein+veg}//{shape|crémeux|crémeuse|crémeux|crémeuses} {au topping}//en sauce crémeuse]"
+  blanch: "Portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} environ {time}, jusqu'à ce {hard=qu'il soit} tout juste {hard=tendre}, puis retirez-{hard|le|la|les|les} à l'aide d'une écumoire."
+  boil: "[{!hard}Portez à ébullition une grande casserole d'eau salée. ][{?hard}Dans la même eau, faites//Faites-y] cuire {le shape} en respectant le temps le plus court indiqué sur le paquet, de sorte {shape=qu'il soit} {shape|prêt|prête|prêts|prêtes} en même temps que la sauce. Égouttez-{shape|le|la|les|les} en réservant une tasse d'eau de cuisson."
+  sear: "Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
+  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][{?raw+seared+sea}Dans la même poêle, faites//Faites-y] revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}, puis laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy} poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+spice}, puis faites revenir une minute en remuant. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et laissez chauffer {time} sans faire bouillir.[ Incorporez {le topping}.]"
+  toss: "[Incorporez {le hard+protein}, puis laissez bien réchauffer. ]Versez {le shape} dans la poêle et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: ["{!cloves+aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."]
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
@@ -185,16 +185,16 @@ de:
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   aka: ["pasta cremosa", "pasta alla panna"]
-  title: "{shape} {shape=cremoso}[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping}]"
-  blanch: "Portate a bollore abbondante acqua salata. Lessatevi {il hard} finché {hard=è} appena {hard=tenero}, circa {time}, poi scolate con una schiumarola."
-  boil: "[{!hard}Portate a bollore abbondante acqua salata. ]Cuocete {il shape}[{?hard} nella stessa acqua] per il tempo minimo indicato sulla confezione, in modo da finire insieme al condimento. Tenete da parte una tazza d'acqua di cottura e scolate."
-  sear: "Intanto scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella dai bordi alti. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
+  title: "{shape} [{?filled}in salsa cremosa//{shape=cremoso}][ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// {al topping}]"
+  blanch: "Portate a bollore abbondante acqua salata e lessatevi {il hard} per circa {time}, finché {hard=è tenero} ma ancora {hard=sodo}. {hard=Prelevatelo} con una schiumarola."
+  boil: "[{!hard}Portate a bollore abbondante acqua salata e cuocetevi {il shape}//Nella stessa acqua cuocete {il shape}] per il tempo minimo indicato sulla confezione, regolandovi in modo che {shape=sia pronto} insieme al condimento. {shape=Scolatelo}, tenendo da parte una tazza di acqua di cottura."
+  sear: "Intanto scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
+  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella dai bordi alti e fatevi//Nella stessa padella fate] cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e leggermente {firm=dorato}."
   last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Intanto scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+spice} e mescolate per un minuto. ]Abbassate la fiamma, stemperate {il rich} con poca acqua di cottura e scaldate per {time} senza far bollire.[ Incorporate {il topping}.]"
-  toss: "[Aggiungete {il hard+protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: ["{!cloves+aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
-  serve: "Subito, in piatti caldi."
+  wilt: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy} una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Intanto scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+spice} e fate insaporire per un minuto. ]Abbassate la fiamma, aggiungete {il rich} e {rich=diluitelo} con un po' di acqua di cottura. Scaldate la salsa per {time} senza farla bollire[, poi incorporate {il topping}]."
+  toss: "[Unite {il hard+protein} alla salsa e fate scaldare bene. ]Versate {il shape} in padella e {shape=mantecatelo} per un minuto, aggiungendo tanta acqua di cottura quanta ne serve per legare il tutto. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  tips: ["{!cloves+aromatic+spice}Per dare più sapore, iniziate il condimento facendo soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
+  serve: "Da portare subito in tavola, in piatti caldi."
 pt-PT:
   title: "{shape} em molho cremoso[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {topping}]"

@@ -56,11 +56,11 @@ en:
   rest: "Leave to settle for {time} and serve warm[ with {the side}]."
   tips: "Taste the fruit first: if it is very sharp, add an extra spoonful of {sugar}."
 es:
-  title: "Crumble de {fruit.sg}"
-  toss: "Mezcla {el fruit} con [{?sour}la mitad//una cuarta parte] {del sugar}[, además {del spice},] en una fuente de horno de {pan 20x26}."
-  rub: "Frota {el butter} con {el flour+salt} entre los dedos hasta formar migas gruesas. Añade el resto {del sugar}[ y después {el crunch}]."
-  bake: "Reparte por encima sin apretar. Hornea {time}, hasta que esté dorado y burbujee por los bordes."
-  rest: "Deja reposar {time} y sirve tibio[ con {el side}]."
+  title: "Crumble de {fruit}"
+  toss: "En una fuente de horno de {pan 20x26}, mezcla {el fruit} con [{?sour}la mitad//una cuarta parte] {del sugar}.[ Aromatiza con {el spice}.]"
+  rub: "En un bol, mezcla con los dedos {el butter+flour+salt} hasta formar migas gruesas. Añade el resto {del sugar}[ y, después, {el crunch}]."
+  bake: "Reparte las migas sobre la fruta, sin apretarlas. Hornea {time}, hasta que la superficie esté dorada y la fruta burbujee por los bordes."
+  rest: "Deja reposar el crumble {time} y sírvelo tibio[, con {el side}]."
   tips: "Prueba antes la fruta: si es muy ácida, ponle otra cucharada de {sugar}."
 pt:
   title: "Crumble de {fruit.sg}"

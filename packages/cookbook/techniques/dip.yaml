@@ -81,11 +81,11 @@ en:
   serve: "With toasted {bread} or raw vegetable sticks."
 es:
   title: "Dip de {star}[ con {creamy}]"
-  roast: "Mezcla {el roasted} con la mitad {del oil} en una bandeja de horno. Asa {time}, hasta que {roasted=esté tierno}, y deja templar {time2}.[{?bell-pepper} Retira la piel.]"
-  blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
-  blend: "Tritura {el star+creamy+acid+spice} [{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}a golpes cortos, hasta obtener un puré espeso con algo de textura//hasta que quede fino, con unas cucharadas de agua fría si está muy espeso]."
-  finish: "Sazona con {salt+pepper} y extiende en un plato hondo. Riega con [{?roasted}el resto {del oil}//{el oil}][ y termina con {el herb+nut}]."
-  tips: "Media hora en la nevera, bien tapado, redondea el sabor."
+  roast: "En una bandeja de horno, mezcla {el roasted} con la mitad {del oil}. {roasted=Ásalo} durante {time}, hasta que {roasted=esté tierno}, y {roasted=déjalo} enfriar {time2}.[{?bell-pepper} Después, {roasted=pélalo}.]"
+  blanch: "Cuece {el blanched} en agua hirviendo con sal durante {time}, hasta que {blanched=esté tierno}. {blanched=Pásalo} por agua fría y {blanched=escúrrelo} bien."
+  blend: "Tritura {el star} con {el creamy+acid+spice}[{?bell-pepper+roasted-pepper+zucchini+eggplant+olive+artichoke-heart}, a intervalos cortos, hasta obtener un puré espeso con algo de textura// hasta obtener una crema fina. Si queda muy espesa, añade unas cucharadas de agua fría]."
+  finish: "Sazona el dip con {salt+pepper}, extiéndelo en un plato hondo y riégalo con [{?roasted}el resto {del oil}//{el oil}].[ Reparte por encima {el herb+nut}.]"
+  tips: "El dip gana sabor si lo dejas reposar media hora en la nevera, bien tapado."
   serve: "Con {bread} o bastones de verduras crudas."
 pt:
   title: "Patê de {star.sg}[ com {creamy}]"

@@ -91,14 +91,16 @@ en:
   tips: "Get the batter into the oven as soon as it is mixed, and let the cake cool before slicing: it is fragile while warm."
   serve: "Dusted with {icing-sugar}, or with a spoonful of {jam}."
 es:
-  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de vainilla ]sin huevo"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate //de {fruit+flavour} //de {nut} //de {spicy} //{?vanillic}de vainilla ]sin huevo"
   aka: [bizcocho sin huevo, torta sin huevo, pastel sin huevo]
-  whisk: "Bate {el sugar} con {el liquid+fat+pulp+spice}[, además de la ralladura {del citrus},] hasta que casi se disuelva."
-  dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
+  whisk: "En un bol, bate {el sugar} con {el liquid+fat+pulp+spice} hasta que {sugar=esté} casi {sugar=disuelto}.[ Añade la ralladura {del citrus}.]"
+  dry: "En otro bol, mezcla {el flour+lift+powder+salt}. Agrega estos ingredientes secos a la preparación anterior y remueve lo justo para integrarlos."
   fold: "Incorpora {el pieces+chips+nut} con una espátula."
-  bake: "Vierte en un molde redondo de {pan 22} forrado con papel para hornear y hornea {time}, hasta que un palillo salga limpio del centro."
-  tips: "Hornea la masa nada más mezclarla y espera a que se enfríe para cortar: en caliente es frágil."
+  bake: "Forra con papel de horno un molde redondo de {pan 22} y vierte en él la masa. Hornea {time}, hasta que, al pinchar el centro con un palillo, este salga limpio."
+  tips: "Hornea la masa en cuanto esté mezclada. Deja que se enfríe del todo antes de cortar las porciones, porque en caliente se rompen con facilidad."
   serve: "Con {icing-sugar} por encima o una cucharada de {jam}."
+es-MX:
+  title: "Panqué [{?chips}{!fruit}con chispas de chocolate //de {fruit+flavour} //de {nut.sg} //de {spicy} //{?vanillic}de vainilla ]sin huevo"
 pt:
   title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de baunilha ]sem ovo"
   aka: [bolo sem ovo, bolo sem ovos]

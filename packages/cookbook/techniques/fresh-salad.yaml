@@ -260,16 +260,14 @@ en:
   serve: "[{?protein+boiled+cheese}With {bread}, as a light meal.//As a side dish or a starter.]"
 es:
   title: "Ensalada de [{?slaw}{cabbage+partner.sg}//{veg}][ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit}// con {extra}]"
-  eggs: "[{?sturdy}Mientras tanto, ]cuece {el boiled} {time} en agua hirviendo, {boiled=enfríalo} en agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
-  sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y saltea//Saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
-  dress: "En un bol, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
-  top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// y sirve].//Justo antes de servir, añade {el nut+herb}.]"
-  soften: "Masajea {el sturdy} con una pizca de {salt} y deja reposar {time} para que {sturdy=se ablande/ablanden}."
-  toss: "Añade {el veg+extra+fruit+allium} y mezcla con suavidad. Prueba y rectifica la sazón."
-  tips:
-    - "Seca todo bien después de lavarlo y aliña en el último momento: así no suelta agua."
-    - "[{!allium+accent}Un poco de {onion.sg} en tiras finas o una cucharadita de {mustard} en el aliño le da más sabor.]"
-  serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrada.]"
+  eggs: "[{?sturdy}Mientras tanto, ]cuece {el boiled} en agua hirviendo durante {time}. {boiled=Pásalo} a agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
+  sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y {seared=saltéalo}//Saltea {el seared}] con un poco {del oil} durante {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. {seared=Déjalo} enfriar un poco."
+  dress: "Prepara el aliño en un bol grande: bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}//. Sirve la ensalada].//Justo antes de servir, reparte por encima {el nut+herb}.]"
+  soften: "Masajea {el sturdy} con una pizca de {salt} y {sturdy=déjalo} reposar {time} para que {sturdy=se ablande/ablanden}."
+  toss: "Añade al bol {el veg+extra+fruit+allium}. Mezcla con suavidad, prueba y ajusta el punto de sal."
+  tips: ["Seca bien los ingredientes que laves y aliña la ensalada en el último momento para que no quede aguada.", "[{!allium+accent}Para darle más sabor, añade al aliño un poco de {onion.sg} en tiras finas o una cucharadita de {mustard}.]"]
+  serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrante.]"
 pt:
   title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg.sg}][ com {protein.sg}// com {cheese}// com {fruit.sg}// com {extra.sg}]"
   eggs: "[{?sturdy}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
@@ -320,5 +318,7 @@ it:
   serve: "[{?protein+boiled+cheese}Con {bread}, per un pasto leggero.//Come contorno o antipasto.]"
 es-MX:
   serve: "Con tostadas."
+es-419:
+  serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrada.]"
 pt-PT:
   title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg}][ com {protein.sg}// com {cheese}// com {fruit.sg}// com {extra}]"

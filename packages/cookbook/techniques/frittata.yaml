@@ -149,16 +149,16 @@ en:
 es:
   aka: ["tortilla", "frittata"]
   title: "Tortilla de {veg}[ con {sea+ready}// con {protein.sg}]"
-  blanch: "Cuece {el hard} en agua hirviendo con sal hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
-  sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
-  toss: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Incorpora {el hard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y con algo de color."
-  last: "[{!raw+seared+sea+firm+hard}Calienta {el oil} en una sartén antiadherente. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+firm+hard+quick}Calienta {el oil} en una sartén antiadherente. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total."
-  beat: "Bate {el eggs+dairy} con {salt+pepper+spice}.[ Incorpora {el protein+topping+herb}.]"
-  set: "[Añade {el aromatic} y remueve un minuto. ]Vierte la mezcla de huevo en la sartén y remueve una vez. Tapa y cocina {time} a fuego suave, hasta que la superficie esté casi cuajada."
-  flip: "Voltea con ayuda de un plato grande y cocina {time} más, hasta que el centro esté firme."
-  tips: ["Con una sartén de unos {pan 26} de diámetro queda del grosor adecuado.", "Si la sartén es apta para horno, puedes dorar la superficie con el gratinador en vez de voltearla."]
+  blanch: "Cuece {el hard} en agua hirviendo con sal unos {time}, hasta que {hard=esté} casi {hard=tierno}, y {hard=escúrrelo} bien."
+  sear: "Calienta {el oil} en una sartén antiadherente y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}]. {protein=Resérvalo} en un plato."
+  fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente y sofríe//En la misma sartén, sofríe] {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y {firm=empiece} a dorarse."
+  toss: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente y saltea {el hard}//Incorpora {el hard} y {hard=saltéalo}] unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y {hard=empiece} a dorarse."
+  last: "[{!raw+seared+sea+firm+hard}Calienta {el oil} en una sartén antiadherente y cocina {el quick}//Agrega {el quick} y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Calienta {el oil} en una sartén antiadherente. ]Ve agregando {el leafy} poco a poco, a medida que {leafy=pierda/pierdan} volumen, con un chorrito de agua si la sartén está seca. {leafy=Cocínalo} unos {time} en total, hasta que {leafy=esté tierno} y no quede líquido."
+  beat: "Bate {el eggs+dairy} en un bol con {salt+pepper+spice}.[ Incorpora {el protein+topping+herb} y mezcla.]"
+  set: "[Añade {el aromatic} a la sartén y remueve durante un minuto. Vierte encima el huevo batido//Vierte el huevo batido en la sartén] y mezcla brevemente. Tapa y cocina a fuego suave durante {time}, hasta que la superficie esté casi cuajada."
+  flip: "Dale la vuelta a la tortilla con ayuda de un plato grande y cocínala {time} más, hasta que cuaje el centro."
+  tips: ["Con una sartén de unos {pan 26} de diámetro conseguirás el grosor adecuado.", "Si la sartén es apta para horno, puedes terminar la tortilla bajo el gratinador en vez de darle la vuelta."]
   serve: "Con una ensalada verde."
 pt:
   aka: ["fritada", "frittata"]
@@ -177,16 +177,16 @@ pt:
 fr:
   aka: ["frittata"]
   title: "Frittata {au veg+protein}"
-  blanch: "Faites cuire {le hard} à l'eau bouillante salée jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
-  sear: "Faites chauffer {le oil} dans une poêle antiadhésive. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle antiadhésive. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  toss: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le hard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}."
-  last: "[{!raw+seared+sea+firm+hard}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+firm+hard+quick}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout."
-  beat: "Battez {le eggs+dairy} avec {du salt+pepper+spice}.[ Incorporez {le protein+topping+herb}.]"
-  set: "[Ajoutez {le aromatic} et remuez une minute. ]Versez les œufs battus dans la poêle et remuez une fois. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le dessus soit presque pris."
-  flip: "Retournez à l'aide d'une grande assiette et faites cuire encore {time}, jusqu'à ce que le centre soit ferme."
-  tips: ["Une poêle d'environ {pan 26} de diamètre donne la bonne épaisseur.", "Si la poêle va au four, dorez le dessus sous le gril au lieu de retourner."]
+  blanch: "Faites cuire {le hard} à l'eau bouillante salée pendant environ {time}, jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, puis égouttez-{hard|le|la|les|les} bien."
+  sear: "Faites chauffer {le oil} dans une poêle antiadhésive. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
+  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle antiadhésive. ][{?raw+seared+sea}Dans la même poêle, faites//Faites-y] revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  toss: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le hard} et faites-{hard|le|la|les|les} sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}."
+  last: "[{!raw+seared+sea+firm+hard}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le quick}, puis laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le leafy} poignée par poignée, avec un filet d'eau si la poêle est sèche. Laissez-{leafy|le|la|les|les} cuire environ {time} en tout, jusqu'à ce {leafy=qu'il soit tendre} et que le liquide se soit évaporé."
+  beat: "Dans un bol, battez {le eggs+dairy} avec {du salt+pepper+spice}.[ Incorporez {le protein+topping+herb}.]"
+  set: "[Ajoutez {le aromatic} dans la poêle et faites revenir une minute. ]Versez les œufs battus[{!aromatic} dans la poêle] et remuez une fois. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le dessus soit presque pris."
+  flip: "Retournez la frittata à l'aide d'une grande assiette et faites-la cuire encore {time}, jusqu'à ce que le centre soit ferme."
+  tips: ["Pour une frittata de la bonne épaisseur, prenez une poêle d'environ {pan 26} de diamètre.", "Si votre poêle passe au four, faites dorer la frittata sous le gril au lieu de la retourner."]
   serve: "Avec une salade verte."
 de:
   aka: ["Frittata"]
@@ -205,21 +205,25 @@ de:
 it:
   aka: ["frittata"]
   title: "Frittata di {veg}[ con {raw.sg}// con {protein}]"
-  blanch: "Lessate {il hard} in acqua bollente salata finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
-  sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
-  toss: "[{!raw+seared+sea+firm}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il hard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}."
+  blanch: "Lessate {il hard} in acqua bollente salata per circa {time}, finché {hard=è} quasi {hard=tenero}, poi {hard=scolatelo} bene."
+  sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
+  fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente e fatevi//Nella stessa padella fate] cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e leggermente {firm=dorato}."
+  toss: "[{!raw+seared+sea+firm}Scaldate {il oil} in una padella antiaderente. ]Unite {il hard} e {hard=fatelo} saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}."
   last: "[{!raw+seared+sea+firm+hard}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+firm+hard+quick}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto."
-  beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}.[ Incorporate {il protein+topping+herb}.]"
-  set: "[Unite {il aromatic} e mescolate per un minuto. ]Versate il composto di uova in padella e mescolate una volta. Coprite e cuocete per {time} a fuoco basso, finché la superficie è quasi rappresa."
-  flip: "Girate con l'aiuto di un piatto grande e cuocete ancora per {time}, finché il centro è sodo."
-  tips: ["Una padella di circa {pan 26} di diametro dà lo spessore giusto.", "Se la padella va in forno, dorate la superficie sotto il grill invece di girarla."]
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Scaldate {il oil} in una padella antiaderente. ][{?quick}Unite anche//Aggiungete] {il leafy} una manciata alla volta e {leafy=fatelo} appassire, bagnando con un goccio d'acqua se la padella è asciutta. Cuocete per circa {time} in tutto, finché {leafy=è tenero} e il liquido è evaporato."
+  beat: "In una ciotola sbattete {il eggs+dairy} con {salt+pepper+spice}[, poi incorporate {il protein+topping+herb}]."
+  set: "[Aggiungete in padella {il aromatic} e fate insaporire per un minuto. Versate il composto di uova//Versate il composto di uova in padella] e date una rapida mescolata. Coprite e cuocete per {time} a fuoco basso, finché la superficie è quasi rappresa."
+  flip: "Girate la frittata con l'aiuto di un piatto grande e cuocetela ancora per {time}, finché è ben rappresa anche al centro."
+  tips: ["Per ottenere lo spessore giusto, usate una padella di circa {pan 26} di diametro.", "Se la padella può andare in forno, invece di girare la frittata fatela dorare sotto il grill."]
   serve: "Con un'insalata verde."
 es-419:
   title: "Frittata de {veg}[ con {sea+ready}// con {protein.sg}]"
+  flip: "Voltea la frittata con ayuda de un plato grande y cocínala {time} más, hasta que cuaje el centro."
+  tips: ["Con una sartén de unos {pan 26} de diámetro conseguirás el grosor adecuado.", "Si la sartén es apta para horno, puedes terminar la frittata bajo el gratinador en vez de voltearla."]
 es-AR:
   title: "Tortilla de {veg}[ con {sea+ready}// con {protein.sg}]"
+  flip: "Da vuelta la tortilla con ayuda de un plato grande y cocínala {time} más, hasta que el centro esté firme."
+  tips: ["Con una sartén de unos {pan 26} de diámetro conseguirás el grosor adecuado.", "Si la sartén es apta para horno, puedes terminar la tortilla bajo el grill en vez de darla vuelta."]
 pt-PT:
   title: "Frittata de {veg}[ com {protein.sg}]"
 es-MX:

@@ -93,12 +93,16 @@ en:
   serve: "As a starter, or as a light meal with a green salad."
 es:
   title: "Tortitas de {star}[ con {cheese}]"
-  wring: "Mezcla {el wrung} con {el salt} y deja reposar {time}. Exprime con fuerza en un paño limpio."
-  parboil: "Cuece {el parboiled} {time} en agua hirviendo. Escurre, deja enfriar {time2}, presiona para quitar el agua y pica."
-  mix: "[Aplasta un poco {el crushed} con un tenedor. ][Desmenuza {el tuna+sardine}. ]Bate {el egg} en un bol grande y añade {el star+cheese+meat+allium+spice+herb}. Incorpora {el flour} y sazona con [{!wrung}{salt+pepper}//{pepper}].[{!wrung} Si la mezcla queda seca y no se une, añade una o dos cucharadas de agua.]"
-  fry: "Calienta la mitad {del oil} en una sartén a fuego medio. Pon cucharadas colmadas, aplánalas a {1 cm} y fríe {time} por lado, hasta que estén doradas y hechas por dentro."
-  repeat: "Escurre sobre papel de cocina y fríe las demás con el resto {del oil}.[ Sirve con {el dip}.]"
-  tips: "Fríe primero una pequeña. Si se deshace, añade otra cucharada de {flour}."
+  wring: "Mezcla {el wrung} con {el salt} y {wrung=déjalo} reposar {time}. Después, {wrung=envuélvelo} en un paño limpio y aprieta con fuerza para eliminar el agua."
+  parboil: "Cuece {el parboiled} en agua hirviendo durante {time}. {parboiled=Escúrrelo} y {parboiled=déjalo} enfriar {time2}; después, {parboiled=apriétalo} para eliminar el agua y {parboiled=pícalo}."
+  mix: "[Aplasta un poco {el crushed} con un tenedor. ][Desmenuza {el tuna+sardine}. ]Bate {el egg} en un bol grande y añade {el star+cheese+meat+allium+spice+herb}. Incorpora {el flour} y sazona con [{!wrung}{salt+pepper}//{pepper}].[{!wrung} Si la masa queda seca y se desmorona, agrega una o dos cucharadas de agua.]"
+  fry: "Calienta la mitad {del oil} en una sartén a fuego medio. Pon en ella varias cucharadas colmadas de masa y aplánalas hasta dejarlas de {1 cm} de grosor. Fríe las tortitas {time} por cada lado, hasta que estén doradas por fuera y hechas por dentro."
+  repeat: "Escúrrelas sobre papel de cocina y fríe las demás con el resto {del oil}.[ Sírvelas con {el dip}.]"
+  tips: "Fríe primero una tortita pequeña de prueba. Si se deshace, añade a la masa otra cucharada de {flour}."
+  serve: "Como entrante o como plato ligero, con una ensalada verde."
+es-MX:
+  title: "Tortitas de {star.sg}[ con {cheese}]"
+es-419:
   serve: "Como entrada o como plato ligero, con una ensalada verde."
 pt:
   title: "Bolinhos de {star.sg}[ com {cheese}]"

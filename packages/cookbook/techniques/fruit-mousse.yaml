@@ -55,12 +55,12 @@ en:
   tips: "Chill the bowl first, and stop whipping as soon as the peaks stand up, or the mousse will be grainy."
 es:
   title: "Mousse de {fruit+flavour.sg}"
-  prepare: "[Tritura {el blended+sharp} hasta que no queden trozos.][Saca la pulpa {del strained} y pásala por un colador.][Mezcla la ralladura y el zumo {del citrus} en un bol.]"
-  dissolve: "Disuelve {el powder} en el agua hirviendo justa para formar una pasta lisa y fluida, y deja enfriar."
-  whip: "Bate {el cream} con {el sugar+spice} hasta que forme picos firmes."
-  fold: "[Mezcla {el body+flavour} con una cucharada de lo batido hasta que no haya grumos e incorpora el resto. ][{?fruit}Añade [{?citrus}el zumo con la ralladura//el puré] poco a poco, con movimientos envolventes. ]Reparte en vasitos."
+  prepare: "[Tritura {el blended+sharp} hasta obtener un puré fino.][Saca la pulpa {del strained} y pásala por un colador.][Ralla la piel {del citrus}, exprime el zumo y mezcla ambos en un bol.]"
+  dissolve: "Disuelve {el powder} en un poco de agua hirviendo, la justa para formar una pasta lisa y fluida. Déjala enfriar."
+  whip: "Bate {el cream} con {el sugar+spice} hasta que se formen picos firmes."
+  fold: "[Mezcla {el body+flavour} con una cucharada {del cream} que acabas de batir, hasta que no queden grumos, y después incorpora el resto con suavidad. ][{?fruit}Añade poco a poco [{?citrus}el zumo con la ralladura//{?strained}la pulpa colada//el puré] y mezcla con movimientos envolventes. ]Reparte la mousse en vasitos."
   finish: "Decora con {el crunch} justo antes de servir."
-  tips: "Enfría antes el bol y deja de batir en cuanto se formen picos, para que no se corte."
+  tips: "Enfría el bol antes de batir {el cream} y detente en cuanto se formen picos, para que no se corte."
 pt:
   title: "Mousse de {fruit+flavour.sg}"
   prepare: "[Triture {o blended+sharp} até ficar liso.][Retire a polpa {do strained} e passe por uma peneira.][Misture as raspas e o suco {do citrus} em uma tigela.]"

@@ -38,10 +38,10 @@ en:
   tips: "They can wait a few hours in the fridge. Add anything crunchy at the last moment."
 es:
   title: "Vasitos de {creamy} con {fruit}"
-  steep: "Mezcla {el fruit} con la mitad {del sweet} y deja macerar {time}."
-  beat: "Mientras tanto, bate {el creamy+spice} con el resto {del sweet} hasta tener una crema lisa."
-  layer: "Alterna en vasitos capas de crema y de fruta.[ Termina con {el crunch}.]"
-  tips: "Aguantan unas horas en la nevera. Lo crujiente, ponlo justo al servir."
+  steep: "Mezcla {el fruit} con la mitad {del sweet} y deja macerar la fruta {time}."
+  beat: "Mientras tanto, bate {el creamy+spice} con el resto {del sweet} hasta obtener una crema lisa."
+  layer: "Reparte la crema y la fruta en vasitos, en capas alternas.[ Decora con {el crunch}.]"
+  tips: "Los vasitos se conservan unas horas en la nevera. Si les pones algo crujiente, añádelo justo antes de servirlos."
 pt:
   title: "Taças de {creamy} com {fruit.sg}"
   steep: "Misture {o fruit} com metade {do sweet} e deixe descansar por {time}."

@@ -17,10 +17,10 @@ en:
   finish: "Stir once more and spoon into bowls.[ Scatter with {the nut}.][ Serve with {the side}.]"
   tips: "Cut everything to a similar size, and add the softest fruit last so that it keeps its shape."
 es:
-  title: "Macedonia de {fruit.sg}"
-  gather: "Pon {el fruit+more} en un bol con el líquido que suelten al cortar. Añade {el juice+sweet+scent}. Mezcla con cuidado."
-  finish: "Remueve de nuevo y reparte en copas.[ Espolvorea con {el nut}.][ Sirve con {el side}.]"
-  tips: "Corta todo de un tamaño parecido y añade al final la fruta más blanda para que no se deshaga."
+  title: "Macedonia de {fruit}"
+  gather: "Pon en un bol {el fruit+more}, con el jugo que haya soltado la fruta al cortarla. Añade {el juice+sweet+scent}. Mezcla con cuidado."
+  finish: "Remueve de nuevo la fruta y repártela en copas.[ Esparce por encima {el nut}.][ Sirve con {el side}.]"
+  tips: "Corta la fruta en trozos de tamaño parecido y añade al final la más blanda para que no se deshaga."
 es-419:
   title: "Ensalada de frutas con {fruit}"
 pt:

@@ -49,11 +49,11 @@ en:
   tips: "Stand the tin on a preheated baking tray for a crisp base."
   serve: "Just warm, with {ice-cream}."
 es:
-  title: "Tarta de {fruit.sg}"
-  line: "Forra un molde de tarta de {pan 26} con {el pastry}, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} para absorber la humedad.]"
-  fill: "Coloca {el fruit} en una capa bien apretada. Espolvorea con {el sugar+spice}[ y reparte {el dots} por encima]."
+  title: "Tarta de {fruit}"
+  line: "Forra un molde de tarta de {pan 26} con {el pastry}, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} sobre la base para que {layer=absorba/absorban} la humedad de la fruta.]"
+  fill: "Coloca {el fruit} sobre la base, en una sola capa y sin dejar huecos. Espolvorea la fruta con {el sugar+spice}.[ Reparte {el dots} por encima.]"
   bake: "Hornea {time} en la parte baja del horno, hasta que el borde esté bien dorado y la fruta, tierna."
-  cool: "[Calienta {el glaze} y pinta la superficie. ]Deja templar {time} antes de cortar."
+  cool: "[Calienta {el glaze} y pinta con {glaze|él|ella|ellos|ellas} la fruta. ]Deja templar la tarta {time} antes de cortarla."
   tips: "Apoya el molde en una bandeja ya caliente para que la base quede crujiente."
   serve: "Tibia, con {ice-cream}."
 pt:
@@ -110,9 +110,9 @@ variants:
       dough: "Rub {the butter} into {the flour} with a pinch of {salt} until sandy. Bind with {the water} without kneading, wrap and chill for {time}, then roll out to {3 mm} thick."
       line: "Line a {pan 26} tart tin with the dough, trim the edge and prick the base with a fork.[ Scatter with {the layer} to soak up the juices.]"
     es:
-      title: "Tarta casera de {fruit.sg}"
-      dough: "Frota {el butter} con {el flour} y una pizca de {salt} hasta que parezca arena. Une con {el water} sin amasar, envuelve y refrigera {time}; después estira hasta {3 mm} de grosor."
-      line: "Forra un molde de tarta de {pan 26} con la masa, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} para absorber la humedad.]"
+      title: "Tarta casera de {fruit}"
+      dough: "Mezcla con los dedos {el butter}, {el flour} y una pizca de {salt} hasta obtener una textura arenosa. Añade {el water} y une la masa sin amasarla. Envuélvela y refrigérala {time}; después, estírala hasta dejarla de {3 mm} de grosor."
+      line: "Forra un molde de tarta de {pan 26} con la masa, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} sobre la base para que {layer=absorba/absorban} la humedad de la fruta.]"
     pt:
       title: "Torta caseira de {fruit.sg}"
       dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."

@@ -76,12 +76,12 @@ en:
   serve: "With rice or {bread}, and a green salad."
 es:
   title: "{protein} a la parrilla[ con {veg}]"
-  marinate: "Mezcla [{?veg}la mitad {del oil}//{el oil}] con {salt+pepper+aromatic+spice+acid}. Unta {el protein} y deja reposar {time}."
-  side: "Mientras, calienta una plancha o la parrilla. Mezcla {el veg} con el resto {del oil}, sazona y asa en una sola capa {time}, volteando, hasta que {veg=esté tierno}. Reserva al calor."
-  grill: "[{!veg}Calienta bien una plancha o la parrilla. ]Asa {el protein} más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink+steak}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]."
-  rest: "[{!sea}Deja reposar {time} en un plato caliente.][ Termina con {el herb}.][ Sirve con {el veg+sauce}.]"
-  tips: ["{!aromatic+spice+sauce+steak}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "No voltees las piezas hasta que se despeguen solas."]
-  serve: "Con arroz o {bread} y una ensalada verde."
+  marinate: "Mezcla [{?veg}la mitad {del oil}//{el oil}] con {el salt+pepper+aromatic+spice+acid}. Unta {el protein} con este adobo y {protein=déjalo} reposar {time}."
+  side: "Mientras tanto, calienta una plancha o la parrilla. Mezcla {el veg} con el resto {del oil}, {veg=sazónalo} y {veg=ásalo} en una sola capa durante {time}, {veg|dándole|dándole|dándoles|dándoles} la vuelta de vez en cuando, hasta que {veg=esté tierno}. {veg=Resérvalo} en un plato tapado."
+  grill: "[{!veg}Calienta bien una plancha o la parrilla. ]Asa {el protein} aproximadamente {time} por cada lado, hasta que {protein=esté dorado} [{?pink+steak}por fuera y en el punto que te guste por dentro//por fuera y bien {protein=hecho} por dentro]."
+  rest: "[{!sea}Deja reposar {el protein} {time} en un plato caliente.][ Reparte {el herb} por encima.][ Sirve [{?sea}{el protein} ]con {el veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Antes de dar la vuelta a una pieza, espera a que se despegue sola de la parrilla."]
+  serve: "Con una ensalada verde y un poco de arroz o {bread}."
 pt:
   title: "{protein} {protein=grelhado}[ com {veg.sg}]"
   marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {salt+pepper+aromatic+spice+acid}. Passe {no protein} e deixe tomar gosto por {time}."

@@ -156,15 +156,15 @@ en:
 es:
   aka: ["guiso", "potaje"]
   title: "Guiso de {pulse}[ con {protein.sg} y {veg}// con {protein.sg}// con {veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo.[{?aside} Reserva en un plato.]"
-  soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio, hasta que {base=esté dorado}."
-  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  start: "[Añade {el aromatic+masala+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición[{?dry+dal}, deja hervir con fuerza unos minutos] y cuece {time} a fuego suave."
-  simmer: "[Incorpora {el firm+tomatoes}. //Remueve bien. ]Cuece {time} más a medio tapar, hasta que [{el dry+dal+firm} {dry+dal+firm=esté tierno} y //{el raw} {raw=esté} bien {raw=hecho} y ]el guiso haya espesado. Añade agua caliente si se seca."
-  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Añade {el quick} y cocina {time}."
-  finish: "[Devuelve {el aside} a la cazuela y calienta bien. ][Retira {el bay}. ]Sazona con {salt+peppered+acid}.[ Termina con {el herb}.]"
-  tips: ["{!aromatic+masala+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
+  brown: "Calienta {el oil} en una cazuela y dora {el protein} a fuego medio-alto durante {time}, removiendo de vez en cuando.[{?aside} {protein=Resérvalo} en un plato.]"
+  soften: "[{!protein}Calienta {el oil} en una cazuela y sofríe {el base}//Agrega {el base} y {base=sofríelo}] a fuego medio durante {time}, hasta que {base=esté dorado}."
+  fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "[Añade {el aromatic+masala+spice} y remueve durante un minuto. ]Incorpora {el pulse}, vierte {el liquid} y lleva a ebullición. [{?dry+dal}Mantén el fuego fuerte unos minutos; después, bájalo y cuece//Cuece a fuego suave] durante {time}."
+  simmer: "[Añade {el firm+tomatoes}//Remueve bien] y cuece {time} más con la cazuela medio tapada, hasta que [{el dry+dal+firm} {dry+dal+firm=esté tierno} y //{el raw} {raw=esté} bien {raw=cocido} y ]el guiso haya espesado. Si falta líquido, vierte un poco de agua caliente."
+  greens: "Agrega {el green} y cuece durante {time}, hasta que {green=esté tierno}."
+  last: "Echa {el quick} y cocina {time} más."
+  finish: "[Devuelve {el aside} a la cazuela y deja que {aside=se caliente/calienten} bien. ][Retira {el bay}. ]Sazona el guiso con {salt+peppered+acid}.[ Sírvelo con {el herb} por encima.]"
+  tips: ["{!aromatic+masala+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "Está aún mejor al día siguiente y se conserva tres días en la nevera."]
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "estufado"]
@@ -182,15 +182,15 @@ pt:
 fr:
   aka: ["mijoté"]
   title: "Mijoté {de pulse}[ {au protein+veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant.[{?aside} Réservez sur une assiette.]"
-  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites blondir {time} à feu moyen."
-  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  start: "[Ajoutez {le aromatic+masala+spice} et remuez une minute. ]Versez {le pulse} et {le liquid}. Portez à franche ébullition, puis laissez frémir {time}."
-  simmer: "[Ajoutez {le firm+tomatoes}. //Remuez bien. ]Poursuivez la cuisson {time} à demi couvert[, jusqu'à ce que {le dry+dal+firm} {dry+dal+firm=soit/soient} {dry+dal+firm=tendre}//, jusqu'à ce que {le raw} {raw=soit/soient} {raw=cuit} à cœur]. Ajoutez de l'eau chaude si nécessaire."
-  greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Remettez {le aside} dans la cocotte et réchauffez bien. ][Retirez {le bay}. ]Assaisonnez {de salt+peppered+acid}.[ Parsemez {de herb}.]"
-  tips: ["{!aromatic+masala+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant.[{?aside} Réservez-{protein|le|la|les|les} sur une assiette.]"
+  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites-{base|le|la|les|les} blondir {time} à feu moyen."
+  fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
+  start: "[Ajoutez {le aromatic+masala+spice}, puis faites revenir une minute en remuant. ]Incorporez {le pulse} et versez {le liquid}. Portez à forte ébullition, puis laissez frémir {time}."
+  simmer: "[Ajoutez {le firm+tomatoes}. //Remuez bien. ]Poursuivez la cuisson {time} en couvrant à moitié[, jusqu'à ce que {le dry+dal+firm} {dry+dal+firm=soit/soient} {dry+dal+firm=tendre}//, jusqu'à ce que {le raw} {raw=soit/soient} {raw=cuit} à cœur]. Versez un peu d'eau chaude si la préparation épaissit trop."
+  greens: "Ajoutez {le green}, puis laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
+  last: "Ajoutez {le quick}, puis laissez cuire {time}."
+  finish: "[Remettez {le aside} dans la cocotte et laissez-{aside|le|la|les|les} bien réchauffer. ][Retirez {le bay}. ]Goûtez, puis ajoutez {du salt+peppered+acid} à votre convenance.[ Parsemez {de herb}.]"
+  tips: ["{!aromatic+masala+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "Ce plat se conserve trois jours au réfrigérateur et il est encore meilleur réchauffé."]
   serve: "Avec {du bread} pour saucer."
 de:
   aka: ["Eintopf"]
@@ -208,16 +208,16 @@ de:
 it:
   aka: ["in umido"]
   title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando.[{?aside} Tenete da parte in un piatto.]"
-  soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate imbiondire per {time} a fuoco medio."
-  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  start: "[Unite {il aromatic+masala+spice} e mescolate per un minuto. ]Aggiungete {il pulse} e {il liquid}. Portate a pieno bollore e fate sobbollire per {time}."
-  simmer: "[Unite {il firm+tomatoes}. //Mescolate bene. ]Cuocete ancora per {time} con il coperchio socchiuso[, finché {il dry+dal+firm} {dry+dal+firm=è tenero}//, finché {il raw} {raw=è} ben {raw=cotto}]. Aggiungete acqua calda se si asciuga."
-  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando.[{?aside} {protein=Trasferitelo} in un piatto.]"
+  soften: "[{!protein}Scaldate {il oil} in una casseruola e fatevi imbiondire {il base}//Aggiungete {il base} e {base=fatelo} imbiondire] per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
+  start: "[Unite {il aromatic+masala+spice} e fate insaporire per un minuto. ]Versate nella casseruola {il pulse} e {il liquid}. Portate a bollore, poi abbassate la fiamma e lasciate sobbollire per {time}."
+  simmer: "[Aggiungete {il firm+tomatoes}, poi//Mescolate bene e] cuocete ancora per {time} con il coperchio socchiuso[, finché {il dry+dal+firm} {dry+dal+firm=è tenero}//, finché {il raw} {raw=è} ben {raw=cotto}]. Se il fondo si asciuga troppo, bagnate con un po' di acqua calda."
+  greens: "Unite {il green} e proseguite la cottura per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Rimettete {il aside} nella casseruola e fate scaldare bene. ][Eliminate {il bay}. ]Regolate di {salt+peppered}[ e profumate con {il acid}].[ Completate con {il herb}.]"
-  tips: ["{!aromatic+masala+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
-  serve: "Con {bread} per fare la scarpetta."
+  finish: "[Rimettete {il aside} nella casseruola e {aside=fatelo} scaldare bene. ][Eliminate {il bay}. ]Assaggiate e regolate di {salt+peppered}[, poi profumate con {il acid}].[ Completate con {il herb}.]"
+  tips: ["{!aromatic+masala+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Questo piatto è ancora più buono il giorno dopo e si conserva in frigorifero per tre giorni."]
+  serve: "Con qualche fetta di {bread} per fare la scarpetta."
 pt-PT:
   title: "Estufado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
 es-MX:

@@ -30,10 +30,10 @@ en:
   tips: "They stay chewy for a week in an airtight box."
 es:
   title: "Bocaditos de {nut.sg}"
-  whip: "Bate {el white} con {el salt} a punto de nieve. Añade {el sugar} a cucharadas y sigue batiendo hasta tener un merengue brillante."
-  fold: "Incorpora {el nut+spice} con movimientos envolventes. Forma montoncitos de {3 cm}, separados, sobre papel para hornear."
-  bake: "Hornea {time}, hasta que estén apenas dorados por fuera y aún tiernos por dentro."
-  cool: "Déjalos {time} sin moverlos para que tomen cuerpo."
+  whip: "Bate {el white} con {el salt} a punto de nieve. Añade {el sugar} a cucharadas y sigue batiendo hasta obtener un merengue brillante."
+  fold: "Incorpora {el nut+spice} con movimientos envolventes. Forma montoncitos de {3 cm}, separados entre sí, en una bandeja con papel de horno."
+  bake: "Hornéalos {time}, hasta que estén ligeramente dorados por fuera y aún tiernos por dentro."
+  cool: "Déjalos enfriar {time} sin moverlos para que se endurezcan un poco."
   tips: "Se mantienen tiernos una semana en un recipiente hermético."
 pt:
   title: "Biscoitinhos de {nut.sg}"

@@ -84,12 +84,12 @@ en:
   serve: "As a side dish, with a roast, a stew or anything in a sauce."
 es:
   title: "Puré de {veg}[ con {cheese+crisp}]"
-  boil: "Cubre {el firm} con agua fría con sal, lleva a ebullición y cuece {time}, hasta que {firm=esté tierno}."
-  add: "[{?firm}Añade {el quick} a la misma olla y cuece//Cuece {el quick} en agua hirviendo con sal] {time}."
-  fry: "Mientras, fríe {el crisp} con un tercio {del fat} {time} a fuego medio, hasta que {crisp=esté dorado}."
-  mash: "Escurre {el veg}, reservando un poco del agua, y deja salir el vapor. Aplasta con [{?crisp}el resto {del fat}//{el fat}][ e incorpora {el dairy+cheese} a fuego suave]. Aligera con el agua reservada si hace falta."
-  finish: "Sazona con {salt+pepper+spice}.[ Termina con {el crisp+herb}.]"
-  tips: ["Aplasta en caliente y añade el líquido poco a poco.", "{!firm}Para un puré más fino, usa la batidora de mano."]
+  boil: "Pon {el firm} en una olla y {firm=cúbrelo} con agua fría con sal. Lleva a ebullición y cuece durante {time}, hasta que {firm=esté} muy {firm=tierno}."
+  add: "[{?firm}Añade {el quick} a la misma olla y {quick=cuécelo}//Cuece {el quick} en agua hirviendo con sal] durante {time}."
+  fry: "Mientras tanto, calienta un tercio {del fat} en una sartén y fríe {el crisp} a fuego medio durante {time}, hasta que {crisp=esté dorado}."
+  mash: "Reserva un poco del agua de cocción, escurre {el veg} y espera un minuto a que {veg=suelte} el vapor. {veg=Aplástalo} con [{?crisp}el resto {del fat}//{el fat}] hasta obtener un puré[ y, a fuego suave, incorpora {el dairy+cheese}]. Si queda muy espeso, aligéralo con el agua reservada."
+  finish: "Sazona el puré con {salt+pepper+spice}.[ Sírvelo con {el crisp+herb} por encima.]"
+  tips: ["Haz el puré mientras todo esté aún caliente y añade el líquido poco a poco.", "{!firm}Para un puré más fino, usa la batidora de mano."]
   serve: "Como guarnición de un asado, un guiso o cualquier plato con salsa."
 pt:
   title: "Purê de {veg.sg}[ com {cheese+crisp}]"
@@ -104,13 +104,13 @@ pt-PT:
   title: "Puré de {veg}[ com {cheese+crisp}]"
 fr:
   title: "Purée {de veg}[ {au cheese+crisp}]"
-  boil: "Couvrez {le firm} d'eau froide salée, portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  boil: "Mettez {le firm} dans une casserole et couvrez-{firm|le|la|les|les} d'eau froide salée. Portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "[{?firm}Ajoutez {le quick} dans la casserole et laissez cuire//Faites cuire {le quick} à l'eau bouillante salée] {time}."
-  fry: "Pendant ce temps, faites dorer {le crisp} {time} à feu moyen dans un tiers {du fat}."
-  mash: "Égouttez {le veg} en gardant un peu d'eau de cuisson et laissez la vapeur s'échapper. Écrasez avec [{?crisp}le reste {du fat}//{le fat}][, puis incorporez {le dairy+cheese} à feu doux]. Détendez avec l'eau réservée si besoin."
-  finish: "Assaisonnez {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
-  tips: ["Écrasez à chaud et ajoutez le liquide petit à petit.", "{!firm}Pour une purée plus lisse, utilisez un mixeur plongeant."]
-  serve: "En accompagnement d'un plat mijoté ou de tout plat en sauce."
+  fry: "Pendant ce temps, faites chauffer un tiers {du fat} dans une poêle et faites-y dorer {le crisp} {time} à feu moyen."
+  mash: "Égouttez {le veg} en réservant un peu d'eau de cuisson, puis laissez la vapeur s'échapper. Écrasez-{veg|le|la|les|les} avec [{?crisp}le reste {du fat}//{le fat}][, puis incorporez {le dairy+cheese} à feu doux]. Si la purée est trop épaisse, détendez-la avec l'eau réservée."
+  finish: "Assaisonnez la purée {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
+  tips: ["Écrasez les légumes pendant qu'ils sont encore bien chauds et ajoutez le liquide petit à petit.", "{!firm}Pour une purée plus lisse, utilisez un mixeur plongeant."]
+  serve: "En accompagnement d'un plat mijoté ou en sauce."
 de:
   title: "{veg~stampf}[ mit {cheese+crisp}]"
   boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} ganz weich garen."
@@ -122,10 +122,10 @@ de:
   serve: "Als Beilage zu Geschmortem und allem, was Sauce hat."
 it:
   title: "Purè di {veg}[ con {cheese+crisp}]"
-  boil: "Coprite {il firm} di acqua fredda salata, portate a bollore e cuocete per {time}, finché {firm=è tenero}."
-  add: "[{?firm}Unite {il quick} nella stessa pentola e cuocete//Lessate {il quick} in acqua bollente salata] per {time}."
-  fry: "Intanto rosolate {il crisp} con un terzo {del fat} per {time} a fuoco medio."
-  mash: "Scolate {il veg} tenendo un po' di acqua di cottura e lasciate uscire il vapore. Schiacciate con [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."
-  finish: "Condite con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
-  tips: ["Schiacciate a caldo e aggiungete il liquido poco per volta.", "{!firm}Per un purè più liscio, usate il frullatore a immersione."]
-  serve: "Come contorno di un arrosto, di uno stufato o di qualsiasi piatto con del sugo."
+  boil: "Mettete {il firm} in una pentola e {firm=copritelo} di acqua fredda salata. Portate a bollore e cuocete per {time}, finché {firm=è} molto {firm=tenero}."
+  add: "[{?firm}Aggiungete {il quick} nella stessa pentola e proseguite la cottura//Lessate {il quick} in acqua bollente salata] per {time}."
+  fry: "Intanto rosolate {il crisp} in padella con un terzo {del fat} per {time} a fuoco medio, finché {crisp=è dorato}."
+  mash: "Scolate {il veg}, tenendo da parte un po' di acqua di cottura, e {veg=lasciatelo} asciugare per un minuto. {veg=Schiacciatelo} e amalgamate [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Se il purè è troppo sodo, ammorbiditelo con l'acqua tenuta da parte."
+  finish: "Insaporite il purè con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
+  tips: ["Schiacciate {il veg} quando {veg=è} ancora {veg=caldo} e aggiungete i liquidi poco per volta.", "{!firm}Per un purè più liscio, usate il frullatore a immersione."]
+  serve: "Come contorno per un arrosto, uno stufato o qualsiasi piatto ricco di sugo."

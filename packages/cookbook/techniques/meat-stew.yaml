@@ -209,17 +209,17 @@ en:
 es:
   aka: ["estofado", "guiso", "guisado"]
   title: "Guiso de {protein}[ con {veg+accent}]"
-  brown: "Calienta {el oil} en una cazuela a fuego medio-alto. [Saltea {el sea} {time}, hasta que se evapore el líquido//Dora {el mince+mixed} {time}, deshaciendo los grumos con la cuchara//Dora {el protein} por todos lados, unos {time}]."
-  soften: "Añade {el base} y sofríe {time} a fuego medio."
-  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+red+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con [{?salted}{pepper}//{salt+pepper}]."
-  stew: "[{?brief+mince+mixed}{?firm}//Tapa y cuece {time} a fuego suave; añade agua si se queda seco.]"
-  simmer: "Incorpora {el firm} y un poco de agua si queda seco. Tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
-  reduce: "[Añade {el ready+accent}. ]Cuece sin tapa {time} o algo más, hasta que la salsa se reduzca y {el protein} {protein=esté} [{!brief+mince+mixed}{protein=tierno} y ]bien {protein=hecho}."
-  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Añade {el quick} y cocina {time}."
-  finish: "[Retira {el bay}. ]Prueba y rectifica la sazón.[ Termina con {el herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
+  brown: "Calienta {el oil} en una cazuela a fuego medio-alto. [Saltea {el sea} durante {time}, hasta que se evapore el líquido que {sea=suelte}//Dora {el mince+mixed} durante {time}, {mince+mixed=desmenuzándolo} con la cuchara//Dora {el protein} por todos lados durante unos {time}]."
+  soften: "Agrega {el base} y {base=sofríelo} a fuego medio durante {time}."
+  fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "[Añade {el aromatic+spice+flour} y remueve durante un minuto. ][Vierte {el wine} y deja que hierva dos minutos. ]Incorpora {el liquid+red+tomatoes}, raspa bien el fondo de la cazuela y lleva a ebullición. Sazona con [{?salted}{pepper}//{salt+pepper}]."
+  stew: "[{?brief+mince+mixed}{?firm}//Tapa y cuece a fuego suave durante {time}; si la salsa se reduce demasiado, añade un poco de agua.]"
+  simmer: "Añade {el firm} y, si falta líquido, un poco de agua. Tapa y cuece a fuego suave durante {time}, hasta que {el firm} {firm=esté tierno}."
+  reduce: "[Incorpora {el ready+accent} y cuece//Cuece] con la cazuela destapada durante {time} o algo más, hasta que la salsa se reduzca y {el protein} {protein=esté} [{!brief+mince+mixed}{protein=tierno} y ]bien {protein=cocido}."
+  greens: "Agrega {el green} y cuece durante {time}, hasta que {green=esté tierno}."
+  last: "Echa {el quick} y cocina {time} más."
+  finish: "[Retira {el bay}. ]Prueba la salsa y ajusta el punto de {salt}.[ Sirve con {el herb} por encima.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Está aún mejor al día siguiente y se conserva tres días en la nevera."]
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "de panela", "estufado"]
@@ -239,17 +239,17 @@ pt:
 fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de protein}[ {au veg+accent}]"
-  brown: "Faites chauffer {le oil} dans une cocotte à feu assez vif. [Faites-y revenir {le sea} {time}, jusqu'à ce que l'eau soit évaporée//Faites-y dorer {le mince+mixed} {time} en égrenant à la cuillère//Faites-y dorer {le protein} sur toutes les faces, environ {time}]."
-  soften: "Ajoutez {le base} et faites fondre {time} à feu moyen."
-  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+red+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez [{?salted}{de pepper}//{de salt+pepper}]."
+  brown: "Faites chauffer {le oil} dans une cocotte à feu assez vif. [Faites-y revenir {le sea} {time}, jusqu'à ce que l'eau rendue se soit évaporée//Faites-y dorer {le mince+mixed} {time} en {mince+mixed|l'émiettant|l'émiettant|les émiettant|les émiettant} à la cuillère//Faites-y dorer {le protein} sur toutes les faces pendant environ {time}]."
+  soften: "Ajoutez {le base} et faites-{base|le|la|les|les} fondre {time} à feu moyen."
+  fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
+  start: "[Ajoutez {le aromatic+spice+flour}, puis faites revenir une minute en remuant. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid}[, incorporez {le red+tomatoes}], grattez le fond de la cocotte pour décoller les sucs et portez à ébullition. [{?salted}Ajoutez un peu {de pepper}//Assaisonnez {de salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire.]"
   simmer: "Ajoutez {le firm}, avec un peu d'eau si nécessaire. Couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
-  reduce: "[Ajoutez {le ready+accent}. ]Laissez mijoter à découvert {time} ou un peu plus : la sauce doit être réduite et {le protein} [{!brief+mince+mixed}{protein=tendre} et ]bien {protein=cuit}."
-  greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Ajoutez {le quick} et laissez cuire {time}."
+  reduce: "[Incorporez {le ready+accent}. ]Poursuivez la cuisson à découvert pendant {time}, ou un peu plus, jusqu'à ce que la sauce ait réduit et que {le protein} {protein=soit/soient} [{!brief+mince+mixed}bien {protein=tendre}//{protein=cuit} à cœur]."
+  greens: "Ajoutez {le green}, puis laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
+  last: "Ajoutez {le quick}, puis laissez cuire {time}."
   finish: "[Retirez {le bay}. ]Goûtez et rectifiez l'assaisonnement.[ Parsemez {de herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Ce plat se conserve trois jours au réfrigérateur et il est encore meilleur réchauffé."]
   serve: "Avec {du bread} pour saucer."
 de:
   aka: ["Schmortopf", "Gulasch", "geschmort"]
@@ -269,18 +269,18 @@ de:
 it:
   aka: ["spezzatino", "in umido"]
   title: "{protein} in umido[{?red} al {tomato.sg}[ con {firm+fried+green+quick+ready+accent}]// con {veg+accent}]"
-  brown: "Scaldate {il oil} in una casseruola a fuoco vivace. [Fate saltare {il sea} per {time}, finché l'acqua è evaporata//Rosolate {il mince+mixed} per {time}, sgranando con un cucchiaio//Rosolate {il protein} su tutti i lati per circa {time}]."
-  soften: "Unite {il base} e fate appassire per {time} a fuoco medio."
-  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+red+tomatoes}, raschiate il fondo e portate a bollore. Regolate di [{?salted}{pepper}//{salt+pepper}]."
-  stew: "[{?brief+mince+mixed}{?firm}//Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga.]"
-  simmer: "Aggiungete {il firm} e poca acqua se il fondo è asciutto. Coprite e fate sobbollire per {time}, finché {firm=è tenero}."
-  reduce: "[Unite {il ready+accent}. ]Cuocete senza coperchio per {time} o poco più, finché il sugo si è ristretto e {il protein} {protein=è} [{!brief+mince+mixed}{protein=tenero} e ]ben {protein=cotto}."
-  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
+  brown: "Scaldate {il oil} in una casseruola a fuoco vivace. [Fate saltare {il sea} per {time}, finché l'acqua che {sea=rilascia/rilasciano} è evaporata//Rosolate {il mince+mixed} per {time}, {mince+mixed=sgranandolo} con un cucchiaio//Rosolate {il protein} su tutti i lati per circa {time}]."
+  soften: "Aggiungete {il base} e {base=fatelo} appassire per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
+  start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} e lasciate evaporare per un paio di minuti. ]Versate {il liquid+red+tomatoes}, staccate il fondo di cottura con un cucchiaio di legno e portate a bollore. Insaporite con [{?salted}{pepper}//{salt+pepper}]."
+  stew: "[{?brief+mince+mixed}{?firm}//Coprite e cuocete per {time} a fuoco basso, aggiungendo un po' d'acqua se il fondo si asciuga troppo.]"
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}. Se serve, bagnate con un po' d'acqua."
+  reduce: "[Unite {il ready+accent}, poi proseguite//Proseguite] la cottura senza coperchio per {time} o poco più, finché il sugo si è ristretto e {il protein} {protein=è} [{!brief+mince+mixed}{protein=tenero} e ]ben {protein=cotto}."
+  greens: "Unite {il green} e proseguite la cottura per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Eliminate {il bay}. ]Assaggiate e regolate di sale.[ Completate con {il herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
-  serve: "Con {bread} per fare la scarpetta."
+  finish: "[Eliminate {il bay}. ]Assaggiate e, se serve, regolate di sale.[ Completate con {il herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Questo piatto è ancora più buono il giorno dopo e si conserva in frigorifero per tre giorni."]
+  serve: "Con qualche fetta di {bread} per fare la scarpetta."
 en-US:
   title: "[{?mince}Ground ]{protein.sg}[{?red} and {tomato.sg} stew[ with {firm+fried+green+quick+ready+accent}]// stew[ with {veg+accent}]]"
 pt-PT:

@@ -54,14 +54,18 @@ en:
   garnish: "Top with {the fruit} just before serving."
   tips: "Press cling film onto the surface to stop a skin forming. It is also good eaten warm."
 es:
-  title: "Crema dulce[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de vainilla][ con {fruit}]"
+  title: "Natillas[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de vainilla// caseras][ con {fruit}]"
   aka: [natillas, natilla, crema dulce, postre de maicena]
-  slake: "Disuelve {el starch+sugar+powder+yolk} en un poco {del liquid}, sin dejar grumos."
+  slake: "En un bol, mezcla {el starch+sugar+powder+yolk} con un poco {del liquid} hasta que no queden grumos."
   heat: "Calienta el resto {del liquid} en una olla pequeña[ con la ralladura {del citrus}] hasta que empiece a hervir."
-  thicken: "Vierte la mezcla fría sin dejar de batir. Cuando burbujee, remueve {time} a fuego suave, hasta que espese y brille."
-  pour: "Retira del fuego[, incorpora {el melts+rich+spice}] y reparte en vasitos."
+  thicken: "Vierte la mezcla del bol en la olla, sin dejar de batir. Cuando vuelva a hervir, cocina {time} a fuego suave, removiendo, hasta obtener una crema espesa y brillante."
+  pour: "Retira la olla del fuego[ e incorpora {el melts+rich+spice}. Remueve bien] y reparte la preparación en vasitos."
   garnish: "Decora con {el fruit} justo antes de servir."
-  tips: "Pega film transparente a la superficie para que no se forme costra. Tibia también está muy rica."
+  tips: "Cubre la crema con film transparente, pegado a la superficie, para que no se forme costra. Tibia también está muy rica."
+es-419:
+  title: "Natilla[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de vainilla// casera][ con {fruit}]"
+es-AR:
+  title: "Postre cremoso[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de vainilla// de {liquid}][ con {fruit}]"
 pt:
   title: "Creme doce[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de baunilha][ com {fruit.sg}]"
   aka: [creme doce, creme de maisena]

@@ -88,14 +88,18 @@ en:
   tips: "A few lumps do no harm: too much stirring makes muffins tough."
   serve: "While still warm, or cold in a packed lunch."
 es:
-  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//de {nut}//de {spicy}//{?vanillic}de vainilla//caseros]"
-  beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
-  wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
-  dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
+  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour}//de {nut}//de {spicy}//{?vanillic}de vainilla//caseros]"
+  beat: "En un bol, bate {el egg} con {el sugar} durante {time}, hasta que la mezcla esté pálida y espumosa."
+  wet: "Añade {el fat+liquid+pulp+spice}[, junto con la ralladura {del citrus}]. Bate hasta que todo quede bien integrado."
+  dry: "En otro bol, mezcla {el flour+lift+powder+salt}. Agrega estos ingredientes secos a la preparación anterior y remueve lo justo para integrarlos."
   fold: "Incorpora {el pieces+chips+nut} con una espátula."
-  bake: "Reparte en moldes con cápsulas de papel, hasta tres cuartos de su altura. Hornea {time}, hasta que suban y un palillo salga limpio."
-  tips: "No importa que quede algún grumo: si bates de más, salen duros."
+  bake: "Pon cápsulas de papel en un molde para muffins y llénalas de masa hasta tres cuartos de su altura. Hornea {time}, hasta que los muffins suban y, al pincharlos con un palillo, este salga limpio."
+  tips: "No importa que quede algún grumo en la masa: si la bates demasiado, los muffins saldrán duros."
   serve: "Tibios, para el desayuno o la merienda."
+es-MX:
+  bake: "Pon capacillos en un molde para muffins y llénalos de masa hasta tres cuartos de su altura. Hornea {time}, hasta que los muffins suban y, al picarlos con un palillo, este salga limpio."
+es-AR:
+  bake: "Pon pirotines en un molde para muffins y llénalos de masa hasta tres cuartos de su altura. Hornea {time}, hasta que los muffins suban y, al pincharlos con un palillo, este salga limpio."
 pt:
   title: "Muffins [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//de {nut}//de {spicy}//{?vanillic}de baunilha//simples]"
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."

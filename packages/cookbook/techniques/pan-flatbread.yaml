@@ -26,11 +26,11 @@ en:
 es:
   title: "Pan de sartén[ con {cheese+herb}// con {seed}]"
   aka: [pan de sartén, pan a la sartén]
-  knead: "Mezcla {el flour+raising+salt+herb+seed}. Añade {el liquid} y la mitad {del fat}, y amasa {time}, hasta tener una masa suave y lisa. Si queda seca, añade una cucharada de agua."
+  knead: "Mezcla en un bol {el flour+raising+salt+herb+seed}. Añade {el liquid} y la mitad {del fat}, y amasa durante {time}, hasta obtener una masa suave y lisa. Si queda seca, agrega una cucharada de agua."
   rest: "Tapa la masa y déjala reposar {time}."
-  roll: "Forma bolas de unos {5 cm}[, rellena con {el cheese} y cierra bien]. Estira sobre la mesa enharinada hasta [{?cheese}{5 mm}//{3 mm}] de grosor."
-  cook: "Calienta una sartén sin grasa a fuego medio-alto. Cocina cada pieza {time} por lado, hasta que se infle y tenga manchas doradas."
-  repeat: "Pinta con el resto {del fat} y apila bajo un paño mientras haces las demás."
+  roll: "Divide la masa en bolas de unos {5 cm}[, rellénalas con {el cheese} y ciérralas bien]. Estíralas sobre la mesa enharinada hasta obtener discos de [{?cheese}{5 mm}//{3 mm}] de grosor."
+  cook: "Calienta una sartén sin grasa a fuego medio-alto. Cocina los discos de uno en uno, {time} por cada lado, hasta que se inflen y tengan manchas doradas."
+  repeat: "A medida que los saques, píntalos con el resto {del fat} y apílalos bajo un paño para que no se enfríen."
   tips: "Si la masa se encoge al estirarla, déjala reposar cinco minutos más."
   serve: "Caliente, con una sopa o algo para untar."
 pt:

@@ -51,17 +51,18 @@ en:
   tips: "If they brown before the middle sets, turn the heat down."
   serve: "[{!topping}With {jam} or fresh fruit.]"
 es:
-  title: "Tortitas [de {fruit+flavour.sg}//esponjosas]"
-  batter: "Mezcla en un bol {el flour+baking-powder+sweet+powder+salt}. Añade {el egg+milk+curd+spice} y bate hasta tener una masa espesa."
-  rest: "[Incorpora {el fruit+chips}. ]Deja reposar {time}."
-  fry: "Calienta un poco {del fat} en una sartén a fuego medio. Vierte círculos de {10 cm} y cocina {time}, hasta que salgan burbujas; voltea y cocina {time2} más."
-  repeat: "Repite con el resto de la masa y mantén el calor con un paño.[ Sirve con {el topping}.]"
-  tips: "Si se doran antes de cuajar por dentro, baja el fuego."
+  title: "Tortitas [de {fruit+flavour}//esponjosas]"
+  batter: "Mezcla en un bol {el flour+baking-powder+sweet+powder+salt}. Añade {el egg+milk+curd+spice}. Bate hasta obtener una masa espesa."
+  rest: "[Incorpora {el fruit+chips}. ]Deja reposar la masa {time}."
+  fry: "Calienta un poco {del fat} en una sartén a fuego medio. Vierte porciones de masa formando discos de {10 cm} y cocínalos {time}, hasta que salgan burbujas en la superficie. Dales la vuelta y cocínalos {time2} más."
+  repeat: "Repite con el resto de la masa y cubre con un paño las tortitas ya hechas para que no se enfríen.[ Sírvelas con {el topping}.]"
+  tips: "Si la masa se dora por fuera antes de estar hecha por dentro, baja el fuego."
   serve: "[{!topping}Con {jam} o fruta fresca.]"
 es-419:
-  title: "Pancakes [de {fruit+flavour.sg}//esponjosos]"
+  title: "Pancakes [de {fruit+flavour}//esponjosos]"
+  repeat: "Repite con el resto de la masa y cubre con un paño los que ya estén listos para que no se enfríen.[ Sírvelos con {el topping}.]"
 es-MX:
-  title: "Hot cakes [de {fruit+flavour.sg}//esponjosos]"
+  title: "Hot cakes [de {fruit+flavour}//esponjosos]"
 pt:
   title: "Panquecas [de {fruit+flavour.sg}//fofinhas]"
   batter: "Misture em uma tigela {o flour+baking-powder+sweet+powder+salt}. Junte {o egg+milk+curd+spice} e bata até obter uma massa espessa."

@@ -162,12 +162,12 @@ en:
 es:
   aka: ["arroz", "pilaf"]
   title: "{grain}[ con {protein+veg}// con {tomatoes.sg}// con {fruit+topping}// con {aromatic+spice.sg}// pilaf]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time}, removiendo."
-  fry: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el firm} y sofríe {time} a fuego medio."
-  toast: "Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
-  simmer: "Tapa y cocina {time} a fuego suave[; seis minutos antes del final, reparte por encima {el sea+ready+quick}]. Apaga cuando se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}]."
-  rest: "Deja reposar {time} fuera del fuego, sin destapar, y suelta los granos con un tenedor.[ Termina con {el topping+herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "No remuevas después de tapar: así el grano queda suelto."]
+  brown: "Calienta {el oil} en una cazuela y dora {el meaty+cured} a fuego medio durante {time}, removiendo de vez en cuando."
+  fry: "[{!meaty+cured}Calienta {el oil} en una cazuela y sofríe {el firm}//Agrega {el firm} y {firm=sofríelo}] a fuego medio durante {time}."
+  toast: "[{!meaty+cured+firm}Calienta {el oil} en una cazuela. ]Añade {el grain+aromatic+spice} y remueve durante un minuto. Vierte {el liquid}[, incorpora {el tomatoes+fruit}], sazona con {salt+pepper} y lleva a ebullición."
+  simmer: "Tapa y cocina a fuego suave durante {time}, hasta que se absorba el líquido[ y {el meaty} {meaty=esté} bien {meaty=cocido}].[ Seis minutos antes del final, reparte por encima {el sea+ready+quick} y vuelve a tapar.][ Antes de apagar el fuego, comprueba que {el sea} {sea=esté} bien {sea=cocido}.]"
+  rest: "Retira la cazuela del fuego y déjala tapada durante {time}. Después, separa los granos con un tenedor.[ Sirve con {el topping+herb} por encima.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "No remuevas una vez tapada la cazuela: así los granos quedarán sueltos."]
   serve: "[{?protein}Con una ensalada verde.//Como guarnición de un guiso o de unas verduras asadas.]"
 pt:
   aka: ["arroz", "pilaf"]
@@ -181,12 +181,12 @@ pt:
   serve: "[{?protein}Com uma salada verde.//Como acompanhamento de um ensopado ou de legumes assados.]"
 fr:
   aka: ["pilaf"]
-  title: "{grain} pilaf[ {au protein+veg}// {au tomatoes.sg}// {au fruit+topping}// {au aromatic+spice.sg}]"
+  title: "Pilaf {de grain}[ {au protein+veg}// {au tomatoes.sg}// {au fruit+topping}// {au aromatic+spice.sg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} en remuant."
-  fry: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm} et faites revenir {time} à feu moyen."
-  toast: "Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
-  simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur]."
-  rest: "Laissez reposer {time} à couvert hors du feu, puis égrenez à la fourchette.[ Parsemez {de topping+herb}.]"
+  fry: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm}, puis faites-{firm|le|la|les|les} revenir {time} à feu moyen."
+  toast: "[{!meaty+cured+firm}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le grain+aromatic+spice}, puis faites revenir une minute en remuant. Versez {le liquid}[, incorporez {le tomatoes+fruit}], assaisonnez {de salt+pepper}, puis portez à ébullition."
+  simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être entièrement absorbé[ et {le meaty+sea} {meaty+sea=doit/doivent} être {meaty+sea=cuit} à cœur]."
+  rest: "Hors du feu, laissez reposer le pilaf {time} à couvert, puis égrenez-le à la fourchette.[ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."]
   serve: "[{?protein}Avec une salade verte.//En accompagnement d'un plat mijoté ou de légumes rôtis.]"
 de:
@@ -201,13 +201,13 @@ de:
   serve: "[{?protein}Dazu passt ein grüner Salat.//Als Beilage zu Geschmortem oder Ofengemüse.]"
 it:
   aka: ["pilaf"]
-  title: "{grain} pilaf[ con {veg} e {meaty+cured.sg}// con {meaty+cured.sg}// con {protein+veg}// {al tomatoes.sg}// con {fruit+topping}// con {aromatic+spice}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time}, mescolando."
-  fry: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il firm} e fate insaporire per {time} a fuoco medio."
-  toast: "Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
-  simmer: "Coprite e cuocete per {time} a fuoco basso[, distribuendo sopra {il sea+ready+quick} a sei minuti dalla fine]. Spegnete quando il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}]."
-  rest: "Fate riposare per {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."]
-  serve: "[{?protein}Con un'insalata verde.//Come contorno di uno stufato o di verdure al forno.]"
+  title: "Pilaf di {grain}[ con {veg} e {cured.sg}// con {cured.sg}// con {veg} e {meaty}// con {protein+veg}// {al tomatoes.sg}// con {fruit+topping}// con {aromatic+spice}]"
+  brown: "Scaldate {il oil} in una casseruola e rosolatevi {il meaty+cured} per {time} a fuoco medio, mescolando."
+  fry: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Aggiungete {il firm} e {firm=fatelo} rosolare per {time} a fuoco medio, mescolando spesso."
+  toast: "[{!meaty+cured+firm}Scaldate {il oil} in una casseruola. ]Unite {il grain}[ con {il aromatic+spice}] e fate tostare per un minuto, mescolando. Versate {il liquid}, [aggiungete {il tomatoes+fruit}, ]insaporite con {salt+pepper}, poi portate a bollore."
+  simmer: "Coprite e cuocete per {time} a fuoco basso, finché il liquido è stato assorbito[ e {il meaty} {meaty=è} ben {meaty=cotto}].[ A sei minuti dalla fine distribuite in superficie {il sea+ready+quick} e rimettete il coperchio.][ Prima di spegnere, controllate che {il sea} {sea=sia} ben {sea=cotto}.]"
+  rest: "Lasciate riposare per {time} a fuoco spento, senza togliere il coperchio, poi sgranate {il grain} con una forchetta.[ Completate con {il topping+herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Una volta messo il coperchio non mescolate più: così i chicchi resteranno ben separati."]
+  serve: "[{?protein}Con un'insalata verde.//Come contorno, per accompagnare uno stufato o delle verdure al forno.]"
 pt-PT:
   title: "{grain}[ de {protein+veg}// de {tomatoes.sg}// com {fruit+topping}// de {aromatic+spice.sg}// {grain=solto}]"

@@ -60,13 +60,14 @@ en:
   serve: "[{!fruit}With fresh or dried fruit on top.]"
 es:
   title: "Gachas de {grain}[ con {flavour+fruit}// con {spice}]"
-  start: "Mezcla {el grain+salt} con {el liquid} en una olla y lleva a ebullición sin dejar de remover."
+  start: "Pon en una olla {el grain+liquid+salt}. Calienta sin dejar de remover hasta que empiece a hervir."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la mezcla esté cremosa. Añade un chorrito de agua si espesa demasiado."
-  finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza al gusto. ]Sirve caliente[, con {el fruit+nut} por encima]."
-  tips: "Espesa al reposar, así que apaga el fuego cuando aún esté algo suelta."
+  finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza las gachas al gusto y sírvelas//Sirve las gachas] calientes[, con {el fruit+nut} por encima]."
+  tips: "La mezcla espesa al reposar, así que apaga el fuego cuando aún esté algo líquida."
   serve: "[{!fruit}Con fruta fresca o deshidratada por encima.]"
 es-419:
   title: "{grain} {grain=cremoso}[ con {flavour+fruit}// con {spice}]"
+  finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza al gusto y sirve//Sirve] {el grain} bien caliente[, con {el fruit+nut} por encima]."
 pt:
   title: "Mingau de {grain}[ com {flavour+fruit.sg}// com {spice}]"
   start: "Misture {o grain+salt} com {o liquid} em uma panela e leve ao fogo, mexendo, até ferver."

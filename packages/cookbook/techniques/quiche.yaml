@@ -76,13 +76,13 @@ en:
   serve: "Warm or cold, with a green salad."
 es:
   title: "Quiche de [{?veg}{veg+meat}//{meat+cheese.sg}]"
-  blind: "Engrasa un molde de tarta de {pan 26} con [{?cooked}un poco {del oil}//{el oil}], fórralo con {el pastry} y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
-  crisp: "Mientras, dora {el fried} {time} en una sartén sin grasa. Retira."
-  soften: "[{!fried}Mientras, rehoga//Rehoga] {el cooked} en una sartén con el resto {del oil} {time} a fuego medio, hasta que {cooked=esté tierno} y no quede líquido.[{?broccoli+pumpkin+eggplant+fennel+kale} Añade un chorrito de agua al principio y tapa durante la mitad del tiempo.]"
-  wilt: "Cocina {el leafy} {time} con un chorrito de agua en una olla grande tapada. Escurre, deja templar y exprime bien."
+  blind: "Engrasa un molde de tarta de {pan 26} con [{?cooked}un poco {del oil}//{el oil}], fórralo con {el pastry} y pincha el fondo con un tenedor. Cubre la base con papel de horno, pon peso encima y hornéala {time}. Retira el peso y el papel y hornéala {time2} más."
+  crisp: "Mientras tanto, dora {el fried} durante {time} en una sartén sin grasa y {fried=resérvalo} en un plato."
+  soften: "[{!fried}Mientras tanto, calienta//Calienta] el resto {del oil} en una sartén y rehoga {el cooked} durante {time} a fuego medio, hasta que {cooked=esté tierno} y no quede líquido.[{?broccoli+pumpkin+eggplant+fennel+kale} Para que {cooked=se ablande/ablanden} bien, añade un chorrito de agua al empezar y mantén la sartén tapada durante la primera mitad de la cocción.]"
+  wilt: "Cocina {el leafy} con un chorrito de agua durante {time} en una olla grande tapada. {leafy=Escúrrelo}, {leafy=déjalo} enfriar un poco y {leafy=apriétalo} bien con las manos para eliminar el líquido."
   fill: "Bate {el egg} con {el dairy} y sazona con {salt+pepper+spice}. Reparte {el veg+meat+cheese} sobre la base y vierte la mezcla encima."
-  bake: "Hornea {time}, hasta que se dore y el centro esté cuajado. Deja reposar {time2} antes de cortar."
-  tips: "{?cooked+leafy}Un relleno húmedo ablanda la base: escúrrelo bien antes."
+  bake: "Hornea la quiche {time}, hasta que esté dorada y cuajada en el centro. Déjala reposar {time2} antes de cortarla."
+  tips: "{?cooked+leafy}Escurre bien el relleno antes de ponerlo en el molde, porque la humedad ablanda la base."
   serve: "Tibia o fría, con una ensalada verde."
 pt:
   title: "Quiche de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
@@ -147,9 +147,9 @@ variants:
       dough: "Rub {the butter} into {the flour} with a pinch of {salt} until sandy. Bind with {the water} without kneading, wrap and chill for {time}, then roll out to {3 mm} thick."
       blind: "Grease a {pan 26} tart tin with [{?cooked}a little of ]{the oil}, line it with the dough and prick the base. Cover with baking paper and baking beans and bake for {time}. Uncover and bake for another {time2}."
     es:
-      title: "Quiche casera de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
-      dough: "Frota {el butter} con {el flour} y una pizca de {salt} hasta que parezca arena. Une con {el water} sin amasar, envuelve y refrigera {time}; después estira hasta {3 mm} de grosor."
-      blind: "Engrasa un molde de tarta de {pan 26} con [{?cooked}un poco {del oil}//{el oil}], fórralo con la masa y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
+      title: "Quiche casera de [{?veg}{veg+meat}//{meat+cheese.sg}]"
+      dough: "Mezcla con los dedos {el butter}, {el flour} y una pizca de {salt} hasta obtener una textura arenosa. Añade {el water} y une la masa sin amasarla. Envuélvela y refrigérala {time}; después, estírala hasta dejarla de {3 mm} de grosor."
+      blind: "Engrasa un molde de tarta de {pan 26} con [{?cooked}un poco {del oil}//{el oil}], fórralo con la masa y pincha el fondo con un tenedor. Cubre la base con papel de horno, pon peso encima y hornéala {time}. Retira el peso y el papel y hornéala {time2} más."
     pt:
       title: "Quiche caseira de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
       dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."

@@ -99,19 +99,19 @@ en:
   tips: "Keep the oven door shut for the first half hour. If the top browns too fast, cover it loosely with foil."
   serve: "With a dusting of {icing-sugar} and a cup of {coffee}."
 es:
-  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casero]"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casero]"
   aka: [bizcocho, torta, pastel, queque]
-  beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
-  wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
-  dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos.[{!liquid}{!pulp} Si la masa no cae de la cuchara, aligérala con un chorrito de agua.]"
+  beat: "En un bol, bate {el egg} con {el sugar} durante {time}, hasta que la mezcla esté pálida y espumosa."
+  wet: "Añade {el fat+liquid+pulp+spice}[, junto con la ralladura {del citrus}]. Bate hasta que todo quede bien integrado."
+  dry: "En otro bol, mezcla {el flour+lift+powder+salt}. Agrega estos ingredientes secos a la preparación anterior y remueve lo justo para integrarlos.[{!liquid}{!pulp} Si la masa queda tan espesa que no cae de la cuchara, aligérala con un chorrito de agua.]"
   fold: "Incorpora {el pieces+chips+nut} con una espátula."
-  bake: "Vierte en un molde redondo de {pan 22} forrado con papel para hornear y hornea {time}, hasta que un palillo salga limpio del centro."
-  tips: "No abras el horno durante la primera media hora. Si se dora demasiado rápido, cúbrelo con papel de aluminio."
+  bake: "Forra con papel de horno un molde redondo de {pan 22} y vierte en él la masa. Hornea {time}, hasta que, al pinchar el centro con un palillo, este salga limpio."
+  tips: "No abras el horno durante la primera media hora. Si después la superficie se dora demasiado rápido, cúbrela con papel de aluminio."
   serve: "Con un poco de {icing-sugar} por encima y una taza de {coffee}."
 es-MX:
-  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//de {nut.sg}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casero]"
+  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour}//de {nut.sg}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casero]"
 es-AR:
-  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casera]"
+  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de vainilla//casera]"
 pt:
   title: "Bolo [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spicy}//{?vanillic}de baunilha//simples]"
   aka: [bolo]

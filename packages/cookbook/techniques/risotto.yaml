@@ -173,14 +173,14 @@ en:
   serve: "Straight away, in warm bowls."
 es:
   title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {veg} y {raw.sg}// de {raw.sg}// de {protein+veg}// de {topping}// {al spice}// blanco]"
-  sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el base+firm} {time} a fuego medio."
-  brown: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
-  toast: "Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
-  ladle: "Ve añadiendo {el liquid} cucharón a cucharón, removiendo a menudo, durante unos {time}, hasta que el grano esté al dente. Si falta líquido, sigue con agua caliente.[ Incorpora {el quick} seis minutos antes del final.]"
-  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el knob+topping} removiendo con energía. //Fuera del fuego, remueve con energía hasta que quede cremoso. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
-  tips: ["{!knob}Para que quede más cremoso, incorpora un poco de {butter} justo antes del reposo.", "Debe extenderse despacio en el plato. Si queda compacto, aligéralo con un poco de agua caliente."]
-  serve: "Al momento, en platos calientes."
+  sear: "Calienta {el oil} en una cazuela y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}]. {protein=Resérvalo} en un plato."
+  fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela y sofríe//En la misma cazuela, sofríe] {el base+firm} a fuego medio durante {time}."
+  brown: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  toast: "Añade {el grain+aromatic+spice} y remueve durante dos minutos.[ Vierte {el wine} y deja que se evapore.]"
+  ladle: "Ve agregando {el liquid} cucharón a cucharón, removiendo a menudo, durante unos {time}, hasta que {el grain} {grain=esté} al dente. Si te quedas sin líquido, continúa con agua caliente.[ Incorpora {el quick} seis minutos antes del final.]"
+  finish: "[Agrega {el protein} y deja que {protein=se caliente/calienten} bien. ][Fuera del fuego, incorpora {el knob+topping} y remueve con energía. //Fuera del fuego, remueve con energía hasta que el risotto quede cremoso. ]Sazona con {salt+pepper}, tapa y deja reposar {time}.[ Sirve con {el herb} por encima.]"
+  tips: ["{!knob}Para que quede más cremoso, incorpora un poco de {butter} justo antes del reposo.", "El risotto debe quedar cremoso y extenderse despacio en el plato. Si está muy espeso, aligéralo con un poco de agua caliente."]
+  serve: "Enseguida, en platos calientes."
 pt:
   title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
   sear: "Aqueça {o oil} em uma panela. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
@@ -193,13 +193,13 @@ pt:
   serve: "Na hora, em pratos aquecidos."
 fr:
   title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// {au spice}// nature]"
-  sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le base+firm} {time} à feu moyen."
-  brown: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
-  toast: "Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
-  ladle: "Versez {le liquid} louche par louche, en remuant souvent, pendant environ {time}, jusqu'à ce que les grains soient al dente. S'il manque du liquide, continuez avec de l'eau chaude.[ Ajoutez {le quick} six minutes avant la fin.]"
-  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le knob+topping}. //Hors du feu, remuez vivement pour rendre le risotto crémeux. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
-  tips: ["{!knob}Pour un risotto plus onctueux, incorporez une noix {de butter} juste avant le repos.", "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."]
+  sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
+  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ][{?raw+seared+sea}Dans la même cocotte, faites//Faites-y] revenir {le base+firm} {time} à feu moyen."
+  brown: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
+  toast: "Ajoutez {le grain+aromatic+spice}, puis faites revenir deux minutes en remuant.[ Versez {le wine} et laissez-{wine|le|la|les|les} s'évaporer.]"
+  ladle: "Mouillez avec {le liquid}, louche après louche, et laissez cuire environ {time} en remuant souvent, jusqu'à ce que les grains soient al dente. Si vous manquez de liquide, continuez avec de l'eau chaude.[ Ajoutez {le quick} six minutes avant la fin de la cuisson.]"
+  finish: "[Ajoutez {le protein} et laissez bien réchauffer. ][Hors du feu, incorporez vivement {le knob+topping}. //Hors du feu, remuez vivement pour rendre le risotto crémeux. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
+  tips: ["{!knob}Pour un risotto plus onctueux, incorporez une noix {de butter} juste avant de le laisser reposer.", "Le risotto doit s'étaler doucement dans l'assiette. S'il est trop compact, détendez-le avec un peu d'eau chaude."]
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Risotto mit {spice}//Einfaches Risotto]"
@@ -213,13 +213,13 @@ de:
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {veg} e {raw.sg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto {al spice}//Risotto in bianco]"
-  sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il base+firm} per {time} a fuoco medio."
-  brown: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
-  toast: "Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"
-  ladle: "Versate {il liquid} un mestolo alla volta, mescolando spesso, per circa {time}, finché i chicchi sono al dente. Se il liquido non basta, proseguite con acqua calda.[ A sei minuti dalla fine aggiungete {il quick}.]"
-  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il knob+topping}. //Fuori dal fuoco mescolate con energia per renderlo cremoso. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
-  tips: ["{!knob}Per un risotto più cremoso, mantecate con una noce di {butter} prima del riposo.", "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."]
-  serve: "Subito, in piatti caldi."
+  sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
+  fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola e fatevi//Nella stessa casseruola fate] appassire {il base+firm} per {time} a fuoco medio."
+  brown: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
+  toast: "Aggiungete {il grain}[ con {il aromatic+spice}] e fate tostare per due minuti, mescolando.[ Sfumate con {il wine}.]"
+  ladle: "Versate {il liquid} un mestolo alla volta e cuocete per circa {time}, mescolando spesso, finché {il grain} è al dente. Se il liquido non basta, proseguite con un po' di acqua calda.[ A sei minuti dalla fine della cottura unite {il quick}.]"
+  finish: "[Incorporate {il protein} e {protein=fatelo} scaldare bene. ][Fuori dal fuoco mantecate con {il knob+topping}. //Fuori dal fuoco mescolate con energia, finché {il grain} è cremoso. ]Regolate di {salt+pepper}, coprite e lasciate riposare per {time}.[ Completate con {il herb}.]"
+  tips: ["{!knob}Per un risultato più cremoso, mantecate con una noce di {butter} prima del riposo.", "La consistenza giusta è all'onda: se {il grain} risulta troppo asciutto, aggiungete un po' di acqua calda."]
+  serve: "Da portare subito in tavola, in piatti caldi."
 pt-PT:
   title: "Risoto[{?chewy} de {grain.sg}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"

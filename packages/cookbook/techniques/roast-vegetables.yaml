@@ -164,11 +164,11 @@ en:
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}// con {topping}]"
-  head: "Mezcla {el firm} con [{?tender}la mitad {del oil}[ y {el spice}]//{el oil+spice}] en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}."
-  roast: "[{?firm}[Añade {el tender+bacon+aromatic}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//Mezcla {el tender+bacon} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}], hasta que todo esté tierno y con los bordes dorados.[ A media cocción, añade {el brief+chorizo} y remueve.]"
-  spears: "[{!firm+tender}Mezcla {el brief+cured} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Hornea {time}, hasta que todo esté tierno y algo dorado.]"
-  finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."]
+  head: "En una bandeja de horno, mezcla {el firm} con [{?tender}la mitad {del oil}//{el oil}]. Sazona con {salt+pepper+spice}, extiende todo en una sola capa y hornea {time}."
+  roast: "[{?firm}[Añade a la bandeja {el tender+bacon+aromatic}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//En una bandeja de horno, mezcla {el tender+bacon} con {el oil+aromatic+spice}. Sazona con {salt+pepper}, extiende todo en una sola capa y hornea {time}], hasta que los ingredientes estén tiernos y dorados por los bordes.[ A media cocción, incorpora {el brief+chorizo} y remueve.]"
+  spears: "[{!firm+tender}En una bandeja de horno, mezcla {el brief+cured} con {el oil+aromatic+spice}. Sazona con {salt+pepper} y hornea {time}, hasta que todo esté tierno y ligeramente dorado.]"
+  finish: "[Al sacar la bandeja del horno, riega todo con {el drizzle}.][ Reparte por encima {el topping+herb} antes de servir.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "No amontones los ingredientes en la bandeja: si quedan muy juntos, sueltan vapor y no se doran."]
   serve: "[{?protein}Como plato ligero, con {bread} y una ensalada verde.//Como guarnición.]"
 pt:
   aka: ["assado", "assada", "ao forno"]

@@ -73,13 +73,16 @@ en:
 es:
   title: "Batido de {fruit+mild+flavour+green.sg}"
   load: "Pon {el base} en la batidora de vaso y añade {el fruit+mild+green+flavour+body+spice}."
-  blend: "Tritura {time} a máxima potencia, hasta que no queden trozos. Añade un chorrito de agua fría si está demasiado espeso."
-  taste: "[Endulza al gusto con {el sweet} y tritura unos segundos más. //Prueba y endulza si hace falta. ]Sirve enseguida."
-  tips: "[{!icy}Congela antes la fruta en trozos y quedará más espeso y frío.]"
+  blend: "Tritura todo durante {time} a máxima potencia, hasta que no queden trozos. Si el batido queda demasiado espeso, agrega un chorrito de agua fría."
+  taste: "[Endulza el batido al gusto con {el sweet} y tritura unos segundos más. //Prueba el batido y endúlzalo si hace falta. ]Sírvelo enseguida."
+  tips: "[{!icy}Si congelas antes la fruta en trozos, la bebida quedará más espesa y fría.]"
 es-MX:
   title: "Licuado de {fruit+mild+flavour+green.sg}"
 es-AR:
   title: "Licuado de {fruit+mild+flavour+green.sg}"
+es-419:
+  blend: "Licúa todo durante {time} a máxima potencia, hasta que no queden trozos. Si la mezcla queda demasiado espesa, agrega un chorrito de agua fría."
+  taste: "[Endulza al gusto con {el sweet} y licúa unos segundos más. //Prueba y endulza si hace falta. ]Sirve enseguida."
 pt:
   title: "[{?creamy}Vitamina//Smoothie] de {fruit+mild+flavour+green.sg}"
   load: "Coloque {o base} no liquidificador e junte {o fruit+mild+green+flavour+body+spice}."

@@ -65,13 +65,13 @@ en:
   serve: "With a crisp green salad."
 es:
   title: "{shell.pl} {shell.pl=relleno} de {filling+uncooked+precooked}"
-  prebake: "[Vacía {el fleshy} dejando un borde grueso y pica la pulpa. ]Unta {el shell} con la mitad {del oil}, sazona y hornea {time} en una fuente de horno."
-  boil: "Mientras tanto, cuece {el uncooked} {time} en agua con sal y escurre."
-  soften: "[{!uncooked}Mientras, ]calienta el resto {del oil} en una sartén y sofríe [{?fleshy}la pulpa picada[ con {el base}]//{el base}] {time} a fuego medio."
-  fry: "[{!base+fleshy}Calienta el resto {del oil} en una sartén. ]Añade {el raw} y saltea {time}, hasta que {raw=esté dorado} y bien {raw=hecho}."
-  mix: "[{!base+fleshy+raw}Calienta el resto {del oil} en una sartén. ]Agrega {el aromatic+spice+tomatoes} y cocina {time}, hasta que espese. [Fuera del fuego, incorpora {el ready+grain}. ]Sazona con {salt+pepper}."
-  bake: "Rellena {el shell} con la mezcla[ y cubre con {el topping}]. Hornea {time}, hasta que todo esté tierno y dorado.[ Termina con {el herb}.]"
-  tips: ["{!aromatic+spice}Para darle más sabor, añade al relleno un poco de {garlic+oregano}.", "Si sobra relleno, hornéalo en los huecos de la misma fuente."]
+  prebake: "[Vacía {el fleshy} dejando un borde grueso; pica la pulpa y resérvala. ]Unta {el shell} con la mitad {del oil}, {shell=sazónalo} y {shell=ásalo} durante {time} en una fuente de horno."
+  boil: "Mientras tanto, cuece {el uncooked} en agua con sal durante {time} y {uncooked=escúrrelo}."
+  soften: "[{!uncooked}Mientras tanto, ]calienta el resto {del oil} en una sartén y sofríe [{?fleshy}la pulpa picada[ con {el base}]//{el base}] durante {time} a fuego medio."
+  fry: "[{!base+fleshy}Calienta el resto {del oil} en una sartén. ]Añade {el raw} y {raw=saltéalo} durante {time}, hasta que {raw=esté dorado} y bien {raw=hecho}."
+  mix: "[{!base+fleshy+raw}Calienta el resto {del oil} en una sartén. ]Agrega {el aromatic+spice+tomatoes}. Cocina {time}, hasta que el sofrito espese. [Fuera del fuego, incorpora {el ready+grain}. ]Sazona con {salt+pepper}."
+  bake: "Rellena {el shell} con la mezcla[ y {shell=cúbrelo} con {el topping}]. {shell=Hornéalo} {time}, hasta que {shell=esté tierno} y la superficie se dore.[ Reparte {el herb} por encima antes de servir.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, añade al relleno un poco de {garlic+oregano}.", "Si te sobra relleno, ponlo en la misma fuente, alrededor {del shell}, y hornéalo todo junto."]
   serve: "Con una ensalada verde."
 pt:
   title: "{shell.pl} {shell.pl=recheado} com {filling+uncooked+precooked}"

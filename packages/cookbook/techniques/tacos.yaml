@@ -67,13 +67,16 @@ en:
   fill: "Spoon the filling onto {the tortilla} and top with {the fresh+cheese+sauce+herb}.[ Serve with {sour.sg} wedges for squeezing.]"
   tips: ["{!fresh}Something fresh on top, such as {tomato.sg} or {lettuce.sg}, makes them even better.", "Put everything on the table and fill each taco just before eating, so it does not tear."]
 es:
-  title: "Tacos de [{seared+seafood.sg}//{filling}]"
-  soften: "Saltea {el veg} con la mitad {del oil} {time} a fuego medio-alto, hasta que {veg=se dore/doren}. Reserva."
-  fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed+puree} con un chorrito de agua {time}, hasta que todo esté bien caliente.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.][{?potato+sweet-potato+cauliflower} Añade un chorrito de agua al principio y tapa durante la mitad del tiempo.]"
-  season: "Añade {el spice+veg} y remueve[{?seafood} con cuidado] un minuto. Sazona con {salt+pepper}."
-  warm: "Calienta {el tortilla} en un comal o una sartén seca unos segundos por lado y {tortilla=guárdalo} en un paño."
-  fill: "Reparte el relleno[ y termina con {el fresh+cheese+sauce+herb}].[ Sirve con {el sour} para exprimir.]"
-  tips: ["{!fresh}Quedan aún mejor con algo fresco encima, como {tomato.sg} o {lettuce.sg}.", "Lleva todo a la mesa y arma cada taco al momento para que no se rompa."]
+  title: "Tacos de {filling}"
+  soften: "En una sartén, saltea {el veg} con la mitad {del oil} durante {time} a fuego medio-alto, hasta que {veg=se dore/doren}. {veg=Resérvalo} en un plato."
+  fry: "Calienta [{?veg}el resto {del oil} en la misma sartén//{el oil} en una sartén]. [Fríe {el seared} durante {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} durante {time}, removiendo con cuidado, hasta que {seafood=esté opaco} por dentro.//Agrega {el warmed+puree} con un chorrito de agua y remueve durante {time}, hasta que {filling=esté} bien {filling|caliente|caliente|calientes|calientes}.//{?potato+sweet-potato+cauliflower}Agrega {el browned} con un chorrito de agua y {browned=cocínalo} {time} a fuego medio, removiendo de vez en cuando, hasta que {browned=esté tierno}. Mantén la sartén tapada durante la primera mitad de la cocción.//Fríe {el browned} durante {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.]"
+  season: "Añade {el spice+veg}. Cocina un minuto más, removiendo[{?seafood} con cuidado], y sazona con {salt+pepper}."
+  warm: "Calienta {el tortilla} en una sartén sin grasa, unos segundos por cada lado, y {tortilla=envuélvelo} en un paño para que no {tortilla=se enfríe/enfríen}."
+  fill: "Reparte el relleno sobre {el tortilla}[ y pon encima {el fresh+cheese+sauce+herb}].[ Sirve los tacos con {el sour} para exprimir al gusto.]"
+  tips: ["{!fresh}Para darles un toque fresco, añade a los tacos un poco de {tomato.sg} o {lettuce.sg}.", "Lleva todo a la mesa y rellena cada taco justo antes de comerlo para que no se rompa."]
+es-MX:
+  title: "Tacos de {filling.sg}"
+  warm: "Calienta {el tortilla} en un comal, unos segundos por cada lado, y {tortilla=envuélvelo} en una servilleta de tela para que no {tortilla=se enfríe/enfríen}."
 pt:
   title: "Tacos de {filling.sg}"
   soften: "Refogue {o veg} em metade {do oil} por {time} em fogo médio-alto, até dourar nas bordas. Reserve."

@@ -110,12 +110,12 @@ en:
 en-US:
   title: "Grilled [{?singles}cheese//{cheese.sg}] sandwich[ with {meat}// with {veg+fruit}]"
 es:
-  title: "Sándwich caliente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
+  title: "Sándwich caliente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit}]"
   aka: [sándwich caliente, sándwich tostado, tostado]
-  fry: "Saltea {el fried} con un poco {del fat} {time} a fuego medio-alto, hasta que {fried=esté dorado}. Retira y limpia la sartén."
-  build: "[Unta una cara {del bread} con {el spread}. ][{?split}Rellena {el bread} con {el cheese+meat+veg+fruit+herb}//Reparte {el cheese+meat+veg+fruit+herb} entre las rebanadas[{!spread} de {bread}]] y añade un poco de {pepper}. Unta el exterior con [{?fried}el resto {del fat}//{el fat}]."
-  toast: "Dora en una sartén a fuego medio-bajo {time}, presionando con una espátula. Voltea y deja {time2} más, hasta que esté crujiente por fuera y [{?fresh-cheese+requeijao}caliente//fundido] por dentro."
-  tips: "Mantén el fuego bajo y tapa la sartén si se dora antes de fundirse."
+  fry: "En una sartén, saltea {el fried} con un poco {del fat} durante {time} a fuego medio-alto, hasta que {fried=esté dorado}. {fried=Pásalo} a un plato y limpia la sartén."
+  build: "[Unta [{?split}el interior {del bread}//una cara de cada rebanada] con {el spread}. ][{?split}Rellena {el bread} con {el cheese+meat+veg+fruit+herb}//Reparte {el cheese+meat+veg+fruit+herb} sobre la mitad de las rebanadas[{!spread} de {bread}]]. Añade un poco de {pepper}, cierra cada sándwich y úntalo por fuera con [{?fried}el resto {del fat}//{el fat}]."
+  toast: "Dora cada sándwich en [{?fried}la//una] sartén durante {time} a fuego medio-bajo, presionándolo con una espátula. Dale la vuelta y cocínalo {time2} más, hasta que esté crujiente por fuera y [{?fresh-cheese+requeijao}caliente por dentro//{el cheese} {cheese=se derrita/derritan}]."
+  tips: "No subas el fuego. Si el sándwich se dora antes de que el relleno esté bien caliente, tapa la sartén."
   serve: "Cortado por la mitad, con una ensalada o una sopa."
 pt:
   title: "Sanduíche quente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"

@@ -152,15 +152,15 @@ en:
   serve: "With a crisp green salad."
 es:
   title: "{shape} en salsa de {tomato.sg}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
-  sear: "Calienta {el oil} en una sartén honda. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+stewed}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+stewed+seared+sea}Calienta {el oil} en una sartén honda. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
-  sauce: "[{!raw+stewed+seared+sea+firm}Calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+spice} y remueve un minuto. ]Incorpora {el tomatoes+stewed+pulse+briny} y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que espese. Sazona con {salt+pepper}."
-  blanch: "Mientras tanto, pon a hervir abundante agua con sal. Cuece {el hard} hasta que {hard=esté} en su punto, unos {time}, y saca con una espumadera."
-  boil: "[{!hard}Mientras tanto, pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete. Reserva una taza del agua de cocción y escurre."
-  last: "Añade {el quick} a la salsa y cocina {time}."
-  wilt: "Agrega {el leafy} a la salsa a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
-  toss: "[Agrega {el hard+raw+seared+sea+ready+fishy} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con un poco del agua de cocción si la salsa está muy espesa.[ Termina con {el topping+herb}.]"
-  tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."]
+  sear: "Calienta {el oil} en una sartén honda y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw+stewed}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}]. {protein=Resérvalo} en un plato."
+  fry: "[{!raw+stewed+seared+sea}Calienta {el oil} en una sartén honda y sofríe//En la misma sartén, sofríe] {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y {firm=empiece} a dorarse."
+  sauce: "[{!raw+stewed+seared+sea+firm}Calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+spice} y remueve durante un minuto. ]Incorpora {el tomatoes+stewed+pulse+briny} y cocina a fuego suave durante {time}, removiendo de vez en cuando, hasta que la salsa espese. Sazona con {salt+pepper}."
+  blanch: "Mientras tanto, pon a hervir abundante agua con sal. Cuece {el hard} unos {time}, hasta que {hard=esté} en su punto, y {hard=sácalo} con una espumadera."
+  boil: "[{!hard}Mientras tanto, pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete. {shape=Escúrrelo}, pero reserva antes una taza del agua de cocción."
+  last: "Añade {el quick} a la salsa y {quick=cocínalo} durante {time}."
+  wilt: "Agrega {el leafy} a la salsa poco a poco y remueve unos {time}, hasta que {leafy=esté tierno}."
+  toss: "[Incorpora {el hard+raw+seared+sea+ready+fishy} a la salsa y deja que {hard+raw+seared+sea+ready+fishy=se caliente/calienten} bien. ]Echa {el shape} en la sartén y remueve durante un minuto; si la salsa está muy espesa, aligérala con un poco del agua de cocción.[ Sirve con {el topping+herb} por encima.]"
+  tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe un poco de {garlic} al empezar la salsa.", "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."]
   serve: "Con una ensalada verde."
 pt:
   title: "{shape} ao molho de tomate[ com {protein+veg.sg}]"
@@ -176,14 +176,14 @@ pt:
   serve: "Com uma salada verde."
 fr:
   title: "{shape}[ {au protein+veg}, sauce tomate// à la tomate]"
-  sear: "Faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+stewed}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+stewed+seared+sea}Faites chauffer {le oil} dans une poêle à bords hauts. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+spice} et remuez une minute. ]Incorporez {le tomatoes+stewed+pulse+briny} et laissez mijoter {time} en remuant de temps en temps, jusqu'à épaississement. Assaisonnez {de salt+pepper}."
-  blanch: "Pendant ce temps, portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} jusqu'à ce {hard=qu'il soit} juste {hard=tendre}, environ {time}, puis retirez avec une écumoire."
-  boil: "[{!hard}Pendant ce temps, portez à ébullition une grande casserole d'eau salée. ]Faites cuire {le shape}[{?hard} dans la même eau] le temps minimal indiqué sur le paquet. Gardez une tasse d'eau de cuisson, puis égouttez."
+  sear: "Faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+stewed}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
+  fry: "[{!raw+stewed+seared+sea}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?raw+stewed+seared+sea}Dans la même poêle, faites//Faites-y] revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+spice}, puis faites revenir une minute en remuant. ][{?cloves+aromatic+melting+spice}Incorporez//Ajoutez] {le tomatoes+stewed+pulse+briny}, puis laissez mijoter {time} en remuant de temps en temps, jusqu'à ce que la sauce épaississe. Assaisonnez {de salt+pepper}."
+  blanch: "Pendant ce temps, portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} environ {time}, jusqu'à ce {hard=qu'il soit} tout juste {hard=tendre}, puis retirez-{hard|le|la|les|les} à l'aide d'une écumoire."
+  boil: "[{!hard}Pendant ce temps, portez à ébullition une grande casserole d'eau salée. ][{?hard}Dans la même eau, faites//Faites-y] cuire {le shape} en respectant le temps le plus court indiqué sur le paquet. Égouttez-{shape|le|la|les|les} en réservant une tasse d'eau de cuisson."
   last: "Ajoutez {le quick} à la sauce et laissez cuire {time}."
-  wilt: "Ajoutez {le leafy} à la sauce par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
-  toss: "[Incorporez {le hard+raw+seared+sea+ready+fishy} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec un peu d'eau de cuisson si la sauce est trop épaisse.[ Parsemez {de topping+herb}.]"
+  wilt: "Ajoutez {le leafy} à la sauce, poignée par poignée, et laissez-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
+  toss: "[Incorporez {le hard+raw+seared+sea+ready+fishy} à la sauce et laissez bien réchauffer. ]Versez {le shape} dans la poêle et mélangez pendant une minute, en ajoutant un peu d'eau de cuisson si la sauce est trop épaisse.[ Parsemez {de topping+herb}.]"
   tips: ["{!cloves+aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."]
   serve: "Avec une salade verte."
 de:
@@ -200,15 +200,15 @@ de:
   serve: "Dazu passt ein grüner Salat."
 it:
   title: "{shape} al pomodoro[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
-  sear: "Scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+stewed}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+stewed+seared+sea}Scaldate {il oil} in una padella dai bordi alti. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+melting+spice} e mescolate per un minuto. ]Aggiungete {il tomatoes+stewed+pulse+briny} e fate restringere per {time} a fuoco dolce, mescolando ogni tanto. Regolate di {salt+pepper}."
-  blanch: "Intanto portate a bollore abbondante acqua salata. Lessatevi {il hard} finché {hard=è} appena {hard=tenero}, circa {time}, poi scolate con una schiumarola."
-  boil: "[{!hard}Intanto portate a bollore abbondante acqua salata. ]Cuocete {il shape}[{?hard} nella stessa acqua] per il tempo minimo indicato sulla confezione. Tenete da parte una tazza d'acqua di cottura e scolate."
+  sear: "Scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+stewed}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
+  fry: "[{!raw+stewed+seared+sea}Scaldate {il oil} in una padella dai bordi alti e fatevi//Nella stessa padella fate] cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e leggermente {firm=dorato}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+melting+spice} e fate insaporire per un minuto. ]Aggiungete {il tomatoes+stewed+pulse+briny} e lasciate restringere il sugo per {time} a fuoco dolce, mescolando ogni tanto. Regolate di {salt+pepper}."
+  blanch: "Intanto portate a bollore abbondante acqua salata e lessatevi {il hard} per circa {time}, finché {hard=è tenero} ma ancora {hard=sodo}. {hard=Prelevatelo} con una schiumarola."
+  boil: "[{!hard}Intanto portate a bollore abbondante acqua salata e cuocetevi {il shape}//Nella stessa acqua cuocete {il shape}] per il tempo minimo indicato sulla confezione. {shape=Scolatelo}, tenendo da parte una tazza di acqua di cottura."
   last: "Unite {il quick} al sugo e cuocete per {time}."
-  wilt: "Aggiungete {il leafy} al sugo una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
-  toss: "[Aggiungete {il hard+raw+seared+sea+ready+fishy} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con poca acqua di cottura se il sugo è troppo denso.[ Completate con {il topping+herb}.]"
-  tips: ["{!cloves+aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."]
+  wilt: "Aggiungete {il leafy} al sugo, una manciata alla volta, e mescolate per circa {time}, finché {leafy=è tenero}."
+  toss: "[Trasferite nel sugo {il hard+raw+seared+sea+ready+fishy} e fate scaldare bene. ]Versate {il shape} in padella e {shape=fatelo} saltare per un minuto, aggiungendo un po' di acqua di cottura se il sugo è troppo denso.[ Completate con {il topping+herb}.]"
+  tips: ["{!cloves+aromatic+spice}Per dare più sapore, iniziate il condimento facendo soffriggere un po' di {garlic}.", "Se il sugo risulta acido, aggiungete un pizzico di zucchero e lasciatelo cuocere ancora un po'."]
   serve: "Con un'insalata verde."
 pt-PT:
   title: "{shape} em molho de tomate[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"

@@ -189,13 +189,13 @@ en:
   serve: "[{?veg}With a crisp green salad.//With rice or {bread}, and a green salad.]"
 es:
   aka: ["al horno", "asado"]
-  title: "{protein} al horno[ con {veg}// con {more}]"
-  toss: "[{!veg+more}Unta {el protein} con {el fat+aromatic+spice} y sazona[{?seasoned} muy ligeramente] con {salt+pepper}.//{?seasoned}Mezcla {el veg+more} con {el fat+aromatic+spice} y sazona con {salt+pepper}.//[Mezcla {el fat} con {el aromatic+spice}. ]Unta {el protein} con la mitad [{?aromatic+spice}de la mezcla//{del fat}] y aliña {el veg+more} con el resto. Sazona todo con {salt+pepper}.]"
-  head: "[{!slow}Extiende {el firm} en una bandeja de horno y hornea {time}.]"
-  roast: "[{!slow}{?firm}Añade {el protein+tender}//{!slow}Reparte {el protein+tender} en una bandeja de horno//Reparte {el protein+firm} en una bandeja de horno] y hornea {time}, hasta que todo esté dorado y bien hecho por dentro. A media cocción, voltea las piezas[{?slow} y añade {el tender}].[{?brief+glaze} Cuando falten unos diez minutos, [añade {el brief} y pinta {el protein} con {el glaze}//añade {el brief}//pinta {el protein} con {el glaze}].]"
-  finish: "[{!seasoned}Deja reposar {time} y riega con el fondo del asado.][ Termina con {el acid+herb}.]"
-  tips: ["{!aromatic+spice+glaze+seasoned}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."]
-  serve: "[{?veg}Con una ensalada verde.//Con arroz o {bread} y una ensalada verde.]"
+  title: "[{?seasoned}{protein.pl}//{protein}] al horno[ con {veg}// con {more}]"
+  toss: "[{!veg+more}Unta {el protein} con {el fat+aromatic+spice}. {protein=Sazónalo}[{?seasoned} muy ligeramente] con {salt+pepper}.//{?seasoned}Mezcla {el veg+more} con {el fat+aromatic+spice}. Sazona con {salt+pepper}.//[Mezcla {el fat} con {el aromatic+spice}. ]Unta {el protein} con la mitad [{?aromatic+spice}de este adobo//{del fat}] y aliña {el veg+more} con el resto. Sazona todo con {salt+pepper}.]"
+  head: "[{!slow}Extiende {el firm} en una bandeja de horno y {firm=ásalo} durante {time}.]"
+  roast: "[{!slow}{?firm}Añade {el protein+tender} a la bandeja//{!slow}Coloca {el protein+tender} en una bandeja de horno//Coloca {el protein+firm} en una bandeja de horno] y hornea {time}, hasta que [{?veg+more}{el protein} ]{protein=esté dorado} y bien {protein=hecho} por dentro. A media cocción, [{!veg+more}{protein|dale|dale|dales|dales} la vuelta//dale la vuelta a todo][{?slow} e incorpora {el tender}].[{?brief+glaze} Cuando falten unos diez minutos, [agrega {el brief} y pinta {el protein} con {el glaze}//agrega {el brief}//pinta {el protein} con {el glaze}].]"
+  finish: "[{!seasoned}Deja reposar {el protein} {time} fuera del horno y {protein=riégalo} con los jugos de la bandeja.][ Justo antes de servir, añade {el acid+herb} por encima.]"
+  tips: ["{!aromatic+spice+glaze+seasoned}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonarlo, para que se dore bien."]
+  serve: "[{?veg}Con una ensalada verde.//Con una ensalada verde y un poco de arroz o {bread}.]"
 pt:
   aka: ["assado", "ao forno"]
   title: "{protein} {protein=assado}[ com {veg.sg}// com {more.sg}]"

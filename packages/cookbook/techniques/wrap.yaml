@@ -107,12 +107,14 @@ en:
   roll: "Fold in the sides, roll up tightly and cut in half on the diagonal."
   tips: "{?seared+minced+seafood+salty}For a packed lunch, let the filling cool first and keep anything juicy in the very middle."
 es:
-  title: "Wraps de {filling.sg} con {veg}"
-  fry: "[Sazona {el seared+minced+seafood} con {salt+pepper+spice}. Cocina//Cocina {el salty}] {time} a fuego medio-alto en una sartén apenas engrasada, [{?minced}deshaciendo los grumos//volteando de vez en cuando], hasta que todo esté dorado[{!halloumi} y bien hecho]."
-  warm: "Calienta {el tortilla} en una sartén seca unos segundos por lado para que {tortilla=se ablande/ablanden}.[ Unta con {el spread}.]"
-  fill: "[Aplasta un poco {el pulses} con un tenedor. ][Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese+leaves} por el centro, sin llegar a los bordes.[{!seared+minced+seafood} Sazona con {salt+pepper+spice}.]"
-  roll: "Dobla los lados hacia dentro, enrolla apretando y corta por la mitad en diagonal."
-  tips: "{?seared+minced+seafood+salty}Si son para llevar, deja enfriar el relleno y pon lo más jugoso en el centro."
+  title: "Wraps de {filling} con {veg}"
+  fry: "[Sazona {el seared+minced+seafood} con {salt+pepper+spice}. {filling=Cocínalo}//Cocina {el salty}] durante {time} a fuego medio-alto en una sartén ligeramente engrasada, [{?minced}{filling=desmenuzándolo} con una cuchara//removiendo con cuidado de vez en cuando], hasta que {filling=esté dorado}[{!halloumi} y bien {filling=hecho}]."
+  warm: "Calienta {el tortilla} en una sartén sin grasa, unos segundos por cada lado, para que {tortilla=se ablande/ablanden}.[ {tortilla=Úntalo} con {el spread}.]"
+  fill: "[Aplasta un poco {el pulses} con un tenedor. ][Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese+leaves} por el centro {del tortilla}, sin llegar a los bordes.[{!seared+minced+seafood} Sazona con {salt+pepper+spice}.]"
+  roll: "Dobla los lados {del tortilla} hacia dentro y {tortilla=enróllalo} apretando bien. Corta cada wrap por la mitad, en diagonal."
+  tips: "{?seared+minced+seafood+salty}Si preparas los wraps para llevar, deja enfriar el relleno antes de enrollarlos y pon los ingredientes más jugosos en el centro."
+es-MX:
+  title: "Wraps de [{?seafood}{filling.sg}//{filling}] con {veg}"
 pt:
   title: "Wraps de {filling.sg} com {veg.sg}"
   fry: "[Tempere {o seared+minced+seafood} com {salt+pepper+spice}. Frite//Frite {o salty}] em uma frigideira untada por {time} em fogo médio-alto, [{?minced}desfazendo os grumos//virando de vez em quando], até dourar[{!halloumi} e cozinhar por dentro]."
