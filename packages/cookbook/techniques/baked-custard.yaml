@@ -55,19 +55,24 @@ es:
 pt:
   title: "Pudinzinhos [de {flavour+tropical.sg}//de {spicy}//{?vanillic}de baunilha//de ovos][ com {fruit}]"
   aka: [pudim de forno, pudinzinho]
-  warm: "Aqueça {o dairy+rich}[ com {o powder+spice}] em uma panela, mexendo, até soltar vapor, sem deixar ferver.[ Junte as raspas {do citrus} e deixe em infusão por alguns instantes.]"
-  whisk: "Bata {o egg} com {o sweet} sem fazer espuma. Junte aos poucos a mistura quente, mexendo sempre, coe e distribua em forminhas."
-  bake: "Coloque-as em uma assadeira com água quente até meia altura. Asse por {time}, até firmarem e o centro tremer só de leve."
-  cool: "Retire da água e deixe esfriar por {time}. Sirva mornos ou bem gelados[, com {o fruit} por cima]."
-  tips: "A água não deve ferver, ou o pudim fica cheio de furinhos."
+  warm: "Em uma panela, aqueça {o dairy+rich}[ com {o powder+spice}], mexendo, até começar a sair vapor, sem deixar ferver.[ Junte as raspas {do citrus} e deixe em infusão por alguns instantes.]"
+  whisk: "Bata {o egg} com {o sweet}, sem fazer espuma. Acrescente aos poucos a mistura quente, mexendo sempre. Coe e distribua em forminhas."
+  bake: "Coloque as forminhas em uma assadeira e junte água quente até metade da altura delas. Asse em banho-maria por {time}, até os pudins ficarem firmes, mas ainda um pouco moles no centro."
+  cool: "Retire os pudins do banho-maria e deixe-os esfriar por {time}. Sirva-os mornos ou bem gelados[, com {o fruit} por cima]."
+  tips: "A água do banho-maria não deve ferver, senão os pudins ficam cheios de furinhos."
+pt-PT:
+  warm: "Num tacho, aqueça {o dairy+rich}[ com {o powder+spice}], mexendo, até a mistura começar a fumegar, sem deixar ferver.[ Junte a raspa {do citrus} e deixe em infusão por alguns instantes.]"
+  bake: "Coloque as forminhas em uma assadeira e junte água quente até metade da altura delas. Leve ao forno, em banho-maria, por {time}, até os pudins ficarem firmes, mas ainda um pouco trémulos no centro."
+  cool: "Retire os pudins do banho-maria e deixe-os esfriar por {time}. Sirva-os mornos ou bem frescos[, com {o fruit} por cima]."
+  tips: "A água do banho-maria não deve ferver, senão os pudins ficam cheios de buraquinhos."
 fr:
   title: "Petits pots de crème [{au flavour+tropical.sg}//{au spicy}//{?vanillic}à la vanille//aux œufs]"
   aka: [crème aux œufs, œufs au lait]
-  warm: "Faites chauffer {le dairy+rich}[ avec {le powder+spice}] dans une casserole en fouettant, sans laisser bouillir.[ Ajoutez le zeste {du citrus} et laissez infuser un instant.]"
-  whisk: "Battez {le egg} avec {le sweet} sans faire mousser. Versez le mélange chaud en filet sans cesser de fouetter, filtrez et répartissez dans des ramequins."
-  bake: "Placez-les dans un plat rempli d'eau chaude à mi-hauteur. Enfournez {time}, jusqu'à ce que la crème soit prise et tremble à peine au centre."
-  cool: "Sortez-les de l'eau et laissez tiédir {time}. Servez tiède ou bien frais[, avec {le fruit}]."
-  tips: "L'eau ne doit jamais bouillir, sinon la crème sera pleine de trous."
+  warm: "Dans une casserole, faites chauffer {le dairy+rich}[ avec {le powder+spice}] en fouettant, sans laisser bouillir.[ Ajoutez le zeste {du citrus} et laissez infuser quelques instants.]"
+  whisk: "Battez {le egg} avec {le sweet} sans faire mousser. Versez le liquide chaud en filet par-dessus, sans cesser de fouetter. Filtrez la préparation et répartissez-la dans des ramequins."
+  bake: "Placez les ramequins dans un plat et versez-y de l'eau chaude jusqu'à mi-hauteur. Faites cuire {time} au four, jusqu'à ce que la crème soit prise, mais encore légèrement tremblotante au centre."
+  cool: "Sortez les ramequins du bain-marie et laissez-les reposer {time}. Servez les petits pots tièdes ou bien frais[, avec {le fruit}]."
+  tips: "L'eau du bain-marie ne doit jamais bouillir, sinon la crème ne sera pas lisse."
 de:
   title: "[{flavour+tropical~creme}//{spicy~creme}//{?vanillic}Vanillecreme//Eiercreme] aus dem Ofen[ mit {fruit}]"
   aka: [Eiercreme, Flan]

@@ -165,22 +165,22 @@ es:
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{protein} {protein=assado}[ com {veg.sg}]"
-  bed: "Misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} em um refratário e tempere levemente.[{?root+firm} Junte água apenas para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase macio.//{!whole} Asse por {time}.][{?root} Junte {o tender} [{?whole}no final//na metade do tempo].]"
-  onions: "[{!veg}Misture {o base} com metade {do fat} em um refratário, tempere levemente e asse por {time}, até começar a murchar.]"
-  season: "Seque {o protein} com papel-toalha[{?whole}, faça alguns cortes na pele] e tempere[{?whole} por dentro e por fora] com [{?salted}{pepper+spice}//{salt+pepper+spice}]. Besunte com [{?veg+base}o restante {do fat}//{o fat}][ e {o aromatic}]."
-  bake: "Disponha {o protein} [{?veg+base}por cima//em um refratário][, junte {o wine+briny}] e asse por {time}, até o interior ficar opaco[{!shell} e se separar em lascas]."
-  finish: "Regue com o molho que se formou[ e finalize com {o acid+herb}]."
-  tips: ["{!acid}Umas gotas de {lemon.sg} na hora de servir realçam o sabor.", "{!shell}O tempo depende da espessura: verifique os pedaços finos alguns minutos antes."]
+  bed: "Em um refratário, misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} e tempere com um pouco de {salt}.[{?root+firm} Junte água suficiente para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase macio.//{!whole} Asse por {time}.][{?root} Acrescente {o tender} [{?whole}só no fim desse tempo//na metade do tempo].]"
+  onions: "[{!veg}Em um refratário, misture {o base} com metade {do fat} e tempere com um pouco de {salt}. Asse por {time}, até {base=começar/começarem} a murchar.]"
+  season: "Seque {o protein} com papel-toalha[{?whole}, faça alguns cortes na pele] e {protein=tempere-o}[{?whole} por dentro e por fora] com [{?salted}{pepper+spice}//{salt+pepper+spice}]. {protein=pincele-o} com [{?veg+base}o restante {do fat}//{o fat}][ e espalhe por cima {o aromatic}]."
+  bake: "Disponha {o protein} [{?veg+base}no refratário, por cima [{?root}{do root+firm+dense+base}//{do veg+base}]//em um refratário][, junte {o wine+briny}] e asse por {time}, até {protein=ficar opaco} por dentro[{!shell} e {protein=se separar/separarem} em lascas]."
+  finish: "Regue com o molho que se formou[ e com {o acid}][. Salpique {o herb} e sirva//{!acid} e sirva]."
+  tips: ["{!acid}Umas gotas de {lemon.sg} na hora de servir realçam o sabor.", "{!shell}O tempo de forno depende da espessura: verifique o ponto das partes mais finas alguns minutos antes."]
   serve: "[{?root}Com uma salada verde.//Com arroz ou {bread}[{!veg} e uma salada verde].]"
 fr:
   aka: ["au four"]
-  title: "{protein+veg} au four"
-  bed: "Mélangez [{?root}{le root+firm+dense+base}//{le veg+base}] avec la moitié {du fat} dans un plat à four et assaisonnez légèrement.[{?root+firm} Versez juste assez d'eau pour couvrir le fond.][{?root+firm+dense} Enfournez {time}, jusqu'à ce que tout soit presque tendre.//{!whole} Enfournez {time}.][{?root} Ajoutez {le tender} [{?whole}à la fin//à mi-cuisson].]"
-  onions: "[{!veg}Mélangez {le base} avec la moitié {du fat} dans un plat à four, assaisonnez légèrement et faites précuire {time} au four.]"
-  season: "Épongez {le protein}[{?whole}, entaillez la peau de chaque côté] et assaisonnez[{?whole} l'intérieur et l'extérieur] [{?salted}{de pepper+spice}//{de salt+pepper+spice}]. Badigeonnez avec [{?veg+base}le reste {de fat}//{le fat}][ et {le aromatic}]."
-  bake: "Déposez {le protein} [{?veg+base}dessus//dans un plat à four][, ajoutez {le wine+briny}] et enfournez {time}, jusqu'à ce que la chair soit opaque[{!shell} et se détache facilement]."
-  finish: "Arrosez du jus de cuisson[ et terminez par {le acid+herb}]."
-  tips: ["{!acid}Quelques gouttes {de lemon.sg} au moment de servir relèvent le goût.", "{!shell}Le temps dépend de l'épaisseur : vérifiez les morceaux fins quelques minutes plus tôt."]
+  title: "{protein} au four[ {au veg}]"
+  bed: "Dans un plat à four, mélangez [{?root}{le root+firm+dense+base}//{le veg+base}] avec la moitié {du fat} et assaisonnez légèrement.[{?root+firm} Versez juste assez d'eau pour couvrir le fond du plat.][{?root+firm+dense} Faites cuire {time} au four, jusqu'à ce que les légumes soient presque tendres.//{!whole} Enfournez pour {time}.][{?root} [{?whole}Ajoutez ensuite {le tender}//Ajoutez {le tender} à mi-cuisson].]"
+  onions: "[{!veg}Dans un plat à four, mélangez {le base} avec la moitié {du fat}. Assaisonnez légèrement et enfournez pour {time}.]"
+  season: "Épongez {le protein}[{?whole}, entaillez la peau de chaque côté], puis {protein=assaisonnez-le} [{?salted}{de pepper+spice}//{de salt+pepper+spice}][{?whole}, à l'intérieur comme à l'extérieur]. [Mélangez {le aromatic} avec [{?veg+base}le reste {du fat}//{le fat}] et badigeonnez-en {le protein}//{protein=Badigeonnez-le} [{?veg+base}avec le reste {du fat}//{de fat}]]."
+  bake: "[{?aromatic}{protein=Déposez-le}//Déposez {le protein}] [{?veg}sur les légumes//sur {le base}//dans un plat à four][, puis ajoutez {le wine+briny}]. Enfournez et laissez cuire {time}, jusqu'à ce que la chair soit opaque[{!shell} et se détache facilement]."
+  finish: "Arrosez {le protein} de {protein|son|leur} jus de cuisson[, ajoutez {le acid}, puis parsemez {de herb}//, puis ajoutez {le acid}//, puis parsemez {de herb}// et servez aussitôt]."
+  tips: ["{!acid}Pour relever le goût, ajoutez un filet de jus {de lemon.sg} au moment de servir.", "{!shell}Le temps de cuisson dépend de l'épaisseur du poisson : s'il est fin, vérifiez la cuisson quelques minutes plus tôt."]
   serve: "[{?root}Avec une salade verte.//Avec du riz ou {du bread}[{!veg}, et une salade verte].]"
 de:
   aka: ["aus dem Ofen", "gebacken"]
@@ -203,4 +203,9 @@ it:
   tips: ["{!acid}Qualche goccia di {lemon.sg} al momento di servire esalta il sapore.", "{!shell}Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."]
   serve: "[{?root}Con un'insalata verde.//Con riso o {bread}[{!veg} e un'insalata verde].]"
 pt-PT:
-  title: "{protein} {protein=assado}[ com {veg}]"
+  title: "{protein} {protein=assado} no forno[ com {veg}]"
+  bed: "Em um refratário, misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} e tempere com um pouco de {salt}.[{?root+firm} Junte água suficiente para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase tenro.//{!whole} Asse por {time}.][{?root} Acrescente {o tender} [{?whole}só no fim desse tempo//na metade do tempo].]"
+  onions: "[{!veg}Em um refratário, misture {o base} com metade {do fat} e tempere com um pouco de {salt}. Asse por {time}, até {base=começar/começarem} a amolecer.]"
+  season: "Seque {o protein} com papel-toalha[{?whole}, dê alguns golpes na pele] e {protein=tempere-o}[{?whole} por dentro e por fora] com [{?salted}{pepper+spice}//{salt+pepper+spice}]. {protein=pincele-o} com [{?veg+base}o restante {do fat}//{o fat}][ e espalhe por cima {o aromatic}]."
+  bake: "Disponha {o protein} [{?veg+base}no refratário, por cima [{?root}{do root+firm+dense+base}//{do veg+base}]//em um refratário][, junte {o wine+briny}] e asse por {time}, até {protein=ficar opaco} por dentro[{!shell} e {protein=lascar/lascarem} facilmente]."
+  finish: "Regue com o molho que se formou[ e com {o acid}][. Polvilhe com {o herb} e sirva//{!acid} e sirva]."

@@ -129,18 +129,18 @@ es:
   serve: "Con arroz o {bread}."
 pt:
   aka: ["ensopado", "guisado", "estufado"]
-  title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
-  boil: "Cubra {o soaked} com bastante água limpa e ferva em fogo alto por {time2}. Abaixe o fogo, cozinhe por cerca de {time}, até {soaked=ficar macio}, e escorra."
-  brown: "Aqueça {o oil} em uma panela. Doure {o protein} por {time} em fogo médio-alto, mexendo.[{?aside} Reserve em um prato.]"
-  soften: "[{!protein}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue por {time} em fogo médio, até dourar."
-  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
-  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe por {time} em fogo baixo[, até {o raw} {raw=estar} bem {raw=cozido}]."
-  braise: "Tampe e cozinhe por mais {time} em fogo baixo, até {o slow} {slow=ficar macio} e bem {slow=cozido}."
-  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar/ficarem} [{?green}quase ]{firm=macio}. Junte água quente se secar."
-  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
-  last: "Acrescente {o quick} e cozinhe por {time}."
-  finish: "Amasse algumas colheradas de {pulse} e deixe apurar por {time} para engrossar. [Devolva {o aside} à panela e deixe aquecer bem. ][Retire {o bay}. ]Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+paprika} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
+  title: "Ensopado de {pulse}[ com {protein+veg}]"
+  boil: "Em uma panela, cubra {o soaked} com bastante água limpa e deixe ferver em fogo alto por {time2}. Abaixe o fogo e cozinhe por cerca de {time}, até {soaked=ficar macio}. Escorra."
+  brown: "Aqueça {o oil} em uma panela. Doure {o protein} em fogo médio-alto por {time}, mexendo de vez em quando.[{?aside} Reserve em um prato.]"
+  soften: "[{!protein}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue em fogo médio por {time}, até {base=dourar}."
+  fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe em fogo baixo por {time}[, até {o raw} {raw=estar} bem {raw=cozido}]."
+  braise: "Tampe e cozinhe por mais {time} em fogo baixo, até {o slow} {slow=ficar} bem {slow=cozido e macio}."
+  simmer: "Junte {o firm}, tampe e cozinhe em fogo baixo por {time}, até {firm=ficar/ficarem} [{?green}quase ]{firm=macio}. Se começar a secar, acrescente um pouco de água quente."
+  greens: "Acrescente {o green} e cozinhe por {time}, até {green=ficar macio}."
+  last: "Adicione {o quick} e cozinhe por {time}."
+  finish: "Amasse algumas colheradas {do pulse} contra a lateral da panela e deixe apurar por {time}, para engrossar o caldo. [Devolva {o aside} à panela e deixe aquecer bem. ][Retire {o bay}. ]Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+paprika} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura até três dias na geladeira."]
   serve: "Com arroz ou {bread}."
 fr:
   aka: ["mijoté", "ragoût"]
@@ -160,18 +160,18 @@ fr:
 de:
   aka: ["Eintopf"]
   title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
-  boil: "{Den soaked} mit reichlich frischem Wasser {time2} sprudelnd kochen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
+  boil: "{Den soaked} mit reichlich frischem Wasser aufsetzen und {time2} sprudelnd kochen lassen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
   brown: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten.[{?aside} Herausnehmen und beiseitestellen.]"
   soften: "[{!protein}{Den oil} in einem Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} goldgelb dünsten."
-  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
-  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse+tomatoes+liquid} zugeben und {time} köcheln lassen[, bis {der raw} durchgegart {raw=ist/sind}]."
-  braise: "Zugedeckt weitere {time} sanft schmoren, bis {der slow} zart und durchgegart {slow=ist/sind}."
-  simmer: "{Den firm} zugeben und zugedeckt {time} [{?green}fast ]weich köcheln lassen. Bei Bedarf heißes Wasser nachgießen."
+  fry: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
+  start: "[{Den aromatic+spice} zugeben und eine Minute unter Rühren anschwitzen. ]{Den pulse+tomatoes} hinzufügen, {den liquid} angießen und alles {time} köcheln lassen[, bis {der raw} durchgegart {raw=ist/sind}]."
+  braise: "Den Eintopf zugedeckt weitere {time} sanft köcheln lassen, bis {der slow} zart und durchgegart {slow=ist/sind}."
+  simmer: "{Den firm} in den Topf geben und zugedeckt {time} köcheln lassen, bis {firm|er|sie|es|sie} [{?green}fast ]weich {firm=ist/sind}. Bei Bedarf heißes Wasser nachgießen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} zugeben und {time} garen."
-  finish: "Ein paar Löffel {pulse} am Topfrand zerdrücken und {time} sämig einkochen. [{Den aside} zurück in den Topf geben und heiß werden lassen. ][{Den bay} entfernen. ]Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
-  serve: "Mit Reis oder {bread}."
+  last: "{Den quick} unterrühren und {time} mitgaren."
+  finish: "Einen kleinen Teil {vom pulse} am Topfrand zerdrücken und den Eintopf noch {time} köcheln lassen, bis er sämig ist. [{Den aside} zurück in den Topf geben und heiß werden lassen. ][{Den bay} entfernen. ]Mit {salt+pepper} abschmecken[ und mit {herb} bestreuen]."
+  tips: ["{!aromatic+spice}Wer es würziger mag, dünstet etwas {garlic+paprika} kurz mit, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt der Eintopf noch besser. Im Kühlschrank hält er sich drei Tage."]
+  serve: "Dazu passt Reis oder {bread}."
 it:
   aka: ["in umido", "stufato"]
   title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
@@ -188,6 +188,17 @@ it:
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+paprika} prima di versare il liquido.", "Questo piatto è ancora più buono il giorno dopo e si conserva in frigorifero per tre giorni."]
   serve: "Con del riso o qualche fetta di {bread}."
 pt-PT:
-  title: "Guisado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+  title: "Guisado de {pulse}[ com {protein+veg}]"
+  boil: "Numa panela, cubra {o soaked} com bastante água limpa e deixe ferver em lume forte durante {time2}. Baixe o lume e deixe cozer durante cerca de {time}, até {soaked=ficar tenro}. Escorra."
+  brown: "Aqueça {o oil} num tacho. Aloure {o protein} em lume médio-forte durante {time}, mexendo de vez em quando.[{?aside} Reserve num prato.]"
+  soften: "[{!protein}Aqueça {o oil} num tacho. ]Junte {o base} e refogue em lume médio durante {time}, até {base=dourar}."
+  fry: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+spice} e mexa durante um minuto. ]Acrescente {o pulse+tomatoes+liquid} e deixe cozinhar em lume brando durante {time}[, até {o raw} {raw=estar} bem {raw=cozinhado}]."
+  braise: "Tape e deixe cozinhar durante mais {time} em lume brando, até {o slow} {slow=ficar} bem {slow=cozinhado e tenro}."
+  simmer: "Junte {o firm}, tape e deixe cozinhar em lume brando durante {time}, até {firm=ficar/ficarem} [{?green}quase ]{firm=macio}. Se começar a secar, acrescente um pouco de água quente."
+  greens: "Acrescente {o green} e deixe cozinhar durante {time}, até {green=ficar macio}."
+  last: "Adicione {o quick} e deixe cozinhar durante {time}."
+  finish: "Esmague algumas colheradas {do pulse} contra a parede do tacho e deixe apurar durante {time}, para engrossar o caldo. [Volte a pôr {o aside} no tacho e deixe aquecer bem. ][Retire {o bay}. ]Tempere com {salt+pepper}.[ Termine com {o herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+paprika} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e conserva-se durante três dias no frigorífico."]
 es-MX:
   serve: "Con arroz y tortillas calientes."

@@ -153,17 +153,17 @@ es:
 es-419:
   blend: "[Saca {el woody}. ]Retira la olla del fuego y licúa todo hasta obtener una textura fina; si la sopa queda muy espesa, aligérala con agua caliente. [Incorpora {el rich} y sazona//Sazona] con {salt+pepper}.[ Sirve con {el herb} por encima.]"
 pt:
-  title: "Creme de {veg.sg}"
-  soften: "Aqueça {o oil} em uma panela e refogue {o base} por {time} em fogo médio."
-  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
-  start: "[Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o firm} e refogue por alguns minutos. ]Junte {o liquid}[{?firm}, complete se for preciso para quase cobrir tudo] e deixe ferver.[{?fried}{!firm+green} Cozinhe por {time} em fogo baixo.]"
+  title: "Creme de {veg}"
+  soften: "Aqueça {o oil} em uma panela e refogue {o base} em fogo médio por {time}."
+  fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+spice} e mexa por um minuto. ][Acrescente {o firm} e refogue por alguns minutos. ]Junte {o liquid} e deixe levantar fervura.[{?firm} O líquido deve quase cobrir os ingredientes; se for preciso, complete com mais um pouco.][{?fried}{!firm+green} Cozinhe em fogo baixo por {time}.]"
   simmer: "Tampe e cozinhe em fogo baixo por {time}, até tudo ficar macio."
-  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
-  leaves: "Junte {o leafy} aos punhados, à medida que {leafy=murcha/murcham}, e cozinhe por {time}."
+  greens: "Acrescente {o green} e cozinhe por {time}, até {green=ficar macio}."
+  leaves: "Acrescente {o leafy} aos poucos, à medida que {leafy=for/forem} murchando, e cozinhe por {time}."
   last: "Adicione {o quick} e cozinhe por {time}."
-  blend: "[Retire {o woody}. ]Fora do fogo, triture até obter um creme liso, juntando água quente se ficar espesso. [Misture {o rich} e tempere//Tempere] com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Se usar o liquidificador, encha só até a metade e segure a tampa com um pano.", "Para um creme mais liso, passe por uma peneira depois de triturar."]
-  serve: "Com {bread} ou um punhado de {pumpkin-seed}."
+  blend: "[Retire {o woody}. ]Fora do fogo, bata a sopa com um mixer ou no liquidificador até obter um creme liso. Se ficar muito espesso, junte um pouco de água quente. [Incorpore {o rich} e tempere//Tempere] com {salt+pepper}.[ Finalize com {o herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Se usar o liquidificador, encha o copo só até a metade e segure a tampa com um pano.", "Para um creme ainda mais liso, passe-o por uma peneira depois de bater."]
+  serve: "Com {bread} ou com um punhado de {pumpkin-seed} por cima."
 fr:
   title: "Velouté {de veg}"
   soften: "Faites chauffer {le oil} dans un faitout et faites-y revenir {le base} {time} à feu moyen."
@@ -178,16 +178,16 @@ fr:
   serve: "Avec {du bread} ou une poignée {de pumpkin-seed}."
 de:
   title: "{veg~suppe}"
-  soften: "{Den oil} in einem Topf erhitzen und {den base} darin bei mittlerer Hitze {time} dünsten."
-  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
-  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den firm} einige Minuten mitdünsten. ]{Den liquid} angießen[{?firm}, bei Bedarf auffüllen, bis alles knapp bedeckt ist,] und aufkochen.[{?fried}{!firm+green} {time} köcheln lassen.]"
-  simmer: "Zugedeckt {time} köcheln lassen, bis alles weich ist."
+  soften: "{Den oil} in einem Topf erhitzen und {den base} darin bei mittlerer Hitze {time} andünsten."
+  fry: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
+  start: "[{Den aromatic+spice} zugeben und eine Minute unter Rühren anschwitzen. ][{Den firm} hinzufügen und einige Minuten mitdünsten. ]{Den liquid} angießen und aufkochen.[{?firm} Das Gemüse sollte knapp bedeckt sein, sonst noch etwas Wasser nachgießen.][{?fried}{!firm+green} Die Suppe {time} köcheln lassen.]"
+  simmer: "Die Suppe zugedeckt {time} köcheln lassen, bis {der firm} weich {firm=ist/sind}."
   greens: "{Den green} zugeben und {time} weich garen."
-  leaves: "{Den leafy} portionsweise zugeben, zusammenfallen lassen und {time} köcheln lassen."
-  last: "{Den quick} zugeben und {time} garen."
-  blend: "[{Den woody} entfernen. ]Vom Herd nehmen und fein pürieren, bei Bedarf mit heißem Wasser verdünnen. [{Den rich} einrühren und mit//Mit] {salt+pepper} abschmecken.[ Mit {herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Einen Standmixer nur zur Hälfte füllen und den Deckel mit einem Tuch festhalten.", "Noch feiner wird die Suppe, wenn man sie nach dem Pürieren durch ein Sieb streicht."]
-  serve: "Mit {bread} oder einer Handvoll {pumpkin-seed}."
+  leaves: "{Den leafy} nach und nach in die Suppe geben und zusammenfallen lassen, dann {time} mitgaren."
+  last: "{Den quick} unterrühren und {time} mitgaren."
+  blend: "[{Den woody} entfernen. ]Den Topf vom Herd nehmen, die Suppe fein pürieren und bei Bedarf mit heißem Wasser verdünnen. [{Den rich} einrühren und alles mit//Mit] {salt+pepper} abschmecken.[ Zum Servieren mit {herb} bestreuen.]"
+  tips: ["{!aromatic+spice}Wer es würziger mag, dünstet etwas {garlic+thyme} kurz mit, bevor die Flüssigkeit dazukommt.", "Wer die heiße Suppe im Standmixer püriert, füllt ihn nur zur Hälfte und hält den Deckel mit einem Tuch fest.", "Noch feiner wird die Suppe, wenn man sie nach dem Pürieren durch ein Sieb streicht."]
+  serve: "Dazu {bread} reichen oder eine Handvoll {pumpkin-seed} über die Suppe streuen."
 it:
   title: "Vellutata di {veg}"
   soften: "Scaldate {il oil} in una pentola e fate appassire {il base} per {time} a fuoco medio."
@@ -202,3 +202,11 @@ it:
   serve: "Con qualche fetta di {bread} o una manciata di {pumpkin-seed}."
 pt-PT:
   title: "Creme de {veg}"
+  fry: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+spice} e mexa durante um minuto. ][Acrescente {o firm} e refogue durante alguns minutos. ]Junte {o liquid} e deixe levantar fervura.[{?firm} O líquido deve quase cobrir os ingredientes; se for preciso, acrescente mais um pouco.][{?fried}{!firm+green} Deixe cozer em lume brando durante {time}.]"
+  simmer: "Tape e deixe cozinhar em lume brando durante {time}, até tudo ficar bem cozido."
+  greens: "Acrescente {o green} e deixe cozer durante {time}, até {green=ficar macio}."
+  leaves: "Acrescente {o leafy} aos poucos, à medida que {leafy=for/forem} murchando, e deixe cozer durante {time}."
+  last: "Adicione {o quick} e deixe cozer durante {time}."
+  blend: "[Retire {o woody}. ]Fora do lume, triture a sopa até obter um creme liso. Se ficar muito espesso, junte um pouco de água quente. [Envolva {o rich} e tempere//Tempere] com {salt+pepper}.[ Termine com {o herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Se usar o liquidificador, encha o copo só até a metade e segure a tampa com um pano.", "Para um creme ainda mais liso, passe-o por um passador de rede depois de triturado."]

@@ -53,23 +53,27 @@ es:
   serve: "Tibia o fría, sola o con {yogurt}."
 pt:
   title: "Compota de {fruit.sg}"
-  syrup: "Ferva {o water} em uma panela com {o sweet+splash+spice+dried}."
-  stew: "Junte {o firm}[{?quince} com mais água até meia altura], tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}; pingue mais água se secar."
-  poach: "Acrescente {o soft} e cozinhe sem tampa por {time}, até amaciar e formar calda."
-  cool: "Prove e adoce mais, se precisar. Deixe em pedaços ou amasse com um garfo e espere {time} para amornar."
-  tips:
-    - "Dura quatro dias na geladeira e pode ser congelada."
-    - "[{!spice}Uma pitada de {cinnamon} ou algumas gotas de {vanilla} realçam o sabor.]"
+  syrup: "Em uma panela, leve ao fogo {o water} com {o sweet+splash+spice+dried} e deixe ferver."
+  stew: "Junte {o firm}[{?quince} e mais água, até cobrir metade da fruta]. Tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}. Se a calda secar, acrescente um pouco de água."
+  poach: "Adicione {o soft} e cozinhe sem tampa por {time}, mexendo de vez em quando, até a fruta ficar macia e envolvida em calda."
+  cool: "Prove e adoce mais um pouco, se precisar. Mantenha a fruta em pedaços ou amasse-a com um garfo. Deixe amornar por {time}."
+  tips: ["A compota dura quatro dias na geladeira e pode ser congelada.", "[{!spice}Uma pitada de {cinnamon} ou algumas gotas de {vanilla} realçam o sabor.]"]
   serve: "Morna ou fria, pura ou com {yogurt}."
+pt-PT:
+  title: "Compota rápida de {fruit.sg}"
+  syrup: "Num tacho, leve ao fogo {o water} com {o sweet+splash+spice+dried} e deixe levantar fervura."
+  stew: "Junte {o firm}[{?quince} e mais água, até cobrir metade da fruta]. Tampe e deixe cozer em fogo baixo por {time}, até {firm=ficar macio}. Se a calda secar, acrescente um pouco de água."
+  poach: "Adicione {o soft} e deixe cozer sem tampa por {time}, mexendo de vez em quando, até a fruta ficar macia e envolvida em calda."
+  cool: "Prove e adoce mais um pouco, se precisar. Mantenha a fruta em pedaços ou esmague-a com um garfo. Deixe amornar por {time}."
+  tips: ["A compota conserva-se quatro dias na geladeira e pode ser congelada.", "[{!spice}Uma pitada de {cinnamon} ou algumas gotas de {vanilla} realçam o sabor.]"]
+  serve: "Morna ou fria, simples ou com {yogurt}."
 fr:
   title: "Compote {de fruit}"
-  syrup: "Portez {le water} à frémissement dans une casserole avec {le sweet+splash+spice+dried}."
-  stew: "Ajoutez {le firm}[{?quince} et de l'eau à mi-hauteur], couvrez et laissez fondre {time} à feu doux, en ajoutant un peu d'eau si le fond attache."
-  poach: "Ajoutez {le soft} et laissez compoter {time} à découvert."
-  cool: "Goûtez et sucrez davantage si besoin. Gardez les morceaux ou écrasez à la fourchette, puis laissez tiédir {time}."
-  tips:
-    - "Elle se garde quatre jours au frais et se congèle bien."
-    - "[{!spice}Une pincée {de cinnamon} ou quelques gouttes {de vanilla} la parfument agréablement.]"
+  syrup: "Dans une casserole, portez à frémissement {le water} avec {le sweet+splash+spice+dried}."
+  stew: "Ajoutez {le firm}[{?quince}, puis versez de l'eau jusqu'à mi-hauteur]. Couvrez et laissez cuire {time} à feu doux, en ajoutant un peu d'eau si les fruits attachent."
+  poach: "Ajoutez [{?firm}ensuite ]{le soft}, puis laissez compoter {time} à découvert."
+  cool: "Goûtez et sucrez davantage si besoin. Gardez les fruits en morceaux ou écrasez-les à la fourchette, puis laissez tiédir la compote {time}."
+  tips: ["Cette compote se conserve quatre jours au réfrigérateur et se congèle très bien.", "[{!spice}Pour parfumer la compote, ajoutez une pincée {de cinnamon} ou un peu {de vanilla}.]"]
   serve: "Tiède ou froide, seule ou avec {du yogurt}."
 de:
   title: "{fruit~kompott}"

@@ -34,19 +34,22 @@ es:
 pt:
   title: "Scones [de {bits}//rápidos]"
   aka: [scone]
-  mix: "Misture {o flour+baking-powder+sugar+salt+bits}. Incorpore {o cream+spice} com um garfo, só até formar uma massa irregular."
-  shape: "Una sem sovar e forme um disco de {3 cm} de espessura. Corte em triângulos e disponha, afastados, em uma assadeira forrada."
-  bake: "Asse por {time}, até crescerem e dourarem."
-  cool: "Deixe amornar por {time} e sirva[ com {o spread}]."
-  tips: "Quanto menos mexer na massa, mais leves ficam. Coma no mesmo dia."
+  mix: "Em uma tigela, misture {o flour+baking-powder+sugar+salt+bits}. Junte {o cream+spice} e mexa com um garfo, só até formar uma massa grosseira."
+  shape: "Una a massa com as mãos, sem sovar, e forme um disco de {3 cm} de espessura. Corte-o em triângulos e disponha-os, afastados, em uma assadeira forrada."
+  bake: "Asse por {time}, até os scones crescerem e ficarem dourados."
+  cool: "Deixe-os amornar por {time} e sirva[ com {o spread}]."
+  tips: "Quanto menos mexer na massa, mais leves ficam os scones. São melhores no mesmo dia em que são feitos."
+pt-PT:
+  shape: "Ligue a massa com as mãos, sem sovar, e forme um disco de {3 cm} de espessura. Corte-o em triângulos e disponha-os, afastados, em uma assadeira forrada."
+  tips: "Quanto menos mexer na massa, mais leves ficam os scones. São melhores no próprio dia."
 fr:
   title: "Scones [{au bits}//express]"
   aka: [scone]
-  mix: "Mélangez {le flour+baking-powder+sugar+salt+bits}. Incorporez {le cream+spice} à la fourchette, juste assez pour former une pâte grossière."
-  shape: "Rassemblez sans pétrir en un disque de {3 cm} d'épaisseur. Coupez en triangles et espacez-les sur une plaque chemisée."
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés et dorés."
-  cool: "Laissez tiédir {time} sur une grille et servez[ avec {le spread}]."
-  tips: "Moins la pâte est travaillée, plus ils sont légers. Mangez-les le jour même."
+  mix: "Mélangez {le flour+baking-powder+sugar+salt+bits}. Ajoutez {le cream+spice}, puis remuez à la fourchette, juste assez pour former une pâte grossière."
+  shape: "Rassemblez la pâte sans la pétrir et aplatissez-la en un disque de {3 cm} d'épaisseur. Découpez-le en triangles et disposez-les, bien espacés, sur une plaque recouverte de papier cuisson."
+  bake: "Faites cuire les scones {time} au four, jusqu'à ce qu'ils soient gonflés et dorés."
+  cool: "Laissez-les tiédir {time} sur une grille[, puis servez-les avec {le spread}// avant de servir]."
+  tips: "Moins vous travaillez la pâte, plus les scones sont légers. Dégustez-les le jour même."
 de:
   title: "[Scones mit {bits}//Schnelle Scones]"
   aka: [Scone, Scones]

@@ -54,18 +54,23 @@ es:
   serve: "Con {bread} o bastones de verduras crudas."
 pt:
   title: "[{?fish+bony+smoked}Patê de {star.sg} com {creamy}//Patê de {creamy} com [{star.sg}//{herb+clove}]]"
-  beat: "[{?lumpy}Triture {o creamy+acid} até ficar liso//Bata {o creamy+acid} em uma tigela até ficar cremoso][{!loose}, juntando água fria às colheradas até ficar fácil de espalhar]."
-  mash: "Amasse bem {o fish+bony} com um garfo[{?bony} e retire as espinhas que houver]."
-  stir: "[Misture {o star+herb}. ][Junte {o clove} aos poucos, a gosto, e tempere//Tempere] com {salt+pepper}. Espalhe em um prato fundo e regue com {o oil}."
-  tips: "Meia hora na geladeira apura o sabor."
+  beat: "[{?lumpy}Triture {o creamy} com {o acid}//{?lumpy}Triture {o creamy}//Em uma tigela, bata {o creamy}[ com {o acid}]] até obter uma mistura lisa e cremosa.[{!loose} Se ficar muito espessa, junte uma ou duas colheres de água fria.]"
+  mash: "Amasse bem {o fish+bony} com um garfo[{?bony}, retirando as espinhas que encontrar]."
+  stir: "[Acrescente {o star+herb} e misture. ][Junte {o clove} aos poucos, a gosto, e tempere//Tempere] com {salt+pepper}. Passe a pasta para um prato fundo e regue com {o oil}."
+  tips: "O sabor fica mais apurado depois de meia hora na geladeira, em um recipiente fechado."
   serve: "Com {bread} ou palitos de legumes crus."
+pt-PT:
+  mash: "Esmague bem {o fish+bony} com um garfo[{?bony}, retirando as espinhas que encontrar]."
+  stir: "[Acrescente {o star+herb} e envolva. ][Junte {o clove} aos poucos, a gosto, e tempere//Tempere] com {salt+pepper}. Passe a pasta para uma taça e regue com {o oil}."
 fr:
-  title: "[{?fish+bony+smoked}Tartinade {de star} {au creamy}//Tartinade {de creamy} [{au star}//{au herb+clove}]]"
-  beat: "[{?lumpy}Mixez finement {le creamy+acid}//Fouettez {le creamy+acid} dans un bol][{!loose}, en ajoutant de l'eau froide cuillerée par cuillerée pour obtenir une crème souple]."
+  title: "[{?fish+bony+smoked}Rillettes {de star} {au creamy}//[{?loose}Dip//Tartinade] {de creamy} [{au star.sg}//{au herb}//{au clove}]]"
+  beat: "[{?lumpy}Mixez finement {le creamy}[ avec {le acid}]//Dans un bol, fouettez {le creamy}[ avec {le acid}]][{!loose}, en ajoutant de l'eau froide, cuillerée par cuillerée, jusqu'à obtenir une texture onctueuse]."
   mash: "Écrasez finement {le fish+bony} à la fourchette[{?bony}, en retirant les arêtes s'il y en a]."
-  stir: "[Incorporez {le star+herb}. ][Ajoutez {le clove} peu à peu, selon votre goût, et assaisonnez//Assaisonnez] {de salt+pepper}. Étalez dans une assiette creuse et arrosez avec {le oil}."
-  tips: "Une demi-heure au frais, à couvert, arrondit les saveurs."
+  stir: "[Incorporez {le star+herb}. ][Ajoutez {le clove} peu à peu, selon votre goût, puis assaisonnez//Assaisonnez] {de salt+pepper}. Étalez la préparation dans une assiette creuse et arrosez-la {de oil}."
+  tips: "Pour que les saveurs se développent, couvrez la préparation et laissez-la reposer une demi-heure au réfrigérateur."
   serve: "Avec {du bread} ou des bâtonnets de légumes crus."
+fr-CA:
+  title: "[{?fish+bony+smoked}Tartinade {de star} {au creamy}//Trempette [{?star}{au creamy+star}//{?herb}{au creamy+herb}//{au creamy+clove}]]"
 de:
   title: "[{?fish+bony+smoked}{star~dip} mit {creamy}//{creamy~dip} mit [{star}//{herb+clove}]]"
   beat: "{Den creamy+acid} [{?lumpy}fein pürieren//in einer Schüssel cremig rühren][{!loose}, dabei löffelweise kaltes Wasser zugeben, bis die Masse geschmeidig ist]."

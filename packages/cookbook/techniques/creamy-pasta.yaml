@@ -146,17 +146,17 @@ es:
   serve: "Enseguida, en platos calientes."
 pt:
   aka: ["macarrão cremoso"]
-  title: "{shape} ao molho cremoso[ com {protein+veg.sg}// com {topping}]"
-  blanch: "Ferva bastante água com sal. Cozinhe {o hard} até {hard=ficar} no ponto, cerca de {time}, e retire com uma escumadeira."
-  boil: "[{!hard}Ferva bastante água com sal. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem, de modo a terminar junto com o molho. Reserve uma xícara da água do cozimento e escorra."
-  sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
+  title: "{shape} ao molho cremoso[ com {protein+veg}// com {topping}]"
+  blanch: "Ferva bastante água com sal em uma panela grande. Cozinhe {o hard} por cerca de {time}, até {hard=ficar macio}, e {hard=retire-o} com uma escumadeira."
+  boil: "[{!hard}Ferva bastante água com sal em uma panela grande. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem, para que {shape=fique pronto} junto com o molho. Escorra, reservando uma xícara da água do cozimento."
+  sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} em fogo médio-alto por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo com frequência, até {firm=ficar macio} e levemente {firm=dourado}."
   last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+spice} e mexa por um minuto. ]Abaixe o fogo, misture {o rich} com um pouco da água reservada e aqueça por {time}, sem ferver.[ Incorpore {o topping}.]"
-  toss: "[Acrescente {o hard+protein} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada, até o molho envolver tudo. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Deixe o molho um pouco mais líquido: ele engrossa depressa no prato."]
-  serve: "Na hora, em pratos aquecidos."
+  wilt: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy} aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+spice} e mexa por um minuto. ]Abaixe o fogo, acrescente {o rich} e um pouco da água reservada e mexa por {time}, sem deixar ferver.[ Incorpore {o topping}.]"
+  toss: "[Junte {o hard+protein} ao molho e deixe aquecer bem. ]Passe {o shape} para a frigideira e misture por um minuto, com a água reservada que for necessária para o molho ficar cremoso. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic} antes de fazer o molho.", "Deixe o molho um pouco mais líquido do que o desejado, pois ele engrossa rápido no prato."]
+  serve: "Sirva na hora, em pratos aquecidos."
 fr:
   aka: ["pâtes à la crème"]
   title: "{shape} [{shape|crémeux|crémeuse|crémeux|crémeuses} {au protein+veg}//{shape|crémeux|crémeuse|crémeux|crémeuses} {au topping}//en sauce crémeuse]"
@@ -174,15 +174,15 @@ de:
   aka: ["Sahnenudeln", "Rahmnudeln"]
   title: "{shape} in cremiger Sauce[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {topping}]"
   blanch: "Reichlich Salzwasser aufkochen. {Den hard} darin etwa {time} bissfest garen und mit einem Schaumlöffel herausheben."
-  boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen, möglichst zeitgleich mit der Sauce. Eine Tasse Kochwasser abnehmen, dann abgießen."
-  sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
-  last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
-  wilt: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+spice} zugeben und eine Minute rühren. ]Die Hitze reduzieren, {den rich} mit etwas Kochwasser einrühren und {time} erwärmen, nicht kochen.[ {Den topping} unterrühren.]"
-  toss: "[{Den hard+protein} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
-  tips: ["{!cloves+aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Die Sauce eher flüssig lassen, sie dickt auf dem Teller schnell nach."]
-  serve: "Sofort in vorgewärmten Tellern servieren."
+  boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach Packungsangabe knapp gar kochen, am besten so, dass {shape|er|sie|es|sie} gleichzeitig mit der Sauce fertig {shape=ist/sind}. Abgießen und dabei eine Tasse Kochwasser auffangen."
+  sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen."
+  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} [{!raw+seared+sea}darin//in derselben Pfanne] bei mittlerer Hitze etwa {time} unter Rühren braten, bis {firm|er|sie|es|sie} weich und leicht gebräunt {firm=ist/sind}."
+  last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} [{!raw+seared+sea+firm}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten."
+  wilt: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} nach und nach zugeben und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+spice} zugeben und eine Minute unter Rühren anschwitzen. ]Bei kleiner Hitze {den rich} und etwas Kochwasser einrühren. Die Sauce {time} erwärmen, aber nicht kochen lassen.[ {Den topping} darin schmelzen lassen.]"
+  toss: "[{Den hard+protein} untermischen und heiß werden lassen. ]{Den shape} hinzufügen und eine Minute in der Pfanne schwenken. Dabei so viel Kochwasser angießen, dass die Sauce schön cremig wird. Mit {salt+pepper} würzen[ und mit {herb} bestreuen]."
+  tips: ["{!cloves+aromatic+spice}Wer es würziger mag, dünstet für die Sauce etwas {garlic} mit an.", "Die Sauce darf ruhig etwas flüssiger sein, denn sie dickt auf dem Teller schnell nach."]
+  serve: "Am besten sofort auf vorgewärmten Tellern servieren."
 it:
   aka: ["pasta cremosa", "pasta alla panna"]
   title: "{shape} [{?filled}in salsa cremosa//{shape=cremoso}][ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// {al topping}]"
@@ -197,4 +197,12 @@ it:
   tips: ["{!cloves+aromatic+spice}Per dare più sapore, iniziate il condimento facendo soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
   serve: "Da portare subito in tavola, in piatti caldi."
 pt-PT:
-  title: "{shape} em molho cremoso[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {topping}]"
+  title: "{shape}[ {shape=cremoso} com {protein+veg}// {shape=cremoso} com {topping}// com molho cremoso]"
+  blanch: "Ponha a ferver uma panela com bastante água e sal. Coza {o hard} durante cerca de {time}, até {hard=ficar tenro}, e {hard=retire-o} com uma escumadeira."
+  boil: "[{!hard}Ponha a ferver uma panela com bastante água e sal. ]Coza {o shape}[{?hard} na mesma água] durante o tempo mínimo indicado na embalagem, para que {shape=fique pronto} ao mesmo tempo que o molho. Escorra, reservando uma chávena da água da cozedura."
+  sear: "Entretanto, aqueça {o oil} numa frigideira funda. Frite {o protein} em lume médio-forte durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
+  last: "[{!raw+seared+sea+firm}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o quick} e deixe cozinhar durante {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+quick}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o leafy} aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Entretanto, aqueça {o oil} numa frigideira funda. ][Junte {o cloves+aromatic+spice} e mexa durante um minuto. ]Baixe o lume, acrescente {o rich} e um pouco da água reservada e mexa durante {time}, sem deixar ferver.[ Envolva {o topping}.]"
+  toss: "[Junte {o hard+protein} ao molho e deixe aquecer bem. ]Passe {o shape} para a frigideira e envolva durante um minuto, com a água reservada que for necessária para o molho ficar cremoso. Tempere com {salt+pepper}.[ Termine com {o herb}.]"
+  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic} antes de fazer o molho.", "Deixe o molho um pouco mais líquido do que o desejado, pois engrossa depressa no prato."]

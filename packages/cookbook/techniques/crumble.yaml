@@ -64,17 +64,20 @@ es:
   tips: "Prueba antes la fruta: si es muy ácida, ponle otra cucharada de {sugar}."
 pt:
   title: "Crumble de {fruit.sg}"
-  toss: "Misture {o fruit} com [{?sour}metade//um quarto] {do sugar}[, mais {o spice},] em um refratário de {pan 20x26}."
-  rub: "Esfregue {o butter} com {o flour+salt} na ponta dos dedos até formar grumos. Junte o restante {do sugar}[ e depois {o crunch}]."
-  bake: "Espalhe por cima sem apertar. Asse por cerca de {time}, até dourar e borbulhar nas bordas."
-  rest: "Espere {time} e sirva morno[ com {o side}]."
+  toss: "Em um refratário de {pan 20x26}, misture {o fruit} com [{o spice} e ][{?sour}metade//um quarto] {do sugar}."
+  rub: "Com a ponta dos dedos, trabalhe {o butter} com {o flour+salt} até obter uma mistura esfarelada. Junte o restante {do sugar}[ e, por fim, {o crunch}]."
+  bake: "Espalhe essa mistura sobre a fruta, sem apertar. Asse por cerca de {time}, até a cobertura dourar e a fruta borbulhar nas bordas."
+  rest: "Espere {time} e sirva o crumble morno[, com {o side}]."
   tips: "Prove a fruta antes: se estiver muito ácida, junte mais uma colher de {sugar}."
+pt-PT:
+  rub: "Com a ponta dos dedos, trabalhe {o butter} com {o flour+salt} até obter uma mistura areada e com grumos. Junte o restante {do sugar}[ e, por fim, {o crunch}]."
+  bake: "Espalhe essa mistura sobre a fruta, sem calcar. Leve ao forno por cerca de {time}, até a cobertura dourar e a fruta borbulhar nas bordas."
 fr:
   title: "Crumble {au fruit}"
-  toss: "Mélangez {le fruit} avec [{?sour}la moitié//un quart] {du sugar}[, ainsi que {le spice},] dans un plat de {pan 20x26}."
-  rub: "Sablez {le butter} avec {le flour+salt} du bout des doigts, en grosses miettes. Ajoutez le reste {de sugar}[, puis {le crunch}]."
-  bake: "Répartissez sur le plat sans tasser. Enfournez environ {time}, jusqu'à ce que le dessus soit doré et que les bords bouillonnent."
-  rest: "Laissez reposer {time} et servez tiède[ avec {le side}]."
+  toss: "Dans un plat de {pan 20x26}, mélangez {le fruit} avec [{?sour}la moitié//un quart] {du sugar}.[ Ajoutez {le spice}.]"
+  rub: "Du bout des doigts, travaillez {le butter} avec {le flour+salt} jusqu'à obtenir de grosses miettes. Incorporez le reste {du sugar}[, puis {le crunch}]."
+  bake: "Répartissez cette pâte sur les fruits, sans tasser. Faites cuire environ {time} au four, jusqu'à ce que le dessus soit doré et que le jus bouillonne sur les bords."
+  rest: "Laissez reposer le crumble {time} et servez-le tiède[, avec {le side}]."
   tips: "Goûtez les fruits : s'ils sont très acides, ajoutez une cuillerée {de sugar}."
 de:
   title: "{fruit~crumble}"

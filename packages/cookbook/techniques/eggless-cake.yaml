@@ -102,22 +102,27 @@ es:
 es-MX:
   title: "Panqué [{?chips}{!fruit}con chispas de chocolate //de {fruit+flavour} //de {nut.sg} //de {spicy} //{?vanillic}de vainilla ]sin huevo"
 pt:
-  title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de baunilha ]sem ovo"
+  title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de baunilha //simples ]sem ovos"
   aka: [bolo sem ovo, bolo sem ovos]
-  whisk: "Bata {o sugar} com {o liquid+fat+pulp+spice}[, mais as raspas {do citrus},] até quase dissolver."
-  dry: "Misture {o flour+lift+powder+salt} e incorpore à massa, só até não restarem partes secas."
+  whisk: "Em uma tigela, bata {o sugar} com {o liquid+fat+pulp+spice}, até {o sugar} estar quase {sugar=dissolvido}.[ Junte as raspas {do citrus}.]"
+  dry: "À parte, misture {o flour+lift+powder+salt}. Junte aos ingredientes líquidos e mexa só até a massa ficar ligada, sem partes secas."
   fold: "Incorpore {o pieces+chips+nut} com uma espátula."
-  bake: "Passe para uma forma redonda de {pan 22} forrada com papel vegetal e asse por {time}, até um palito sair limpo do centro."
-  tips: "Leve a massa ao forno assim que misturar e só corte o bolo frio: quente, ele é frágil."
+  bake: "Despeje a massa em uma forma redonda de {pan 22}, forrada com papel vegetal, e asse por {time}, até que um palito espetado no centro saia limpo."
+  tips: "Leve a massa ao forno assim que estiver pronta e só corte o bolo depois de frio, porque ainda quente se desfaz com facilidade."
   serve: "Polvilhado com {icing-sugar} ou com uma colherada de {jam}."
+pt-PT:
+  title: "Bolo [{?chips}{!fruit}com pepitas de chocolate //de {fruit+flavour.sg} //de {nut} //de {spicy} //{?vanillic}de baunilha //simples ]sem ovos"
+  whisk: "Em uma tigela, bata {o sugar} com {o liquid+fat+pulp+spice}, até {o sugar} estar quase {sugar=dissolvido}.[ Junte a raspa {do citrus}.]"
+  dry: "À parte, misture {o flour+lift+powder+salt}. Junte aos ingredientes líquidos e envolva só até a massa ficar ligada, sem partes secas."
+  bake: "Verta a massa em uma forma redonda de {pan 22}, forrada com papel vegetal, e asse por {time}, até que um palito espetado no centro saia limpo."
 fr:
-  title: "Gâteau [{au citrus.sg} et {au fruit} //{au citrus.sg} //{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{au nut} //{au spicy} //{?vanillic}à la vanille ]sans œufs"
+  title: "Gâteau sans œufs[ {au citrus.sg} et {au fruit}// {au citrus.sg}//{?chips}{!fruit} aux pépites de chocolat// {au fruit+flavour}// {au nut}// {au spicy}//{?vanillic} à la vanille]"
   aka: [gâteau sans œufs, gâteau sans œuf]
-  whisk: "Fouettez {le sugar} avec {le liquid+fat+pulp+spice}[, ainsi que le zeste {du citrus},] pour le dissoudre."
-  dry: "Mélangez {le flour+lift+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
-  fold: "Ajoutez {le pieces+chips+nut} à la spatule."
-  bake: "Versez dans un moule rond de {pan 22} chemisé et enfournez {time}, jusqu'à ce qu'une lame plantée au centre ressorte sèche."
-  tips: "Enfournez dès que la pâte est prête et laissez refroidir avant de couper : chaud, ce gâteau est fragile."
+  whisk: "Dans un saladier, fouettez {le sugar} avec {le liquid+fat+pulp+spice}[, ainsi que le zeste {du citrus}], jusqu'à ce que {le sugar} {sugar=soit} {sugar|dissous|dissoute|dissous|dissoutes}."
+  dry: "Mélangez à part {le flour+lift+powder+salt}, puis ajoutez ce mélange à la préparation, sans trop travailler la pâte."
+  fold: "Incorporez délicatement {le pieces+chips+nut} à l'aide d'une spatule."
+  bake: "Versez la pâte dans un moule rond de {pan 22} tapissé de papier cuisson. Faites cuire {time} au four, jusqu'à ce que la lame d'un couteau plantée au centre ressorte sèche."
+  tips: "Enfournez dès que la pâte est prête. Laissez refroidir le gâteau avant de le couper, car il est fragile tant qu'il est chaud."
   serve: "Saupoudré {de icing-sugar} ou avec une cuillerée {de jam}."
 de:
   title: "[{?chips}{!fruit}Schokostückchenkuchen//{fruit+flavour~kuchen}//{nut~kuchen}//{spicy~kuchen}//{?vanillic}Vanillekuchen//Rührkuchen] ohne Ei"

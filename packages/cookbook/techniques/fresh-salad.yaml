@@ -270,28 +270,24 @@ es:
   serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrante.]"
 pt:
   title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg.sg}][ com {protein.sg}// com {cheese}// com {fruit.sg}// com {extra.sg}]"
-  eggs: "[{?sturdy}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
-  sear: "[{?boneless-chicken+shrimp+tofu}Tempere {o seared} com {salt} e salteie//Salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
-  dress: "Em uma tigela, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
-  top: "[Distribua por cima {o protein+boiled+cheese}[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, finalize com {o nut+herb}.]"
-  soften: "Aperte {o sturdy} com uma pitada de {salt} e deixe descansar por {time} para amaciar."
+  eggs: "[{?sturdy}Enquanto isso, ]cozinhe {o boiled} em água fervente por {time}. {boiled=passe-o} por água fria, {boiled=descasque-o} e {boiled=corte-o} em quartos."
+  sear: "[{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e {seared=salteie-o}//salteie {o seared}] em um pouco {do oil}, em fogo médio-alto, por {time}, virando de vez em quando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}{seared=ficar bem dourado}//{seared=ficar dourado} por fora e {seared=cozido} por dentro]. Deixe amornar."
+  dress: "Em uma tigela grande, misture bem [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  top: "[Distribua {o protein+boiled+cheese} sobre a salada[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, espalhe {o nut+herb} por cima.]"
+  soften: "Massageie {o sturdy} com uma pitada de {salt} e deixe descansar por {time}, para {sturdy=ficar} mais {sturdy=macio}."
   toss: "Junte {o veg+extra+fruit+allium} e misture com delicadeza. Prove e acerte o tempero."
-  tips:
-    - "Seque tudo bem depois de lavar e tempere só na hora de servir, para a salada não soltar água."
-    - "[{!allium+accent}Um pouco de {onion.sg} em fatias finas ou uma colherzinha de {mustard} no molho dá mais sabor.]"
+  tips: ["Seque bem os ingredientes depois de lavá-los e tempere só na hora de servir, para a salada não soltar água.", "[{!allium+accent}Para dar mais sabor, junte um pouco de {onion.sg} em fatias finas ou misture uma colherzinha de {mustard} no molho.]"]
   serve: "[{?protein+boiled+cheese}Com {bread}, como refeição leve.//Como acompanhamento ou entrada.]"
 fr:
   title: "Salade [{?slaw}{de cabbage+partner.sg}//{?lettuce}{!partner+sturdy}verte//{de veg}][ {au protein}// {au cheese}// {au fruit}// {au extra}]"
-  eggs: "[{?sturdy}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante, {boiled=refroidissez-le} à l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
-  sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} {de salt} et faites revenir//Faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
-  dress: "Dans un saladier, fouettez [{?seared}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
-  top: "[Répartissez {le protein+boiled+cheese} par-dessus[, puis parsemez {de nut+herb}// et servez].//Parsemez {de nut+herb} au moment de servir.]"
-  soften: "Malaxez {le sturdy} avec une pincée {de salt} et laissez attendrir {time}."
-  toss: "Ajoutez {le veg+extra+fruit+allium} et mélangez délicatement. Goûtez et rectifiez l'assaisonnement."
-  tips:
-    - "Séchez tout après lavage et assaisonnez au dernier moment, pour que la salade ne rende pas d'eau."
-    - "[{!allium+accent}Un peu {de onion.sg} en fines lamelles ou une pointe {de mustard} dans la vinaigrette lui donne du relief.]"
-  serve: "[{?protein+boiled+cheese}Avec {du bread}, pour un repas léger.//En accompagnement ou en entrée.]"
+  eggs: "[{?sturdy}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante. {boiled=Passez-le} sous l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
+  sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} d'une pincée {de salt}, puis {seared=faites-le} sauter//Faites sauter {le seared}] {time} à la poêle dans un peu {de oil}, à feu assez vif, jusqu'à ce {seared=qu'il soit} [{?shrimp}{seared=rose} et {seared=opaque}//{?bacon+tofu+halloumi}bien {seared=doré}//{seared=cuit} à cœur]. Laissez tiédir."
+  dress: "Dans un saladier, fouettez [{?seared}le reste {du oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
+  top: "[Répartissez {le protein+boiled+cheese} sur la salade[, puis parsemez {de nut+herb}//, puis servez].//Parsemez la salade {de nut+herb} au moment de servir.]"
+  soften: "Massez {le sturdy} avec une pincée {de salt} pour {sturdy|l'|les }attendrir, puis laissez reposer {time}."
+  toss: "Ajoutez {le veg+extra+fruit+allium}, puis mélangez délicatement. Goûtez et rectifiez l'assaisonnement."
+  tips: ["Séchez bien les légumes après les avoir lavés et assaisonnez la salade au dernier moment, pour qu'elle ne rende pas d'eau.", "[{!allium+accent}Pour relever cette salade, ajoutez un peu {de onion.sg} finement émincé ou une pointe {de mustard} à la vinaigrette.]"]
+  serve: "[{?protein+boiled+cheese}Avec {du bread}, pour un repas léger.//En entrée ou en accompagnement.]"
 de:
   title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}// mit {extra}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}// mit {extra}]]"
   eggs: "[{?sturdy}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
@@ -322,3 +318,9 @@ es-419:
   serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrada.]"
 pt-PT:
   title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg}][ com {protein.sg}// com {cheese}// com {fruit.sg}// com {extra}]"
+  eggs: "[{?sturdy}Enquanto isso, ]coza {o boiled} em água fervente por {time}. {boiled=passe-o} por água fria, {boiled=descasque-o} e {boiled=corte-o} em quartos."
+  sear: "[{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e {seared=salteie-o}//salteie {o seared}] num fio de {oil}, em fogo médio-alto, por {time}, virando de vez em quando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}{seared=ficar bem dourado}//{seared=ficar dourado} por fora e {seared=cozinhado} por dentro]. Deixe amornar."
+  dress: "Em uma saladeira, misture bem [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  soften: "Esfregue {o sturdy} com uma pitada de {salt} e deixe descansar por {time}, para {sturdy=ficar} mais {sturdy=tenro}."
+  toss: "Junte {o veg+extra+fruit+allium} e envolva com delicadeza. Prove e acerte o tempero."
+  tips: ["Seque bem os ingredientes depois de os lavar e tempere só na hora de servir, para a salada não soltar água.", "[{!allium+accent}Para dar mais sabor, junte um pouco de {onion.sg} em fatias finas ou misture uma colherzinha de {mustard} no molho.]"]

@@ -163,17 +163,17 @@ es:
   tips: ["{!aromatic}Para darle más sabor, saltea un poco de {garlic+ginger} justo antes de añadir el arroz.", "Queda más suelto con arroz del día anterior. Guárdalo en la nevera antes de que pase una hora desde la cocción y recaliéntalo solo una vez."]
   serve: "Con {cucumber.sg} en rodajas y un toque de picante."
 pt:
-  title: "Arroz frito[ com {protein+veg.sg}// com {eggs.sg}]"
-  boil: "Lave {o uncooked} e cozinhe em bastante água com sal por cerca de {time}, até ficar al dente. Escorra, espalhe em uma travessa e deixe secar por {time2}."
-  sear: "Aqueça bem metade {do oil} em um wok ou frigideira. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
-  steam: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira. ]Salteie {o hard} por uns dois minutos. Junte um pouco de água, tampe e cozinhe por {time}, até {hard=ficar} quase no ponto. Depois deixe a água secar sem a tampa.[{?firm} Reserve em um prato e junte mais um pouco de {oil}, se precisar.]"
-  fry: "[{!raw+seared+sea+hard}Aqueça bem {o oil} em um wok ou frigideira. ]Junte {o firm} e salteie por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água.[ Junte de novo {o hard}.]"
-  last: "[{!raw+seared+sea+hard+firm}Aqueça bem {o oil} em um wok ou frigideira. ]Acrescente {o quick} e cozinhe por {time}."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} em um wok ou frigideira. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} em um wok ou frigideira. //{?hard+firm+quick+leafy}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} em um wok ou frigideira. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Prove e tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Leve-o à geladeira em até uma hora e requente só uma vez."]
-  serve: "Com {cucumber.sg} em rodelas e um toque picante."
+  title: "Arroz frito[ com {protein+veg}// com {eggs.sg}]"
+  boil: "Lave {o uncooked} e cozinhe-o em bastante água com sal por cerca de {time}, até ficar al dente. Escorra-o bem, espalhe-o em uma travessa e deixe secar por {time2}."
+  sear: "Aqueça bem metade {do oil} em um wok ou frigideira. Frite {o protein} por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. {protein=Passe-o} para um prato, reserve e aqueça o restante {do oil}."
+  steam: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira. ]Salteie {o hard} por cerca de dois minutos. Junte um pouco de água, tampe e cozinhe por {time}, até {hard=ficar} quase {hard=macio}. Destampe e deixe a água evaporar.[{?firm} Reserve em um prato e, se for preciso, acrescente mais um pouco de {oil}.]"
+  fry: "[{!raw+seared+sea+hard}Aqueça bem {o oil} em um wok ou frigideira. ]Junte {o firm} e salteie em fogo alto por {time}, até {firm=ficar macio}, mas ainda {firm=firme}. Se começar a grudar, pingue um pouco de água.[ Acrescente {o hard} que reservou.]"
+  last: "[{!raw+seared+sea+hard+firm}Aqueça bem {o oil} em um wok ou frigideira. ]Adicione {o quick} e cozinhe por {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} em um wok ou frigideira. ]Adicione {o leafy} aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} em um wok ou frigideira. //{?hard+firm+quick+leafy}Empurre tudo para um lado. ]Despeje {o eggs} e mexa até {eggs=ficar firme}."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} em um wok ou frigideira. ][Adicione {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie em fogo alto por {time}, soltando os grãos, até ficar tudo bem quente. [Junte {o soy-sauce+sauce} e misture. ]Prove e tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Guarde-o na geladeira no máximo uma hora depois de pronto e reaqueça-o apenas uma vez."]
+  serve: "Com {cucumber.sg} em rodelas e, se gostar, um pouco de molho picante."
 fr:
   title: "Riz sauté[ {au protein+veg}// {au eggs}]"
   boil: "Rincez {le uncooked} et faites-le cuire environ {time} dans un grand volume d'eau bouillante salée. Égouttez-le, étalez-le sur un plateau et laissez-le sécher {time2}."
@@ -189,15 +189,15 @@ fr:
 de:
   title: "Gebratener Reis[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
   boil: "{Den uncooked} waschen und in reichlich Salzwasser etwa {time} bissfest kochen. Abgießen, auf einem Blech ausbreiten und {time2} ausdampfen lassen."
-  sear: "Die Hälfte {vom oil} im Wok oder in einer Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
-  steam: "[{!raw+seared+sea}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den hard} unter Rühren kurz anbraten. Einen guten Schuss Wasser zugeben und zugedeckt {time} knapp gar dünsten. Dann das Wasser offen verdampfen lassen.[{?firm} Herausnehmen und bei Bedarf noch etwas {oil} zugeben.]"
-  fry: "[{!raw+seared+sea+hard}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den firm} zugeben und bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben.[ {Den hard} wieder zugeben.]"
-  last: "[{!raw+seared+sea+hard+firm}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
-  wilt: "[{!raw+seared+sea+hard+firm+quick}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
-  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}{Den oil} im Wok oder in einer Pfanne stark erhitzen. //{?hard+firm+quick+leafy}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} abschmecken.[ Mit {herb} bestreuen.]"
-  tips: ["{!aromatic}Würziger wird es mit etwas {garlic+ginger}: in der letzten Minute mitbraten.", "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."]
-  serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
+  sear: "Die Hälfte {vom oil} im Wok oder in einer Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen, dann den Rest {vom oil} erhitzen."
+  steam: "[{!raw+seared+sea}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den hard} unter Rühren kurz anbraten. Einen guten Schuss Wasser angießen und das Gemüse zugedeckt {time} bissfest dünsten. Dann den Deckel abnehmen und das Wasser verdampfen lassen.[{?firm} Das Gemüse herausnehmen und bei Bedarf noch etwas {oil} erhitzen.]"
+  fry: "[{!raw+seared+sea+hard}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den firm} hineingeben und bei starker Hitze {time} unter ständigem Rühren braten. Falls das Gemüse ansetzt, einen Schuss Wasser angießen.[ Dann {den hard} wieder untermischen.]"
+  last: "[{!raw+seared+sea+hard+firm}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den quick} zugeben und {time} unter Rühren braten."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den leafy} nach und nach zugeben und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}{Den oil} im Wok oder in einer Pfanne stark erhitzen. //{?hard+firm+quick+leafy}Das Gemüse an den Rand schieben. ]{Den eggs} [{?hard+firm+quick+leafy}in die Mitte geben//hineingeben] und unter Rühren stocken lassen."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ][{Den aromatic} hinzufügen und eine Minute unter Rühren anbraten. ]{Den grain+protein} zugeben und bei starker Hitze {time} unter Wenden braten, bis die Körner locker und durch und durch heiß sind. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} abschmecken[ und mit {herb} bestreuen]."
+  tips: ["{!aromatic}Wer es würziger mag, brät in der letzten Minute etwas {garlic+ginger} mit.", "Am besten eignet sich Reis vom Vortag. Er sollte nach dem Kochen innerhalb einer Stunde in den Kühlschrank kommen und nur einmal aufgewärmt werden."]
+  serve: "Dazu passen ein paar Scheiben {cucumber.sg} und eine scharfe Sauce."
 it:
   title: "Riso saltato[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
   boil: "Sciacquate {il uncooked} e lessatelo al dente in abbondante acqua salata per circa {time}. Scolatelo, allargatelo su un vassoio e fatelo asciugare per {time2}."
@@ -211,4 +211,14 @@ it:
   tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Il riso del giorno prima è l'ideale: mettetelo in frigorifero entro un'ora dalla cottura e riscaldatelo una volta sola."]
   serve: "Con qualche fettina di {cucumber.sg} e, se vi piace, un condimento piccante."
 pt-PT:
-  title: "Arroz frito[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {eggs.sg}]"
+  title: "Arroz frito[ com {protein+veg}// com {eggs.sg}]"
+  boil: "Lave {o uncooked} e coza-o em bastante água com sal durante cerca de {time}, até ficar al dente. Escorra-o bem, espalhe-o numa travessa e deixe secar durante {time2}."
+  sear: "Aqueça bem metade {do oil} num wok ou frigideira. Frite {o protein} durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. {protein=Passe-o} para um prato, reserve e aqueça o resto {do oil}."
+  steam: "[{!raw+seared+sea}Aqueça bem {o oil} num wok ou frigideira. ]Salteie {o hard} durante cerca de dois minutos. Junte um pouco de água, tape e deixe cozinhar durante {time}, até {hard=ficar} quase {hard=macio}. Destape e deixe a água evaporar.[{?firm} Reserve num prato e, se for preciso, acrescente mais um pouco de {oil}.]"
+  fry: "[{!raw+seared+sea+hard}Aqueça bem {o oil} num wok ou frigideira. ]Junte {o firm} e salteie em lume forte durante {time}, até {firm=ficar macio}, mas ainda {firm=firme}. Se começar a pegar ao fundo, deite um pouco de água.[ Acrescente {o hard} que reservou.]"
+  last: "[{!raw+seared+sea+hard+firm}Aqueça bem {o oil} num wok ou frigideira. ]Adicione {o quick} e deixe cozinhar durante {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} num wok ou frigideira. ]Adicione {o leafy} aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} num wok ou frigideira. //{?hard+firm+quick+leafy}Afaste tudo para um lado. ]Deite {o eggs} e mexa até {eggs=ficar firme}."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} num wok ou frigideira. ][Adicione {o aromatic} e mexa durante um minuto. ]Acrescente {o grain+protein} e salteie em lume forte durante {time}, soltando os bagos, até ficar tudo bem quente. [Junte {o soy-sauce+sauce} e envolva. ]Prove e tempere com {salt+pepper}.[ Termine com {o herb}.]"
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Guarde-o no frigorífico no máximo uma hora depois de pronto e não o reaqueça mais do que uma vez."]
+  serve: "Com {cucumber.sg} em rodelas e, se gostar, um pouco de picante."

@@ -162,17 +162,17 @@ es:
   serve: "Con una ensalada verde."
 pt:
   aka: ["fritada", "frittata"]
-  title: "Fritada de {veg+protein.sg}"
-  blanch: "Cozinhe {o hard} em água fervente com sal até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
-  sear: "Aqueça {o oil} em uma frigideira antiaderente. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira antiaderente. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
-  toss: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira antiaderente. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ganhar cor."
+  title: "Fritada de {veg}[ com {protein.sg}]"
+  blanch: "Cozinhe {o hard} em água fervente com sal por cerca de {time}, até {hard=ficar} quase {hard=macio}. Escorra bem."
+  sear: "Aqueça {o oil} em uma frigideira antiaderente. Frite {o protein} em fogo médio-alto por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira antiaderente. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo com frequência, até {firm=ficar macio} e levemente {firm=dourado}."
+  toss: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira antiaderente. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e levemente {hard=dourado}."
   last: "[{!raw+seared+sea+firm+hard}Aqueça {o oil} em uma frigideira antiaderente. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+hard+quick}Aqueça {o oil} em uma frigideira antiaderente. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total."
-  beat: "Bata {o eggs+dairy} com {salt+pepper+spice}.[ Misture {o protein+topping+herb}.]"
-  set: "[Junte {o aromatic} e mexa por um minuto. ]Despeje a mistura de ovos na frigideira e mexa uma vez. Tampe e cozinhe por {time} em fogo baixo, até a superfície quase firmar."
-  flip: "Vire com a ajuda de um prato grande e cozinhe por mais {time}, até o centro ficar firme."
-  tips: ["Uma frigideira de cerca de {pan 26} de diâmetro dá a espessura certa.", "Se a frigideira puder ir ao forno, doure a superfície no forno em vez de virar."]
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Aqueça {o oil} em uma frigideira antiaderente. ]Adicione {o leafy} aos poucos, à medida que {leafy=for/forem} murchando, e pingue um pouco de água se a frigideira estiver seca. Cozinhe por cerca de {time} no total, até {leafy=ficar macio} e o líquido evaporar."
+  beat: "Em uma tigela, bata {o eggs+dairy} com {salt+pepper+spice}.[ Junte {o protein+topping+herb} e misture.]"
+  set: "[Coloque {o aromatic} na frigideira e refogue por um minuto. Despeje a mistura de ovos por cima//Despeje a mistura de ovos na frigideira] e mexa uma vez. Tampe e cozinhe em fogo baixo por {time}, até a superfície ficar quase firme."
+  flip: "Vire a fritada com a ajuda de um prato grande, deslize-a de volta para a frigideira e cozinhe por mais {time}, até o centro ficar firme."
+  tips: ["Para a fritada ficar com a espessura certa, use uma frigideira com cerca de {pan 26} de diâmetro.", "Se a frigideira puder ir ao forno, não precisa virar a fritada: basta levá-la ao forno para dourar por cima."]
   serve: "Com uma salada verde."
 fr:
   aka: ["frittata"]
@@ -191,16 +191,16 @@ fr:
 de:
   aka: ["Frittata"]
   title: "Frittata mit {veg+protein}"
-  blanch: "{Den hard} in kochendem Salzwasser bissfest garen, etwa {time}. Gut abtropfen lassen."
-  sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
-  toss: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den hard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist."
-  last: "[{!raw+seared+sea+firm+hard}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
-  wilt: "[{!raw+seared+sea+firm+hard+quick}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}."
+  blanch: "{Den hard} in kochendem Salzwasser etwa {time} bissfest garen und gut abtropfen lassen."
+  sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen."
+  fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} [{!raw+seared+sea}darin//in derselben Pfanne] bei mittlerer Hitze etwa {time} unter Rühren braten, bis {firm|er|sie|es|sie} weich und leicht gebräunt {firm=ist/sind}."
+  toss: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den hard} [{!raw+seared+sea+firm}hineingeben//in die Pfanne geben] und unter gelegentlichem Wenden etwa {time} braten, bis {hard|er|sie|es|sie} gar und leicht gebräunt {hard=ist/sind}."
+  last: "[{!raw+seared+sea+firm+hard}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} [{!raw+seared+sea+firm+hard}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den leafy} nach und nach [{!raw+seared+sea+firm+hard+quick}hineingeben//in die Pfanne geben], zusammenfallen lassen und insgesamt etwa {time} dünsten. Bei Bedarf einen Schuss Wasser angießen und die Flüssigkeit zum Schluss verdampfen lassen."
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen.[ {Den protein+topping+herb} unterrühren.]"
-  set: "[{Den aromatic} zugeben und eine Minute rühren. ]Die Eimasse in die Pfanne gießen und einmal umrühren. Zugedeckt bei kleiner Hitze {time} stocken lassen, bis die Oberfläche fast fest ist."
-  flip: "Mithilfe eines großen Tellers wenden und {time} weiterbraten, bis die Mitte fest ist."
-  tips: ["In einer Pfanne mit etwa {pan 26} Durchmesser bekommt die Frittata die richtige Höhe.", "Wer eine ofenfeste Pfanne hat, bräunt die Frittata unter dem Grill, statt sie zu wenden."]
+  set: "[{Den aromatic} zum Gemüse geben und eine Minute mitbraten. ]Die Eimasse in die Pfanne gießen und einmal umrühren. Zugedeckt bei kleiner Hitze {time} stocken lassen, bis die Oberfläche fast fest ist."
+  flip: "Die Frittata mithilfe eines großen Tellers wenden und {time} weiterbraten, bis die Mitte fest ist."
+  tips: ["In einer Pfanne mit etwa {pan 26} Durchmesser bekommt die Frittata die richtige Höhe.", "Wer eine ofenfeste Pfanne hat, bräunt die Frittata unter dem Backofengrill, statt sie zu wenden."]
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["frittata"]
@@ -226,5 +226,14 @@ es-AR:
   tips: ["Con una sartén de unos {pan 26} de diámetro conseguirás el grosor adecuado.", "Si la sartén es apta para horno, puedes terminar la tortilla bajo el grill en vez de darla vuelta."]
 pt-PT:
   title: "Frittata de {veg}[ com {protein.sg}]"
+  blanch: "Coza {o hard} em água a ferver com sal durante cerca de {time}, até {hard=ficar} quase {hard=tenro}. Escorra bem."
+  sear: "Aqueça {o oil} numa frigideira antiaderente. Frite {o protein} em lume médio-forte durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
+  toss: "[{!raw+seared+sea+firm}Aqueça {o oil} numa frigideira antiaderente. ]Acrescente {o hard} e salteie durante cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ligeiramente {hard=dourado}."
+  last: "[{!raw+seared+sea+firm+hard}Aqueça {o oil} numa frigideira antiaderente. ]Adicione {o quick} e deixe cozinhar durante {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Aqueça {o oil} numa frigideira antiaderente. ]Adicione {o leafy} aos poucos, à medida que {leafy=for/forem} murchando, e deite um pouco de água se a frigideira estiver seca. Deixe cozinhar durante cerca de {time} no total, até {leafy=ficar macio} e o líquido evaporar."
+  beat: "Numa tigela, bata {o eggs+dairy} com {salt+pepper+spice}.[ Junte {o protein+topping+herb} e envolva.]"
+  set: "[Ponha {o aromatic} na frigideira e refogue durante um minuto. Deite a mistura de ovos por cima//Deite a mistura de ovos na frigideira] e mexa uma vez. Tape e deixe cozinhar em lume brando durante {time}, até a superfície ficar quase firme."
+  flip: "Vire a frittata com a ajuda de um prato grande, faça-a deslizar de novo para a frigideira e deixe cozinhar durante mais {time}, até o centro ficar firme."
+  tips: ["Para a frittata ficar com a espessura certa, use uma frigideira com cerca de {pan 26} de diâmetro.", "Se a frigideira puder ir ao forno, não precisa de virar a frittata: basta levá-la ao forno para dourar por cima."]
 es-MX:
   title: "Frittata de {veg+protein.sg}"

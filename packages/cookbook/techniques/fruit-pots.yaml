@@ -45,15 +45,15 @@ es:
 pt:
   title: "Taças de {creamy} com {fruit.sg}"
   steep: "Misture {o fruit} com metade {do sweet} e deixe descansar por {time}."
-  beat: "Enquanto isso, bata {o creamy+spice} com o restante {do sweet} até ficar liso."
-  layer: "Alterne em taças camadas de creme e de fruta.[ Finalize com {o crunch}.]"
-  tips: "Podem esperar algumas horas na geladeira. Junte o que for crocante só ao servir."
+  beat: "Enquanto isso, bata {o creamy+spice} com o restante {do sweet}, até obter um creme liso."
+  layer: "Monte as taças, alternando camadas de creme e de fruta.[ Finalize com {o crunch}.]"
+  tips: "As taças podem ficar algumas horas na geladeira. Se usar uma cobertura crocante, junte-a só na hora de servir."
 fr:
   title: "Verrines {de fruit} {au creamy}"
   steep: "Mélangez {le fruit} avec la moitié {du sweet} et laissez macérer {time}."
-  beat: "Pendant ce temps, fouettez {le creamy+spice} avec le reste {de sweet} jusqu'à obtenir une crème lisse."
-  layer: "Alternez dans des verres des couches de crème et de fruits.[ Parsemez {de crunch}.]"
-  tips: "Elles peuvent attendre quelques heures au frais. Ajoutez le croquant au dernier moment."
+  beat: "Pendant ce temps, fouettez {le creamy+spice} avec le reste {du sweet} jusqu'à obtenir une crème lisse."
+  layer: "Dans des verrines, alternez les couches de crème et de fruits.[ Parsemez {de crunch}.]"
+  tips: "Vous pouvez préparer ces verrines quelques heures à l'avance et les garder au réfrigérateur.[ Dans ce cas, ajoutez {le crunch} au dernier moment.]"
 de:
   title: "{creamy~dessert} mit {fruit}"
   aka: [Schichtdessert]

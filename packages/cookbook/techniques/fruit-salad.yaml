@@ -25,14 +25,18 @@ es-419:
   title: "Ensalada de frutas con {fruit}"
 pt:
   title: "Salada de frutas com {fruit.sg}"
-  gather: "Coloque {o fruit+more} em uma tigela com o líquido que soltarem ao cortar. Junte {o juice+sweet+scent}. Misture com cuidado."
-  finish: "Mexa de novo e distribua em taças.[ Salpique {o nut}.][ Sirva com {o side}.]"
-  tips: "Corte tudo em tamanho parecido e junte por último a fruta mais macia, para não desmanchar."
+  gather: "Coloque {o fruit+more} em uma tigela, aproveitando o líquido que a fruta soltou ao ser cortada. Junte {o juice+sweet+scent} e misture com cuidado."
+  finish: "Mexa de novo a salada e distribua-a em taças.[ Espalhe {o nut} por cima.][ Sirva com {o side}.]"
+  tips: "Corte a fruta em pedaços de tamanho parecido e junte a mais macia por último, para não se desmanchar."
+pt-PT:
+  title: "Salada de fruta com {fruit.sg}"
+  gather: "Coloque {o fruit+more} em uma taça grande, aproveitando o líquido que a fruta largou ao ser cortada. Junte {o juice+sweet+scent} e envolva com cuidado."
+  finish: "Mexa de novo a salada e distribua-a por taças.[ Espalhe {o nut} por cima.][ Sirva com {o side}.]"
 fr:
-  title: "Salade de fruits {au fruit}"
-  gather: "Réunissez {le fruit+more} dans un saladier avec le jus de la découpe. Ajoutez {le juice+sweet+scent}. Mélangez délicatement."
-  finish: "Remuez une dernière fois et répartissez dans des coupes.[ Parsemez {de nut}.][ Servez avec {le side}.]"
-  tips: "Taillez des morceaux de même taille et ajoutez les fruits les plus fragiles en dernier."
+  title: "[{?more}Salade de fruits {au fruit.sg}//Salade {de fruit}]"
+  gather: "Réunissez {le fruit+more} dans un saladier, avec le jus rendu lors de la découpe. Ajoutez {le juice+sweet+scent}, puis mélangez délicatement."
+  finish: "Mélangez une dernière fois et répartissez les fruits dans des coupes.[ Parsemez {de nut}.][ Servez avec {le side}.]"
+  tips: "Coupez les fruits en morceaux de même taille et ajoutez les plus fragiles en dernier."
 de:
   title: "Obstsalat mit {fruit}"
   gather: "{Den fruit+more} samt ausgetretenem Saft in eine Schüssel geben. {Den juice+sweet+scent} zufügen. Vorsichtig mischen."

@@ -58,21 +58,24 @@ es:
   serve: "Tibia, con {ice-cream}."
 pt:
   title: "Torta de {fruit.sg}"
-  line: "Forre uma forma baixa de {pan 26} com {o pastry}, apare as sobras e fure o fundo com um garfo.[ Espalhe {o layer} para absorver o líquido da fruta.]"
-  fill: "Arrume {o fruit} em uma camada bem fechada. Polvilhe com {o sugar+spice}[ e distribua {o dots} por cima]."
+  line: "Forre uma forma baixa de {pan 26} com {o pastry}, apare o excesso e fure o fundo com um garfo.[ Espalhe {o layer} sobre a massa, para absorver o líquido da fruta.]"
+  fill: "Arrume {o fruit} por cima, em uma só camada, sem deixar espaços. Polvilhe com {o sugar+spice}[ e distribua {o dots} sobre a fruta]."
   bake: "Asse na parte baixa do forno por {time}, até a borda dourar bem e a fruta ficar macia."
-  cool: "[Aqueça {o glaze} e pincele a superfície. ]Deixe amornar por {time} antes de cortar."
-  tips: "Apoie a forma em uma assadeira já quente para o fundo ficar crocante."
+  cool: "[Aqueça {o glaze} e pincele a fruta com {glaze=ele}. ]Deixe a torta amornar por {time} antes de cortá-la."
+  tips: "Coloque a forma sobre uma assadeira já quente, para a base ficar crocante."
   serve: "Morna, com {ice-cream}."
 pt-PT:
   title: "Tarte de {fruit.sg}"
+  line: "Forre uma tarteira de {pan 26} com {o pastry}, apare o excesso e pique o fundo com um garfo.[ Espalhe {o layer} sobre a massa, para absorver o líquido da fruta.]"
+  cool: "[Aqueça {o glaze} e pincele a fruta com {glaze=ele}. ]Deixe a tarte amornar por {time} antes de a cortar."
+  tips: "Coloque a tarteira sobre uma assadeira já quente, para a base ficar estaladiça."
 fr:
   title: "Tarte {au fruit}"
-  line: "Foncez un moule à tarte de {pan 26} avec {le pastry}, coupez l'excédent et piquez le fond à la fourchette.[ Parsemez {de layer} pour absorber le jus.]"
-  fill: "Disposez {le fruit} en une couche bien serrée. Saupoudrez {de sugar+spice}[ et répartissez {le dots} par-dessus]."
-  bake: "Enfournez {time} dans le bas du four, jusqu'à ce que la pâte soit bien dorée et les fruits fondants."
-  cool: "[Faites tiédir {le glaze} et badigeonnez-en le dessus. ]Attendez {time} avant de découper."
-  tips: "Posez le moule sur une plaque déjà chaude pour un fond croustillant."
+  line: "Garnissez un moule à tarte de {pan 26} avec {le pastry}, retirez l'excédent et piquez le fond à la fourchette.[ Parsemez-le {de layer} pour absorber le jus des fruits.]"
+  fill: "Disposez {le fruit} sur la pâte, en une couche bien serrée. Saupoudrez {de sugar+spice}[, puis répartissez {le dots} par-dessus]."
+  bake: "Faites cuire {time} dans le bas du four, jusqu'à ce que la pâte soit bien dorée et les fruits fondants."
+  cool: "[Faites tiédir {le glaze} et badigeonnez-en les fruits. ]Laissez reposer la tarte {time} avant de la découper."
+  tips: "Pour un fond de tarte croustillant, enfournez le moule sur une plaque déjà chaude."
   serve: "Tiède, avec {du ice-cream}."
 de:
   title: "{fruit~tarte}"
@@ -115,12 +118,12 @@ variants:
       line: "Forra un molde de tarta de {pan 26} con la masa, recorta lo que sobre y pincha el fondo con un tenedor.[ Reparte {el layer} sobre la base para que {layer=absorba/absorban} la humedad de la fruta.]"
     pt:
       title: "Torta caseira de {fruit.sg}"
-      dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."
-      line: "Forre uma forma baixa de {pan 26} com a massa, apare as sobras e fure o fundo com um garfo.[ Espalhe {o layer} para absorver o líquido da fruta.]"
+      dough: "Com a ponta dos dedos, misture {o butter} com {o flour} e uma pitada de {salt}, até obter uma textura de areia. Junte {o water} e una a massa, sem sovar. Embrulhe-a e leve-a à geladeira por {time}. Depois, abra-a com o rolo até ficar com {3 mm} de espessura."
+      line: "Forre uma forma baixa de {pan 26} com a massa, apare o excesso e fure o fundo com um garfo.[ Espalhe {o layer} sobre a massa, para absorver o líquido da fruta.]"
     fr:
       title: "Tarte maison {au fruit}"
-      dough: "Sablez {le butter} avec {le flour} et une pincée {de salt}. Liez avec {le water} sans pétrir, emballez et réservez {time} au frais, puis étalez à {3 mm} d'épaisseur."
-      line: "Foncez un moule à tarte de {pan 26} avec la pâte, coupez l'excédent et piquez le fond à la fourchette.[ Parsemez {de layer} pour absorber le jus.]"
+      dough: "Du bout des doigts, travaillez {le butter} avec {le flour} et une pincée {de salt} jusqu'à obtenir une texture sableuse. Ajoutez {le water} et formez une boule sans pétrir. Emballez la pâte, laissez-la reposer {time} au réfrigérateur, puis étalez-la sur {3 mm} d'épaisseur."
+      line: "Garnissez un moule à tarte de {pan 26} avec la pâte, retirez l'excédent et piquez le fond à la fourchette.[ Parsemez-le {de layer} pour absorber le jus des fruits.]"
     de:
       title: "Hausgemachte {fruit~tarte}"
       dough: "{Den butter} mit {dem flour} und einer Prise {salt} krümelig reiben. Mit {dem water} rasch zusammenfügen, eingewickelt {time} kalt stellen und {3 mm} dünn ausrollen."
@@ -131,3 +134,5 @@ variants:
       line: "Foderate uno stampo da crostata di {pan 26} con l'impasto, rifilate il bordo e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
     pt-PT:
       title: "Tarte caseira de {fruit.sg}"
+      dough: "Com a ponta dos dedos, trabalhe {o butter} com {o flour} e uma pitada de {salt}, até obter uma mistura areada. Junte {o water} e ligue a massa, sem sovar. Embrulhe-a e leve-a à geladeira por {time}. Depois, estenda-a com o rolo até ficar com {3 mm} de espessura."
+      line: "Forre uma tarteira de {pan 26} com a massa, apare o excesso e pique o fundo com um garfo.[ Espalhe {o layer} sobre a massa, para absorver o líquido da fruta.]"

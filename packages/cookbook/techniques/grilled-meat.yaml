@@ -84,19 +84,19 @@ es:
   serve: "Con una ensalada verde y un poco de arroz o {bread}."
 pt:
   title: "{protein} {protein=grelhado}[ com {veg.sg}]"
-  marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {salt+pepper+aromatic+spice+acid}. Passe {no protein} e deixe tomar gosto por {time}."
-  side: "Enquanto isso, aqueça uma grelha ou chapa. Envolva {o veg} no restante {do oil}, tempere e grelhe em uma só camada por {time}, virando, até {veg=ficar macio}. Reserve em local quente."
-  grill: "[{!veg}Aqueça bem uma grelha ou chapa. ]Grelhe {o protein} por cerca de {time} de cada lado, até dourar [{?pink+steak}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]."
-  rest: "[{!sea}Deixe descansar por {time} em um prato aquecido.][ Finalize com {o herb}.][ Sirva com {o veg+sauce}.]"
-  tips: ["{!aromatic+spice+sauce+steak}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Só vire os pedaços quando se soltarem sozinhos da grelha."]
+  marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {o acid+aromatic+spice+salt+pepper}. Espalhe esse tempero {no protein} e deixe marinar por {time}."
+  side: "Enquanto isso, aqueça uma grelha ou chapa. Envolva {o veg} no restante {do oil}, tempere com {salt} e {veg=grelhe-o} em uma só camada por {time}, virando de vez em quando, até {veg=ficar macio}. Reserve em local quente."
+  grill: "[{!veg}Aqueça bem uma grelha ou chapa. ]Grelhe {o protein} por cerca de {time} de cada lado, até [{?pink+steak}{protein=dourar} por fora e {protein=ficar} no ponto desejado//{protein=ficar dourado} por fora e {protein=cozido} por dentro]."
+  rest: "[{!sea}{protein=passe-o} para um prato aquecido e deixe descansar por {time}.][ Salpique {o herb}[ e sirva com {o veg+sauce}//{?sea} e sirva].// Sirva com {o veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Só vire {o protein} quando {protein=se soltar/soltarem} facilmente da grelha."]
   serve: "Com arroz ou {bread} e uma salada verde."
 fr:
   title: "{protein} {protein=grillé}[ {au veg}]"
-  marinate: "Mélangez [{?veg}la moitié {du oil}//{le oil}] avec {du salt+pepper+aromatic+spice+acid}. Enduisez-en {le protein} et laissez mariner {time}."
-  side: "Pendant ce temps, faites chauffer un gril ou le barbecue. Enrobez {le veg} du reste {de oil}, assaisonnez et faites griller {time} en une seule couche, en retournant, jusqu'à ce {veg=qu'il soit tendre}. Gardez au chaud."
-  grill: "[{!veg}Faites bien chauffer un gril ou le barbecue. ]Faites griller {le protein} environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink+steak}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]."
-  rest: "[{!sea}Laissez reposer {time} sur une assiette chaude.][ Parsemez {de herb}.][ Servez avec {le veg+sauce}.]"
-  tips: ["{!aromatic+spice+sauce+steak}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Attendez que les morceaux se détachent tout seuls avant de les retourner."]
+  marinate: "Mélangez [{?veg}la moitié {du oil}//{le oil}] avec {le acid+aromatic+spice+salt+pepper}. Enrobez {le protein} de ce mélange et laissez mariner {time}."
+  side: "Pendant ce temps, faites chauffer une poêle-gril ou le barbecue. Badigeonnez {le veg} avec le reste {du oil} et {veg=assaisonnez-le}. {veg=Faites-le} griller {time} en une seule couche, en {veg|le|la|les|les} retournant de temps en temps, jusqu'à ce {veg=qu'il soit tendre}. Réservez au chaud."
+  grill: "[{!veg}Faites bien chauffer une poêle-gril ou le barbecue. Saisissez-y//Saisissez ensuite] {le protein} environ {time} de chaque côté, jusqu'à ce {protein=qu'il soit doré} [{?pink+steak}mais encore {protein=rosé} à cœur. Prolongez la cuisson si vous {protein|le|la|les|les} préférez plus {protein=cuit}//et {protein=cuit} à cœur]."
+  rest: "[{!sea}Laissez reposer {le protein} {time} sur une assiette chaude.[ {protein=Parsemez-le} {de herb}.][ Servez avec {le veg+sauce}.]//Parsemez {le protein} {de herb}[ et servez avec {le veg+sauce}].//Servez {le protein} avec {le veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Pour plus de goût, ajoutez à la marinade un peu {de garlic+paprika}.", "Attendez que {le protein} se {protein|détache|détachent} facilement du gril avant de {protein|le|la|les|les} retourner."]
   serve: "Avec du riz ou {du bread}, et une salade verte."
 de:
   title: "{protein} vom Grill[ mit {veg}]"
@@ -116,5 +116,9 @@ it:
   serve: "Con riso o {bread} e un'insalata verde."
 pt-PT:
   title: "{protein} {protein=grelhado}[ com {veg}]"
+  marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {o acid+aromatic+spice+salt+pepper}. Barre {o protein} com este tempero e deixe marinar por {time}."
+  side: "Enquanto isso, aqueça um grelhador. Envolva {o veg} no restante {do oil}, tempere com {salt} e {veg=grelhe-o} em uma só camada por {time}, virando de vez em quando, até {veg=ficar tenro}. Reserve em local quente."
+  grill: "[{!veg}Aqueça bem um grelhador. ]Grelhe {o protein} por cerca de {time} de cada lado, até [{?pink+steak}{protein=dourar} por fora e {protein=ficar} no ponto desejado//{protein=ficar dourado} por fora e {protein=cozinhado} por dentro]."
+  rest: "[{!sea}{protein=passe-o} para um prato aquecido e deixe descansar por {time}.][ Polvilhe com {o herb}[ e sirva com {o veg+sauce}//{?sea} e sirva].// Sirva com {o veg+sauce}.]"
 es-MX:
   serve: "Con arroz y tortillas calientes."

@@ -168,16 +168,16 @@ es:
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "estufado"]
-  title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
-  brown: "Aqueça {o oil} em uma panela. Doure {o protein} por {time} em fogo médio-alto, mexendo.[{?aside} Reserve em um prato.]"
-  soften: "[{!protein}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue por {time} em fogo médio, até dourar."
-  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
-  start: "[Junte {o aromatic+masala+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver[{?dry+dal} bem por alguns minutos] e cozinhe por {time} em fogo baixo."
-  simmer: "[Junte {o firm+tomatoes}. //Mexa bem, raspando o fundo. ]Cozinhe por mais {time} com a panela semitampada, até [{o dry+dal+firm} {dry+dal+firm=ficar macio} e //{o raw} {raw=estar} bem {raw=cozido} e ]o caldo engrossar. Junte água quente se secar."
-  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
-  last: "Acrescente {o quick} e cozinhe por {time}."
+  title: "[{?dal}{pulse}[ com {protein+veg}// {pulse=caseiro}]//Ensopado de {pulse}[ com {protein+veg}]]"
+  brown: "Aqueça {o oil} em uma panela. Doure {o protein} em fogo médio-alto por {time}, mexendo de vez em quando.[{?aside} Reserve em um prato.]"
+  soften: "[{!protein}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue em fogo médio por {time}, até {base=dourar}."
+  fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+masala+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. [{?dry+dal}Ferva em fogo alto por alguns minutos; depois,//Quando ferver,] abaixe o fogo e cozinhe por {time}."
+  simmer: "[Junte {o firm+tomatoes} e cozinhe//Mexa bem e cozinhe] por mais {time}, com a panela semitampada, até [{o dry+dal+firm} {dry+dal+firm=ficar macio} e //{o raw} {raw=estar} bem {raw=cozido} e ]o caldo engrossar. Se começar a secar, acrescente um pouco de água quente."
+  greens: "Acrescente {o green} e cozinhe por {time}, até {green=ficar macio}."
+  last: "Adicione {o quick} e cozinhe por {time}."
   finish: "[Devolva {o aside} à panela e deixe aquecer bem. ][Retire {o bay}. ]Tempere com {salt+peppered+acid}.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic+masala+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
+  tips: ["{!aromatic+masala+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura até três dias na geladeira."]
   serve: "Com {bread} para aproveitar o molho."
 fr:
   aka: ["mijoté"]
@@ -197,14 +197,14 @@ de:
   title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
   brown: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten.[{?aside} Herausnehmen und beiseitestellen.]"
   soften: "[{!protein}{Den oil} in einem Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} goldgelb dünsten."
-  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
-  start: "[{Den aromatic+masala+spice} zugeben und eine Minute rühren. ]{Den pulse} und {den liquid} zugeben, sprudelnd aufkochen und {time} köcheln lassen."
-  simmer: "[{Den firm+tomatoes} zugeben. //Gut umrühren. ]Halb zugedeckt {time} weiterköcheln lassen[, bis {der dry+dal+firm} weich {dry+dal+firm=ist/sind}//, bis {der raw} durchgegart {raw=ist/sind}]. Bei Bedarf heißes Wasser nachgießen."
-  greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} zugeben und {time} garen."
-  finish: "[{Den aside} zurück in den Topf geben und heiß werden lassen. ][{Den bay} entfernen. ]Mit {salt+peppered+acid} abschmecken.[ Mit {herb} bestreuen.]"
-  tips: ["{!aromatic+masala+spice}Würziger wird es mit etwas {garlic+cumin}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
-  serve: "Mit {bread} zum Auftunken."
+  fry: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
+  start: "[{Den aromatic+masala+spice} zugeben und eine Minute unter Rühren anschwitzen. ]{Den pulse} hinzufügen und {den liquid} angießen. Alles [{?dry+dal}einige Minuten sprudelnd kochen//aufkochen] und dann bei kleiner Hitze {time} köcheln lassen."
+  simmer: "[{Den firm+tomatoes} unterrühren und den Eintopf//Den Eintopf gut umrühren und] bei halb aufgelegtem Deckel weitere {time} köcheln lassen[{?firm}{?dry+dal}, bis alles weich ist//, bis {der dry+dal+firm} weich {dry+dal+firm=ist/sind}//, bis {der raw} durchgegart {raw=ist/sind}]. Bei Bedarf heißes Wasser nachgießen."
+  greens: "{Den green} in den Topf geben und {time} mitköcheln lassen."
+  last: "{Den quick} unterrühren und {time} mitgaren."
+  finish: "[{Den aside} zurück in den Topf geben und heiß werden lassen. ][{Den bay} entfernen. ]Mit {salt+peppered+acid} abschmecken[ und mit {herb} bestreuen]."
+  tips: ["{!aromatic+masala+spice}Wer es würziger mag, dünstet etwas {garlic+cumin} kurz mit, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt der Eintopf noch besser. Im Kühlschrank hält er sich drei Tage."]
+  serve: "Dazu passt frisches {bread}."
 it:
   aka: ["in umido"]
   title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
@@ -219,6 +219,15 @@ it:
   tips: ["{!aromatic+masala+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Questo piatto è ancora più buono il giorno dopo e si conserva in frigorifero per tre giorni."]
   serve: "Con qualche fetta di {bread} per fare la scarpetta."
 pt-PT:
-  title: "Estufado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+  title: "[{?dal}{pulse}[ com {protein+veg}// {pulse=caseiro}]//{pulse} {pulse=estufado}[ com {protein+veg}]]"
+  brown: "Aqueça {o oil} num tacho. Aloure {o protein} em lume médio-forte durante {time}, mexendo de vez em quando.[{?aside} Reserve num prato.]"
+  soften: "[{!protein}Aqueça {o oil} num tacho. ]Junte {o base} e refogue em lume médio durante {time}, até {base=dourar}."
+  fry: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+masala+spice} e mexa durante um minuto. ]Acrescente {o pulse} e {o liquid}. [{?dry+dal}Ferva em lume forte durante alguns minutos; depois,//Quando ferver,] baixe o lume e deixe cozinhar durante {time}."
+  simmer: "[Junte {o firm+tomatoes} e deixe cozinhar//Mexa bem e deixe cozinhar] durante mais {time}, com o tacho meio tapado, até [{o dry+dal+firm} {dry+dal+firm=ficar macio} e //{o raw} {raw=estar} bem {raw=cozinhado} e ]o caldo engrossar. Se começar a secar, acrescente um pouco de água quente."
+  greens: "Acrescente {o green} e deixe cozinhar durante {time}, até {green=ficar macio}."
+  last: "Adicione {o quick} e deixe cozinhar durante {time}."
+  finish: "[Volte a pôr {o aside} no tacho e deixe aquecer bem. ][Retire {o bay}. ]Tempere com {salt+peppered+acid}.[ Termine com {o herb}.]"
+  tips: ["{!aromatic+masala+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e conserva-se durante três dias no frigorífico."]
 es-MX:
   serve: "Con tortillas calientes."

@@ -37,19 +37,22 @@ es:
   tips: "Se mantienen tiernos una semana en un recipiente hermético."
 pt:
   title: "Biscoitinhos de {nut.sg}"
-  whip: "Bata {o white} com {o salt} até formar picos. Junte {o sugar} às colheradas e bata até obter um merengue brilhante."
-  fold: "Incorpore {o nut+spice} com delicadeza. Faça montinhos de {3 cm}, afastados, em uma assadeira forrada."
-  bake: "Asse por {time}, até dourarem de leve por fora e continuarem macios por dentro."
-  cool: "Espere {time} antes de retirar, para firmarem."
-  tips: "Ficam macios por uma semana em um pote bem fechado."
+  whip: "Bata {o white} em neve com {o salt}. Junte {o sugar}, uma colher de cada vez, e continue batendo até obter um merengue brilhante."
+  fold: "Incorpore com delicadeza {o nut+spice}. Em uma assadeira forrada, faça montinhos de {3 cm}, afastados uns dos outros."
+  bake: "Asse por {time}, até os biscoitinhos ficarem levemente dourados por fora, mas ainda macios por dentro."
+  cool: "Deixe-os esfriar na assadeira por {time}, para ficarem firmes."
+  tips: "Guardados em um pote bem fechado, continuam macios por uma semana."
+pt-PT:
+  fold: "Envolva com delicadeza {o nut+spice}. Em uma assadeira forrada, faça montinhos de {3 cm}, afastados uns dos outros."
+  tips: "Guardados numa caixa bem fechada, mantêm-se macios durante uma semana."
 fr:
   title: "Rochers {au nut}"
   aka: [rocher]
   whip: "Montez {le white} en neige avec {le salt}. Ajoutez {le sugar} cuillerée par cuillerée et fouettez jusqu'à obtenir une meringue brillante."
-  fold: "Incorporez délicatement {le nut+spice}. Déposez des petits tas de {3 cm}, bien espacés, sur une plaque chemisée."
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient blonds et encore moelleux à cœur."
+  fold: "Incorporez délicatement {le nut+spice}. Sur une plaque recouverte de papier cuisson, formez de petits tas de {3 cm}, bien espacés."
+  bake: "Faites cuire les rochers {time} au four, jusqu'à ce qu'ils soient légèrement dorés et encore moelleux à cœur."
   cool: "Laissez-les raffermir {time} sur la plaque."
-  tips: "Ils restent moelleux une semaine dans une boîte hermétique."
+  tips: "Ces rochers restent moelleux une semaine dans une boîte hermétique."
 de:
   title: "{nut~makronen}"
   aka: [Makronen]

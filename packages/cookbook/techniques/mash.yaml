@@ -92,16 +92,21 @@ es:
   tips: ["Haz el puré mientras todo esté aún caliente y añade el líquido poco a poco.", "{!firm}Para un puré más fino, usa la batidora de mano."]
   serve: "Como guarnición de un asado, un guiso o cualquier plato con salsa."
 pt:
-  title: "Purê de {veg.sg}[ com {cheese+crisp}]"
-  boil: "Cubra {o firm} com água fria e sal, deixe ferver e cozinhe por {time}, até {firm=ficar macio}."
-  add: "[{?firm}Junte {o quick} à mesma panela e cozinhe//Cozinhe {o quick} em água fervente com sal] por {time}."
-  fry: "Enquanto isso, frite {o crisp} em um terço {do fat} por {time} em fogo médio, até dourar."
-  mash: "Escorra {o veg}, guardando um pouco da água, e deixe sair o vapor. Amasse com [{?crisp}o restante {do fat}//{o fat}][ e misture {o dairy+cheese} em fogo baixo]. Ajuste o ponto com a água reservada."
+  title: "Purê de {veg}[ com {cheese+crisp}]"
+  boil: "Em uma panela, cubra {o firm} com água fria e junte uma pitada de sal. Leve ao fogo e, quando ferver, cozinhe por {time}, até {firm=ficar} bem {firm=macio}."
+  add: "[{?firm}Acrescente {o quick} à mesma panela e cozinhe//Cozinhe {o quick} em água fervente com sal] por {time}."
+  fry: "Enquanto isso, aqueça um terço {do fat} em uma frigideira e frite {o crisp} em fogo médio por {time}, até {crisp=dourar}."
+  mash: "Escorra {o veg}, reservando um pouco da água do cozimento, e deixe o vapor sair por um minuto. {veg=Amasse-o} com [{?crisp}o restante {do fat}//{o fat}].[ Em fogo baixo, incorpore {o dairy+cheese}.] Se o purê ficar muito firme, junte um pouco da água reservada."
   finish: "Tempere com {salt+pepper+spice}.[ Finalize com {o crisp+herb}.]"
-  tips: ["Amasse ainda quente e junte o líquido aos poucos.", "{!firm}Para um purê mais liso, use um mixer."]
-  serve: "Como acompanhamento de um assado, um ensopado ou qualquer prato com molho."
+  tips: ["Amasse {o veg} ainda {veg=quente} e junte o líquido aos poucos.", "{!firm}Para um purê mais liso, use um mixer."]
+  serve: "Como acompanhamento de assados, ensopados ou qualquer prato com molho."
 pt-PT:
   title: "Puré de {veg}[ com {cheese+crisp}]"
+  boil: "Numa panela, cubra {o firm} com água fria e junte uma pitada de sal. Leve ao lume e, quando ferver, deixe cozer durante {time}, até {firm=ficar} bem {firm=tenro}."
+  add: "[{?firm}Acrescente {o quick} à mesma panela e deixe cozer//Coza {o quick} em água a ferver com sal] durante {time}."
+  mash: "Escorra {o veg}, reservando um pouco da água da cozedura, e deixe o vapor sair durante um minuto. {veg=Reduza-o} a puré com [{?crisp}o resto {do fat}//{o fat}].[ Em lume brando, envolva {o dairy+cheese}.] Se o puré ficar muito espesso, junte um pouco da água reservada."
+  tips: ["Esmague {o veg} ainda {veg=quente} e junte o líquido aos poucos.", "{!firm}Para um purê mais liso, use um mixer."]
+  serve: "Como acompanhamento de assados, estufados ou qualquer prato com molho."
 fr:
   title: "Purée {de veg}[ {au cheese+crisp}]"
   boil: "Mettez {le firm} dans une casserole et couvrez-{firm|le|la|les|les} d'eau froide salée. Portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
@@ -113,13 +118,13 @@ fr:
   serve: "En accompagnement d'un plat mijoté ou en sauce."
 de:
   title: "{veg~stampf}[ mit {cheese+crisp}]"
-  boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} ganz weich garen."
+  boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} köcheln lassen, bis {firm|er|sie|es|sie} ganz weich {firm=ist/sind}."
   add: "[{?firm}{Den quick} mit in den Topf geben und//{Den quick} in kochendem Salzwasser] {time} weich garen."
   fry: "Inzwischen {den crisp} in einem Drittel {vom fat} bei mittlerer Hitze {time} goldbraun braten."
-  mash: "{Den veg} abgießen, dabei etwas Kochwasser auffangen, und kurz ausdampfen lassen. Mit [{?crisp}dem Rest {vom fat}//{dem fat}] zerstampfen[ und bei kleiner Hitze {den dairy+cheese} unterrühren]. Nach Bedarf mit Kochwasser lockern."
-  finish: "Mit {salt+pepper+spice} abschmecken.[ {Den crisp+herb} darübergeben.]"
-  tips: ["Noch heiß stampfen und Flüssigkeit nur nach und nach zugeben.", "{!firm}Feiner wird das Püree mit dem Stabmixer."]
-  serve: "Als Beilage zu Geschmortem und allem, was Sauce hat."
+  mash: "{Den veg} abgießen und dabei etwas Kochwasser auffangen. Kurz ausdampfen lassen, dann mit [{?crisp}dem Rest {vom fat}//{dem fat}] zerstampfen.[ Bei kleiner Hitze {den dairy+cheese} unterrühren.] Ist der Stampf zu fest, etwas von dem Kochwasser zugeben."
+  finish: "Den Stampf mit {salt+pepper+spice} abschmecken[ und {den crisp+herb} darauf verteilen]."
+  tips: ["Am besten stampfen, solange alles noch heiß ist, und die Flüssigkeit nur nach und nach zugeben.", "{!firm}Wer es feiner mag, püriert den Stampf mit dem Stabmixer."]
+  serve: "Passt als Beilage zu Braten, Schmorgerichten und allem mit viel Sauce."
 it:
   title: "Purè di {veg}[ con {cheese+crisp}]"
   boil: "Mettete {il firm} in una pentola e {firm=copritelo} di acqua fredda salata. Portate a bollore e cuocete per {time}, finché {firm=è} molto {firm=tenero}."

@@ -223,19 +223,19 @@ es:
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "de panela", "estufado"]
-  title: "Ensopado de {protein.sg}[ com {veg.sg}// com {accent}]"
-  brown: "Aqueça {o oil} em uma panela em fogo médio-alto. [Refogue {o sea} por {time}, até a água secar//Doure {o mince+mixed} por {time}, mexendo para soltar bem//Doure {o protein} de todos os lados por cerca de {time}]."
-  soften: "Junte {o base} e refogue por {time} em fogo médio."
-  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
-  start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+red+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com [{?salted}{pepper}//{salt+pepper}]."
-  stew: "[{?brief+mince+mixed}{?firm}//Tampe e cozinhe por {time} em fogo baixo, juntando água se secar.]"
-  simmer: "Acrescente {o firm} e um pouco de água se estiver seco. Tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
-  reduce: "[Junte {o ready+accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho reduzir e {o protein} {protein=ficar/ficarem} [{!brief+mince+mixed}{protein=macio} e ]bem {protein=cozido}."
-  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
-  last: "Acrescente {o quick} e cozinhe por {time}."
+  title: "Ensopado de {protein}[ com {veg}// com {accent}]"
+  brown: "Em uma panela, aqueça {o oil} em fogo médio-alto. [Refogue {o sea} por {time}, até o líquido evaporar//Doure {o mince+mixed} por {time}, mexendo para {mince+mixed=ficar solto}//Doure {o protein} de todos os lados por cerca de {time}]."
+  soften: "Junte {o base} e refogue em fogo médio por {time}."
+  fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe ferver por dois minutos. ]Acrescente {o liquid+red+tomatoes}, raspe o fundo da panela e deixe levantar fervura. Tempere com [{?salted}{pepper}//{salt+pepper}]."
+  stew: "[{?brief+mince+mixed}{?firm}//Tampe e cozinhe em fogo baixo por {time}, juntando um pouco de água se o molho começar a secar.]"
+  simmer: "Junte {o firm}, tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}. Se houver pouco líquido, acrescente um pouco de água."
+  reduce: "[Adicione {o ready+accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho reduzir e {o protein} {protein=ficar} bem {protein=cozido}[{!brief+mince+mixed} e {protein=macio}]."
+  greens: "Acrescente {o green} e cozinhe por {time}, até {green=ficar macio}."
+  last: "Adicione {o quick} e cozinhe por {time}."
   finish: "[Retire {o bay}. ]Prove e acerte o tempero.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
-  serve: "Com arroz, ou com {bread} para aproveitar o molho."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura até três dias na geladeira."]
+  serve: "Com arroz ou com {bread} para aproveitar o molho."
 fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de protein}[ {au veg+accent}]"
@@ -254,18 +254,18 @@ fr:
 de:
   aka: ["Schmortopf", "Gulasch", "geschmort"]
   title: "Schmortopf mit {protein+veg+accent}"
-  brown: "{Den oil} in einem Topf kräftig erhitzen. [{Den sea} darin {time} braten, bis die Flüssigkeit verdampft ist//{Den mince+mixed} darin {time} krümelig braten//{Den protein} darin etwa {time} rundum anbraten]."
-  soften: "{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
-  start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+red+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit [{?salted}{pepper}//{salt+pepper}] würzen."
-  stew: "[{?brief+mince+mixed}{?firm}//Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen.]"
-  simmer: "{Den firm} und bei Bedarf etwas Wasser zugeben. Zugedeckt {time} weich köcheln lassen."
-  reduce: "[{Den ready+accent} zugeben. ]Offen {time} oder etwas länger köcheln lassen, bis die Sauce eingekocht ist und {der protein} [{!brief+mince+mixed}zart und ]durchgegart {protein=ist/sind}."
+  brown: "{Den oil} in einem Topf stark erhitzen. [{Den sea} darin {time} braten, bis die Flüssigkeit verdampft ist//{Den mince+mixed} darin {time} krümelig braten//{Den protein} darin etwa {time} rundum anbraten]."
+  soften: "{Den base} zugeben und bei mittlerer Hitze {time} mitdünsten."
+  fry: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
+  start: "[{Den aromatic+spice+flour} einrühren und eine Minute anschwitzen. ][Mit {dem wine} ablöschen und zwei Minuten einkochen lassen. ]{Den liquid} angießen[, dann {den red+tomatoes} hinzufügen]. Den Bratensatz vom Topfboden lösen und alles aufkochen. Mit [{?salted}{pepper}//{salt+pepper}] würzen."
+  stew: "[{?brief+mince+mixed}{?firm}//{Den protein} zugedeckt bei kleiner Hitze {time} schmoren. Bei Bedarf etwas Wasser nachgießen.]"
+  simmer: "{Den firm} in den Topf geben und zugedeckt {time} köcheln lassen, bis {firm|er|sie|es|sie} weich {firm=ist/sind}. Fehlt Flüssigkeit, einen Schuss Wasser zugeben."
+  reduce: "[{Den ready+accent} untermischen. ]Alles ohne Deckel noch mindestens {time} köcheln lassen, bis die Sauce sämig wird und {der protein} [{!brief+mince+mixed}zart und ]durchgegart {protein=ist/sind}."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} zugeben und {time} garen."
-  finish: "[{Den bay} entfernen. ]Noch einmal abschmecken.[ Mit {herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
-  serve: "Mit {bread} zum Auftunken."
+  last: "{Den quick} unterrühren und {time} mitgaren."
+  finish: "[{Den bay} entfernen. ]Den Schmortopf noch einmal abschmecken[ und mit {herb} bestreuen// und heiß servieren]."
+  tips: ["{!aromatic+spice}Wer es würziger mag, dünstet etwas {garlic+thyme} kurz mit, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt der Schmortopf noch besser. Im Kühlschrank hält er sich drei Tage."]
+  serve: "Dazu passt {bread} zum Auftunken der Sauce."
 it:
   aka: ["spezzatino", "in umido"]
   title: "{protein} in umido[{?red} al {tomato.sg}[ con {firm+fried+green+quick+ready+accent}]// con {veg+accent}]"
@@ -284,8 +284,17 @@ it:
 en-US:
   title: "[{?mince}Ground ]{protein.sg}[{?red} and {tomato.sg} stew[ with {firm+fried+green+quick+ready+accent}]// stew[ with {veg+accent}]]"
 pt-PT:
-  title: "Estufado de {protein}[ com {veg+accent}]"
+  title: "{protein} {protein=estufado}[ com {veg+accent}]"
   serve: "Com {bread} para aproveitar o molho."
+  brown: "Num tacho, aqueça {o oil} em lume médio-forte. [Refogue {o sea} durante {time}, até o líquido evaporar//Aloure {o mince+mixed} durante {time}, mexendo para {mince+mixed=ficar solto}//Aloure {o protein} de todos os lados durante cerca de {time}]."
+  fry: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  start: "[Adicione {o aromatic+spice+flour} e mexa durante um minuto. ][Regue com {o wine} e deixe ferver durante dois minutos. ]Acrescente {o liquid+red+tomatoes}, raspe o fundo do tacho e deixe levantar fervura. Tempere com [{?salted}{pepper}//{salt+pepper}]."
+  stew: "[{?brief+mince+mixed}{?firm}//Tape e deixe cozinhar em lume brando durante {time}, juntando um pouco de água se o molho começar a secar.]"
+  simmer: "Junte {o firm}, tape e deixe cozinhar em lume brando durante {time}, até {firm=ficar macio}. Se houver pouco líquido, acrescente um pouco de água."
+  reduce: "[Adicione {o ready+accent}. ]Deixe apurar sem tampa durante {time} ou um pouco mais, até o molho reduzir e {o protein} {protein=ficar} bem {protein=cozinhado}[{!brief+mince+mixed} e {protein=tenro}]."
+  greens: "Acrescente {o green} e deixe cozinhar durante {time}, até {green=ficar macio}."
+  last: "Adicione {o quick} e deixe cozinhar durante {time}."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e conserva-se durante três dias no frigorífico."]
 es-MX:
   title: "Guisado de {protein}[ con {veg+accent}]"
   serve: "Con arroz y tortillas calientes."

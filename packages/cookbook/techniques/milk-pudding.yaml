@@ -67,23 +67,28 @@ es-419:
 es-AR:
   title: "Postre cremoso[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de vainilla// de {liquid}][ con {fruit}]"
 pt:
-  title: "Creme doce[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de baunilha][ com {fruit.sg}]"
+  title: "[{?melts}Sobremesa cremosa de {flavour}//Creme [{?tropical}{!flavour}de coco//de {flavour+tropical.sg}//de {spicy}//{?vanillic}de baunilha//doce]][ com {fruit}]"
   aka: [creme doce, creme de maisena]
-  slake: "Dissolva {o starch+sugar+powder+yolk} em um pouco {do liquid}, sem deixar grumos."
-  heat: "Aqueça o restante {do liquid} em uma panela[ com as raspas {do citrus}] até começar a ferver."
-  thicken: "Junte a mistura fria, mexendo sem parar. Quando borbulhar, mexa por {time} em fogo baixo, até engrossar e brilhar."
-  pour: "Tire do fogo[, misture {o melts+rich+spice}] e distribua em taças."
+  slake: "Em uma tigela, misture {o starch+sugar+powder+yolk} com um pouco {do liquid}, até não haver grumos."
+  heat: "Em uma panela, aqueça o restante {do liquid}[ com as raspas {do citrus}] até começar a ferver."
+  thicken: "Junte a mistura da tigela, mexendo sem parar. Quando borbulhar, abaixe o fogo e cozinhe por {time}, sempre mexendo, até o creme ficar espesso e brilhante."
+  pour: "Retire do fogo[, acrescente {o melts+rich+spice}, mexa bem] e distribua o creme em taças."
   garnish: "Decore com {o fruit} na hora de servir."
-  tips: "Encoste filme plástico na superfície para não formar crosta. Morno também fica ótimo."
+  tips: "Cubra o creme com filme plástico, bem encostado à superfície, para não formar película. Também fica ótimo servido morno."
+pt-PT:
+  heat: "Num tacho, aqueça o restante {do liquid}[ com a raspa {do citrus}] até começar a ferver."
+  thicken: "Junte a mistura da tigela, mexendo sem parar. Quando borbulhar, abaixe o fogo e cozinhe por {time}, sempre a mexer, até o creme ficar espesso e brilhante."
+  pour: "Retire do fogo[, acrescente {o melts+rich+spice}, mexa bem] e distribua o creme por taças."
+  tips: "Cubra o creme com filme plástico, bem encostada à superfície, para não ganhar crosta. Também fica ótimo servido morno."
 fr:
-  title: "Crème dessert[ {au flavour+tropical.sg}// {au spicy}//{?vanillic} à la vanille][{?flavour+tropical+spice}{?fruit} et][ {au fruit}]"
+  title: "Crème dessert[ {au flavour.sg} et {au fruit}// {au flavour+tropical.sg}[ et {au fruit}]//{?spicy} {au spicy+fruit}//{?vanillic} à la vanille[ et {au fruit}]// {au fruit}// maison]"
   aka: [crème dessert, crème]
-  slake: "Délayez {le starch+sugar+powder+yolk} avec un petit verre {de liquid}, sans laisser de grumeaux."
-  heat: "Portez le reste {de liquid} à frémissement dans une casserole[ avec le zeste {du citrus}]."
-  thicken: "Versez-y le mélange froid en fouettant. Dès les premiers bouillons, fouettez {time} à feu doux, jusqu'à épaississement."
-  pour: "Retirez du feu[, incorporez {le melts+rich+spice}] et répartissez dans des ramequins."
+  slake: "Dans un bol, délayez {le starch+sugar+powder+yolk} avec un petit verre {de liquid}, jusqu'à ce qu'il n'y ait plus de grumeaux."
+  heat: "Dans une casserole, portez à frémissement le reste {du liquid}[ avec le zeste {du citrus}]."
+  thicken: "Versez-y le contenu du bol en fouettant. Dès les premiers bouillons, baissez le feu et laissez épaissir {time} sans cesser de fouetter."
+  pour: "Retirez la casserole du feu[, incorporez {le melts+rich+spice}], puis répartissez la préparation dans des ramequins."
   garnish: "Garnissez {de fruit} au moment de servir."
-  tips: "Filmez au contact pour éviter qu'une peau se forme. C'est aussi très bon tiède."
+  tips: "Pour éviter qu'une peau ne se forme, posez du film alimentaire directement sur la surface. Ce dessert est aussi très bon tiède."
 de:
   title: "[{flavour+tropical~pudding}//{spicy~pudding}//{?vanillic}Vanillepudding//Selbst gekochter Pudding][ mit {fruit}]"
   slake: "{Den starch+sugar+powder+yolk} mit einem kleinen Glas {vom liquid} glatt rühren."

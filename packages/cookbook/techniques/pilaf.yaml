@@ -154,7 +154,7 @@ en:
   title: "[{?protein+veg}One-pot {grain} with {protein+veg}//{?tomatoes}One-pot tomato {grain}//{grain} pilaf[ with {fruit+topping}// with {aromatic+spice}]]"
   brown: "Heat {the oil} in a heavy pan with a lid. Fry {the meaty+cured} over a medium heat for {time}, until lightly browned all over."
   fry: "[{!meaty+cured}Heat {the oil} in a heavy pan with a lid. ]Add {the firm} and fry over a medium heat for {time}, stirring often."
-  toast: "Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
+  toast: "[{!meaty+cured+firm}Heat {the oil} in a heavy pan with a lid. ]Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
   simmer: "Cover and cook over a low heat for {time}, until the liquid is absorbed[ and {the meaty} {meaty=is/are} cooked through].[ Six minutes before the end, spread {the sea+ready+quick} over the top and put the lid back on.][ {The sea} should be opaque and cooked through.]"
   rest: "Leave covered off the heat for {time}, then fluff with a fork.[ Scatter with {the topping+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+cumin} in the fat before the liquid goes in.", "Don't stir once the lid is on, and the grains will stay separate."]
@@ -171,13 +171,13 @@ es:
   serve: "[{?protein}Con una ensalada verde.//Como guarnición de un guiso o de unas verduras asadas.]"
 pt:
   aka: ["arroz", "pilaf"]
-  title: "{grain}[ com {protein+veg.sg}// com {tomatoes.sg}// com {fruit+topping}// com {aromatic+spice.sg}// {grain=refogado}]"
-  brown: "Aqueça {o oil} em uma panela. Doure {o meaty+cured} por {time}, mexendo."
-  fry: "[{!meaty+cured}Aqueça {o oil} em uma panela. ]Junte {o firm} e refogue por {time} em fogo médio."
-  toast: "Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
-  simmer: "Tampe e cozinhe por {time} em fogo baixo, até o líquido secar[ e {o meaty} {meaty=estar} bem {meaty=cozido}].[ Seis minutos antes do fim, espalhe por cima {o sea+ready+quick}[{?sea} e deixe cozinhar por dentro].]"
-  rest: "Deixe descansar por {time} fora do fogo, sem abrir, e solte os grãos com um garfo.[ Finalize com {o topping+herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Não mexa depois de tampar: assim os grãos ficam soltos."]
+  title: "[{grain} com {protein+veg}//{grain} com {tomatoes.sg}//{grain} com {fruit+topping}//{grain} com {aromatic+spice}//{grain} {grain=refogado}]"
+  brown: "Aqueça {o oil} em uma panela. Doure {o meaty+cured} por {time}, mexendo de vez em quando."
+  fry: "[{!meaty+cured}Aqueça {o oil} em uma panela. ]Junte {o firm} e refogue em fogo médio por {time}."
+  toast: "[{!meaty+cured+firm}Aqueça {o oil} em uma panela. ]Adicione {o grain+aromatic+spice} e refogue por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe levantar fervura."
+  simmer: "Tampe e cozinhe em fogo baixo por {time}, até o líquido ser absorvido[ e {o meaty} {meaty=estar} bem {meaty=cozido}].[ Seis minutos antes do fim, espalhe {o sea+ready+quick} por cima e tampe de novo.][ No final, {o sea} {sea=deve/devem} estar {sea=opaco e cozido} por dentro.]"
+  rest: "Tire do fogo e deixe descansar por {time}, sem destampar. Depois, solte {o grain} com um garfo.[ Finalize com {o topping+herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Não mexa depois de tampar a panela, para que {o grain} {grain=fique} {grain=soltinho}."]
   serve: "[{?protein}Com uma salada verde.//Como acompanhamento de um ensopado ou de legumes assados.]"
 fr:
   aka: ["pilaf"]
@@ -191,14 +191,14 @@ fr:
   serve: "[{?protein}Avec une salade verte.//En accompagnement d'un plat mijoté ou de légumes rôtis.]"
 de:
   aka: ["Pilaw", "Reistopf"]
-  title: "{grain~pfanne}[ mit {veg} und {meaty+cured.sg}// mit {meaty+cured.sg}// mit {protein+veg}// mit {tomatoes}// mit {fruit+topping}// mit {aromatic+spice}]"
+  title: "[{!protein+veg+tomatoes+fruit+topping}{?aromatic+spice}Würzige ]{grain~pfanne}[ mit {veg} und {meaty+cured.sg}// mit {meaty+cured.sg}// mit {protein+veg}// mit {tomatoes}// mit {fruit+topping}]"
   brown: "{Den oil} in einem Topf erhitzen. {Den meaty+cured} darin {time} rundum anbraten."
   fry: "[{!meaty+cured}{Den oil} in einem Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
-  toast: "{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
-  simmer: "Zugedeckt bei kleiner Hitze {time} garen[, dabei sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen]. Am Ende soll die Flüssigkeit aufgesogen[ und {der meaty+sea} durchgegart] sein."
-  rest: "Neben dem Herd zugedeckt {time} ruhen lassen, dann mit einer Gabel auflockern.[ Mit {topping+herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+cumin}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."]
-  serve: "[{?protein}Dazu passt ein grüner Salat.//Als Beilage zu Geschmortem oder Ofengemüse.]"
+  toast: "[{!meaty+cured+firm}{Den oil} in einem Topf erhitzen. ]{Den grain+aromatic+spice} hinzufügen und eine Minute unter Rühren anschwitzen. {Den liquid} angießen[, dann {den tomatoes+fruit} untermischen]. Alles mit {salt+pepper} würzen und aufkochen."
+  simmer: "{Den grain} zugedeckt bei kleiner Hitze {time} garen, bis die Flüssigkeit aufgesogen ist.[ Sechs Minuten vor Ende der Garzeit {den sea+ready+quick} darauf verteilen und den Deckel wieder auflegen.][ {Der meaty+sea} {meaty+sea=sollte/sollten} zum Schluss ganz durchgegart sein.]"
+  rest: "Den Topf vom Herd nehmen und zugedeckt {time} stehen lassen. Dann alles mit einer Gabel auflockern[ und mit {topping+herb} bestreuen]."
+  tips: ["{!aromatic+spice}Wer es würziger mag, dünstet etwas {garlic+cumin} kurz mit, bevor die Flüssigkeit dazukommt.", "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."]
+  serve: "[{?protein}Dazu passt ein grüner Salat.//Passt als Beilage zu Schmorgerichten oder Ofengemüse.]"
 it:
   aka: ["pilaf"]
   title: "Pilaf di {grain}[ con {veg} e {cured.sg}// con {cured.sg}// con {veg} e {meaty}// con {protein+veg}// {al tomatoes.sg}// con {fruit+topping}// con {aromatic+spice}]"
@@ -210,4 +210,11 @@ it:
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Una volta messo il coperchio non mescolate più: così i chicchi resteranno ben separati."]
   serve: "[{?protein}Con un'insalata verde.//Come contorno, per accompagnare uno stufato o delle verdure al forno.]"
 pt-PT:
-  title: "{grain}[ de {protein+veg}// de {tomatoes.sg}// com {fruit+topping}// de {aromatic+spice.sg}// {grain=solto}]"
+  title: "[{grain} com {protein+veg}//{grain} com {tomatoes.sg}//{grain} com {fruit+topping}//{grain} com {aromatic+spice}//Pilaf de {grain}]"
+  brown: "Aqueça {o oil} num tacho. Aloure {o meaty+cured} durante {time}, mexendo de vez em quando."
+  fry: "[{!meaty+cured}Aqueça {o oil} num tacho. ]Junte {o firm} e refogue em lume médio durante {time}."
+  toast: "[{!meaty+cured+firm}Aqueça {o oil} num tacho. ]Adicione {o grain+aromatic+spice} e refogue durante um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe levantar fervura."
+  simmer: "Tape e deixe cozer em lume brando durante {time}, até o líquido ser absorvido[ e {o meaty} {meaty=estar} bem {meaty=cozinhado}].[ Seis minutos antes do fim, espalhe {o sea+ready+quick} por cima e volte a tapar.][ No final, {o sea} {sea=deve/devem} estar {sea=opaco e cozido} por dentro.]"
+  rest: "Retire do lume e deixe repousar durante {time}, sem destapar. Depois, solte {o grain} com um garfo.[ Termine com {o topping+herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Não mexa depois de tapar o tacho, para que {o grain} {grain=fique} bem {grain=solto}."]
+  serve: "[{?protein}Com uma salada verde.//Como acompanhamento de um estufado ou de legumes assados.]"

@@ -182,15 +182,15 @@ es:
   tips: ["{!knob}Para que quede más cremoso, incorpora un poco de {butter} justo antes del reposo.", "El risotto debe quedar cremoso y extenderse despacio en el plato. Si está muy espeso, aligéralo con un poco de agua caliente."]
   serve: "Enseguida, en platos calientes."
 pt:
-  title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
-  sear: "Aqueça {o oil} em uma panela. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela. ]Refogue {o base+firm} por {time} em fogo médio."
-  brown: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
-  toast: "Junte {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
-  ladle: "Vá juntando {o liquid}, uma concha de cada vez, mexendo sempre, por cerca de {time}, até o grão ficar al dente. Se faltar líquido, continue com água quente.[ Acrescente {o quick} seis minutos antes do fim.]"
-  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o knob+topping}. //Fora do fogo, mexa vigorosamente até ficar cremoso. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
-  tips: ["{!knob}Para ficar mais cremoso, misture um pouco de {butter} logo antes do descanso.", "Ele deve se espalhar devagar no prato. Se ficar firme, solte com um pouco de água quente."]
-  serve: "Na hora, em pratos aquecidos."
+  title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg}]// de {protein.sg}[ com {veg}]// de {veg}// de {topping.sg}// de {spice}// simples]"
+  sear: "Aqueça {o oil} em uma panela. Frite {o protein} em fogo médio-alto por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela. ]Refogue {o base+firm} em fogo médio por {time}."
+  brown: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  toast: "Acrescente {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
+  ladle: "Vá juntando {o liquid}, uma concha de cada vez, e cozinhe por cerca de {time}, mexendo com frequência, até {o grain} {grain=ficar} al dente. Se faltar líquido, continue com água quente.[ Seis minutos antes do fim, acrescente {o quick}.]"
+  finish: "[{?raw+seared+sea}Junte {o protein} que reservou e deixe aquecer bem. //Junte {o protein} e deixe aquecer bem. ][Fora do fogo, acrescente {o knob+topping} e mexa vigorosamente. //Fora do fogo, mexa vigorosamente até o risoto ficar cremoso. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
+  tips: ["{!knob}Para um risoto mais cremoso, incorpore um pouco de {butter} antes de deixá-lo descansar.", "O risoto deve se espalhar devagar no prato. Se ficar muito firme, junte um pouco de água quente."]
+  serve: "Sirva na hora, em pratos aquecidos."
 fr:
   title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// {au spice}// nature]"
   sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
@@ -203,14 +203,14 @@ fr:
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Risotto mit {spice}//Einfaches Risotto]"
-  sear: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} in einem Topf erhitzen. ]{Den base+firm} bei mittlerer Hitze {time} andünsten."
-  brown: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
+  sear: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen."
+  fry: "[{!raw+seared+sea}{Den oil} in einem Topf erhitzen. ]{Den base+firm} [{!raw+seared+sea}darin//im selben Topf] bei mittlerer Hitze {time} andünsten."
+  brown: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
   toast: "{Den grain+aromatic+spice} zugeben und zwei Minuten anschwitzen.[ Mit {dem wine} ablöschen und einkochen lassen.]"
-  ladle: "{Den liquid} kellenweise zugeben und unter häufigem Rühren etwa {time} garen, bis die Körner nur noch leichten Biss haben. Reicht die Flüssigkeit nicht, heißes Wasser nehmen.[ Sechs Minuten vor Schluss {den quick} unterrühren.]"
-  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den knob+topping} kräftig unterrühren. //Vom Herd nehmen und kräftig cremig rühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
-  tips: ["{!knob}Noch cremiger wird es, wenn man vor dem Ruhen etwas {butter} unterrührt.", "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."]
-  serve: "Sofort in vorgewärmten Tellern servieren."
+  ladle: "{Den liquid} kellenweise angießen und das Risotto unter häufigem Rühren etwa {time} garen, bis die Körner nur noch leichten Biss haben. Reicht die Flüssigkeit nicht, etwas heißes Wasser nachgießen.[ Sechs Minuten vor Ende der Garzeit {den quick} unterrühren.]"
+  finish: "[{Den protein} unterheben und heiß werden lassen. ]Den Topf vom Herd nehmen und [{den knob+topping} kräftig unterrühren//kräftig rühren, bis alles schön cremig ist]. Das Risotto mit {salt+pepper} abschmecken und zugedeckt {time} ruhen lassen.[ Zum Servieren mit {herb} bestreuen.]"
+  tips: ["{!knob}Noch cremiger wird das Risotto, wenn man zum Schluss etwas {butter} unterrührt.", "Das Risotto soll auf dem Teller langsam auseinanderfließen. Ist es zu fest, etwas heißes Wasser unterrühren."]
+  serve: "Am besten sofort auf vorgewärmten Tellern servieren."
 it:
   title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {veg} e {raw.sg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto {al spice}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
@@ -222,4 +222,10 @@ it:
   tips: ["{!knob}Per un risultato più cremoso, mantecate con una noce di {butter} prima del riposo.", "La consistenza giusta è all'onda: se {il grain} risulta troppo asciutto, aggiungete un po' di acqua calda."]
   serve: "Da portare subito in tavola, in piatti caldi."
 pt-PT:
-  title: "Risoto[{?chewy} de {grain.sg}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
+  title: "Risotto[{?chewy} de {grain.sg}[ com {protein+veg}]// de {protein.sg}[ com {veg}]// de {veg}// de {topping.sg}// de {spice}// simples]"
+  sear: "Aqueça {o oil} num tacho. Frite {o protein} em lume médio-forte durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
+  fry: "[{!raw+seared+sea}Aqueça {o oil} num tacho. ]Refogue {o base+firm} em lume médio durante {time}."
+  brown: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
+  ladle: "Vá juntando {o liquid}, uma concha de cada vez, e deixe cozinhar durante cerca de {time}, mexendo com frequência, até {o grain} {grain=ficar} al dente. Se faltar líquido, continue com água quente.[ Seis minutos antes do fim, acrescente {o quick}.]"
+  finish: "[{?raw+seared+sea}Junte {o protein} que reservou e deixe aquecer bem. //Junte {o protein} e deixe aquecer bem. ][Fora do lume, acrescente {o knob+topping} e mexa energicamente. //Fora do lume, mexa energicamente até o risotto ficar cremoso. ]Tempere com {salt+pepper}. Tape e deixe repousar durante {time}.[ Termine com {o herb}.]"
+  tips: ["{!knob}Para um risotto mais cremoso, envolva um pouco de {butter} antes de o deixar repousar.", "O risotto deve espalhar-se devagar no prato. Se ficar muito espesso, junte um pouco de água quente."]

@@ -173,21 +173,26 @@ es:
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{veg} {veg=assado}[ com {protein}// com {topping}]"
-  head: "Misture {o firm} com [{?tender}metade {do oil}[ e {o spice}]//{o oil+spice}] em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}."
-  roast: "[{?firm}[Junte {o tender+bacon+aromatic}[{?tender}, com o restante {do oil} e uma pitada de {salt}]. ]Mexa e asse por mais {time}//Misture {o tender+bacon} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}], até tudo ficar macio e dourado nas bordas.[ Na metade do tempo, junte {o brief+chorizo} e mexa.]"
-  spears: "[{!firm+tender}Misture {o brief+cured} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Asse por {time}, até tudo ficar macio e levemente dourado.]"
-  finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
-  tips: ["{!aromatic+spice}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."]
+  head: "Em uma assadeira, misture {o firm} [{?tender}com metade {do oil}//com {o oil}] e tempere com {salt+pepper+spice}. Espalhe bem e asse por {time}."
+  roast: "[{?firm}[Junte {o tender+bacon+aromatic}[{?tender}, regue com o restante {do oil} e tempere com uma pitada de {salt}]. ]Mexa e asse por mais {time}//Em uma assadeira, misture {o tender+bacon} com {o oil+aromatic} e tempere com {salt+pepper+spice}. Espalhe bem e asse por {time}], até tudo ficar macio e dourado nas bordas.[ Na metade desse tempo, acrescente {o brief+chorizo} e misture.]"
+  spears: "[{!firm+tender}Em uma assadeira, misture {o brief+cured} com {o oil+aromatic} e tempere com {salt+pepper+spice}. Asse por {time}, até tudo ficar macio e levemente dourado.]"
+  finish: "[{?drizzle+topping+herb}Retire do forno[, regue com {o drizzle}][ e espalhe por cima {o topping+herb}// e sirva].]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Espalhe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."]
   serve: "[{?protein}Como refeição leve, com {bread} e uma salada verde.//Como acompanhamento.]"
+pt-PT:
+  head: "Em uma assadeira, envolva {o firm} [{?tender}em metade {do oil}//{no oil}] e tempere com {salt+pepper+spice}. Espalhe bem e asse por {time}."
+  roast: "[{?firm}[Junte {o tender+bacon+aromatic}[{?tender}, regue com o restante {do oil} e tempere com uma pitada de {salt}]. ]Mexa e deixe assar durante mais {time}//Em uma assadeira, misture {o tender+bacon} com {o oil+aromatic} e tempere com {salt+pepper+spice}. Espalhe bem e asse por {time}], até tudo ficar tenro e dourado.[ A meio desse tempo, acrescente {o brief+chorizo} e misture.]"
+  spears: "[{!firm+tender}Em uma assadeira, misture {o brief+cured} com {o oil+aromatic} e tempere com {salt+pepper+spice}. Asse por {time}, até tudo ficar tenro e levemente dourado.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Espalhe tudo em uma só camada, sem amontoar, para dourar em vez de cozer no próprio vapor."]
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//{au topping}//au four]"
-  head: "Mélangez {le firm} avec [{?tender}la moitié {du oil}[ et {le spice}]//{le oil+spice}] sur une plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}."
-  roast: "[{?firm}[Ajoutez {le tender+bacon+aromatic}[{?tender}, avec le reste {de oil} et une pincée {de salt}]. ]Remuez et poursuivez la cuisson {time}//Mélangez {le tender+bacon} avec {le oil+aromatic+spice} sur une plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords.[ À mi-cuisson, ajoutez {le brief+chorizo} et remuez.]"
-  spears: "[{!firm+tender}Mélangez {le brief+cured} avec {le oil+aromatic+spice} sur une plaque et assaisonnez {de salt+pepper}. Enfournez {time}, jusqu'à ce que tout soit juste tendre et légèrement doré.]"
-  finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
-  tips: ["{!aromatic+spice}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."]
-  serve: "[{?protein}En plat léger, avec {du bread} et une salade verte.//En accompagnement.]"
+  head: "Sur une plaque, mélangez {le firm} avec [{?tender}la moitié {du oil}//{le oil}], puis assaisonnez {de salt+pepper+spice}. Étalez bien le tout et enfournez pour {time}."
+  roast: "[{?firm}[{?tender}Mélangez {le tender+bacon} avec le reste {du oil}[, {le aromatic}] et une pincée {de salt}, puis {tender+bacon=ajoutez-le} sur la plaque. Remuez//Ajoutez {le bacon+aromatic}, remuez//Remuez] et poursuivez la cuisson {time}//Sur une plaque, mélangez {le tender+bacon} avec {le oil+aromatic+spice}, puis assaisonnez {de salt+pepper}. Étalez bien le tout et faites rôtir {time}], jusqu'à ce que les légumes soient tendres et dorés sur les bords.[ À mi-cuisson, ajoutez {le brief+chorizo}, puis mélangez.]"
+  spears: "[{!firm+tender}Sur une plaque, mélangez {le brief+cured} avec {le oil+aromatic+spice}, puis assaisonnez {de salt+pepper}. Faites rôtir {time}, jusqu'à ce que les légumes soient juste tendres et légèrement dorés.]"
+  finish: "[{?drizzle+topping+herb}À la sortie du four, [arrosez les légumes {de drizzle}[, puis parsemez-les {de topping+herb}]//parsemez les légumes {de topping+herb}].]"
+  tips: ["{!aromatic+spice}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Étalez les légumes en une seule couche, sur deux plaques au besoin, pour qu'ils dorent bien."]
+  serve: "[{?protein}Avec {du bread} et une salade verte, pour un repas léger.//En accompagnement.]"
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}// mit {topping}]"

@@ -86,17 +86,23 @@ es-419:
 pt:
   title: "[{?creamy}Vitamina//Smoothie] de {fruit+mild+flavour+green.sg}"
   load: "Coloque {o base} no liquidificador e junte {o fruit+mild+green+flavour+body+spice}."
-  blend: "Bata na velocidade máxima por {time}, até ficar bem liso. Junte um pouco de água fria se ficar espesso demais."
+  blend: "Bata na velocidade máxima por {time}, até obter uma bebida homogênea. Se ficar grossa demais, junte um pouco de água fria."
   taste: "[Adoce a gosto com {o sweet} e bata mais alguns segundos. //Prove e adoce, se precisar. ]Sirva na hora."
-  tips: "[{!icy}Congele a fruta em pedaços para uma bebida mais cremosa e fresca.]"
+  tips: "[{!icy}Para uma bebida mais cremosa e gelada, congele antes a fruta, cortada em pedaços.]"
 pt-PT:
   title: "Batido de {fruit+mild+flavour+green.sg}"
+  blend: "Triture na velocidade máxima por {time}, até obter uma bebida homogênea. Se ficar demasiado espessa, junte um pouco de água fria."
+  tips: "[{!icy}Para uma bebida mais cremosa e fresca, congele antes a fruta, cortada em pedaços.]"
 fr:
-  title: "Smoothie {au fruit+mild+flavour+green}"
-  load: "Versez {le base} dans le blender, puis ajoutez {le fruit+mild+green+flavour+body+spice}."
-  blend: "Mixez {time} à pleine puissance, jusqu'à ce que tout soit bien lisse. Allongez d'un peu d'eau froide si c'est trop épais."
+  title: "Smoothie {au fruit+mild+flavour+green.sg}"
+  load: "Mettez {le base} dans le blender, puis ajoutez {le fruit+mild+green+flavour+body+spice}."
+  blend: "Mixez {time} à pleine puissance, jusqu'à obtenir une texture bien lisse. Si le smoothie est trop épais, allongez-le avec un peu d'eau froide."
   taste: "[Ajoutez {le sweet} selon votre goût et mixez encore quelques secondes. //Goûtez et sucrez si besoin. ]Servez aussitôt."
-  tips: "[{!icy}Congelez les fruits en morceaux pour une boisson plus épaisse et plus fraîche.]"
+  tips: "[{!icy}Pour un smoothie plus épais et plus frais, congelez les fruits à l'avance, coupés en morceaux.]"
+fr-CA:
+  title: "Smoothie {au fruit+mild+flavour+green}"
+  blend: "Mélangez {time} à puissance maximale, jusqu'à obtenir une texture bien lisse. Si le smoothie est trop épais, ajoutez un peu d'eau froide."
+  taste: "[Ajoutez {le sweet}, au goût, et mélangez encore quelques secondes. //Goûtez et sucrez au besoin. ]Servez aussitôt."
 de:
   title: "{fruit+mild+flavour+green~smoothie}"
   load: "{Den base} in den Mixer füllen, dann {den fruit+mild+green+flavour+body+spice} zugeben."

@@ -79,20 +79,24 @@ es-MX:
   warm: "Calienta {el tortilla} en un comal, unos segundos por cada lado, y {tortilla=envuélvelo} en una servilleta de tela para que no {tortilla=se enfríe/enfríen}."
 pt:
   title: "Tacos de {filling.sg}"
-  soften: "Refogue {o veg} em metade {do oil} por {time} em fogo médio-alto, até dourar nas bordas. Reserve."
-  fry: "Aqueça [{?veg}o restante {do oil}//{o oil}] em uma frigideira. [Frite {o seared} por {time}, mexendo, até dourar e cozinhar por dentro.//Cozinhe {o seafood} por {time}, virando com cuidado, até {seafood=ficar opaco} por dentro.//Mexa {o warmed+puree} com um pouco de água por {time}, até aquecer bem.//Frite {o browned} em fogo médio por {time}, mexendo, até dourar e amaciar.][{?potato+sweet-potato+cauliflower} Junte um pouco de água no início e tampe durante metade do tempo.]"
-  season: "Junte {o spice+veg} e mexa[{?seafood} com cuidado] por um minuto. Tempere com {salt+pepper}."
-  warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado e guarde em um pano."
-  fill: "Distribua o recheio[ e cubra com {o fresh+cheese+sauce+herb}].[ Sirva com {o sour} para espremer.]"
-  tips: ["{!fresh}Ficam ainda melhores com algo fresco por cima, como {tomato.sg} ou {lettuce.sg}.", "Leve tudo à mesa e monte cada taco na hora, para não rasgar."]
+  soften: "Em uma frigideira, refogue {o veg} em metade {do oil}, em fogo médio-alto, por {time}, até {veg=começar/começarem} a dourar. Retire e reserve."
+  fry: "Aqueça [{?veg}o restante {do oil} na mesma frigideira//{o oil} em uma frigideira] e [frite {o seared} por {time}, mexendo, até {seared=ficar dourado e bem cozido}.//cozinhe {o seafood} por {time}, virando com cuidado, até {seafood=ficar opaco} por dentro.//junte {o warmed+puree} e um pouco de água. Mexa por {time}, até {warmed+puree=ficar bem quente}.//{?potato+sweet-potato+cauliflower}junte {o browned} e um pouco de água. Cozinhe em fogo médio por {time}, com tampa na primeira metade do tempo e depois sem ela, mexendo, até {browned=ficar macio e dourado}.//frite {o browned} em fogo médio por {time}, mexendo, até {browned=ficar macio e dourado}.]"
+  season: "Acrescente {o spice}[, junte de novo {o veg}] e mexa[{?seafood} com cuidado] por um minuto. Tempere com {salt+pepper}."
+  warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado e {tortilla=embrulhe-o} em um pano, para não {tortilla=esfriar/esfriarem}."
+  fill: "Distribua o recheio {no tortilla}[ e cubra com {o fresh+cheese+sauce+herb}].[ Sirva com gomos de {sour.sg}, para espremer por cima.]"
+  tips: ["{!fresh}Os tacos ficam ainda melhores com algo fresco por cima, como {tomato.sg} ou {lettuce.sg}.", "Leve tudo à mesa e monte cada taco só na hora de comer, para não amolecer nem se rasgar."]
+pt-PT:
+  soften: "Em uma frigideira, salteie {o veg} em metade {do oil}, em fogo médio-alto, por {time}, até {veg=começar/começarem} a dourar. Retire e reserve."
+  fry: "Aqueça [{?veg}o restante {do oil} na mesma frigideira//{o oil} em uma frigideira] e [frite {o seared} por {time}, mexendo, até {seared=ficar dourado e bem cozinhado}.//cozinhe {o seafood} por {time}, virando com cuidado, até {seafood=ficar opaco} por dentro.//junte {o warmed+puree} e um pouco de água. Mexa por {time}, até {warmed+puree=ficar bem quente}.//{?potato+sweet-potato+cauliflower}junte {o browned} e um pouco de água. Cozinhe em fogo médio por {time}, com tampa na primeira metade do tempo e depois sem ela, mexendo, até {browned=ficar macio e dourado}.//frite {o browned} em fogo médio por {time}, mexendo, até {browned=ficar macio e dourado}.]"
+  fill: "Distribua o recheio {pelo tortilla}[ e cubra com {o fresh+cheese+sauce+herb}].[ Sirva com gomos de {sour.sg}, para espremer por cima.]"
 fr:
   title: "Tacos {au filling}"
-  soften: "Faites revenir {le veg} {time} à feu assez vif avec la moitié {du oil}. Réservez."
-  fry: "Faites chauffer [{?veg}le reste {de oil}//{le oil}] dans une poêle. [Faites dorer {le seared} {time} en remuant, jusqu'à cuisson à cœur.//Faites cuire {le seafood} {time} en retournant délicatement, jusqu'à ce que la chair soit opaque.//Réchauffez {le warmed+puree} {time} avec un trait d'eau, en remuant.//Faites dorer {le browned} {time} à feu moyen, jusqu'à ce {browned=qu'il soit tendre}.][{?potato+sweet-potato+cauliflower} Ajoutez un trait d'eau au départ et couvrez pendant la moitié du temps.]"
-  season: "Ajoutez {le spice+veg} et remuez[{?seafood} délicatement] une minute. Assaisonnez {de salt+pepper}."
-  warm: "Réchauffez {le tortilla} à sec dans une poêle, quelques secondes par face, et gardez au chaud dans un torchon."
-  fill: "Répartissez la garniture[ et ajoutez {le fresh+cheese+sauce+herb}].[ Servez avec {le sour} à presser.]"
-  tips: ["{!fresh}Ils sont encore meilleurs avec une touche de fraîcheur, comme {du tomato.pl} ou {du lettuce.sg}.", "Posez tout sur la table et garnissez chaque taco au dernier moment, pour qu'il ne se déchire pas."]
+  soften: "Dans une poêle, faites revenir {le veg} {time} à feu assez vif avec la moitié {du oil}, puis {veg=réservez-le}."
+  fry: "Chauffez [{?veg}le reste {du oil} dans la même poêle//{le oil} dans une poêle]. [Faites-y revenir {le seared} {time} à feu assez vif en remuant, jusqu'à ce {seared=qu'il soit} [{?tofu}bien {seared=doré}//{seared=doré} et {seared=cuit} à cœur].//Faites-y cuire {le seafood} {time} en {seafood|le|la|les|les} retournant délicatement, jusqu'à ce que {seafood|sa|leur} chair soit opaque.//Ajoutez {le warmed+puree} avec un peu d'eau et remuez {time}, jusqu'à ce {warmed+puree=qu'il soit bien chaud}.//{?potato+sweet-potato+cauliflower}Ajoutez {le browned} avec un peu d'eau et laissez cuire {time} à feu moyen, jusqu'à ce {browned=qu'il soit tendre et doré}. Couvrez pendant la première moitié de la cuisson, puis retirez le couvercle et remuez souvent.//Faites-y revenir {le browned} {time} en remuant souvent, jusqu'à ce {browned=qu'il soit tendre et doré}.]"
+  season: "[Remettez {le veg} dans la poêle[, ajoutez {le spice}], puis remuez//Incorporez {le spice}, puis remuez//Remuez][{?seafood} délicatement] pendant une minute. Assaisonnez {de salt+pepper}."
+  warm: "Réchauffez {le tortilla} dans une autre poêle, sans matière grasse, quelques secondes de chaque côté. {tortilla=Gardez-le} au chaud dans un torchon."
+  fill: "Répartissez la garniture sur {le tortilla}[, puis ajoutez {le fresh+cheese+sauce+herb}].[ Servez avec des quartiers {de sour.sg} à presser.]"
+  tips: ["{!fresh}Pour une touche de fraîcheur, ajoutez à vos tacos des dés {de tomato.sg} ou un peu {de lettuce.sg}.", "Posez tous les ingrédients sur la table et garnissez les tacos au dernier moment, pour qu'ils ne se déchirent pas."]
 de:
   title: "Tacos mit {filling}"
   soften: "{Den veg} in der Hälfte {vom oil} bei kräftiger Hitze {time} anbraten und beiseitestellen."

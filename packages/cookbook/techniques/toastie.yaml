@@ -113,28 +113,33 @@ es:
   title: "Sándwich caliente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit}]"
   aka: [sándwich caliente, sándwich tostado, tostado]
   fry: "En una sartén, saltea {el fried} con un poco {del fat} durante {time} a fuego medio-alto, hasta que {fried=esté dorado}. {fried=Pásalo} a un plato y limpia la sartén."
-  build: "[Unta [{?split}el interior {del bread}//una cara de cada rebanada] con {el spread}. ][{?split}Rellena {el bread} con {el cheese+meat+veg+fruit+herb}//Reparte {el cheese+meat+veg+fruit+herb} sobre la mitad de las rebanadas[{!spread} de {bread}]]. Añade un poco de {pepper}, cierra cada sándwich y úntalo por fuera con [{?fried}el resto {del fat}//{el fat}]."
+  build: "[Unta [{?split}el interior {del bread}//una cara de cada rebanada de {bread}] con {el spread}. ][{?split}Rellena {el bread} con {el cheese+meat+veg+fruit+herb}//Reparte {el cheese+meat+veg+fruit+herb} sobre la mitad de las rebanadas[{!spread} de {bread}]]. Añade un poco de {pepper}, cierra cada sándwich y úntalo por fuera con [{?fried}el resto {del fat}//{el fat}]."
   toast: "Dora cada sándwich en [{?fried}la//una] sartén durante {time} a fuego medio-bajo, presionándolo con una espátula. Dale la vuelta y cocínalo {time2} más, hasta que esté crujiente por fuera y [{?fresh-cheese+requeijao}caliente por dentro//{el cheese} {cheese=se derrita/derritan}]."
   tips: "No subas el fuego. Si el sándwich se dora antes de que el relleno esté bien caliente, tapa la sartén."
   serve: "Cortado por la mitad, con una ensalada o una sopa."
 pt:
   title: "Sanduíche quente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
   aka: [sanduíche quente, tosta, tostex]
-  fry: "Doure {o fried} em um pouco {do fat} por {time} em fogo médio-alto. Retire e limpe a frigideira."
-  build: "[Passe {o spread} em um lado {do bread}. ][{?split}Recheie {o bread} com {o cheese+meat+veg+fruit+herb}//Distribua {o cheese+meat+veg+fruit+herb} entre as fatias[{!spread} de {bread}]] e junte um pouco de {pepper}. Passe [{?fried}o restante {do fat}//{o fat}] do lado de fora."
-  toast: "Doure em uma frigideira em fogo médio-baixo por {time}, apertando com uma espátula. Vire e deixe mais {time2}, até tostar por fora e [{?fresh-cheese+requeijao}aquecer//derreter] por dentro."
-  tips: "Mantenha o fogo baixo e tampe a frigideira se dourar antes de derreter."
+  fry: "Em uma frigideira, doure {o fried} em um pouco {do fat}, em fogo médio-alto, por {time}. Reserve e limpe a frigideira."
+  build: "[{?split}[Passe {o spread} na parte de dentro {do bread} e {bread=recheie-o}//Recheie {o bread}] com {o cheese+meat+veg+fruit+herb}. Tempere com um pouco de {pepper}, {bread=feche-o} e passe [{?fried}o restante {do fat}//{o fat}] do lado de fora.//[Passe {o spread} em um dos lados de cada fatia de {bread}. ]Distribua {o cheese+meat+veg+fruit+herb} sobre metade das fatias[{!spread} de {bread}] e tempere com um pouco de {pepper}. Feche com as outras fatias e passe [{?fried}o restante {do fat}//{o fat}] do lado de fora.]"
+  toast: "Leve à frigideira, em fogo médio-baixo, por {time}, apertando com uma espátula. Vire e deixe mais {time2}, até o pão ficar dourado e [{?fresh-cheese+requeijao}o recheio aquecer//{o cheese} {cheese=derreter/derreterem}]."
+  tips: "Se o pão dourar antes de o recheio ficar bem quente, abaixe o fogo e tampe a frigideira."
   serve: "Com uma salada ou uma sopa."
 pt-PT:
   title: "Tosta de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
+  fry: "Em uma frigideira, doure {o fried} num pouco de {fat}, em fogo médio-alto, por {time}. Reserve e limpe a frigideira."
+  build: "[{?split}[Barre o interior {do bread} com {o spread} e {bread=recheie-o}//Recheie {o bread}] com {o cheese+meat+veg+fruit+herb}. Tempere com um pouco de {pepper}, {bread=feche-o} e {bread=unte-o} por fora com [{?fried}o restante {do fat}//{o fat}].//[Barre um dos lados de cada fatia de {bread} com {o spread}. ]Distribua {o cheese+meat+veg+fruit+herb} sobre metade das fatias[{!spread} de {bread}] e tempere com um pouco de {pepper}. Feche com as outras fatias e unte o pão por fora com [{?fried}o restante {do fat}//{o fat}].]"
+  toast: "Leve à frigideira, em fogo médio-baixo, por {time}, pressionando com uma espátula. Vire e deixe mais {time2}, até o pão ficar dourado e [{?fresh-cheese+requeijao}o recheio aquecer//{o cheese} {cheese=derreter/derreterem}]."
 fr:
-  title: "Croque [{?meat}{au meat+cheese}//{au cheese+veg+fruit}]"
+  title: "[{?split}Sandwich chaud//Croque] [{?meat}{au meat+cheese}//{au cheese+veg+fruit}]"
   aka: [croque, sandwich chaud, sandwich grillé]
-  fry: "Faites dorer {le fried} {time} à feu assez vif avec un peu {de fat}. Réservez et essuyez la poêle."
-  build: "[Tartinez une face {du bread} {de spread}. ][{?split}Garnissez {le bread} avec {le cheese+meat+veg+fruit+herb}//Répartissez {le cheese+meat+veg+fruit+herb} entre les tranches[{!spread} {de bread}]] et ajoutez un peu {de pepper}. Enduisez l'extérieur avec [{?fried}le reste {de fat}//{le fat}]."
-  toast: "Faites dorer {time} dans une poêle à feu assez doux, en appuyant avec une spatule. Retournez et comptez encore {time2}, jusqu'à ce que le cœur soit [{?fresh-cheese+requeijao}bien chaud//fondant]."
-  tips: "Gardez un feu doux, et couvrez si l'extérieur dore avant que le cœur ne fonde."
-  serve: "Coupé en deux, avec une salade ou un bol de soupe."
+  fry: "Dans une poêle, faites dorer {le fried} {time} à feu assez vif avec un peu {de fat}. {fried=Réservez-le} et essuyez la poêle."
+  build: "[{?split}[Tartinez l'intérieur {du bread} {de spread}, puis {bread=garnissez-le}//Garnissez {le bread}] avec {le cheese+meat+veg+fruit+herb}. Ajoutez un peu {de pepper} et refermez.//[Tartinez {de spread} une face de chaque tranche {de bread}. ]Répartissez {le cheese+meat+veg+fruit+herb} sur la moitié des tranches[{!spread} {de bread}], ajoutez un peu {de pepper}, puis refermez avec le reste {du bread}.] Badigeonnez légèrement l'extérieur [{?fried}avec le reste {du fat}//{de fat}]."
+  toast: "Faites dorer les sandwichs {time} dans [{?fried}la//une] poêle, à feu assez doux, en les pressant avec une spatule. Retournez-les et poursuivez la cuisson {time2}, jusqu'à ce qu'ils soient croustillants et que la garniture soit [{?fresh-cheese+requeijao}bien chaude//fondante]."
+  tips: "Ne montez pas trop le feu et couvrez la poêle si {le bread} {bread|dore|dorent} avant que la garniture soit bien chaude."
+  serve: "À couper en deux et à servir avec une salade ou un bol de soupe."
+fr-CA:
+  title: "Sandwich grillé [{?meat}{au meat+cheese}//{au cheese+veg+fruit}]"
 de:
   title: "Pfannentoast mit [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [Toast, Pfannentoast, Sandwichtoast]

@@ -163,16 +163,16 @@ es:
   tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe un poco de {garlic} al empezar la salsa.", "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."]
   serve: "Con una ensalada verde."
 pt:
-  title: "{shape} ao molho de tomate[ com {protein+veg.sg}]"
-  sear: "Aqueça {o oil} em uma frigideira funda. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+stewed}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+stewed+seared+sea}Aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
-  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+spice} e mexa por um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny} e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até encorpar. Tempere com {salt+pepper}."
-  blanch: "Enquanto isso, ferva bastante água com sal. Cozinhe {o hard} até {hard=ficar} no ponto, cerca de {time}, e retire com uma escumadeira."
-  boil: "[{!hard}Enquanto isso, ferva bastante água com sal. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem. Reserve uma xícara da água do cozimento e escorra."
+  title: "{shape} ao molho de tomate[ com {protein+veg}]"
+  sear: "Aqueça {o oil} em uma frigideira funda. Frite {o protein} em fogo médio-alto por {time}, até [{?raw+stewed}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
+  fry: "[{!raw+stewed+seared+sea}Aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo com frequência, até {firm=ficar macio} e levemente {firm=dourado}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+spice} e mexa por um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho encorpar. Tempere com {salt+pepper}."
+  blanch: "Enquanto isso, ferva bastante água com sal em uma panela grande. Cozinhe {o hard} por cerca de {time}, até {hard=ficar macio}, e {hard=retire-o} com uma escumadeira."
+  boil: "[{!hard}Enquanto isso, ferva bastante água com sal em uma panela grande. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem. Escorra, reservando uma xícara da água do cozimento."
   last: "Junte {o quick} ao molho e cozinhe por {time}."
-  wilt: "Adicione {o leafy} ao molho aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
-  toss: "[Acrescente {o hard+raw+seared+sea+ready+fishy} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada se o molho estiver muito grosso.[ Finalize com {o topping+herb}.]"
-  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."]
+  wilt: "Adicione {o leafy} ao molho, aos poucos, e cozinhe por cerca de {time}, mexendo, até {leafy=murchar e ficar macio}."
+  toss: "[Acrescente {o hard+raw+seared+sea+ready+fishy} ao molho e deixe aquecer bem. ]Passe {o shape} para a frigideira e misture por um minuto. Se o molho estiver muito grosso, junte um pouco da água reservada.[ Finalize com {o topping+herb}.]"
+  tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic} antes de fazer o molho.", "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."]
   serve: "Com uma salada verde."
 fr:
   title: "{shape}[ {au protein+veg}, sauce tomate// à la tomate]"
@@ -188,15 +188,15 @@ fr:
   serve: "Avec une salade verte."
 de:
   title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
-  sear: "{Den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+stewed}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+stewed+seared+sea}{Den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
-  sauce: "[{!raw+stewed+seared+sea+firm}{Den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+spice} zugeben und eine Minute rühren. ]{Den tomatoes+stewed+pulse+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."
+  sear: "{Den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+stewed}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen."
+  fry: "[{!raw+stewed+seared+sea}{Den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} [{!raw+stewed+seared+sea}darin//in derselben Pfanne] bei mittlerer Hitze etwa {time} unter Rühren braten, bis {firm|er|sie|es|sie} weich und leicht gebräunt {firm=ist/sind}."
+  sauce: "[{!raw+stewed+seared+sea+firm}{Den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+spice} zugeben und eine Minute unter Rühren anschwitzen. ]{Den tomatoes+stewed+pulse+briny} hinzufügen und die Sauce unter gelegentlichem Rühren {time} sanft einkochen lassen. Mit {salt+pepper} würzen."
   blanch: "Inzwischen reichlich Salzwasser aufkochen. {Den hard} darin etwa {time} bissfest garen und mit einem Schaumlöffel herausheben."
-  boil: "[{!hard}Inzwischen reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach der kürzesten Packungsangabe garen. Eine Tasse Kochwasser abnehmen, dann abgießen."
+  boil: "[{!hard}Inzwischen reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach Packungsangabe knapp gar kochen. Abgießen und dabei eine Tasse Kochwasser auffangen."
   last: "{Den quick} in die Sauce geben und {time} garen."
-  wilt: "{Den leafy} portionsweise in die Sauce geben und unter Rühren zusammenfallen lassen, etwa {time}."
-  toss: "[{Den hard+raw+seared+sea+ready+fishy} untermischen und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und die Sauce bei Bedarf mit etwas Kochwasser verdünnen.[ Mit {topping+herb} bestreuen.]"
-  tips: ["{!cloves+aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Schmeckt die Sauce zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."]
+  wilt: "{Den leafy} nach und nach unter die Sauce rühren und etwa {time} mitgaren."
+  toss: "[{Den hard+raw+seared+sea+ready+fishy} in die Sauce geben und heiß werden lassen. ]{Den shape} eine Minute in der Sauce schwenken und bei Bedarf etwas Kochwasser unterrühren.[ Mit {topping+herb} bestreuen.]"
+  tips: ["{!cloves+aromatic+spice}Wer es würziger mag, dünstet für die Sauce etwas {garlic} mit an.", "Schmeckt die Sauce zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."]
   serve: "Dazu passt ein grüner Salat."
 it:
   title: "{shape} al pomodoro[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
@@ -211,4 +211,11 @@ it:
   tips: ["{!cloves+aromatic+spice}Per dare più sapore, iniziate il condimento facendo soffriggere un po' di {garlic}.", "Se il sugo risulta acido, aggiungete un pizzico di zucchero e lasciatelo cuocere ancora un po'."]
   serve: "Con un'insalata verde."
 pt-PT:
-  title: "{shape} em molho de tomate[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"
+  title: "{shape}[ com {protein+veg} em// com] molho de tomate"
+  sear: "Aqueça {o oil} numa frigideira funda. Frite {o protein} em lume médio-forte durante {time}, até [{?raw+stewed}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
+  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} numa frigideira funda. ][Junte {o cloves+aromatic+melting+spice} e mexa durante um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny} e deixe cozinhar em lume brando durante {time}, mexendo de vez em quando, até o molho engrossar. Tempere com {salt+pepper}."
+  blanch: "Entretanto, ponha a ferver uma panela com bastante água e sal. Coza {o hard} durante cerca de {time}, até {hard=ficar tenro}, e {hard=retire-o} com uma escumadeira."
+  boil: "[{!hard}Entretanto, ponha a ferver uma panela com bastante água e sal. ]Coza {o shape}[{?hard} na mesma água] durante o tempo mínimo indicado na embalagem. Escorra, reservando uma chávena da água da cozedura."
+  last: "Junte {o quick} ao molho e deixe cozinhar durante {time}."
+  wilt: "Adicione {o leafy} ao molho, aos poucos, e deixe cozinhar durante cerca de {time}, mexendo, até {leafy=murchar e ficar macio}."
+  toss: "[Acrescente {o hard+raw+seared+sea+ready+fishy} ao molho e deixe aquecer bem. ]Passe {o shape} para a frigideira e envolva durante um minuto. Se o molho estiver muito espesso, junte um pouco da água reservada.[ Termine com {o topping+herb}.]"

@@ -117,18 +117,20 @@ es-MX:
   title: "Wraps de [{?seafood}{filling.sg}//{filling}] con {veg}"
 pt:
   title: "Wraps de {filling.sg} com {veg.sg}"
-  fry: "[Tempere {o seared+minced+seafood} com {salt+pepper+spice}. Frite//Frite {o salty}] em uma frigideira untada por {time} em fogo médio-alto, [{?minced}desfazendo os grumos//virando de vez em quando], até dourar[{!halloumi} e cozinhar por dentro]."
-  warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado, para amaciar.[ Espalhe {o spread}.]"
-  fill: "[Amasse um pouco {o pulses} com um garfo. ][Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese+leaves} no centro, deixando as bordas livres.[{!seared+minced+seafood} Tempere com {salt+pepper+spice}.]"
-  roll: "Dobre as laterais, enrole com firmeza e corte ao meio na diagonal."
-  tips: "{?seared+minced+seafood+salty}Se for levar na marmita, espere o recheio esfriar e ponha o que solta líquido bem no meio."
+  fry: "[Tempere {o seared+minced+seafood} com {salt+pepper+spice} e {seared+minced+seafood=frite-o}//Frite {o salty}] em uma frigideira untada, em fogo médio-alto, por {time}, [{?minced}mexendo para {minced=soltá-lo}//virando de vez em quando], até {filling=ficar dourado}[{!halloumi+bacon+falafel+tofu+mushroom} e {filling=cozido} por dentro]."
+  warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado, para {tortilla=ficar maleável/maleáveis}.[ Espalhe {o spread} por cima.]"
+  fill: "[Amasse levemente {o pulses} com um garfo. ][Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese+leaves} no centro {do tortilla}, deixando as bordas livres.[{!seared+minced+seafood} Tempere com {salt+pepper+spice}.]"
+  roll: "Dobre as laterais sobre o recheio, enrole apertando bem e corte {tortilla|o|o|cada|cada} wrap ao meio, na diagonal."
+  tips: "{?seared+minced+seafood+salty}Se for levar os wraps na marmita, deixe o recheio esfriar antes de enrolá-los e ponha os ingredientes mais úmidos bem no centro."
 fr:
+  title: "Wraps [{?boiled+pulses}{au filling+veg}//{de filling}[ {au veg.sg}]]"
+  fry: "[Assaisonnez {le seared+minced+seafood} {de salt+pepper+spice}. {seared+minced+seafood=Faites-le} dorer//Faites dorer {le salty}] {time} à feu assez vif dans une poêle légèrement huilée, en [{?minced}{filling|l'|les }émiettant à la spatule//{filling|le|la|les|les} retournant de temps en temps][{!halloumi}, jusqu'à ce {filling=qu'il soit} [{?mushroom}{filling=tendre}//bien {filling=cuit}]]."
+  warm: "Réchauffez {le tortilla} dans une poêle sans matière grasse, quelques secondes de chaque côté, pour {tortilla|l'|les }assouplir.[ {tortilla=Tartinez-le} {de spread}.]"
+  fill: "[Écrasez grossièrement {le pulses} à la fourchette, puis {pulses=disposez-le} au centre {du tortilla}, sans aller jusqu'aux bords.[ Ajoutez {le veg+allium+cheese+leaves}.]//Coupez {le boiled} en rondelles, puis {boiled=disposez-le} au centre {du tortilla}, sans aller jusqu'aux bords.[ Ajoutez {le veg+allium+cheese+leaves}.]//Disposez {le filling+veg+allium+cheese+leaves} au centre {du tortilla}, sans aller jusqu'aux bords.][{!seared+minced+seafood} Assaisonnez {de salt+pepper+spice}.]"
+  roll: "Rabattez les côtés sur la garniture et roulez en serrant bien. Coupez {tortilla|le|chaque} wrap en deux, en biais."
+  tips: "{?seared+minced+seafood+salty}Si vous emportez les wraps, laissez refroidir la garniture avant de les rouler et placez les ingrédients les plus juteux bien au centre."
+fr-CA:
   title: "Wraps {au filling+veg}"
-  fry: "[Assaisonnez {le seared+minced+seafood} {de salt+pepper+spice}. Faites dorer//Faites dorer {le salty}] {time} à feu assez vif dans une poêle légèrement huilée, [{?minced}en émiettant à la spatule//en retournant de temps en temps][{!halloumi}, jusqu'à cuisson à cœur]."
-  warm: "Assouplissez {le tortilla} à sec dans une poêle, quelques secondes par face.[ Tartinez {de spread}.]"
-  fill: "[Écrasez grossièrement {le pulses} à la fourchette. ][Coupez {le boiled} en rondelles. ]Disposez {le filling+veg+allium+cheese+leaves} au centre, sans aller jusqu'aux bords.[{!seared+minced+seafood} Assaisonnez {de salt+pepper+spice}.]"
-  roll: "Rabattez les côtés, roulez bien serré et coupez en deux en biais."
-  tips: "{?seared+minced+seafood+salty}Pour les emporter, laissez refroidir la garniture et placez ce qui est juteux bien au centre."
 de:
   title: "Wraps mit {filling+veg}"
   fry: "[{Den seared+minced+seafood} mit {salt+pepper+spice} würzen und//{Den salty}] in einer leicht geölten Pfanne bei kräftiger Hitze {time} [{?minced}krümelig//rundum goldbraun] braten[{!halloumi}, bis alles gar ist]."
@@ -145,3 +147,7 @@ it:
   tips: "{?seared+minced+seafood+salty}Se li portate con voi, fate raffreddare il ripieno e mettete al centro ciò che è più succoso."
 pt-PT:
   title: "Wraps de {filling.sg} com {veg}"
+  fry: "[Tempere {o seared+minced+seafood} com {salt+pepper+spice} e {seared+minced+seafood=salteie-o}//Frite {o salty}] em uma frigideira untada, em fogo médio-alto, por {time}, [{?minced}mexendo para {minced=o} soltar//virando de vez em quando], até {filling=ficar dourado}[{!halloumi+bacon+falafel+tofu+mushroom} e {filling=cozinhado} por dentro]."
+  warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado, para {tortilla=ficar maleável/maleáveis}.[ {tortilla=barre-o} com {o spread}.]"
+  fill: "[Esmague levemente {o pulses} com um garfo. ][Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese+leaves} pelo centro {do tortilla}, deixando as bordas livres.[{!seared+minced+seafood} Tempere com {salt+pepper+spice}.]"
+  tips: "{?seared+minced+seafood+salty}Se for levar os wraps na marmita, deixe o recheio esfriar antes de os enrolar e ponha os ingredientes mais úmidos bem no centro."

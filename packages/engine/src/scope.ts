@@ -73,5 +73,5 @@ export function withAnyFood({ kitchen, diets }: Situation, { formula }: Plan, sc
     const plural = isSeveral({ quantity: null, unit: null }, food, scope.place.language);
     return [food.covers ? { name, plural } : inFull({ name, plural })];
   }
-  return { ...scope, foods };
+  return { ...scope, foods, has: (key) => scope.foods(key).length > 0 };
 }

@@ -20,6 +20,7 @@ import { placeOf } from "../places";
 import { attempt, type Report } from "../problems";
 import { lintCooking } from "./cooking";
 import { type Case, fillerCases, usualCases } from "./plans";
+import { lintProse, lintUsed } from "./prose";
 import { lintRegionalWords } from "./regional";
 
 /** The phone must accept the recipe whole, also under every diet that it declares. */
@@ -49,16 +50,6 @@ function lintAccepted(
   }
 }
 
-function lintProse(recipe: RecipeContent, report: Report): void {
-  for (const sentence of [recipe.title, ...recipe.steps, ...recipe.tips, ...recipe.servingIdeas]) {
-    const slip =
-      /(?:^|[^\p{L}'-])(?!vous|nous|die|das|der|sie|en |via|cous|pi[lr]|peri|gado|moi|dan|pan|agar|hai)(\p{Ll}+) \1(?![\p{L}'-])|[,:;] ?[.,]|^[.,]|\b0 (?:min|Min)/u.exec(
-        sentence,
-      );
-    if (slip) report(recipe.language, `"${slip[0].trim()}" in "${sentence.slice(0, 60)}"`);
-  }
-}
-
 function write({ situation, plan }: Case, locale: Locale, servings: number, report: Report) {
   const field = locale.slice(0, 2);
   return attempt(report, field, () => writeRecipe(situation, plan, placeOf(locale), servings));
@@ -74,6 +65,7 @@ function lintCase(
   if (!recipe) return undefined;
   lintAccepted(kitchen, recipe, locale, report);
   lintProse(recipe, report);
+  if (one.plan.formula.kind === "technique") lintUsed(one.plan, recipe, locale, report);
   if (locale === "en") lintCooking(kitchen, one.plan, recipe, report);
   return recipe;
 }

@@ -13,6 +13,8 @@ export type Mentioned = { name: FoodName; plural: boolean };
 export type Scope = {
   place: Place;
   foods: (key: string) => Mentioned[];
+  /** Whether the recipe itself has a key, where `foods` may also name others. */
+  has?: (key: string) => boolean;
   times: [number, number][];
   temps: number[];
   /** The size of the batch against the one that was written; pans grow with its root. */
@@ -74,8 +76,11 @@ function writeNode(nodes: Node[], at: number, scope: Scope, before: string): str
       }
       return "";
   }
+  if (node.type === "guard") {
+    const has = scope.has ?? ((key) => scope.foods(key).length > 0);
+    return node.of.keys.some(has) === node.present ? "" : undefined;
+  }
   const terms = termsOf(node.of, scope);
-  if (node.type === "guard") return terms.length > 0 === node.present ? "" : undefined;
   if (terms.length === 0) return undefined;
   switch (node.type) {
     case "agree":
