@@ -8,7 +8,7 @@ items:
   milk: 250 ml
   egg: 2, core, for-dough
   more: egg 6, beaten
-  butter: 50 g
+  butter: 50 g, minor
   salt: 1 tsp
   chives: 2 tbsp, optional, chopped
   pepper: to-taste

@@ -9,7 +9,7 @@ items:
   milk: 200 ml
   egg: 2, core
   stock: beef-stock 1.2 l, core
-  butter: 15 g
+  butter: 15 g, minor
   chives: 2 tbsp, optional, chopped
   salt: 1 pinch
 steps: { batter: 3 + 5, fry: 10, slice: 4, ladle: "4, during" }

@@ -9,7 +9,7 @@ items:
   flour: 125 g, core
   milk: 200 ml
   sugar: 50 g
-  butter: 40 g
+  butter: 40 g, minor
   raisin: 30 g, optional
   salt: 1 pinch
   icing-sugar: 1 tbsp, optional, for-dusting

@@ -9,7 +9,7 @@ items:
   milk: 200 ml
   egg: 2
   onion: 1, chopped-fine
-  butter: 50 g
+  butter: 50 g, minor
   parsley: 2 tbsp, optional, chopped
   salt: 0.5 tsp
   pepper: to-taste

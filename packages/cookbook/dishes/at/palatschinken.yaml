@@ -9,7 +9,7 @@ items:
   milk: 300 ml, core
   egg: 2, core
   salt: 1 pinch
-  butter: or oil 30 g, for-frying
+  butter: or oil 30 g, minor, for-frying
   jam: apricot-jam or jam 200 g
   icing: icing-sugar 1 tbsp, optional
 steps: { mix: 10, fry: 1 + 30s, fill: 15 }

@@ -10,7 +10,7 @@ items:
   egg: 3
   cream: sour-cream 250 g
   cheese: 80 g, optional, grated
-  butter: 30 g
+  butter: 30 g, minor
   nutmeg: 1 pinch, minor
   salt: 0.5 tsp
   pepper: to-taste

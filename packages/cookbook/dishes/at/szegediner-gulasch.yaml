@@ -10,7 +10,7 @@ items:
   garlic: 2 clove, minor, crushed
   paprika: 2 tbsp
   caraway: 1 tsp, minor
-  fat: lard or oil 2 tbsp
+  fat: lard or oil 2 tbsp, minor
   water: 500 ml
   cream: sour-cream 150 g
   flour: or cornstarch 1 tbsp, minor

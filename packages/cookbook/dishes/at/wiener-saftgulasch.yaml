@@ -7,7 +7,7 @@ aka: [Gulasch, goulash, Saftgulasch]
 items:
   beef: beef-shin or stewing-beef 800 g, core, chunks
   onion: 700 g, core, chopped-fine
-  fat: lard or oil 3 tbsp
+  fat: lard or oil 3 tbsp, minor
   paprika: 3 tbsp, core
   paste: tomato-paste 1 tbsp, minor
   vinegar: 1 tbsp, minor

@@ -9,7 +9,7 @@ items:
   flour: or gluten-free-flour 60 g
   egg: 2, beaten
   breadcrumbs: 150 g, core
-  fat: ghee or oil 300 g, for-frying
+  fat: ghee or oil 300 g, minor, for-frying
   salt: 0.75 tsp
   lemon: 1, optional, wedges
 steps: { pound: 5, coat: 5, fry: 2 + 2, drain: 8 }

@@ -7,7 +7,7 @@ items:
   whitebait: 300 g, core, patted-dry
   egg: 3, core
   flour: or cornstarch 1 tbsp, optional
-  butter: 30 g
+  butter: 30 g, minor
   salt: 0.5 tsp
 steps: { mix: 3, fry: 2 + 6 }
 en:
@@ -29,7 +29,7 @@ pt-PT:
   title: "Pataniscas de peixinhos da Nova Zelândia"
   fry: "Frite colheradas da massa {no butter}, em lume médio, durante {time} de cada lado, até a massa prender e o peixe ficar branco."
 fr:
-  title: Galettes de blanchaille néo-zélandaises
+  title: Galettes d'éperlans néo-zélandaises
   mix: "Battez {le egg+flour+salt} et incorporez {le whitebait}."
   fry: "Faites chauffer {le butter} dans une poêle à feu moyen et déposez-y de grosses cuillerées de préparation. Faites cuire les galettes {time} de chaque côté, jusqu'à ce qu'elles soient prises et que le poisson soit opaque."
   tips: "Choisissez des poissons minuscules et translucides."

@@ -15,7 +15,7 @@ items:
   vinegar: 2 tbsp, minor
   raisin: 40 g, optional
   flour: 2 tbsp, minor
-  butter: 30 g
+  butter: 30 g, minor
   salt: 1 tsp
 steps: { shape: 8, brown: 10, sauce: 10, simmer: 35 }
 en:

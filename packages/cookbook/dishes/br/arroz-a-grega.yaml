@@ -11,7 +11,7 @@ items:
   pea: 100 g
   raisin: 50 g, optional
   onion: 0.5, chopped-fine
-  butter: 30 g
+  butter: 30 g, minor
   water: 560 ml, boiling
   salt: 1 tsp
 steps: { fry: 3, simmer: 14 + 5, saute: "5, during" }

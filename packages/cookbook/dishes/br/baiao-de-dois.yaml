@@ -8,7 +8,7 @@ items:
   rice: 250 g, core
   sausage: calabresa or smoked-sausage 200 g, optional, diced
   cheese: coalho-cheese or halloumi 150 g, optional, diced
-  butter: 40 g
+  butter: 40 g, minor
   onion: red-onion 1, chopped
   garlic: 3 clove, minor, chopped-fine
   pepper: green-pepper 0.5, optional, diced

@@ -7,7 +7,7 @@ aka: [torresmo, torresmos]
 items:
   pork: pork-belly 1 kg, core, cubed, patted-dry
   salt: 1.5 tsp
-  fat: lard or oil 200 g
+  fat: lard or oil 200 g, minor
 steps: { render: 35-40, cool: 30, crisp: "3-4, 200C" }
 en:
   title: Torresmo (Brazilian crackling)

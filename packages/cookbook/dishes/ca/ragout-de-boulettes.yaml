@@ -12,7 +12,7 @@ items:
   allspice: 0.5 tsp, minor
   nutmeg: 0.25 tsp, optional
   stock: chicken-stock or beef-stock 1.2 l, cold
-  butter: 30 g
+  butter: 30 g, minor
   salt: 1 tsp
 steps: { toast: 12, brown: 10 + 10, simmer: 45 }
 en:

@@ -6,7 +6,7 @@ aka: [soupe aux pois]
 items:
   peas: split-pea 450 g, core, rinsed
   pork: salt-pork or bacon 150 g, optional, diced
-  butter: 30 g
+  butter: 30 g, minor
   onion: 1, chopped-fine
   carrot: 2, diced-small
   celery: 2 stalk, optional, diced-small

@@ -27,13 +27,13 @@ es:
   tips: "Si queda granuloso o no se endurece, fúndelo con un chorrito de {cream} y vuelve a hervirlo."
 pt:
   title: Sucre à la crème do Quebec
-  boil: "Aqueça {o brown+sugar+cream} em uma panela funda, até os cristais se dissolverem. Ferva sem mexer até a calda atingir {temp}; nesse ponto, uma gota forma uma bolinha mole em água fria."
+  boil: "Aqueça {o cream} com {o brown} e {o sugar} branco em uma panela funda, até os cristais se dissolverem. Ferva sem mexer até a calda atingir {temp}; nesse ponto, uma gota forma uma bolinha mole em água fria."
   cool: "Junte {o butter+vanilla} e deixe amornar por {time}, sem mexer."
   beat: "Bata até engrossar e perder o brilho. Espalhe logo em uma forma forrada de {pan 10x20}, espere {time2} e corte em quadrados."
   tips: "Se o doce açucarar ou não endurecer, derreta-o com um pouco de {cream} e ferva de novo."
 pt-PT:
   title: "Sucre à la crème do Quebeque"
-  boil: "Aqueça {o brown+sugar+cream} num tacho fundo, até os cristais se dissolverem. Ferva sem mexer até a calda atingir {temp}; nesse ponto, uma gota forma uma bolinha mole em água fria."
+  boil: "Aqueça {o cream} com {o brown} e {o sugar} branco num tacho fundo, até os cristais se dissolverem. Ferva sem mexer até a calda atingir {temp}; nesse ponto, uma gota forma uma bolinha mole em água fria."
   beat: "Bata até engrossar e perder o brilho. Espalhe logo o doce numa forma forrada de {pan 10x20}, espere {time2} e corte-o em quadrados."
   tips: "Se o doce cristalizar ou não endurecer, derreta-o com um pouco de {cream} e ferva-o de novo."
 fr:

@@ -9,7 +9,7 @@ items:
   cheese: gruyere or alpine-cheese or cheese 180 g, core, grated
   cream: 200 ml
   onion: 2, rings
-  butter: 30 g
+  butter: 30 g, minor
   nutmeg: 1 pinch, optional
   pepper: to-taste
   apple: apple-sauce 300 g, optional, to-serve

@@ -10,7 +10,7 @@ items:
   celeriac: 150 g, diced-small
   onion: 1, chopped-fine
   cured: bresaola or cured-ham 80 g, optional, diced-small
-  butter: 20 g
+  butter: 20 g, minor
   stock: 1.5 l
   bay: bay-leaf 1, optional
   cream: 100 ml
@@ -53,7 +53,7 @@ de:
   sweat: "{Den onion+carrot+leek+celeriac+cured} {im butter} bei mittlerer Hitze {time} andünsten. {Den barley} einrühren."
   simmer: "{Den stock+bay} zugeben. Zugedeckt bei kleiner Hitze {time} köcheln lassen, bis die Körner weich sind und die Suppe sämig ist. Ab und zu rühren."
   finish: "{Den cream} einrühren, erhitzen und mit {salt} abschmecken.[ Mit {dem chives} bestreuen.]"
-  tips: "Die Suppe dickt beim Abkühlen nach. Beim Aufwärmen deshalb etwas Wasser zugeben."
+  tips: "Die Suppe dickt beim Abkühlen nach. Beim Aufwärmen deshalb etwas Wasser zugeben.[ In Graubünden kommt traditionell Bündnerfleisch hinein.{?cured}]"
 it:
   title: "Zuppa d'orzo grigionese"
   aka: [minestra d'orzo dei Grigioni, zuppa d'orzo]

@@ -7,7 +7,7 @@ prep: 5
 aka: [rösti, roesti, rosti, röschti]
 items:
   potato: waxy-potato or potato 1 kg, core, unpeeled
-  butter: or ghee 60 g
+  butter: or ghee 60 g, minor
   salt: 1 tsp
 steps: { boil: 15 + 2h, grate: 8, fry: 5 + 12, flip: 12 }
 en:

@@ -8,7 +8,7 @@ items:
   meat: veal-escalope or pork-tenderloin or chicken-breast 600 g, core, strips
   mushroom: 250 g, sliced
   onion: 1, chopped-fine
-  butter: 40 g
+  butter: 40 g, minor
   flour: or cornstarch 1 tbsp, minor
   wine: white-wine 100 ml
   stock: beef-stock 150 ml

@@ -11,7 +11,7 @@ items:
   husk: fresh-corn-husk or corn-husk 24
   onion: 1, chopped-fine
   basil: 12 leaf
-  fat: lard or oil 60 g
+  fat: lard or oil 60 g, minor
   paprika: 1 tsp, minor
   salt: 2 tsp
 steps: { fry: 10, grind: 10, wrap: 20, boil: 40 }

@@ -14,7 +14,7 @@ items:
   merken: or paprika 1 tsp, minor
   wine: white-wine 80 ml, optional
   cheese: parmesan 50 g, grated
-  butter: 30 g
+  butter: 30 g, minor
   salt: to-taste
 steps: { heat-oven: 210C, fry: 8, simmer: 6, bake: 12 }
 en:

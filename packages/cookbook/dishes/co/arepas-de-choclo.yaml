@@ -9,7 +9,7 @@ items:
   milk: 100 ml
   flour: arepa-flour 100 g, core
   sugar: 2 tbsp, minor
-  butter: 30 g
+  butter: 30 g, minor
   cheese: fresh-cheese or mozzarella 200 g, optional, sliced
   salt: 0.5 tsp
 steps: { blend: 7, cook: 12 }

@@ -7,7 +7,7 @@ items:
   egg: 4, core
   tomato: 1, core, diced-small
   scallion: spring-onion or onion 2, chopped-fine
-  butter: 15 g
+  butter: 15 g, minor
   salt: 0.25 tsp
 steps: { soften: 5, scramble: 2-3 }
 en:

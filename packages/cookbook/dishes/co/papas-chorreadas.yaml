@@ -10,7 +10,7 @@ items:
   cream: 150 ml
   cheese: fresh-cheese or mozzarella 120 g, core, grated
   cumin: 0.5 tsp, minor
-  butter: 20 g
+  butter: 20 g, minor
   salt: 0.5 tsp
 steps: { boil-until-tender: "20, of potato", base: "10, during", sauce: 2 }
 en:

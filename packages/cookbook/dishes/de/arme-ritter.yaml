@@ -10,7 +10,7 @@ items:
   egg: 3, core
   sugar: 50 g
   cinnamon: 1 tsp, minor
-  butter: 40 g
+  butter: 40 g, minor
   salt: 1 pinch
 steps: { dip: 5, fry: 3 + 9, finish: 1 }
 en:

@@ -6,7 +6,7 @@ aka: [Grünkohl mit Pinkel, Grünkohl mit Kasseler, Grünkohlessen]
 items:
   kale: 1 kg, core, chopped
   onion: 2, chopped
-  fat: lard or oil 3 tbsp
+  fat: lard or oil 3 tbsp, minor
   stock: 500 ml
   sausage: smoked-sausage or smoked-tofu 400 g, core
   pork: smoked-pork-loin 400 g, optional

@@ -11,7 +11,7 @@ items:
   salt: 1 tsp
   cheese: alpine-cheese or emmental or cheese 250 g, core, grated
   onion: 3, rings
-  butter: 50 g
+  butter: 50 g, minor
   pepper: to-taste
 steps: { beat: 5 + 10, brown: "15, during", boil: 10, layer: 5 }
 en:

@@ -9,7 +9,7 @@ items:
   carrot: 2, diced
   leek: or onion 1, sliced
   celeriac: 150 g, optional, peeled-diced
-  butter: or oil 20 g
+  butter: or oil 20 g, minor
   stock: vegetable-stock 1.2 l
   marjoram: 1 tsp, minor, dried
   sausage: frankfurter 200 g, optional, sliced

@@ -34,7 +34,7 @@ pt:
 pt-PT:
   toss: "Volte a pôr {o noodles} na frigideira, salteie durante {time} e tempere com {pepper}."
 fr:
-  title: Schupfnudeln à la choucroute
+  title: "{noodles} à la choucroute"
   brown: "Faites dorer {le noodles} {time} à feu assez vif dans la plus grande partie {du oil}, puis {noodles=réservez-le}."
   fry: "Faites revenir {le onion+bacon} {time} dans le reste d'huile. Ajoutez {le kraut+stock+caraway}, puis laissez cuire {time2}, jusqu'à ce que le liquide se soit évaporé."
   toss: "Remettez {le noodles} dans la poêle, faites sauter le tout {time} et assaisonnez {de pepper}."

@@ -11,7 +11,7 @@ items:
   gherkin: 150 g
   egg: 4
   herring: pickled-herring 200 g, optional
-  butter: 40 g
+  butter: 40 g, minor
   pepper: to-taste
 steps: { boil-until-tender: "17, of potato", fry: "5 + 4, during", mash: 3, eggs: "3, during" }
 en:

@@ -8,7 +8,7 @@ items:
   apple: 2, core, cored, rings
   onion: 3, core, rings
   flour: or gluten-free-flour 3 tbsp
-  butter: 40 g
+  butter: 40 g, minor
   oil: 2 tbsp
   salt: 0.75 tsp
   pepper: to-taste

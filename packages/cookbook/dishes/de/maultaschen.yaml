@@ -12,7 +12,7 @@ items:
   crumbs: breadcrumbs 40 g
   bind: egg 1, for-filling
   onion: 2, chopped-fine
-  butter: 30 g
+  butter: 30 g, minor
   nutmeg: 1 pinch, optional
   salt: 0.5 tsp
   stock: beef-stock 1.5 l

@@ -10,7 +10,7 @@ items:
   egg: 4, core
   sugar: 1 tbsp, optional
   salt: 1 pinch
-  butter: or oil 30 g, for-frying
+  butter: or oil 30 g, minor, for-frying
 steps: { mix: 3, rest: 10, fry: 1-2 + 1, repeat: 14 }
 en:
   title: German pancakes

@@ -8,7 +8,7 @@ items:
   milk: 250 ml
   egg: 3, core
   onion: 1, chopped-fine
-  butter: 20 g
+  butter: 20 g, minor
   parsley: 0.5 bunch, optional, chopped
   nutmeg: 1 pinch, optional
   salt: 1 tsp

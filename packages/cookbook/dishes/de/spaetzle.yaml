@@ -10,7 +10,7 @@ items:
   water: 100 ml
   salt: 1 tsp
   nutmeg: 1 pinch, optional
-  butter: 30 g
+  butter: 30 g, minor
 steps: { beat: 5 + 10, boil: 10, toss: 2 }
 en:
   title: Homemade spätzle

@@ -5,7 +5,7 @@ prep: 1
 aka: [Spiegelei]
 items:
   egg: 4, core
-  fat: butter or oil 15 g
+  fat: butter or oil 15 g, minor
   salt: to-taste
   pepper: to-taste
 steps: { heat: 1, fry: 3-4 }

@@ -7,7 +7,7 @@ items:
   bread: rye-bread or bread 2 slice, core
   ham: cured-ham or ham 80 g, core, sliced-thin
   egg: 4, core
-  butter: 25 g
+  butter: 25 g, minor
   gherkin: 60 g, optional
   chives: 1 tbsp, optional, chopped
   pepper: to-taste

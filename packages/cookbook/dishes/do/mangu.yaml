@@ -44,7 +44,7 @@ fr:
   onions: "Faites macérer {le onion} dans {le vinegar} avec une pincée {de salt}, puis {onion=faites-le} fondre dans {le oil} à feu doux, en ajoutant la marinade en fin de cuisson."
   mash: "Écrasez {le plantain} à chaud avec {le butter}, en versant peu à peu {le water}, jusqu'à obtenir une texture bien lisse. Salez et garnissez avec {le onion} et le jus de la poêle."
   tips: "Grâce à l'eau froide, la purée reste souple en tiédissant."
-  serve: "Le matin, avec {du egg} au plat et {du salami} {salami=poêlé}."
+  serve: "Le matin, avec {du egg} au plat et des tranches de salami poêlées."
 de:
   title: "Mangú"
   aka: [dominikanisches Kochbananenpüree]

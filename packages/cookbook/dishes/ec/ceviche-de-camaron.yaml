@@ -24,12 +24,14 @@ en:
   mix: "Add {the shrimp} to {the onion} with {the tomato+orange+ketchup+mustard+cilantro+oil}, then stir in the cooled liquid. Refrigerate for at least {time}."
   serve: "In bowls, with patacones or {popcorn}."
 es:
-  title: "Ceviche ecuatoriano de {shrimp.sg}"
+  title: "Ceviche ecuatoriano de {shrimp.pl}"
   aka: [ceviche de gambas]
   pickle: "Enjuaga {el onion}, agrega {el salt}, exprime encima {el lime} y deja encurtir {time}."
   poach: "Mientras tanto, hierve {el shrimp} en poca agua {time}, hasta que {shrimp=esté opaco}. {shrimp=Enfríalo} enseguida y guarda un cucharón del agua de cocción."
   mix: "Mezcla {el shrimp+onion} con {el tomato+orange+ketchup+mustard+cilantro+oil}. Agrega el agua de cocción ya fría y refrigera al menos {time}."
   serve: "En plato hondo, con patacones o {popcorn}."
+es-419:
+  title: "Ceviche ecuatoriano de {shrimp.sg}"
 pt:
   title: Ceviche equatoriano de camarão
   pickle: "Lave {o onion}, junte {o salt}, esprema {o lime} por cima e espere {time}."

@@ -41,7 +41,7 @@ de:
   finish: "Abtropfen lassen, mit {dem salt} bestreuen und heiß servieren."
   tips: "Die meisten Schoten sind mild, einzelne können aber sehr scharf sein."
 it:
-  title: Peperoncini di Padrón fritti
+  title: Friggitelli fritti alla galiziana
   heat: "Scaldate bene {il oil} in una padella ampia."
   fry: "Saltate {il padron} per {time}, finché la pelle fa le bolle e raggrinzisce."
   finish: "{padron=Scolatelo}, {padron=cospargetelo} con {il salt} e {padron=servitelo} subito."

@@ -8,7 +8,7 @@ items:
   potato: 600 g, core, peeled-diced
   carrot: 2, sliced
   leek: or onion 1, sliced
-  butter: 20 g
+  butter: 20 g, minor
   stock: fish-stock or vegetable-stock 1 l
   cream: 200 ml
   dill: 1 bunch, chopped

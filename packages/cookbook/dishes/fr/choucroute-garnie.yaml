@@ -10,7 +10,7 @@ items:
   smoked: smoked-sausage 300 g, core
   frankfurter: 6
   onion: 1, sliced
-  fat: goose-fat or lard or oil 2 tbsp
+  fat: goose-fat or lard or oil 2 tbsp, minor
   wine: white-wine 400 ml
   juniper: juniper-berry 1 tsp, minor
   potato: 900 g, peeled

@@ -5,7 +5,7 @@ serves: 6
 prep: 10
 aka: [petit salé aux lentilles, petit salé]
 items:
-  pork: gammon or ham-hock 1 kg, core
+  pork: salt-pork or gammon or ham-hock 1 kg, core
   lentil: 450 g, core, rinsed
   sausage: smoked-sausage 300 g, optional
   carrot: 3, rounds

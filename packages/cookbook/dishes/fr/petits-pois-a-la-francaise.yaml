@@ -7,7 +7,7 @@ items:
   pea: 600 g, core
   lettuce: lettuce 150 g, core, shredded
   onion: spring-onion 4, sliced-thick
-  butter: 30 g
+  butter: 30 g, minor
   sugar: 1 tsp, minor
   water: 120 ml
   salt: 0.5 tsp

@@ -5,7 +5,7 @@ prep: 12
 aka: [pommes sarladaises]
 items:
   potato: waxy-potato or potato 1 kg, core, peeled-sliced
-  fat: duck-fat or olive-oil 4 tbsp
+  fat: duck-fat or olive-oil 4 tbsp, minor
   garlic: 4 clove, core, chopped-fine
   parsley: 15 g, chopped
   salt: 1 tsp

@@ -12,7 +12,7 @@ items:
   stock: chicken-stock 300 ml
   cream: 120 ml
   mustard: 2 tsp, optional
-  egg: 1, optional, beaten
+  egg: 0.5, optional, beaten
   salt: to-taste
 steps: { fry: 6 + 6, sauce: 5 + 30, heat-oven: 200C, bake: 30 }
 en:

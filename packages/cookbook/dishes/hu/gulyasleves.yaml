@@ -7,7 +7,7 @@ aka: [gulyás, gulyásleves]
 items:
   beef: stewing-beef 600 g, core, cubed
   onion: 2, chopped-fine
-  fat: lard or oil 2 tbsp
+  fat: lard or oil 2 tbsp, minor
   paprika: 2 tbsp, core
   caraway: 1 tsp, minor
   garlic: 2 clove, minor, crushed

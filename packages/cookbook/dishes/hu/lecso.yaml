@@ -9,7 +9,7 @@ items:
   onion: 2, sliced
   paprika: 1 tbsp, minor
   sausage: smoked-sausage 200 g, optional, sliced
-  oil: or lard 3 tbsp
+  oil: or lard 3 tbsp, minor
   salt: 1 tsp
 steps: { fry: 5, soften: 7, stew: 11 }
 en:

@@ -11,7 +11,7 @@ items:
   tomato: 1, optional, diced
   cream: sour-cream 200 g
   flour: or cornstarch 1 tbsp, minor
-  fat: lard or oil 2 tbsp
+  fat: lard or oil 2 tbsp, minor
   water: 250 ml
   salt: 1.25 tsp
 steps: { soften: 8 + 5, stew: 40, finish: 3 }

@@ -7,7 +7,7 @@ items:
   rice: basmati-rice 300 g, core, rinsed
   cumin: cumin-seed 1 tbsp, core
   bay: bay-leaf 1, optional
-  fat: ghee or oil 2 tbsp
+  fat: ghee or oil 2 tbsp, minor
   water: 520 ml
   salt: 1 tsp
 steps: { fry: 2, cook: 12 + 8 }

@@ -12,7 +12,7 @@ items:
   cilantro: 2 tbsp, optional, chopped
   turmeric: 0.25 tsp, minor
   salt: 0.25 tsp
-  oil: or ghee 1 tbsp
+  oil: or ghee 1 tbsp, minor
 steps: { beat: 2, fry: 8 }
 en:
   title: Masala omelette

@@ -13,7 +13,7 @@ items:
   leaf: curry-leaf 12, optional
   turmeric: 1 tsp, minor
   lime: lime-juice 1 tbsp, minor
-  oil: coconut-oil or oil 2 tbsp
+  oil: coconut-oil or oil 2 tbsp, minor
   salt: 1 tsp
 steps: { rub: 2, fry: 6, poach: 3 + 7 }
 en:

@@ -7,7 +7,7 @@ items:
   veal: veal-chop 4, core
   egg: 2, beaten
   crumbs: breadcrumbs 180 g, core
-  butter: ghee or butter 180 g
+  butter: ghee or butter 180 g, minor
   salt: to-taste
   lemon: 1, optional, wedges
 steps: { flatten: 5, coat: 5, fry: 4 + 10, finish: 2 }

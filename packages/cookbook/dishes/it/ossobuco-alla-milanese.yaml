@@ -8,7 +8,7 @@ aka: [ossobuco, osso buco, osso bucco, ossobuco alla milanese]
 items:
   veal: veal-shank or beef-shin 1.2 kg, core
   flour: or gluten-free-flour 3 tbsp, minor
-  butter: 50 g
+  butter: 50 g, minor
   onion: 1, chopped-fine
   carrot: 1, optional, chopped-fine
   wine: white-wine 150 ml

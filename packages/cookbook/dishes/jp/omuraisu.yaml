@@ -10,7 +10,7 @@ items:
   chicken: boneless-chicken 120 g, optional, diced-small
   onion: 0.5, chopped-fine
   pea: 40 g, optional
-  butter: 25 g
+  butter: 25 g, minor
   salt: 0.25 tsp
 steps: { fry: 5, season: 1 + 3, wrap: 5, plate: 1 }
 en:

@@ -8,7 +8,7 @@ items:
   onion: 0.5, minor, chopped-fine
   chilli: serrano-chilli or chilli 1, optional, chopped-fine
   epazote: 1 sprig, optional
-  butter: 30 g
+  butter: 30 g, minor
   mayonnaise: 4 tbsp, optional
   cheese: cotija or feta 60 g, optional, crumbled
   lime: 2, halved

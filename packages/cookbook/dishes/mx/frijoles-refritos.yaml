@@ -7,7 +7,7 @@ aka: [frijoles refritos, refritos]
 items:
   beans: pinto-bean or black-bean 600 g, core, drained
   onion: 0.5, minor, chopped-fine
-  fat: lard or oil 3 tbsp
+  fat: lard or oil 3 tbsp, minor
   water: 200 ml
   cheese: fresh-cheese or cotija 40 g, optional, crumbled
   salt: to-taste

@@ -9,7 +9,7 @@ items:
   onion: 1, chopped
   hot: habanero 1, minor
   palm: palm-oil 6 tbsp
-  fish: smoked-mackerel 200 g, optional, torn
+  fish: smoked-mackerel 200 g, optional, pulled
   meat: cooked-beef 300 g, optional, bite-size
   stock: 150 ml
   salt: 0.5 tsp

@@ -11,7 +11,7 @@ items:
   oil: 4 tbsp
   filling: cooked-chicken or tuna 300 g, pulled
   mayonnaise: 100 g
-  avocado: 2, sliced
+  avocado: 300 g, sliced
   olive: black-olive 6, optional
   salt: 1.5 tsp
 steps: { boil-until-tender: "25, of potato", mash: 20, layer: 10, set: 30 }

@@ -13,7 +13,7 @@ items:
   prune: 80 g, optional, halved
   paste: tomato-paste 2 tbsp, minor
   bay: bay-leaf 3, minor
-  fat: lard or oil 2 tbsp
+  fat: lard or oil 2 tbsp, minor
   water: 700 ml
   salt: to-taste
   pepper: to-taste

@@ -12,7 +12,7 @@ items:
   potato: 500 g, core, peeled-chunks
   cheese: quark or cottage-cheese or ricotta 250 g
   onion: 2, chopped-fine
-  butter: 50 g
+  butter: 50 g, minor
   salt: 1.5 tsp
   pepper: to-taste
 steps: { knead: 8 + 30, boil-until-tender: "20, of potato, during", fill: 12, shape: 25, boil: 3 }

@@ -53,7 +53,7 @@ de:
   grill: "Die Fische über der Glut (ohne offene Flamme) {time} grillen, wenden und {time2} weitergrillen, bis sich das Fleisch von den Gräten löst. Mit dem Salat[ auf {dem bread}] servieren."
   tips: "Die Schuppen nicht entfernen, so klebt nichts am Rost."
 it:
-  title: "Sardine alla brace"
+  title: "Sarde alla brace alla portoghese"
   aka: [sarde alla griglia]
   season: "Cospargete {il sardine} con {il salt} e lasciate riposare per {time}."
   char: "Arrostite {il pepper} sulla griglia, {pepper=spellatelo} e {pepper=tagliatelo} a strisce. {pepper=Conditelo} in insalata con {il onion+oil+vinegar}."

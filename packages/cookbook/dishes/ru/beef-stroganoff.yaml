@@ -12,7 +12,7 @@ items:
   stock: beef-stock 200 ml
   mustard: 2 tsp, minor
   flour: or cornstarch 1 tbsp, minor
-  butter: 30 g
+  butter: 30 g, minor
   oil: 1 tbsp
   salt: 1 tsp
   pepper: to-taste

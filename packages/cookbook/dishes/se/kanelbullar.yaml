@@ -9,7 +9,7 @@ items:
   milk: 250 ml, lukewarm
   yeast: 7 g, core
   sugar: 60 g, for-dough
-  butter: 75 g, softened
+  butter: 75 g, softened, for-dough
   cardamom: 1.5 tsp, minor
   salt: 0.5 tsp
   spread: butter 80 g, for-filling

@@ -12,7 +12,7 @@ items:
   egg: 1
   allspice: 0.5 tsp, minor
   salt: 1 tsp
-  butter: 40 g
+  butter: 40 g, minor
   flour: or gluten-free-flour 2 tbsp, minor
   stock: beef-stock 350 ml
   cream: 150 ml

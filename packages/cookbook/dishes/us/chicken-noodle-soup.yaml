@@ -6,7 +6,7 @@ prep: 10
 aka: [chicken noodle soup]
 items:
   chicken: chicken-thigh or chicken-breast 450 g, core
-  butter: or oil 2 tbsp
+  butter: or oil 2 tbsp, minor
   onion: 1, chopped
   carrot: 2, sliced
   celery: 2 stalk, optional, sliced

@@ -10,7 +10,7 @@ items:
   celery: 1 stalk, optional, chopped-fine
   lemon: lemon-juice 1 tbsp, minor
   bun: hot-dog-bun 4, core
-  butter: 30 g
+  butter: 30 g, minor
   chives: 1 tbsp, optional, chopped
   salt: to-taste
 steps: { poach: 10-12 + 5, dress: 5, toast: 4 }
