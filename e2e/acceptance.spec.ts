@@ -81,6 +81,7 @@ test("5. Scaling", async ({ app }) => {
   await app.button("Fewer servings").click({ clickCount: 2 });
   await expect(app.shown("100 g rice")).toBeVisible();
   await expect(app.shown("1 onion")).toBeVisible();
+  await expect(app.shown("The times and tips below are for 4 people.")).toBeVisible();
   await expect(app.shown("salt")).toBeVisible();
 });
 

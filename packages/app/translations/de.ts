@@ -140,6 +140,7 @@ export const de: Messages = {
     },
   },
   recipe: {
+    writtenFor: "Zeiten und Tipps gelten für {{people}}.",
     ingredients: "Zutaten",
     steps: "Zubereitung",
     tips: "Tipps",

@@ -139,6 +139,7 @@ export const en = {
     },
   },
   recipe: {
+    writtenFor: "The times and tips below are for {{people}}.",
     ingredients: "Ingredients",
     steps: "Steps",
     tips: "Tips",

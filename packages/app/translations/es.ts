@@ -140,6 +140,7 @@ export const es: Messages = {
     },
   },
   recipe: {
+    writtenFor: "Los tiempos y los consejos son para {{people}}.",
     ingredients: "Ingredientes",
     steps: "Preparación",
     tips: "Consejos",

@@ -141,6 +141,7 @@ export const fr: Messages = {
     },
   },
   recipe: {
+    writtenFor: "Les temps et les astuces valent pour {{people}}.",
     ingredients: "Ingrédients",
     steps: "Préparation",
     tips: "Astuces",

@@ -141,6 +141,7 @@ export const it: Messages = {
     },
   },
   recipe: {
+    writtenFor: "I tempi e i consigli valgono per {{people}}.",
     ingredients: "Ingredienti",
     steps: "Preparazione",
     tips: "Consigli",

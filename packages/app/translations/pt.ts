@@ -140,6 +140,7 @@ export const pt: Messages = {
     },
   },
   recipe: {
+    writtenFor: "Os tempos e as dicas são para {{people}}.",
     ingredients: "Ingredientes",
     steps: "Modo de preparo",
     tips: "Dicas",

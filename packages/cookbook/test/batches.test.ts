@@ -10,7 +10,8 @@ const linesOf = (recipe) =>
 
 test("a heavier bird roasts for longer, and the time limit knows it", () => {
   const [usual, large] = [4, 6].map((servings) => first("poulet rôti", { servings }));
-  expect(large.totalMinutes).toBeGreaterThan(usual.totalMinutes);
+  // Half as heavy again needs about a third more time in the oven.
+  expect(large.totalMinutes - usual.totalMinutes).toBeGreaterThanOrEqual(20);
   expect(large.steps).not.toEqual(usual.steps);
   const limit = { maxMinutes: usual.totalMinutes };
   expect(first("poulet rôti", { servings: 4, ...limit }).title).toBe(usual.title);
@@ -19,7 +20,7 @@ test("a heavier bird roasts for longer, and the time limit knows it", () => {
 
 test("a bird too heavy to buy becomes two, each with its own time", () => {
   const [one, two] = [4, 8].map((servings) => first("poulet rôti", { servings }));
-  expect(two.tips.join()).toContain("into 2 pieces");
+  expect(two.tips.join()).toContain("2 smaller ones");
   expect(two.steps).toEqual(one.steps);
 });
 
@@ -50,4 +51,16 @@ test("an adjective joins its food's name, which the phone still knows", () => {
 test("a note never repeats what the name says", () => {
   const [plantains] = linesOf(first("kelewele", {}, "es/CO"));
   expect(plantains.match(/maduro/g)).toHaveLength(1);
+});
+
+test("a pantry finds a joint whose smaller size fits the time", () => {
+  const pantry = ["roasting beef", "onion", "mustard powder", "flour", "beef stock"];
+  const [roast] = ask("en/GB", pantry, { servings: 4 }).recipes;
+  expect(roast.sourceRef).toBe("dish:roast-beef");
+  const limited = ask("en/GB", pantry, { servings: 4, maxMinutes: roast.totalMinutes });
+  expect(limited.recipes[0].title).toBe(roast.title);
+});
+
+test("a few grams are spooned in the US, not rounded up to a weight", () => {
+  expect(linesOf(first("miso soup", { servings: 1 }, "en/US")).join()).toMatch(/tsp [^,]*wakame/);
 });

@@ -17,7 +17,7 @@ test("the cookbook holds 600 dishes, of which 35% can be vegan and 30% are quick
   };
   expect(dishes.length).toBeGreaterThanOrEqual(600);
   expect(shareThat(["vegan", "vegetarian"], () => true)).toBeGreaterThanOrEqual(0.35);
-  expect(shareThat([], (plan) => minutesOf(plan) <= 30)).toBeGreaterThanOrEqual(0.3);
+  expect(shareThat([], (plan) => minutesOf(plan, 4) <= 30)).toBeGreaterThanOrEqual(0.3);
 });
 
 test.each(LANGUAGES)("every dish is found by its title in %s", (language) => {

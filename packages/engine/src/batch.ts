@@ -23,9 +23,7 @@ const LARGEST_JOINT = 1.6;
 
 /** How many joints a batch takes, and the size of each against the written one. */
 export function jointsOf({ formula }: Plan, batch: number): { count: number; size: number } {
-  const joint = formula.items.find(({ role }) => role === "core");
-  // What is counted, such as whole fish, grows in number, and its list says how many.
-  if (!joint?.unit || !formula.steps.some(({ bySize }) => bySize)) return { count: 1, size: 1 };
+  if (!formula.steps.some(({ bySize }) => bySize)) return { count: 1, size: 1 };
   const count = Math.ceil(batch / LARGEST_JOINT);
   return { count, size: batch / count };
 }

@@ -14,7 +14,7 @@ import {
 import { type Amount, measure, weight } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
 import { isSeveral } from "./plural";
-import { ADJECTIVES, joinPreps, prepFor, withAdjective } from "./preps";
+import { joinPreps, joinsName, prepFor, withAdjective } from "./preps";
 import { about, brandNote, productName } from "./product";
 import { type Scope, writePhrase } from "./text/sentence";
 
@@ -78,7 +78,7 @@ export function writeIngredient(
   const nameFor = (plural: boolean): string =>
     withoutUnitWord(productName(product, plural && !piece, scope), amount, product.food, place);
   // A counted name changes with the servings on the phone, and its adjective would not follow.
-  const adjective = count ? undefined : item.preps.find((id) => ADJECTIVES.includes(id));
+  const adjective = count ? undefined : item.preps.find((id) => joinsName(id, product.food));
   const described =
     adjective &&
     withAdjective(

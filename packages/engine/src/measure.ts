@@ -8,6 +8,9 @@ const G_PER_OZ = 28.35;
 const G_PER: Record<string, number> = { g: 1, kg: 1000, oz: G_PER_OZ, lb: 16 * G_PER_OZ };
 // Grams in a cup of what is spooned in small amounts, such as yeast and chopped herbs.
 const SPOONED_CUP_G: Record<string, number> = { baking: 150, spices: 120, herbs: 50, sauces: 240 };
+// A quarter of an ounce is the least that a US list weighs.
+const LEAST_WEIGHED_G = 5;
+const LOOSE_CUP_G = 120;
 const COLD_CUTS = ["charcuterie", "cheeses"];
 const PRODUCE = ["vegetables", "fruit"];
 
@@ -69,7 +72,8 @@ function metric(value: number, unit: "g" | "ml", food: Food): Amount {
 
 export function weight(grams: number, food: Food, country: string): Amount {
   if (!usesImperial(country)) return metric(grams, "g", food);
-  const cupG = food.cupG ?? (grams < 15 ? SPOONED_CUP_G[food.group] : undefined);
+  const spooned = grams < 15 ? SPOONED_CUP_G[food.group] : undefined;
+  const cupG = food.cupG ?? spooned ?? (grams < LEAST_WEIGHED_G ? LOOSE_CUP_G : undefined);
   return (cupG && cups((grams / cupG) * ML_PER.cup, food)) || ounces(grams);
 }
 
@@ -139,7 +143,8 @@ export function measure(
   // A piece of cheese or a slice of ginger fills no cup.
   const isLoose = item.preps.some((prep) => /grated|crumbled|chopped/.test(prep));
   const isSolid = (food.group === "cheeses" || food.id === "ginger") && !isLoose;
-  if (item.unit === "g" && isSolid && usesImperial(country)) return ounces(value);
+  if (item.unit === "g" && isSolid && value >= LEAST_WEIGHED_G && usesImperial(country))
+    return ounces(value);
   const { pieceG = 0 } = food;
   if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {
     if (value / pieceG <= 4.5) return pieces(value / pieceG, food);

@@ -27,9 +27,13 @@ export function prepFor(
 }
 
 // Preps that say what to have ready, not what to do to it.
-export const ADJECTIVES = "dried stale ripe very-ripe cold ice-cold lukewarm hot boiling".split(
-  " ",
-);
+const KINDS = ["dried", "stale", "ripe", "very-ripe"];
+const HEATS = ["cold", "ice-cold", "lukewarm", "hot", "boiling"];
+const ADJECTIVES = [...KINDS, ...HEATS];
+
+/** "Hot water", but not "hot stock", which would read oddly among the things to buy. */
+export const joinsName = (id: string, { staple }: Food): boolean =>
+  (staple ? ADJECTIVES : KINDS).includes(id);
 
 /** "Dried thyme" and not "thyme, dried", where the phone reads that as the same food. */
 export function withAdjective(

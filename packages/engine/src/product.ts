@@ -1,4 +1,5 @@
 import { type Diet, dependsOnBrand, localeOf, type Noun, nameOf, type Product } from "@finder/core";
+import { joinList } from "./text/articles";
 import { adjectiveEnding } from "./text/german";
 import { PHRASES } from "./text/phrases";
 import { type Scope, writePhrase } from "./text/sentence";
@@ -32,6 +33,6 @@ export function brandNote(product: Product, diets: readonly Diet[], subject: Sco
     (diet) => dependsOnBrand(product, diet) && !(diet === "vegetarian" && diets.includes("vegan")),
   );
   if (uncertain.length === 0) return null;
-  const labels = labelsOf(uncertain, subject).join(", ");
+  const labels = joinList(labelsOf(uncertain, subject), subject.place.language);
   return writePhrase(PHRASES[subject.place.language].brand.replace("%", labels), subject) ?? null;
 }

@@ -32,9 +32,8 @@ function batchTip(plan: Plan, { place, batch }: Scope, servings: number): string
     const isSmallest = servings < plan.formula.serves;
     return (isSmallest ? phrases.smallestBatch : phrases.roundedUp).replace("%", String(makes));
   }
-  const { count, size } = jointsOf(plan, batch);
+  const { count } = jointsOf(plan, batch);
   if (count > 1) return phrases.joints.replace("%", String(count));
-  if (size !== 1) return undefined;
 
   const steps = stepsOf(plan);
   const { frying, hasTin } = vesselsOf(plan.formula);

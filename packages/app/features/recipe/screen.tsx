@@ -41,6 +41,13 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
             <ServingsRow value={servings} onChange={setServings} />
             <IngredientList recipe={recipe} servings={servings} />
           </RowGroup>
+          {servings !== recipe.baseServings && (
+            <Fact icon="info">
+              {t("recipe.writtenFor", {
+                people: t("counts.people", { count: recipe.baseServings }),
+              })}
+            </Fact>
+          )}
           {recipe.ingredients.some(({ fromPantry }) => fromPantry) && (
             <Fact icon="circle-check" tone="accent-foreground">
               {t("recipe.have")}

@@ -15,7 +15,7 @@ items:
   starch: cornstarch 2 tbsp, minor
   salt: 4 tsp
   pepper: to-taste
-steps: { heat-oven: 160C, stuff: 10, roast: "60 + 150, by-size", crisp: "15-20, 220C", sauce: 15 }
+steps: { heat-oven: 160C, stuff: 10, roast: 60 + 150, crisp: "15-20, 220C", sauce: 15 }
 en:
   title: German Christmas goose
   aka: [roast goose]

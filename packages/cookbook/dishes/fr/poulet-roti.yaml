@@ -12,7 +12,7 @@ items:
   water: 150 ml
   salt: 1.5 tsp
   pepper: to-taste
-steps: { heat-oven: 200C, rub: 4, sides: 30, breast: "45-50, by-size", jus: 15 }
+steps: { heat-oven: 200C, rub: 4, sides: "30, by-size", breast: "45-50, by-size", jus: 15 }
 en:
   title: French roast chicken with garlic
   rub: "Rub {the chicken} with {the butter+salt+pepper} and lay on one side in a snug roasting tin with {the garlic+thyme}."

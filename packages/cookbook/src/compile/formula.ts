@@ -113,7 +113,7 @@ export function compileFormula(
       LANGUAGES.map((language) => [language, akaOf(source, language)]),
     ) as Formula["names"],
   };
-  const slow = minutesOf({ formula, choices: [], extras: [] }) >= LONG_COOKING;
+  const slow = minutesOf({ formula, choices: [], extras: [] }, serves) >= LONG_COOKING;
   formula.least = source.least ?? (isIn(BAKED, family) ? Math.ceil(serves / 2) : slow ? 2 : 1);
   return formula;
 }

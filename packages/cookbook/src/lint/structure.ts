@@ -29,6 +29,10 @@ export function lintStructure(kitchen: Kitchen, formula: Formula, report: Report
     if (!keys.includes(key)) report("steps", `"${key}" is no item, slot or tag`);
   }
 
+  const joint = formula.items.find(({ role }) => role === "core");
+  if (formula.steps.some(({ bySize }) => bySize) && !["g", "kg"].includes(joint?.unit ?? ""))
+    report("steps", "by-size needs a weight on the first core item");
+
   const unfiltered = { kitchen, diets: [], country: "GB", pantry: EMPTY_PANTRY };
   if (!planItems(unfiltered, formula)) report("items", `an item is not ${formula.diets[0]}`);
 }

@@ -1,4 +1,4 @@
-import { append, memo } from "@finder/core";
+import { append, MIN_SERVINGS, memo } from "@finder/core";
 import type { Formula, Item } from "../cookbook";
 import type { Kitchen } from "../kitchen";
 import type { Situation } from "./choose";
@@ -50,7 +50,12 @@ export function createEstimator(kitchen: Kitchen) {
       partCount++;
       return part;
     });
-    return { formula, firstPart, parts, minutes: minutesOf({ formula, choices: [], extras: [] }) };
+    return {
+      formula,
+      firstPart,
+      parts,
+      minutes: minutesOf({ formula, choices: [], extras: [] }, MIN_SERVINGS),
+    };
   });
   const required = Uint8Array.from(outlines, ({ parts }) =>
     parts.reduce((sum, { least }) => sum + least, 0),

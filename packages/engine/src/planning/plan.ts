@@ -50,8 +50,7 @@ export const namesOf = ({ item, slot }: Choice): (string | undefined)[] => [
   item.tag,
 ];
 
-const isNamed = ({ item, slot }: Choice, key: string): boolean =>
-  item.key === key || slot === key || item.tag === key;
+const isNamed = (choice: Choice, key: string): boolean => namesOf(choice).includes(key);
 
 export const chosenFor = (choices: readonly Choice[], key: string): Choice[] =>
   choices.filter((choice) => isNamed(choice, key));

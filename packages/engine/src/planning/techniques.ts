@@ -75,7 +75,8 @@ function fillInTime(
   { maxMinutes, shopping }: Options,
 ): Plan | undefined {
   const plan = fillSlots(situation, base, held, style, shopping);
-  if (!plan || maxMinutes === null || minutesOf(plan) <= maxMinutes) return plan;
+  if (!plan || maxMinutes === null || minutesOf(plan, plan.formula.serves) <= maxMinutes)
+    return plan;
   const slowest = Math.max(0, ...held.flat().map(({ item }) => item.minutes ?? 0));
   if (slowest === 0) return undefined;
   const quicker = held.map((fillers) => fillers.filter(({ item }) => item.minutes !== slowest));

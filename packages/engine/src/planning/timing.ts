@@ -14,13 +14,19 @@ function rangeOf(duration: Duration, choices: readonly Choice[]): Range {
   return [slowest, slowest];
 }
 
+/** The oven's setting during a step, or 0. Readings below boiling are a thermometer's. */
+function ovenAt({ formula: { steps } }: Plan, step: Step): number {
+  const settings = steps.slice(0, steps.indexOf(step) + 1).flatMap(({ temps }) => temps);
+  return settings.filter((celsius) => celsius >= 100).at(-1) ?? 0;
+}
+
 /** A step's times. A joint's longest follows its size; all others are the same for any batch. */
 export function timesOf(plan: Plan, step: Step, servings: number): Range[] {
   const times = step.times.map((time) => rangeOf(time, plan.choices));
   const size = step.bySize ? jointsOf(plan, batchOf(plan, servings)).size : 1;
   if (size === 1) return times;
   // Roasting goes by the square of the thickness. Slow cooking mostly waits for meat to soften.
-  const isRoast = step.temps.some((celsius) => celsius >= ROASTING_CELSIUS);
+  const isRoast = ovenAt(plan, step) >= ROASTING_CELSIUS;
   const factor = size ** (isRoast ? 2 / 3 : 1 / 3);
   const longest = Math.max(...times.map(([, to]) => to));
   const dial = longest * factor >= 90 ? 15 : 5;
@@ -30,7 +36,7 @@ export function timesOf(plan: Plan, step: Step, servings: number): Range[] {
 }
 
 /** All elapsed time, rounded up to five minutes. */
-export function minutesOf(plan: Plan, servings = plan.formula.serves): number {
+export function minutesOf(plan: Plan, servings: number): number {
   const cut = plan.choices.filter(({ slot, item }) => slot && item.preps.length > 0).length;
   let total = plan.formula.prepMinutes + cut * MINUTES_PER_FILLER;
   let slack = 0;

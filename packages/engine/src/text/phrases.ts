@@ -41,7 +41,7 @@ export const PHRASES: Record<Language, Phrases> = {
     otherTime:
       "Cooking time varies with the size of the batch, so check for doneness rather than relying on the clock.",
     joints:
-      "For this many servings, split the total weight into % pieces of equal size. The times given are for that size.",
+      "For this many servings, cook % smaller ones instead of one very large one. The times given are for that size.",
     crowdedPan:
       "This amount may not fit in one pan. Use two, or cook in batches and allow extra time.",
   },
@@ -66,7 +66,7 @@ export const PHRASES: Record<Language, Phrases> = {
       "Las cantidades están redondeadas al alza para que la receta salga bien. Da para unas % personas.",
     otherTime: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
     joints:
-      "Para tantas personas, reparte el peso total en % piezas de tamaño parecido. Los tiempos están calculados para ese tamaño.",
+      "Para tantas personas, usa % piezas enteras más pequeñas en vez de una muy grande. Los tiempos están calculados para ese tamaño.",
     crowdedPan:
       "Esta cantidad quizá no quepa en una sola sartén: usa dos o cocina por tandas y calcula algo más de tiempo.",
   },
@@ -91,7 +91,7 @@ export const PHRASES: Record<Language, Phrases> = {
       "Les quantités sont arrondies pour respecter les proportions : elles donnent environ % parts.",
     otherTime: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
     joints:
-      "Pour autant de convives, répartissez le poids total en % pièces égales : les temps indiqués valent pour cette taille.",
+      "Pour autant de convives, prenez % pièces entières plus petites plutôt qu'une très grosse : les temps indiqués valent pour cette taille.",
     crowdedPan:
       "Cette quantité risque de ne pas tenir dans une seule poêle : prenez-en deux, ou procédez en plusieurs fois.",
   },
@@ -115,7 +115,7 @@ export const PHRASES: Record<Language, Phrases> = {
       "As quantidades foram arredondadas para manter as proporções. Rende cerca de % porções.",
     otherTime: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
     joints:
-      "Para tantas pessoas, divida o peso total em % peças iguais. Os tempos indicados valem para esse tamanho.",
+      "Para tantas pessoas, use % peças inteiras menores em vez de uma muito grande. Os tempos indicados valem para esse tamanho.",
     crowdedPan:
       "Esta quantidade pode não caber em uma só frigideira: use duas ou cozinhe por etapas.",
   },
@@ -139,7 +139,7 @@ export const PHRASES: Record<Language, Phrases> = {
       "Die Mengen sind aufgerundet, damit die Verhältnisse stimmen. Sie ergeben etwa % Portionen.",
     otherTime: "Die Garzeit kann je nach Menge abweichen, deshalb auf Farbe und Konsistenz achten.",
     joints:
-      "Für so viele Portionen das Gesamtgewicht auf % gleich große Stücke verteilen. Die Garzeiten gelten für diese Größe.",
+      "Für so viele Portionen lieber % kleinere Braten statt eines sehr großen zubereiten. Die Garzeiten gelten für diese Größe.",
     crowdedPan:
       "Diese Menge passt kaum in eine Pfanne. Am besten zwei Pfannen nehmen oder in zwei Durchgängen arbeiten.",
   },
@@ -164,7 +164,7 @@ export const PHRASES: Record<Language, Phrases> = {
     otherTime:
       "Il tempo di cottura può variare con le dosi: regolatevi in base all'aspetto e alla consistenza.",
     joints:
-      "Per tante persone dividete il peso totale in % pezzi uguali: i tempi indicati valgono per quella grandezza.",
+      "Per tante persone usate % pezzi interi più piccoli invece di uno molto grande: i tempi indicati valgono per quella grandezza.",
     crowdedPan:
       "Questa dose potrebbe non stare in una sola padella: usatene due, oppure cuocete in più riprese.",
   },
