@@ -184,24 +184,24 @@ fr:
   serve: "[{?root}Avec une salade verte.//Avec du riz ou {du bread}[{!veg}, et une salade verte].]"
 de:
   aka: ["aus dem Ofen", "gebacken"]
-  title: "{protein} aus dem Ofen[ mit {veg}]"
-  bed: "[{?root}{Den root+firm+dense+base}//{Den veg+base}] in einer Auflaufform mit der Hälfte {vom fat} mischen und leicht würzen.[{?root+firm} So viel Wasser angießen, dass der Boden gerade bedeckt ist.][{?root+firm+dense} {time} vorbacken, bis alles fast weich ist.//{!whole} {time} vorbacken.][{?root} [{?whole}Zum Schluss//Nach der Hälfte der Zeit] {den tender} untermischen.]"
-  onions: "[{!veg}{Den base} in einer Auflaufform mit der Hälfte {vom fat} mischen, leicht würzen und {time} vorbacken.]"
-  season: "{Den protein} trocken tupfen[{?whole}, die Haut beidseitig einschneiden] und[{?whole} innen und außen] mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen. Mit [{?veg+base}dem Rest {vom fat}//{dem fat}][ und {dem aromatic}] einreiben."
-  bake: "{Den protein} [{?veg+base}darauflegen//in eine Auflaufform legen][, {den wine+briny} zugeben] und {time} backen, bis das Innere nicht mehr glasig ist[{!shell} und leicht zerfällt]."
-  finish: "Mit dem Sud beträufeln[ und mit {acid+herb} verfeinern]."
-  tips: ["{!acid}Ein Spritzer {lemon.sg} bei Tisch hebt den Geschmack.", "{!shell}Die Garzeit hängt von der Dicke ab: Dünne Stücke ein paar Minuten früher prüfen."]
-  serve: "[{?root}Dazu passt ein grüner Salat.//Mit Reis oder {bread}[{!veg} und grünem Salat].]"
+  title: "{protein} aus dem Ofen[{?beetroot} mit {veg.sg}// mit {veg}]"
+  bed: "[{?root}{Den root+firm+dense+base}//{Den veg+base}] in einer Auflaufform mit der Hälfte {vom fat} mischen und leicht würzen.[{?root+firm} So viel Wasser angießen, dass der Boden der Form gerade bedeckt ist.][{?root+firm+dense} Das Gemüse {time} im Ofen vorgaren, bis es fast weich ist.//{!whole} Das Gemüse {time} im Ofen vorgaren.][{?root} [{?whole}Anschließend//Nach der Hälfte der Zeit] {den tender} untermischen.]"
+  onions: "[{!veg}{Den base} in einer Auflaufform mit der Hälfte {vom fat} mischen, leicht würzen und {time} im Ofen vorgaren.]"
+  season: "{Den protein} trocken tupfen[{?whole} und die Haut auf beiden Seiten mehrmals einschneiden. Innen und außen// und] mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen. [{?aromatic}[{?veg+base}Den Rest {vom fat}//{Den fat}] mit {dem aromatic} verrühren und {den protein} damit bestreichen.//Rundum mit [{?veg+base}dem Rest {vom fat}//{dem fat}] bestreichen.]"
+  bake: "{Den protein} [{?veg}auf das Gemüse//auf {den base}//in eine Auflaufform] legen[ und {den wine+briny} zugeben]. Im Ofen {time} garen, bis das Fleisch nicht mehr glasig ist[{!shell} und sich mit einer Gabel leicht zerteilen lässt]."
+  finish: "{Den protein} mit dem Sud aus der Form[ und {dem acid}] beträufeln[, mit {herb} bestreuen] und sofort servieren."
+  tips: ["{!acid}Ein Spritzer {lemon.sg} kurz vor dem Essen sorgt für Frische.", "{!shell}Die Garzeit hängt von der Dicke ab. Bei dünneren Stücken schon ein paar Minuten früher prüfen, ob sie gar sind."]
+  serve: "[{?root}Dazu passt ein grüner Salat.//Dazu passen Reis oder {bread}[{!veg} und ein grüner Salat].]"
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}]"
-  bed: "Condite [{?root}{il root+firm+dense+base}//{il veg+base}] con metà {del fat} in una pirofila e salate leggermente.[{?root+firm} Versate tanta acqua quanta ne basta a coprire il fondo.][{?root+firm+dense} Infornate per {time}, finché tutto è quasi tenero.//{!whole} Infornate per {time}.][{?root} Unite {il tender} [{?whole}alla fine//a metà cottura].]"
-  onions: "[{!veg}Condite {il base} con metà {del fat} in una pirofila, salate leggermente e fate appassire in forno per {time}.]"
-  season: "Tamponate {il protein}[{?whole}, incidete la pelle sui due lati] e condite[{?whole} dentro e fuori] con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Ungete con [{?veg+base}il resto {del fat}//{il fat}][ e {il aromatic}]."
-  bake: "Adagiate {il protein} [{?veg+base}sopra//in una pirofila][, unite {il wine+briny}] e infornate per {time}, finché la polpa è opaca[{!shell} e si sfalda facilmente]."
-  finish: "Irrorate con il fondo di cottura[ e completate con {il acid+herb}]."
-  tips: ["{!acid}Qualche goccia di {lemon.sg} al momento di servire esalta il sapore.", "{!shell}Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."]
-  serve: "[{?root}Con un'insalata verde.//Con riso o {bread}[{!veg} e un'insalata verde].]"
+  bed: "Mettete [{?root}{il root+firm+dense+base}//{il veg+base}] in una pirofila, condite con metà {del fat} e salate leggermente.[{?root+firm} Versate un po' d'acqua, quanto basta a coprire il fondo.][{?root+firm+dense} Infornate per {time}, finché [{!base+tender}{veg=sarà} quasi {veg=tenero}//le verdure saranno quasi tenere].//{!whole} Infornate per {time}.][{?root} [{?whole}Trascorso questo tempo//A metà cottura], unite {il tender}.]"
+  onions: "[{!veg}Mettete {il base} in una pirofila, {base=conditelo} con metà {del fat}, salate leggermente e {base=fatelo} appassire in forno per {time}.]"
+  season: "Tamponate {il protein} con carta da cucina[{?whole}, incidete la pelle su entrambi i lati] e {protein=insaporitelo}[{?whole} dentro e fuori] con [{?salted}{il pepper+spice}//{salt+pepper+spice}]. [Mescolate [{?veg+base}il resto {del fat}//{il fat}] con {il aromatic} e spennellate {il protein} con questo condimento.//{protein=Spennellatelo} con [{?veg+base}il resto {del fat}//{il fat}].]"
+  bake: "Adagiate {il protein} [{?veg+base}{sul veg+base}//in una pirofila].[ Unite {il wine+briny}.] Infornate per {time}, finché la polpa sarà opaca[{!shell} e si sfalderà facilmente]."
+  finish: "Irrorate {il protein} con il fondo di cottura[, poi completate con {il acid+herb}// e servite subito]."
+  tips: ["{!acid}Qualche goccia di {lemon.sg} al momento di servire esalta il sapore.", "{!shell}Il tempo di cottura dipende dallo spessore del pesce: se è sottile, controllatelo qualche minuto prima."]
+  serve: "[{?root}Con un'insalata verde.//Con [{!veg}un'insalata verde e ]un po' di riso o di {bread}.]"
 pt-PT:
   title: "{protein} {protein=assado} no forno[ com {veg}]"
   bed: "Em um refratário, misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} e tempere com um pouco de {salt}.[{?root+firm} Junte água suficiente para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase tenro.//{!whole} Asse por {time}.][{?root} Acrescente {o tender} [{?whole}só no fim desse tempo//na metade do tempo].]"

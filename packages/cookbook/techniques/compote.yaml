@@ -78,20 +78,16 @@ fr:
 de:
   title: "{fruit~kompott}"
   syrup: "{Den water} mit {dem sweet+splash+spice+dried} in einem Topf aufkochen."
-  stew: "{Den firm} zugeben[{?quince}, halbhoch Wasser angießen] und zugedeckt bei kleiner Hitze {time} weich dünsten, bei Bedarf etwas Wasser nachgießen."
-  poach: "{Den soft} zugeben und offen {time} weich köcheln."
-  cool: "Probieren und bei Bedarf nachsüßen. Stückig lassen oder mit der Gabel zerdrücken und {time} abkühlen lassen."
-  tips:
-    - "Hält sich im Kühlschrank vier Tage und lässt sich gut einfrieren."
-    - "[{!spice}Eine Prise {cinnamon} oder etwas {vanilla} rundet den Geschmack ab.]"
-  serve: "Warm oder kalt, pur oder zu {yogurt}."
+  stew: "{Den firm} zugeben[{?quince} und so viel Wasser angießen, dass das Obst zur Hälfte bedeckt ist. Zugedeckt// und zugedeckt] bei schwacher Hitze {time} weich dünsten. Bei Bedarf etwas Wasser nachgießen."
+  poach: "{Den soft} [{?firm}untermischen//zugeben] und ohne Deckel {time} köcheln lassen, bis das Obst weich ist."
+  cool: "Das Kompott probieren und bei Bedarf nachsüßen. Die Früchte nach Belieben stückig lassen oder mit einer Gabel zerdrücken. Vor dem Servieren {time} abkühlen lassen."
+  tips: ["Das Kompott hält sich im Kühlschrank vier Tage und lässt sich gut einfrieren.", "[{!spice}Eine Prise {cinnamon} oder etwas {vanilla} rundet den Geschmack ab.]"]
+  serve: "Schmeckt warm oder kalt, pur oder zu {yogurt}."
 it:
   title: "Composta di {fruit}"
-  syrup: "Portate a bollore {il water} in un pentolino con {il sweet+splash+spice+dried}."
-  stew: "Unite {il firm}[{?quince} con altra acqua fino a metà altezza], coprite e cuocete per {time} a fuoco dolce, finché {firm=è tenero}; aggiungete poca acqua se asciuga."
+  syrup: "In un pentolino portate a bollore {il water} con {il sweet+splash+spice+dried}."
+  stew: "Unite {il firm}[{?quince} e versate altra acqua, fino a metà altezza della frutta]. Coprite e cuocete a fuoco dolce per {time}, finché {firm=sarà tenero}. Se il fondo si asciuga troppo, aggiungete un goccio d'acqua."
   poach: "Aggiungete {il soft} e fate sobbollire per {time} senza coperchio."
-  cool: "Assaggiate e dolcificate ancora se serve. Lasciatela a pezzi o schiacciatela con la forchetta e fate intiepidire per {time}."
-  tips:
-    - "Si conserva quattro giorni in frigorifero e si può congelare."
-    - "[{!spice}Un pizzico di {cinnamon} o qualche goccia di {vanilla} la rende più profumata.]"
-  serve: "Tiepida o fredda, da sola o con {il yogurt}."
+  cool: "Assaggiate la composta e, se serve, dolcificatela ancora un po'. Schiacciate la frutta con una forchetta, oppure lasciatela così com'è, e fate intiepidire per {time}."
+  tips: ["La composta si conserva in frigorifero per quattro giorni e si può anche congelare.", "[{!spice}Per una composta più profumata, aggiungete un pizzico di {cinnamon} o un po' di {vanilla}.]"]
+  serve: "Tiepida o fredda, da sola o con un po' di {yogurt}."

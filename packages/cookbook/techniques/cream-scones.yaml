@@ -53,16 +53,16 @@ fr:
 de:
   title: "[Scones mit {bits}//Schnelle Scones]"
   aka: [Scone, Scones]
-  mix: "{Den flour+baking-powder+sugar+salt+bits} mischen. {Den cream+spice} mit der Gabel nur so lange einrühren, bis ein grober Teig entsteht."
-  shape: "Ohne Kneten zu einer {3 cm} dicken Scheibe drücken. In Dreiecke schneiden und mit Abstand auf ein Blech mit Backpapier setzen."
-  bake: "{time} backen, bis sie aufgegangen und goldbraun sind."
+  mix: "{Den flour+baking-powder+sugar+salt+bits} in einer Schüssel mischen. {Den cream+spice} zugeben und alles mit einer Gabel nur so lange verrühren, bis ein grober Teig entsteht."
+  shape: "Den Teig nicht kneten, sondern nur zu einem runden, {3 cm} dicken Fladen zusammendrücken. Diesen in Dreiecke schneiden und die Stücke mit etwas Abstand auf ein mit Backpapier belegtes Blech setzen."
+  bake: "Die Scones {time} backen, bis sie aufgegangen und goldbraun sind."
   cool: "Auf einem Gitter {time} abkühlen lassen und lauwarm[ mit {dem spread}] servieren."
-  tips: "Je weniger der Teig bearbeitet wird, desto lockerer werden sie. Am besten am selben Tag essen."
+  tips: "Je weniger der Teig bearbeitet wird, desto lockerer werden die Scones. Am besten schmecken sie noch am selben Tag."
 it:
   title: "Scones [con {bits}//veloci]"
   aka: [scone, scones]
-  mix: "Mescolate {il flour+baking-powder+sugar+salt+bits}. Incorporate {il cream+spice} con una forchetta, quanto basta per un impasto grossolano."
-  shape: "Compattate senza impastare in un disco spesso {3 cm}. Dividete in spicchi e distanziateli su una teglia con carta forno."
-  bake: "Cuocete per {time}, finché sono gonfi e dorati."
-  cool: "Fate intiepidire per {time} su una gratella e servite[ con {il spread}]."
-  tips: "Meno lavorate l'impasto, più vengono leggeri. Mangiateli in giornata."
+  mix: "In una ciotola mescolate {il flour+baking-powder+sugar+salt+bits}. Unite {il cream+spice} e amalgamate con una forchetta, quanto basta per ottenere un impasto grossolano."
+  shape: "Compattate l'impasto senza lavorarlo e formate un disco spesso {3 cm}. Tagliatelo a spicchi e disponeteli, ben distanziati, su una teglia foderata di carta forno."
+  bake: "Infornate per {time}, finché gli scones saranno gonfi e dorati."
+  cool: "Fateli intiepidire per {time} su una gratella e serviteli[ con {il spread}]."
+  tips: "Meno lavorate l'impasto, più gli scones saranno soffici. Consumateli in giornata."

@@ -292,26 +292,22 @@ de:
   title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}// mit {extra}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}// mit {extra}]]"
   eggs: "[{?sturdy}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
   sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
-  dress: "In einer Schüssel [{?seared}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
-  top: "[{Den protein+boiled+cheese} darauf verteilen[ und alles mit {nut+herb} bestreuen// und servieren].//Mit {nut+herb} bestreut servieren.]"
+  dress: "Für das Dressing [{?seared}den Rest {vom oil}//{den oil}] in einer großen Schüssel mit {dem acid+creamy+accent} verquirlen. Mit {salt+pepper} würzen."
+  top: "[{Den protein+boiled+cheese} auf dem Salat anrichten[ und alles mit {nut+herb} bestreuen].//Mit {nut+herb} bestreuen und servieren.]"
   soften: "{Den sturdy} mit einer Prise {salt} kräftig durchkneten und {time} ziehen lassen."
-  toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen. Noch einmal abschmecken."
-  tips:
-    - "Nach dem Waschen alles gut trocknen und erst kurz vor dem Essen anmachen, dann zieht der Salat kein Wasser."
-    - "[{!allium+accent}Etwas {onion.sg} in feinen Streifen oder ein Löffel {mustard} im Dressing macht den Salat würziger.]"
-  serve: "[{?protein+boiled+cheese}Mit {bread} als leichte Mahlzeit.//Als Beilage oder Vorspeise.]"
+  toss: "{Den veg+extra+fruit+allium} in die Schüssel geben und locker mit dem Dressing mischen. Den Salat noch einmal abschmecken."
+  tips: ["Gewaschene Zutaten gut trocknen und den Salat erst kurz vor dem Essen anmachen, damit er nicht wässrig wird.", "[{!allium+accent}Würziger wird der Salat mit etwas fein geschnittener {onion.sg} oder einem Löffel {mustard} im Dressing.]"]
+  serve: "[{?protein+boiled+cheese}Mit etwas {bread} wird daraus eine leichte Mahlzeit.//Passt als Beilage oder Vorspeise.]"
 it:
   title: "Insalata [{?slaw}di {cabbage+partner.sg}//{?lettuce}{!partner+sturdy}verde//di {veg}][ con {protein}// con {cheese}// con {fruit}// con {extra}]"
   eggs: "[{?sturdy}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
-  sear: "[{?boneless-chicken+shrimp+tofu}Condite {il seared} con un pizzico di {salt} e rosolate//Rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
-  dress: "In un'insalatiera sbattete [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
-  top: "[Distribuite sopra {il protein+boiled+cheese}[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate con {il nut+herb}.]"
-  soften: "Massaggiate {il sturdy} con un pizzico di {salt} e lasciate ammorbidire per {time}."
-  toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza. Assaggiate e regolate di sale."
-  tips:
-    - "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, perché l'insalata non rilasci acqua."
-    - "[{!allium+accent}Un po' di {onion.sg} a fettine o un cucchiaino di {mustard} nel condimento la rende più saporita.]"
-  serve: "[{?protein+boiled+cheese}Con {bread}, per un pasto leggero.//Come contorno o antipasto.]"
+  sear: "[{?boneless-chicken+shrimp+tofu}Insaporite {il seared} con un pizzico di {salt} e {seared=rosolatelo}//Rosolate {il seared}] in padella con un filo di {oil} per {time} a fuoco vivace, {seared=girandolo} ogni tanto, finché [{?bacon+tofu+halloumi}{seared=sarà ben dorato}//{?shrimp}{seared=sarà rosato e ben cotto}//{seared=sarà dorato e ben cotto}]. {seared=Lasciatelo} intiepidire."
+  dress: "Preparate il condimento: in un'insalatiera emulsionate [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
+  top: "[Distribuite sull'insalata {il protein+boiled+cheese}[, poi completate con {il nut+herb}//, poi servite].//Al momento di servire, completate l'insalata con {il nut+herb}.]"
+  soften: "Massaggiate {il sturdy} con un pizzico di {salt} e {sturdy=lasciatelo} ammorbidire per {time}."
+  toss: "Unite al condimento {il veg+extra+fruit+allium}. Mescolate con delicatezza, poi assaggiate e regolate di sale."
+  tips: ["Asciugate bene gli ingredienti dopo averli lavati e condite l'insalata solo all'ultimo momento, così non rilascerà acqua.", "[{!allium+accent}Per un'insalata più saporita, aggiungete al condimento un po' di {onion.sg} a fettine o un cucchiaino di {mustard}.]"]
+  serve: "[{?protein+boiled+cheese}Con un po' di {bread}, per un pasto leggero.//Come contorno o antipasto.]"
 es-MX:
   serve: "Con tostadas."
 es-419:

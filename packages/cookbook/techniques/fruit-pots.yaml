@@ -55,15 +55,15 @@ fr:
   layer: "Dans des verrines, alternez les couches de crème et de fruits.[ Parsemez {de crunch}.]"
   tips: "Vous pouvez préparer ces verrines quelques heures à l'avance et les garder au réfrigérateur.[ Dans ce cas, ajoutez {le crunch} au dernier moment.]"
 de:
-  title: "{creamy~dessert} mit {fruit}"
+  title: "{creamy~creme} mit {fruit}"
   aka: [Schichtdessert]
   steep: "{Den fruit} mit der Hälfte {vom sweet} mischen und {time} Saft ziehen lassen."
-  beat: "Inzwischen {den creamy+spice} mit dem Rest {vom sweet} glatt rühren."
-  layer: "Creme und Obst abwechselnd in Gläser schichten.[ Mit {crunch} bestreuen.]"
-  tips: "Die Gläser halten sich einige Stunden im Kühlschrank. Knuspriges erst zum Servieren daraufgeben."
+  beat: "Inzwischen {den creamy+spice} mit dem Rest {vom sweet} zu einer glatten Creme verrühren."
+  layer: "Die Creme und das Obst abwechselnd in Gläser schichten.[ Zum Schluss mit {crunch} bestreuen.]"
+  tips: "Das Dessert lässt sich einige Stunden im Voraus zubereiten und kalt stellen. Knusprige Zutaten erst kurz vor dem Servieren darüberstreuen."
 it:
   title: "Coppette di {creamy} con {fruit}"
   steep: "Mescolate {il fruit} con metà {del sweet} e lasciate macerare per {time}."
   beat: "Nel frattempo lavorate {il creamy+spice} con il resto {del sweet} fino a ottenere una crema liscia."
-  layer: "Alternate nelle coppette strati di crema e di frutta.[ Completate con {il crunch}.]"
-  tips: "Possono aspettare qualche ora in frigorifero. La parte croccante va aggiunta all'ultimo."
+  layer: "Alternate nelle coppette strati di crema e di frutta.[ Guarnite con {il crunch}.]"
+  tips: "Potete preparare le coppette con qualche ora di anticipo e tenerle in frigorifero.[ Aggiungete {il crunch} solo al momento di servire.]"

@@ -39,11 +39,11 @@ fr:
   tips: "Coupez les fruits en morceaux de même taille et ajoutez les plus fragiles en dernier."
 de:
   title: "Obstsalat mit {fruit}"
-  gather: "{Den fruit+more} samt ausgetretenem Saft in eine Schüssel geben. {Den juice+sweet+scent} zufügen. Vorsichtig mischen."
-  finish: "Noch einmal durchheben und auf Schälchen verteilen.[ Mit {dem nut} bestreuen.][ Mit {dem side} servieren.]"
-  tips: "Alles ähnlich groß schneiden und das weichste Obst zuletzt zugeben, damit es die Form behält."
+  gather: "{Den fruit+more} samt dem ausgetretenen Saft in eine Schüssel geben. {Den juice+sweet+scent} hinzufügen und alles vorsichtig mischen."
+  finish: "Den Obstsalat noch einmal vorsichtig durchmischen und auf Schälchen verteilen.[ Mit {dem nut} bestreuen[ und mit {dem side} servieren].// Mit {dem side} servieren.]"
+  tips: "Die Früchte in etwa gleich große Stücke schneiden und die weichsten zuletzt zugeben, damit sie nicht zerdrückt werden."
 it:
   title: "Macedonia di {fruit}"
-  gather: "Raccogliete {il fruit+more} in una ciotola con il loro succo. Unite {il juice+sweet+scent}. Mescolate con delicatezza."
-  finish: "Mescolate ancora e dividete in coppette.[ Cospargete con {il nut}.][ Servite con {il side}.]"
-  tips: "Fate pezzi di misura simile e aggiungete per ultima la frutta più morbida, così non si disfa."
+  gather: "Raccogliete in una ciotola {il fruit+more}, con l'eventuale succo rimasto sul tagliere. Unite {il juice+sweet+scent}, poi mescolate con delicatezza."
+  finish: "Mescolate ancora la macedonia e distribuitela nelle coppette.[ Cospargetela con {il nut}[ e servitela con {il side}].// Servitela con {il side}.]"
+  tips: "Tagliate la frutta a pezzi di grandezza simile e aggiungete per ultima quella più morbida, così non si disfa."

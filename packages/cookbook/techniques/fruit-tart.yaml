@@ -79,20 +79,20 @@ fr:
   serve: "Tiède, avec {du ice-cream}."
 de:
   title: "{fruit~tarte}"
-  line: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen, den Überstand abschneiden und den Boden mehrmals einstechen.[ Mit {dem layer} bestreuen, damit er nicht durchweicht.]"
-  fill: "{Den fruit} dicht an dicht darauflegen. Mit {dem sugar+spice} bestreuen[ und {den dots} darauf verteilen]."
-  bake: "Im unteren Ofendrittel {time} backen, bis der Rand goldbraun und das Obst weich ist."
-  cool: "[{Den glaze} erwärmen und die Tarte damit bestreichen. ]Vor dem Anschneiden {time} abkühlen lassen."
-  tips: "Auf einem vorgeheizten Blech wird der Boden besonders knusprig."
-  serve: "Lauwarm mit {ice-cream}."
+  line: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen und den überstehenden Rand abschneiden. Den Boden mehrmals mit einer Gabel einstechen[ und mit {dem layer} bestreuen, damit er nicht durchweicht]."
+  fill: "{Den fruit} dicht an dicht auf den Boden legen und mit {dem sugar+spice} bestreuen.[ {Den dots} in Flöckchen darauf verteilen.]"
+  bake: "Die Tarte im unteren Ofendrittel {time} backen, bis der Rand goldbraun und das Obst weich ist."
+  cool: "[{Den glaze} erwärmen und das Obst damit bestreichen. ]Die Tarte vor dem Anschneiden {time} abkühlen lassen."
+  tips: "Der Boden wird besonders knusprig, wenn die Form beim Backen auf einem vorgeheizten Blech steht."
+  serve: "Am besten schmeckt die Tarte lauwarm mit {ice-cream}."
 it:
   title: "Crostata di {fruit}"
-  line: "Foderate uno stampo da crostata di {pan 26} con {il pastry}, rifilate il bordo e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
-  fill: "Disponete {il fruit} in uno strato fitto. Spolverizzate con {il sugar+spice}[ e distribuite sopra {il dots}]."
-  bake: "Cuocete per {time} nella parte bassa del forno, finché il bordo è ben dorato e la frutta è tenera."
-  cool: "[Scaldate {il glaze} e spennellate la superficie. ]Lasciate intiepidire per {time} prima di affettare."
-  tips: "Appoggiate lo stampo su una teglia già calda per un fondo croccante."
-  serve: "Tiepida, con {il ice-cream}."
+  line: "Foderate uno stampo da crostata di {pan 26} con {il pastry}, rifilate il bordo e bucherellate il fondo.[ Cospargetelo con {il layer}, che {layer=assorbirà/assorbiranno} il succo della frutta.]"
+  fill: "Disponete {il fruit} sulla base, senza lasciare spazi vuoti. Spolverizzate con {il sugar+spice}[, poi distribuite in superficie {il dots}]."
+  bake: "Cuocete la crostata nella parte bassa del forno per {time}, finché il bordo sarà ben dorato e la frutta tenera."
+  cool: "[Scaldate {il glaze} e {glaze=spennellatelo} sulla frutta. ]Lasciate intiepidire la crostata per {time} prima di tagliarla."
+  tips: "Per avere una base croccante, infornate lo stampo su una teglia già calda."
+  serve: "Tiepida, con una pallina di {ice-cream}."
 variants:
   homemade:
     drop: [pastry]
@@ -126,12 +126,12 @@ variants:
       line: "Garnissez un moule à tarte de {pan 26} avec la pâte, retirez l'excédent et piquez le fond à la fourchette.[ Parsemez-le {de layer} pour absorber le jus des fruits.]"
     de:
       title: "Hausgemachte {fruit~tarte}"
-      dough: "{Den butter} mit {dem flour} und einer Prise {salt} krümelig reiben. Mit {dem water} rasch zusammenfügen, eingewickelt {time} kalt stellen und {3 mm} dünn ausrollen."
-      line: "Eine Tarteform ({pan 26}) mit dem Teig auslegen, den Überstand abschneiden und den Boden mehrmals einstechen.[ Mit {dem layer} bestreuen, damit er nicht durchweicht.]"
+      dough: "{Den butter} mit {dem flour} und einer Prise {salt} zwischen den Fingern zu Krümeln verreiben. {Den water} zugeben und alles rasch zu einem Teig verkneten. Den Teig in Folie wickeln, {time} kalt stellen und dann {3 mm} dünn ausrollen."
+      line: "Eine Tarteform ({pan 26}) mit dem Teig auslegen und den überstehenden Rand abschneiden. Den Boden mehrmals mit einer Gabel einstechen[ und mit {dem layer} bestreuen, damit er nicht durchweicht]."
     it:
       title: "Crostata rustica di {fruit}"
-      dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
-      line: "Foderate uno stampo da crostata di {pan 26} con l'impasto, rifilate il bordo e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
+      dough: "Mettete in una ciotola {il butter+flour} con un pizzico di {salt} e lavorateli con la punta delle dita fino a ottenere un composto sabbioso. Unite {il water} e compattate velocemente l'impasto. Avvolgetelo nella pellicola e fatelo riposare in frigorifero per {time}, poi stendetelo a {3 mm} di spessore."
+      line: "Foderate uno stampo da crostata di {pan 26} con l'impasto, rifilate il bordo e bucherellate il fondo.[ Cospargetelo con {il layer}, che {layer=assorbirà/assorbiranno} il succo della frutta.]"
     pt-PT:
       title: "Tarte caseira de {fruit.sg}"
       dough: "Com a ponta dos dedos, trabalhe {o butter} com {o flour} e uma pitada de {salt}, até obter uma mistura areada. Junte {o water} e ligue a massa, sem sovar. Embrulhe-a e leve-a à geladeira por {time}. Depois, estenda-a com o rolo até ficar com {3 mm} de espessura."

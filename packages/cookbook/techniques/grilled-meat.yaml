@@ -100,20 +100,20 @@ fr:
   serve: "Avec du riz ou {du bread}, et une salade verte."
 de:
   title: "{protein} vom Grill[ mit {veg}]"
-  marinate: "[{?veg}Die Hälfte {vom oil}//{Den oil}] mit {salt+pepper+aromatic+spice+acid} verrühren. {Den protein} damit einreiben und {time} ziehen lassen."
-  side: "Inzwischen eine Grillpfanne oder den Grill erhitzen. {Den veg} mit dem Rest {vom oil} mischen, leicht würzen und nebeneinander {time} unter Wenden weich grillen. Warm halten."
-  grill: "[{!veg}Eine Grillpfanne oder den Grill stark erhitzen. ]{Den protein} pro Seite etwa {time} grillen[{?pink+steak}, bis der Kern noch rosa ist, nach Wunsch auch länger// und ganz durchgaren]."
-  rest: "[{!sea}Auf einem warmen Teller {time} ruhen lassen.][ Mit {herb} bestreuen.][ Mit {dem veg+sauce} servieren.]"
-  tips: ["{!aromatic+spice+sauce+steak}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Die Stücke erst wenden, wenn sie sich von selbst lösen."]
-  serve: "Mit Reis oder {bread} und grünem Salat."
+  marinate: "Für die Marinade [{?veg}die Hälfte {vom oil}//{den oil}] mit {salt+pepper+aromatic+spice+acid} verrühren. {Den protein} damit einreiben und {time} ziehen lassen."
+  side: "Inzwischen eine Grillpfanne oder den Grill erhitzen. {Den veg} mit dem Rest {vom oil} mischen und leicht würzen. Das Gemüse {time} grillen, bis es weich ist, und dabei gelegentlich wenden. Anschließend warm halten."
+  grill: "[{!veg}Eine Grillpfanne oder den Grill stark erhitzen. ]{Den protein} pro Seite etwa {time} grillen[{?pink+steak}, sodass der Kern rosa bleibt. Wer es durchgebraten mag, verlängert die Garzeit etwas//, bis {protein|er|sie|es|sie} ganz durchgegart {protein=ist/sind}]."
+  rest: "[{!sea}{Den protein} auf einem vorgewärmten Teller {time} ruhen lassen.[{?herb+veg+sauce} Dann[ mit {herb} bestreuen und][ mit {dem veg+sauce}] servieren.]//{?herb+veg+sauce}{Den protein}[ mit {herb} bestreuen und][ mit {dem veg+sauce}] servieren.]"
+  tips: ["{!aromatic+spice+sauce+steak}Für mehr Würze etwas {garlic+paprika} in die Marinade geben.", "Das Grillgut erst wenden, wenn es sich leicht vom Rost oder aus der Grillpfanne lösen lässt."]
+  serve: "Dazu passen Reis oder {bread} und ein grüner Salat."
 it:
   title: "{protein} alla griglia[ con {veg}]"
-  marinate: "Mescolate [{?veg}metà {del oil}//{il oil}] con {salt+pepper+aromatic+spice+acid}. Condite {il protein} e lasciate marinare per {time}."
-  side: "Intanto scaldate una bistecchiera o la griglia. Condite {il veg} con il resto {del oil}, salate e grigliate in un solo strato per {time}, girando, finché {veg=è tenero}. Tenete in caldo."
-  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. ]Grigliate {il protein} per circa {time} per lato, finché {protein=è dorato} [{?pink+steak}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]."
-  rest: "[{!sea}Fate riposare per {time} su un piatto caldo.][ Completate con {il herb}.][ Servite con {il veg+sauce}.]"
-  tips: ["{!aromatic+spice+sauce+steak}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Girate i pezzi solo quando si staccano da soli."]
-  serve: "Con riso o {bread} e un'insalata verde."
+  marinate: "Mescolate [{?veg}metà {del oil}//{il oil}] con {il aromatic+spice+acid+salt+pepper}. Massaggiate {il protein} con questo condimento e {protein=lasciatelo} insaporire per {time}."
+  side: "Intanto scaldate una bistecchiera o la griglia. Condite {il veg} con il resto {del oil}, {veg=salatelo} e {veg=grigliatelo} in un solo strato per {time}, {veg=girandolo} a metà cottura, finché {veg=sarà tenero}. {veg=Tenetelo} in caldo."
+  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. Cuocete//Grigliate] {il protein} per circa {time} per lato, finché {protein=sarà dorato} [{?pink+steak}fuori e ancora {protein=rosato} al centro. Se preferite la carne ben cotta, prolungate un po' la cottura//fuori e ben {protein=cotto} all'interno]."
+  rest: "[{!sea}Lasciate riposare {il protein} per {time} su un piatto caldo[, poi {protein=cospargetelo} con {il herb}].[ {protein=Servitelo} con {il veg+sauce}.]//Cospargete {il protein} con {il herb} e {protein=servitelo}[ con {il veg+sauce}// subito].//Servite {il protein} con {il veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Prima di girare {il protein}, aspettate che {protein=si stacchi/stacchino} facilmente dalla griglia."]
+  serve: "Con un'insalata verde e un po' di riso o di {bread}."
 pt-PT:
   title: "{protein} {protein=grelhado}[ com {veg}]"
   marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {o acid+aromatic+spice+salt+pepper}. Barre {o protein} com este tempero e deixe marinar por {time}."

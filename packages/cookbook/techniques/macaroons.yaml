@@ -57,15 +57,15 @@ de:
   title: "{nut~makronen}"
   aka: [Makronen]
   whip: "{Den white} mit {dem salt} steif schlagen. {Den sugar} löffelweise einrieseln lassen und weiterschlagen, bis die Masse glänzt."
-  fold: "{Den nut+spice} unterheben. Häufchen von {3 cm} mit Abstand auf ein Blech mit Backpapier setzen."
-  bake: "{time} backen, bis sie außen hellgolden und innen noch weich sind."
-  cool: "{time} auf dem Blech fest werden lassen."
-  tips: "In einer Dose bleiben sie eine Woche saftig."
+  fold: "{Den nut+spice} unterheben. Von der Masse etwa {3 cm} große Häufchen mit etwas Abstand auf ein mit Backpapier belegtes Blech setzen."
+  bake: "Die Makronen {time} backen, bis sie außen leicht gebräunt und innen noch weich sind."
+  cool: "Auf dem Blech {time} abkühlen und fest werden lassen."
+  tips: "In einer gut schließenden Dose bleiben die Makronen eine Woche saftig."
 it:
   title: "Dolcetti morbidi {al nut}"
   aka: [dolcetti]
   whip: "Montate a neve {il white} con {il salt}. Unite {il sugar} un cucchiaio alla volta e montate ancora, fino a ottenere una meringa lucida."
-  fold: "Incorporate {il nut+spice} dal basso verso l'alto. Formate mucchietti di {3 cm}, ben distanziati, su una teglia con carta forno."
-  bake: "Cuocete per {time}, finché sono appena dorati fuori e ancora morbidi dentro."
+  fold: "Incorporate {il nut+spice}, mescolando dal basso verso l'alto. Con il composto formate dei mucchietti di {3 cm}, ben distanziati, su una teglia foderata di carta forno."
+  bake: "Infornate per {time}, finché i dolcetti saranno appena dorati fuori e ancora morbidi dentro."
   cool: "Lasciateli rassodare sulla teglia per {time}."
-  tips: "Restano morbidi per una settimana in una scatola di latta."
+  tips: "Chiusi in una scatola di latta, i dolcetti restano morbidi per una settimana."

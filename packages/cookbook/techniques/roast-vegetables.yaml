@@ -196,18 +196,18 @@ fr:
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}// mit {topping}]"
-  head: "{Den firm} auf einem Blech mit [{?tender}der Hälfte {vom oil}[ und {dem spice}]//{dem oil+spice}] mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen."
-  roast: "[{?firm}[{Den tender+bacon+aromatic} zugeben[{?tender}, dazu den Rest {vom oil} und eine Prise {salt}]. ]Alles wenden und {time} weiterbacken//{Den tender+bacon} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen], bis das Gemüse weich und an den Rändern gebräunt ist.[ Nach der Hälfte der Zeit {den brief+chorizo} untermischen.]"
-  spears: "[{!firm+tender}{Den brief+cured} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. {time} backen, bis alles gar und leicht gebräunt ist.]"
-  finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
-  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."]
-  serve: "[{?protein}Als leichtes Hauptgericht mit {bread} und grünem Salat.//Als Beilage.]"
+  head: "{Den firm} auf einem Backblech mit [{?tender}der Hälfte {vom oil}[ und {dem spice}]//{dem oil+spice}] mischen und mit {salt+pepper} würzen. Gleichmäßig verteilen und {time} im Ofen rösten."
+  roast: "[{?firm}[{?tender}{Den tender+bacon+aromatic} mit dem Rest {vom oil} und einer Prise {salt} mischen und mit auf das Blech geben. //{Den bacon+aromatic} unter das Gemüse mischen. ]Alles wenden und weitere {time} rösten//{Den tender+bacon} auf einem Backblech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. Gleichmäßig verteilen und {time} im Ofen rösten], bis das Gemüse weich und an den Rändern gebräunt ist.[ Nach der Hälfte dieser Zeit {den brief+chorizo} zugeben.]"
+  spears: "[{!firm+tender}{Den brief+cured} auf einem Backblech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. Im Ofen {time} rösten, bis das Gemüse gar und leicht gebräunt ist.]"
+  finish: "[Das Gemüse vor dem Servieren mit {dem drizzle} beträufeln[ und mit {topping+herb} bestreuen].//Das Gemüse vor dem Servieren mit {topping+herb} bestreuen.]"
+  tips: ["{!aromatic+spice}Für mehr Würze etwas {garlic+paprika} unter das Öl rühren.", "Das Gemüse sollte nebeneinanderliegen, sonst dünstet es nur und bräunt nicht. Bei Bedarf ein zweites Blech verwenden."]
+  serve: "[{?protein}Mit {bread} und grünem Salat wird daraus ein leichtes Hauptgericht.//Passt als Beilage zu vielen Hauptgerichten.]"
 it:
   aka: ["al forno", "arrosto"]
   title: "{veg} al forno[ con {protein}// con {topping}]"
-  head: "Condite {il firm} con [{?tender}metà {del oil}[ e {il spice}]//{il oil+spice}] su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}."
-  roast: "[{?firm}[Unite {il tender+bacon+aromatic}[{?tender}, con il resto {del oil} e un pizzico di {salt}]. ]Mescolate e cuocete ancora per {time}//Condite {il tender+bacon} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}], finché tutto è tenero e dorato ai bordi.[ A metà cottura aggiungete {il brief+chorizo} e mescolate.]"
-  spears: "[{!firm+tender}Condite {il brief+cured} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Infornate per {time}, finché tutto è tenero e appena dorato.]"
-  finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."]
-  serve: "[{?protein}Come piatto leggero, con {bread} e un'insalata verde.//Come contorno.]"
+  head: "Mettete {il firm} in una teglia, {firm=conditelo} con [{?tender}metà {del oil}//{il oil}] e insaporite con {salt+pepper+spice}. {firm=Distribuitelo} in un solo strato e infornate per {time}."
+  roast: "[{?firm}[{?tender}Condite {il tender+bacon} con il resto {del oil}[, {il aromatic}] e un pizzico di {salt}, poi {tender+bacon=aggiungetelo} nella teglia. //Aggiungete nella teglia {il bacon+aromatic}. ][{!tender+bacon+aromatic}Girate {il firm}//Mescolate] e proseguite la cottura per {time}//Mettete {il tender+bacon} in una teglia, {tender+bacon=conditelo} con {il oil+aromatic+spice}, poi insaporite con {salt+pepper}. {tender+bacon=Distribuitelo} in un solo strato e infornate per {time}], finché [{!firm+protein}{tender=sarà tenero e dorato}//{!tender+bacon+aromatic}{firm=sarà tenero e dorato}//{!tender}{il firm} {firm=sarà tenero e dorato}//le verdure saranno tenere e dorate] ai bordi.[ A metà di questo tempo unite {il brief+chorizo} e date una mescolata.]"
+  spears: "[{!firm+tender}Mettete {il brief+cured} in una teglia, {brief+cured=conditelo} con {il oil+aromatic+spice}, poi insaporite con {salt+pepper}. Infornate per {time}, finché [{?protein}le verdure saranno tenere e appena dorate//{brief=sarà tenero} e appena {brief=dorato}].]"
+  finish: "[Sfornate e condite con {il drizzle}[, poi completate con {il topping+herb}].//Sfornate e completate con {il topping+herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Non ammassate gli ingredienti e, se serve, usate due teglie: in un solo strato si rosolano meglio."]
+  serve: "[{?protein}Come piatto leggero, con un po' di {bread} e un'insalata verde.//Come contorno.]"

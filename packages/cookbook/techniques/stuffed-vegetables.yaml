@@ -101,21 +101,21 @@ fr:
   serve: "Avec une salade verte."
 de:
   title: "Gefüllte {shell.pl} mit {filling+uncooked+precooked}"
-  prebake: "[{Den fleshy} bis auf einen dicken Rand aushöhlen und das Innere hacken. ]{Den shell} mit der Hälfte {vom oil} bestreichen, leicht würzen und in einer Auflaufform {time} vorbacken."
+  prebake: "[{Den fleshy} bis auf einen dicken Rand aushöhlen und das Fruchtfleisch hacken. ]{Den shell} mit der Hälfte {vom oil} bestreichen, leicht würzen und in einer Auflaufform {time} im Ofen vorgaren."
   boil: "Inzwischen {den uncooked} in Salzwasser {time} kochen und abgießen."
-  soften: "[{!uncooked}Inzwischen ]den Rest {vom oil} in einer Pfanne erhitzen und [{?fleshy}das gehackte Innere[ mit {dem base}]//{den base}] darin bei mittlerer Hitze {time} dünsten."
-  fry: "[{!base+fleshy}Den Rest {vom oil} in einer Pfanne erhitzen. ]{Den raw} zugeben und {time} unter Rühren bräunen und durchgaren."
-  mix: "[{!base+fleshy+raw}Den Rest {vom oil} in einer Pfanne erhitzen. ]{Den aromatic+spice+tomatoes} zugeben und {time} dicklich einkochen. [Vom Herd nehmen und {den ready+grain} untermischen. ]Mit {salt+pepper} abschmecken."
-  bake: "Die Masse in {den shell} füllen[ und {den topping} darauf verteilen]. {time} backen, bis alles weich und gebräunt ist.[ Mit {herb} bestreuen.]"
+  soften: "[{!uncooked}Inzwischen ]den Rest {vom oil} in einer Pfanne erhitzen und [{?fleshy}das gehackte Fruchtfleisch[ mit {dem base}]//{den base}] darin bei mittlerer Hitze {time} dünsten."
+  fry: "[{!base+fleshy}Den Rest {vom oil} in einer Pfanne erhitzen. ]{Den raw} zugeben und unter Rühren {time} braten, bis {raw|er|sie|es|sie} gebräunt und gar {raw=ist/sind}."
+  mix: "[{!base+fleshy+raw}Den Rest {vom oil} in einer Pfanne erhitzen. ]{Den aromatic+spice+tomatoes} zugeben und alles {time} einkochen lassen. [Die Pfanne vom Herd nehmen und {den ready+grain} untermischen. ]Die Füllung mit {salt+pepper} abschmecken."
+  bake: "{Den shell} mit der Masse füllen[ und {den topping} darauf verteilen]. Im Ofen {time} backen, bis das Gemüse weich und die Oberfläche gebräunt ist.[ Vor dem Servieren mit {herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird die Füllung mit etwas {garlic+oregano}.", "Übrige Füllung einfach in der Form mitbacken."]
   serve: "Dazu passt ein grüner Salat."
 it:
   title: "{shell.pl} {shell.pl=ripieno} di {filling+uncooked+precooked}"
-  prebake: "[Svuotate {il fleshy} lasciando un bordo spesso e tritate la polpa. ]Ungete {il shell} con metà {del oil}, salate e infornate in una pirofila per {time}."
-  boil: "Intanto lessate {il uncooked} in acqua salata per {time} e scolate."
+  prebake: "[Svuotate {il fleshy} lasciando un bordo spesso e tritate la polpa. ]Ungete {il shell} con metà {del oil}, {shell=salatelo} e {shell=disponetelo} in una pirofila con la parte tagliata verso l'alto. Infornate per {time}."
+  boil: "Intanto lessate {il uncooked} in acqua salata per {time} e {uncooked=scolatelo}."
   soften: "[{!uncooked}Intanto ]scaldate il resto {del oil} in padella e fate appassire [{?fleshy}la polpa tritata[ con {il base}]//{il base}] per {time} a fuoco medio."
-  fry: "[{!base+fleshy}Scaldate il resto {del oil} in padella. ]Unite {il raw} e rosolate per {time}, mescolando, fino a cottura completa."
-  mix: "[{!base+fleshy+raw}Scaldate il resto {del oil} in padella. ]Aggiungete {il aromatic+spice+tomatoes} e fate restringere per {time}. [Fuori dal fuoco incorporate {il ready+grain}. ]Regolate di {salt+pepper}."
-  bake: "Farcite {il shell} con il ripieno[ e coprite con {il topping}]. Infornate per {time}, finché tutto è tenero e dorato.[ Completate con {il herb}.]"
-  tips: ["{!aromatic+spice}Per dare più sapore, aggiungete al ripieno un po' di {garlic+oregano}.", "Se avanza del ripieno, cuocetelo accanto, nella stessa pirofila."]
+  fry: "[{!base+fleshy}Scaldate il resto {del oil} in padella. ]Unite {il raw} e {raw=rosolatelo} per {time}, mescolando, finché {raw=sarà dorato e ben cotto}."
+  mix: "[{!base+fleshy+raw}Scaldate il resto {del oil} in padella. ]Aggiungete {il aromatic+spice+tomatoes} e fate restringere il sugo per {time}. [Togliete dal fuoco e incorporate {il ready+grain}. ]Regolate di {salt+pepper}."
+  bake: "Farcite {il shell} con il ripieno[ e distribuite in superficie {il topping}]. Infornate per {time}, finché {il shell} {shell=sarà tenero} e il ripieno ben dorato.[ Prima di servire, completate con {il herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, aggiungete al ripieno un po' di {garlic+oregano}.", "Se avanza del ripieno, cuocetelo nella stessa pirofila, accanto alle verdure."]
   serve: "Con un'insalata verde."

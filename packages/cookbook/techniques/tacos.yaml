@@ -99,17 +99,17 @@ fr:
   tips: ["{!fresh}Pour une touche de fraîcheur, ajoutez à vos tacos des dés {de tomato.sg} ou un peu {de lettuce.sg}.", "Posez tous les ingrédients sur la table et garnissez les tacos au dernier moment, pour qu'ils ne se déchirent pas."]
 de:
   title: "Tacos mit {filling}"
-  soften: "{Den veg} in der Hälfte {vom oil} bei kräftiger Hitze {time} anbraten und beiseitestellen."
-  fry: "[{?veg}Den Rest {vom oil}//{Den oil}] in einer Pfanne erhitzen. [{Den seared} darin {time} unter Rühren bräunen und durchgaren.//{Den seafood} darin {time} gar braten, dabei vorsichtig wenden.//{Den warmed+puree} darin mit einem Schuss Wasser {time} gut erhitzen.//{Den browned} darin bei mittlerer Hitze {time} goldbraun und weich braten.][{?potato+sweet-potato+cauliflower} Zu Beginn einen Schuss Wasser zugeben und für die Hälfte der Zeit einen Deckel auflegen.]"
-  season: "{Den spice+veg} zugeben und eine Minute[{?seafood} vorsichtig] rühren. Mit {salt+pepper} abschmecken."
-  warm: "{Den tortilla} in einer trockenen Pfanne je Seite einige Sekunden erwärmen und in ein Tuch einschlagen."
-  fill: "Die Füllung darauf verteilen[ und {den fresh+cheese+sauce+herb} daraufgeben].[ {Den sour} zum Beträufeln dazu reichen.]"
-  tips: ["{!fresh}Noch besser schmecken sie mit etwas Frischem, etwa mit {tomato.pl} oder mit {lettuce.sg}.", "Alles auf den Tisch stellen und jeden Taco erst kurz vor dem Essen füllen, damit er nicht reißt."]
+  soften: "Die Hälfte {vom oil} in einer Pfanne erhitzen. {Den veg} darin bei starker Hitze {time} anbraten, herausnehmen und beiseitestellen."
+  fry: "[{?veg}Den Rest {vom oil} in derselben//{Den oil} in einer] Pfanne erhitzen. [{Den seared} darin unter Rühren {time} braten, bis {seared|er|sie|es|sie} gebräunt und gar {seared=ist/sind}.//{Den seafood} darin in {time} gar braten und dabei vorsichtig wenden.//{Den warmed+puree} mit einem Schuss Wasser hineingeben und in {time} richtig heiß werden lassen.//{Den browned} darin bei mittlerer Hitze {time} braten, bis {browned|er|sie|es|sie} goldbraun und weich {browned=ist/sind}.][{?potato+sweet-potato+cauliflower} Dabei gleich zu Beginn einen Schuss Wasser zugeben und die Pfanne in der ersten Hälfte der Garzeit zudecken.]"
+  season: "[{Den veg} zurück in die Pfanne geben. ]{Den spice} [{?seafood}vorsichtig ]untermischen und eine Minute mitbraten. Die Füllung mit {salt+pepper} abschmecken."
+  warm: "{Den tortilla} in einer zweiten Pfanne ohne Fett von jeder Seite einige Sekunden erwärmen und in einem Küchentuch warm halten."
+  fill: "Die Füllung auf {den tortilla} verteilen.[ {Den fresh+cheese+sauce+herb} daraufgeben.][ {Den sour} zum Beträufeln dazu reichen.]"
+  tips: ["{!fresh}Noch besser schmecken die Tacos mit etwas Frischem, zum Beispiel mit {tomato.pl} oder mit {lettuce.sg}.", "Am besten alle Zutaten auf den Tisch stellen und die Tacos erst kurz vor dem Essen füllen, damit sie nicht durchweichen und reißen."]
 it:
   title: "Tacos di {filling}"
-  soften: "Saltate {il veg} con metà {del oil} per {time} a fuoco vivace. Tenete da parte."
-  fry: "Scaldate [{?veg}il resto {del oil}//{il oil}] in una padella. [Rosolate {il seared} per {time}, mescolando, fino a cottura completa.//Cuocete {il seafood} per {time}, girando con delicatezza, finché la polpa è opaca.//Fate insaporire {il warmed+puree} con un goccio d'acqua per {time}, finché tutto è ben caldo.//Rosolate {il browned} per {time} a fuoco medio, finché {browned=è tenero}.][{?potato+sweet-potato+cauliflower} Unite un goccio d'acqua all'inizio e tenete coperto per metà del tempo.]"
-  season: "Unite {il spice+veg} e mescolate[{?seafood} con delicatezza] per un minuto. Regolate di {salt+pepper}."
-  warm: "Passate {il tortilla} in una padella asciutta pochi secondi per lato e tenete in caldo in un canovaccio."
-  fill: "Distribuite il ripieno[ e completate con {il fresh+cheese+sauce+herb}].[ Servite con {il sour} da spremere.]"
-  tips: ["{!fresh}Sono ancora più buoni con qualcosa di fresco, come {tomato.sg} o {lettuce.sg}.", "Portate tutto in tavola e farcite ogni taco al momento, così non si rompe."]
+  soften: "Saltate {il veg} in padella con metà {del oil} per {time} a fuoco vivace, poi {veg=mettetelo} da parte."
+  fry: "Scaldate [{?veg}il resto {del oil} nella stessa padella//{il oil} in una padella]. [Rosolate {il seared} a fuoco vivace per {time}, mescolando, finché {seared=sarà dorato e ben cotto}.//Cuocete {il seafood} per {time}, {seafood=girandolo} con delicatezza, finché la polpa sarà opaca.//Aggiungete {il warmed+puree} con un goccio d'acqua e mescolate per {time}, finché {warmed+puree=sarà ben caldo}.//{?potato+sweet-potato+cauliflower}Aggiungete {il browned} con un goccio d'acqua e {browned=cuocetelo} a fuoco medio per {time}, finché {browned=sarà tenero e dorato}. Tenete il coperchio per la prima metà della cottura, poi toglietelo e mescolate spesso.//Rosolate {il browned} a fuoco vivace per {time}, mescolando spesso, finché {browned=sarà tenero e dorato}.]"
+  season: "[Rimettete in padella {il veg}, unite//Unite] {il spice} e fate insaporire per un minuto, mescolando[{?seafood} con delicatezza]. Regolate di {salt+pepper}."
+  warm: "Scaldate {il tortilla} in una padella senza grassi, pochi secondi per lato, e {tortilla=tenetelo} in caldo in un canovaccio."
+  fill: "Distribuite il ripieno {sul tortilla}[ e completate con {il fresh+cheese+sauce+herb}].[ Servite i tacos con {il sour} da spremere al momento.]"
+  tips: ["{!fresh}I tacos sono ancora più buoni con un tocco fresco, per esempio un po' di {tomato.sg} o di {lettuce.sg}.", "Portate tutto in tavola e farcite ogni taco al momento, così non si rompe."]

@@ -141,18 +141,18 @@ fr:
 fr-CA:
   title: "Sandwich grillé [{?meat}{au meat+cheese}//{au cheese+veg+fruit}]"
 de:
-  title: "Pfannentoast mit [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
+  title: "[{?baguette}Geröstetes Baguette//{?split}Geröstetes Sandwich//Sandwichtoast] mit [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [Toast, Pfannentoast, Sandwichtoast]
-  fry: "{Den fried} in etwas {fat} bei mittlerer bis starker Hitze {time} braten. Herausnehmen und die Pfanne auswischen."
-  build: "[{Den bread} [{?split}innen//auf einer Seite] mit {dem spread} bestreichen. //{?split}{Den bread} aufklappen. ]{Den cheese+meat+veg+fruit+herb} mit etwas {pepper} zwischen [{?split}die Hälften//{?spread}die Scheiben//je zwei Scheiben {bread}] schichten. Die Außenseiten dünn mit [{?fried}dem Rest {vom fat}//{dem fat}] bestreichen."
-  toast: "In einer Pfanne bei mäßiger Hitze {time} rösten und dabei andrücken. Wenden und noch {time2} rösten, bis die Außenseite knusprig und die Füllung [{?fresh-cheese+requeijao}heiß//geschmolzen] ist."
-  tips: "Die Hitze klein halten und einen Deckel auflegen, falls es außen bräunt, bevor es innen schmilzt."
-  serve: "Halbiert, mit einem Salat oder einer Suppe."
+  fry: "Etwas {fat} in einer Pfanne erhitzen und {den fried} darin bei mittlerer bis starker Hitze {time} braten. Herausnehmen und die Pfanne auswischen."
+  build: "[{?split}[Die Schnittflächen mit {dem spread} bestreichen und {den bread}//{Den bread} aufklappen und] mit {dem cheese+meat+veg+fruit+herb} belegen. Mit etwas {pepper} würzen und zusammenklappen.//[Die Brotscheiben auf einer Seite mit {dem spread} bestreichen. ]Die Hälfte der Brotscheiben mit {dem cheese+meat+veg+fruit+herb} belegen, mit etwas {pepper} würzen und mit dem restlichen {bread} bedecken.] Die Außenseiten dünn mit [{?fried}dem Rest {vom fat}//{dem fat}] bestreichen."
+  toast: "[{?split}{Den bread}//Die Sandwiches] in [{?fried}der//einer] Pfanne bei schwacher bis mittlerer Hitze {time} rösten und dabei mit einem Pfannenwender andrücken. Wenden und weitere {time2} rösten, bis die Außenseiten knusprig sind und [{?fresh-cheese+requeijao}die Füllung heiß//{der cheese} geschmolzen] [{?singles}{cheese=ist/sind}//ist]."
+  tips: "Bräunt die Außenseite, bevor die Füllung heiß ist, die Hitze reduzieren und einen Deckel auflegen."
+  serve: "Zum Servieren halbieren. Dazu passt ein Salat oder eine Suppe."
 it:
-  title: "Toast con [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
+  title: "[{?split}Panino caldo//Toast] con [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [toast, panino caldo]
-  fry: "Rosolate {il fried} con un po' di {fat} per {time} a fuoco vivace. Tenete da parte e pulite la padella."
-  build: "[Spalmate {il spread} su un lato {del bread}. ][{?split}Farcite {il bread} con {il cheese+meat+veg+fruit+herb}//Distribuite {il cheese+meat+veg+fruit+herb} tra le fette[{!spread} di {bread}]] e aggiungete un po' di {pepper}. Ungete l'esterno con [{?fried}il resto {del fat}//{il fat}]."
-  toast: "Tostate in padella a fuoco medio-basso per {time}, premendo con una paletta. Girate e proseguite per {time2}, finché l'esterno è croccante e il ripieno [{?fresh-cheese+requeijao}ben caldo//filante]."
-  tips: "Tenete il fuoco basso e coprite se l'esterno si colora prima che il ripieno fonda."
-  serve: "Diviso a metà, con un'insalata o una zuppa."
+  fry: "Rosolate {il fried} in padella con un po' di {fat} per {time} a fuoco vivace. {fried=Mettetelo} da parte e pulite la padella."
+  build: "[{?split}[Spalmate {il spread} all'interno {del bread} e {bread=farcitelo}//Farcite {il bread}] con {il cheese+meat+veg+fruit+herb}. Aggiungete un po' di {pepper}, richiudete {il bread} e {bread=ungetelo} all'esterno//[Spalmate {il spread} su un lato di ogni fetta di {bread}. ]Distribuite {il cheese+meat+veg+fruit+herb} su metà delle fette[{!spread} di {bread}], aggiungete un po' di {pepper} e chiudete con {il bread} {bread=rimasto}. Ungete ogni toast all'esterno] con [{?fried}il resto {del fat}//{il fat}]."
+  toast: "[{?split}Fate dorare ogni panino//Fatelo dorare] in padella a fuoco medio-basso per {time}, premendolo con una paletta. Giratelo e cuocetelo ancora per {time2}, finché sarà croccante fuori e [{?fresh-cheese+requeijao}ben caldo all'interno//{il cheese} si {cheese=sarà sciolto}]."
+  tips: "Non alzate il fuoco: se [{?split}il panino//il toast] si colora prima che il ripieno sia ben caldo, coprite la padella con un coperchio."
+  serve: "Tagliato a metà, con un'insalata o una zuppa."

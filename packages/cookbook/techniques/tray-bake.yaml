@@ -216,22 +216,22 @@ fr:
   serve: "[{?veg}Avec une salade verte.//Avec du riz ou {du bread}, et une salade verte.]"
 de:
   aka: ["vom Blech", "aus dem Ofen"]
-  title: "{protein}[ mit {veg}// mit {more}] vom Blech"
-  toss: "[{!veg+more}{Den protein} mit {dem fat+aromatic+spice} einreiben und[{?seasoned} ganz leicht] mit {salt+pepper} würzen.//{?seasoned}{Den veg+more} mit {dem fat+aromatic+spice} mischen und mit {salt+pepper} würzen.//[{Den fat} mit {dem aromatic+spice} verrühren. ]{Den protein} mit der Hälfte [{?aromatic+spice}der Mischung//{vom fat}] einreiben und {den veg+more} im Rest wenden. Alles mit {salt+pepper} würzen.]"
-  head: "[{!slow}{Den firm} auf einem Blech verteilen und {time} vorbacken.]"
-  roast: "[{!slow}{?firm}{Den protein+tender} dazulegen//{!slow}{Den protein+tender} auf einem Blech verteilen//{Den protein+firm} auf einem Blech verteilen] und {time} backen, bis alles goldbraun und durchgegart ist. Nach der Hälfte der Zeit wenden[{?slow} und {den tender} zugeben].[{?brief+glaze} Etwa zehn Minuten vor Ende der Garzeit [{den brief} dazulegen und {den protein} mit {dem glaze} bestreichen//{den brief} dazulegen//{den protein} mit {dem glaze} bestreichen].]"
-  finish: "[{!seasoned}{time} ruhen lassen und mit dem Bratensaft beträufeln.][ Mit {acid+herb} verfeinern.]"
-  tips: ["{!aromatic+spice+glaze+seasoned}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."]
-  serve: "[{?veg}Dazu passt ein grüner Salat.//Mit Reis oder {bread} und grünem Salat.]"
+  title: "{protein}[{!veg+more} aus dem Ofen// vom Blech][{?beetroot} mit {veg.sg}// mit {veg}// mit {more}]"
+  toss: "[{!veg+more}{Den protein} mit {dem fat+aromatic+spice} einreiben und[{?seasoned} ganz leicht] mit {salt+pepper} würzen.//{?seasoned}{Den veg+more} mit {dem fat+aromatic+spice} mischen und mit {salt+pepper} würzen.//[{Den fat} mit {dem aromatic+spice} verrühren. ]{Den protein} mit der Hälfte [{?aromatic+spice}des Würzöls//{vom fat}] einreiben. {Den veg+more} mit der anderen Hälfte mischen. Alles mit {salt+pepper} würzen.]"
+  head: "[{!slow}Zuerst [{?tender+brief}nur ]{den firm} auf einem Backblech verteilen und {time} im Ofen vorgaren.]"
+  roast: "[{!slow}{?firm}{Den protein+tender} mit auf das Blech legen und weitere//{!slow}{Den protein+tender} auf ein Backblech legen und im Ofen//{Den protein+firm} auf ein Backblech legen und im Ofen] {time} braten, bis [{!veg+more}{protein|er|sie|es|sie} goldbraun und durchgegart {protein=ist/sind}//alles goldbraun und durchgegart ist]. Nach der Hälfte der Zeit einmal wenden[{?slow} und {den tender} mit auf das Blech geben].[{?brief+glaze} Etwa zehn Minuten vor Ende der Garzeit [{den brief} dazulegen und {den protein} mit {dem glaze} bestreichen//{den brief} dazulegen//{den protein} mit {dem glaze} bestreichen].]"
+  finish: "[{!seasoned}{Den protein} {time} ruhen lassen und mit dem Bratensaft vom Blech übergießen.][ Vor dem Servieren [alles mit {dem acid} beträufeln und mit {herb} bestreuen//alles mit {dem acid} beträufeln//alles mit {herb} bestreuen].{?acid+herb}]"
+  tips: ["{!aromatic+spice+glaze+seasoned}Für mehr Würze etwas {garlic+paprika} unter das Öl rühren.", "Die Zutaten sollten auf dem Blech nebeneinanderliegen, sonst bräunen sie nicht. Bei Bedarf ein zweites Blech verwenden."]
+  serve: "[{?veg}Dazu passt ein grüner Salat.//Dazu passen Reis oder {bread} und ein grüner Salat.]"
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}// con {more}]"
-  toss: "[{!veg+more}Ungete {il protein} con {il fat+aromatic+spice} e condite[{?seasoned} appena] con {salt+pepper}.//{?seasoned}Mescolate {il veg+more} con {il fat+aromatic+spice} e condite con {salt+pepper}.//[Mescolate {il fat} con {il aromatic+spice}. ]Massaggiate {il protein} con metà [{?aromatic+spice}del composto//{del fat}] e condite {il veg+more} con il resto. Insaporite tutto con {salt+pepper}.]"
-  head: "[{!slow}Allargate {il firm} in una teglia e infornate per {time}.]"
-  roast: "[{!slow}{?firm}Aggiungete {il protein+tender}//{!slow}Disponete {il protein+tender} in una teglia//Disponete {il protein+firm} in una teglia] e cuocete per {time}, finché tutto è dorato e ben cotto all'interno. A metà cottura girate i pezzi[{?slow} e unite {il tender}].[{?brief+glaze} A una decina di minuti dalla fine, [aggiungete {il brief} e spennellate {il protein} con {il glaze}//aggiungete {il brief}//spennellate {il protein} con {il glaze}].]"
-  finish: "[{!seasoned}Fate riposare per {time} e irrorate con il fondo di cottura.][ Completate con {il acid+herb}.]"
-  tips: ["{!aromatic+spice+glaze+seasoned}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."]
-  serve: "[{?veg}Con un'insalata verde.//Con riso o {bread} e un'insalata verde.]"
+  toss: "[{!veg+more}Condite {il protein} con {il fat+aromatic+spice}, poi {protein=insaporitelo} con [{?seasoned}appena un pizzico di ]{salt+pepper}.//{?seasoned}Condite {il veg+more} con {il fat+aromatic+spice}, poi insaporite con {salt+pepper}.//[Mescolate {il fat} con {il aromatic+spice}. ]Massaggiate {il protein} con metà [{?aromatic+spice}di questo condimento//{del fat}] e usate il resto per condire {il veg+more}. Insaporite tutto con {salt+pepper}.]"
+  head: "[{!slow}Distribuite {il firm} in una teglia e {firm=infornatelo} per {time}.]"
+  roast: "[{!slow}{?firm}Aggiungete nella teglia {il protein+tender} e proseguite la cottura//{!veg+more}{protein=Disponetelo} in una teglia e infornate//{!slow}Disponete {il protein+tender} in una teglia e infornate//Disponete {il protein+firm} in una teglia e infornate] per {time}, finché [{?veg+more}{il protein} ]{protein=sarà dorato e ben cotto} all'interno. A metà cottura {protein=giratelo}[{?slow} e unite {il tender}].[{?brief+glaze} Circa dieci minuti prima di sfornare, [aggiungete {il brief} e spennellate {il protein} con {il glaze}//aggiungete {il brief}//spennellate {il protein} con {il glaze}].]"
+  finish: "[{!seasoned}Sfornate, lasciate riposare {il protein} per {time} e {protein=irroratelo} con il fondo di cottura.][ Prima di servire, completate con {il acid+herb}.]"
+  tips: ["{!aromatic+spice+glaze+seasoned}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Non ammassate gli ingredienti e, se serve, usate due teglie: in un solo strato si rosolano meglio."]
+  serve: "[{?veg}Con un'insalata verde.//Con un'insalata verde e un po' di riso o di {bread}.]"
 en-US:
   title: "[{?veg}Sheet-pan {protein} with {veg}//Baked {protein}[ with {more}]]"
 pt-PT:
