@@ -1,6 +1,5 @@
 import {
   type Food,
-  fold,
   forLocale,
   identify,
   type Language,
@@ -57,8 +56,7 @@ export function joinPreps(
   name: string,
   language: Language,
 ): string {
-  const said = preps.length > 0 ? ` ${fold(name)} ` : "";
-  const needed = preps.filter(({ text }) => text && !said.includes(` ${fold(text)} `));
+  const needed = preps.filter(({ text }) => text && !` ${name} `.includes(` ${text} `));
   const texts = needed.map(({ text }) => text);
   const isPair =
     needed.length === 2 && needed.every(({ id, text }) => isAction(id) && !hasAnd(text, language));

@@ -39,8 +39,7 @@ const parsePlaceholder = memo((token: string): Node => {
   return { type: "foods", of, article };
 });
 
-/** Reads a sentence of the cookbook; docs/cookbook.md gives the syntax. */
-export function parseTemplate(template: string): Node[] {
+function parse(template: string): Node[] {
   const root: Node[] = [];
   const open: Node[][][] = [];
   for (const token of template.split(/(\{[^{}]*\}|\[|\]|\/\/)/)) {
@@ -61,6 +60,12 @@ export function parseTemplate(template: string): Node[] {
   if (open.length > 0) throw new Error("a bracket is not closed");
   return root;
 }
+
+// Enough for every technique in every language. All the dishes would take tens of megabytes.
+const TEMPLATES_KEPT = 12_000;
+
+/** Reads a sentence of the cookbook; docs/cookbook.md gives the syntax. */
+export const parseTemplate = memo(parse, TEMPLATES_KEPT);
 
 /** Every node of a template, those inside brackets included. */
 export const allNodes = (nodes: Node[]): Node[] =>
