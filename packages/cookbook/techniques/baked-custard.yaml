@@ -13,6 +13,7 @@ apart:
     [powder, apricot],
     [dulce-de-leche, citrus],
     [cream, mascarpone],
+    [coconut-milk, cream],
   ]
 items:
   egg: 4, core

@@ -36,6 +36,9 @@ apart:
   - [paprika, smoked-paprika]
   - [marjoram, mixed-herbs]
   - [marjoram, oregano]
+  - [trout, pumpkin]
+  - [protein, marjoram]
+  - [tuna-steak, basil]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   salt: to-taste

@@ -93,6 +93,12 @@ apart:
     [edamame, lush],
     [dark, potato],
     [dark, boiled-potato],
+    [dark, lentil],
+    [dark, cooked-lentil],
+    [dark, surimi],
+    [lentil, surimi],
+    [cooked-lentil, surimi],
+    [cumin, palm-heart],
   ]
 palettes:
   [
@@ -114,7 +120,7 @@ palettes:
 fewest: 4
 items:
   oil: olive-oil or oil 3 tbsp, minor
-  acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar 2 tbsp, minor
+  acid: white-wine-vinegar or lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:

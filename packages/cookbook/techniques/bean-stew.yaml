@@ -10,6 +10,13 @@ apart:
   - [garlic, garlic-powder]
   - [black-bean, artichoke]
   - [kidney-bean, artichoke]
+  - [ginger, ground-ginger]
+  - [base, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
+  - [celeriac, celery]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 fewest: 3
 items:

@@ -70,6 +70,14 @@ apart:
   - [body, fried]
   - [body, green]
   - [body, quick]
+  - [ginger, ground-ginger]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
+  - [celeriac, celery]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, west-african, indian, thai, american, mexican, caribbean, andean, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor

@@ -50,6 +50,16 @@ apart:
   - [starch, yam]
   - [starch, taro]
   - [garlic, garlic-powder]
+  - [ginger, ground-ginger]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
+  - [yam, taro]
+  - [celeriac, celery]
+  - [topping, taco-seasoning]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 fewest: 3
 items:

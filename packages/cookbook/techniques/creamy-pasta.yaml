@@ -44,6 +44,10 @@ apart:
   - [paprika, chorizo]
   - [paprika, fresh-chorizo]
   - [radicchio, hard]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [spaetzle, ricotta]
+  - [spaetzle, mint]
 palettes: [italian, french, german, british, nordic, american, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor

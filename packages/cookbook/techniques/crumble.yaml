@@ -16,6 +16,7 @@ apart:
     [pineapple, plum],
     [pineapple, fig],
     [pineapple, gooseberry],
+    [banana, strawberry],
   ]
 items:
   flour: or spelt-flour or wholemeal-flour or gluten-free-flour 170 g

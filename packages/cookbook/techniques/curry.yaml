@@ -17,6 +17,8 @@ apart:
   - [coconut-milk, rich]
   - [canned-tomato, tomato]
   - [medley, green]
+  - [coconut-milk, coconut-cream]
+  - [mixed-vegetables, cabbage]
 fewest: 3
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor

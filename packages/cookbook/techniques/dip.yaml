@@ -37,6 +37,9 @@ apart:
     [quark, black-bean],
     [ricotta, black-bean],
     [tahini, black-bean],
+    [mayonnaise, sun-dried-tomato],
+    [olive, harissa],
+    [olive, sour-cream],
   ]
 items:
   oil: olive-oil or oil 2 tbsp, minor

@@ -48,6 +48,7 @@ apart:
     [dark-chocolate, pineapple],
     [dark-chocolate, peach],
     [self-raising-flour, full-lift],
+    [cocoa, flavour],
   ]
 items:
   sugar: or brown-sugar 170 g
@@ -142,3 +143,27 @@ it:
   bake: "Versate l'impasto in uno stampo da {pan 22} foderato di carta forno e infornate per {time}, finché uno stecchino infilato al centro uscirà asciutto."
   tips: "Infornate appena l'impasto è pronto e tagliate la torta solo quando è fredda: da calda tende a rompersi."
   serve: "Spolverata di {icing-sugar} o con un cucchiaio di {jam}."
+variants:
+  chocolate:
+    items:
+      powder: cocoa 35 g, core, as cocoa
+    en:
+      title: "Eggless chocolate cake[ with {fruit}]"
+      aka: [eggless chocolate cake, egg-free chocolate cake]
+    es:
+      title: "Bizcocho de chocolate[ y {fruit}] sin huevo"
+      aka: [bizcocho de chocolate sin huevo, torta de chocolate sin huevo, pastel de chocolate sin huevo]
+    es-MX:
+      title: "Panqué de chocolate[ y {fruit}] sin huevo"
+    pt:
+      title: "Bolo de chocolate[ e {fruit.sg}] sem ovos"
+      aka: [bolo de chocolate sem ovos]
+    fr:
+      title: "Gâteau sans œufs au chocolat[ et {au fruit}]"
+      aka: [gâteau au chocolat sans œufs]
+    de:
+      title: "Schokoladenkuchen ohne Ei[ mit {fruit}]"
+      aka: [Schokoladenkuchen ohne Ei, Schokokuchen ohne Ei]
+    it:
+      title: "Torta al cioccolato[ e {al fruit}] senza uova"
+      aka: [torta al cioccolato senza uova]

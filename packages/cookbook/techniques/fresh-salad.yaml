@@ -139,6 +139,12 @@ apart:
     [pickle, kale],
     [pickle, rocket],
     [pickle, watercress],
+    [celeriac, celery],
+    [slaw, smoked-salmon],
+    [mint, smoked-salmon],
+    [cooked-beef, mozzarella],
+    [carrot, salami],
+    [lettuce, watermelon],
   ]
 palettes:
   [
@@ -161,7 +167,7 @@ palettes:
   ]
 items:
   oil: olive-oil or oil 3 tbsp, minor
-  acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar or rice-vinegar 2 tbsp, minor
+  acid: white-wine-vinegar or lemon-juice or vinegar or lime-juice or balsamic-vinegar or rice-vinegar 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:

@@ -57,6 +57,11 @@ apart:
   - [salt-cod, sweetcorn]
   - [rosemary, herb]
   - [sage, herb]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [garlic, garlic-powder]
+  - [bell-pepper, roasted-pepper]
+  - [cabbage, plantain]
 palettes: [italian, spanish, french, portuguese, german, british, nordic, greek, levantine, american, mexican, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor

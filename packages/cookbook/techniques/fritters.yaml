@@ -37,6 +37,11 @@ apart:
   - [sage, cilantro]
   - [sage, basil]
   - [turmeric, ground-annatto]
+  - [onion, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, greek, levantine, indian, american, mexican, caribbean, argentine, brazilian]
 items:
   egg: 2

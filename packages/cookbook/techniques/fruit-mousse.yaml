@@ -28,14 +28,14 @@ slots:
       canned-peach: 250 g, drained, as blended
       canned-pineapple: 250 g, drained, as blended
       banana: 2, ripe, as blended
-      passion-fruit: 6, halved, as strained
+      passion-fruit: 4, halved, as strained
       lemon: 1, as citrus
       lime: 2, as citrus
       orange: 1, as citrus
   flavour:
     pick: 0-1
     role: core
-    from: { cocoa: "25 g, sifted, as powder", instant-coffee: "2 tsp, as powder", dulce-de-leche: "120 g, as sweetened", chocolate-spread: "120 g, as sweetened" }
+    from: { cocoa: "25 g, sifted, as powder", instant-coffee: "2 tsp, as powder", coffee: "espresso or coffee 4 tbsp, cold", dulce-de-leche: "120 g, as sweetened", chocolate-spread: "120 g, as sweetened" }
   body:
     pick: 0-1
     usually: 1
@@ -50,7 +50,7 @@ en:
   prepare: "[Blend {the blended+sharp} until smooth.][Scoop out the pulp of {the strained} and press it through a sieve.][Finely grate the zest of {the citrus} into a small bowl and squeeze in the juice.]"
   dissolve: "Stir {the powder} with just enough boiling water to make a smooth, runny paste, and leave to cool."
   whip: "Whip {the cream} with {the sugar+spice} until it holds firm peaks."
-  fold: "[In another bowl, beat {the body+flavour} with a spoonful of the whipped mixture until smooth, then fold in the rest. ][{?fruit}Add the [{?citrus}zest and juice//purée] a little at a time, folding gently to keep the mousse light. ]Spoon into glasses."
+  fold: "[In another bowl, beat [{?powder}the cooled paste[ and {the body}]//{the body+flavour}]{?body+flavour} with a spoonful of the whipped mixture until smooth, then fold in the rest. ][{?fruit}Add the [{?citrus}zest and juice//purée] a little at a time, folding gently to keep the mousse light. ]Spoon into glasses."
   finish: "Scatter with {the crunch} just before serving."
   tips: "Chill the bowl first, and stop whipping as soon as the peaks stand up, or the mousse will be grainy."
 es:
@@ -58,7 +58,7 @@ es:
   prepare: "[Tritura {el blended+sharp} hasta obtener un puré fino.][Saca la pulpa {del strained} y pásala por un colador.][Ralla la piel {del citrus}, exprime el zumo y mezcla ambos en un bol.]"
   dissolve: "Disuelve {el powder} en un poco de agua hirviendo, la justa para formar una pasta lisa y fluida. Déjala enfriar."
   whip: "Bate {el cream} con {el sugar+spice} hasta que se formen picos firmes."
-  fold: "[Mezcla {el body+flavour} con una cucharada {del cream} que acabas de batir, hasta que no queden grumos, y después incorpora el resto con suavidad. ][{?fruit}Añade poco a poco [{?citrus}el zumo con la ralladura//{?strained}la pulpa colada//el puré] y mezcla con movimientos envolventes. ]Reparte la mousse en vasitos."
+  fold: "[Mezcla [{el powder} {powder=disuelto}[ y {el body}]//{el body+flavour}]{?body+flavour} con una cucharada {del cream} que acabas de batir, hasta que no queden grumos, y después incorpora el resto con suavidad. ][{?fruit}Añade poco a poco [{?citrus}el zumo con la ralladura//{?strained}la pulpa colada//el puré] y mezcla con movimientos envolventes. ]Reparte la mousse en vasitos."
   finish: "Decora con {el crunch} justo antes de servir."
   tips: "Enfría el bol antes de batir {el cream} y detente en cuanto se formen picos, para que no se corte."
 pt:
@@ -66,12 +66,12 @@ pt:
   prepare: "[Triture {o blended+sharp} até obter um purê liso.][Retire a polpa {do strained} e passe-a por uma peneira.][Rale a casca {do citrus} para uma tigela e esprema o suco por cima.]"
   dissolve: "Dissolva {o powder} em um pouco de água fervente, só o bastante para formar uma pasta lisa e fluida, e deixe esfriar."
   whip: "Bata {o cream} com {o sugar+spice} até formar picos firmes."
-  fold: "[Em outra tigela, misture {o body+flavour} com uma colherada {do cream} {cream=batido}, até não haver grumos, e depois incorpore o restante. ][{?fruit}Junte aos poucos [{?citrus}o suco com as raspas//{?strained}a polpa coada//o purê de fruta], mexendo delicadamente de baixo para cima. ]Distribua a mousse em taças."
+  fold: "[Em outra tigela, misture [{o powder} {powder=dissolvido}[ e {o body}]//{o body+flavour}]{?body+flavour} com uma colherada {do cream} {cream=batido}, até não haver grumos, e depois incorpore o restante. ][{?fruit}Junte aos poucos [{?citrus}o suco com as raspas//{?strained}a polpa coada//o purê de fruta], mexendo delicadamente de baixo para cima. ]Distribua a mousse em taças."
   finish: "Decore com {o crunch} na hora de servir."
   tips: "Ponha a tigela na geladeira antes de começar e pare de bater assim que se formarem picos, para a mousse não talhar."
 pt-PT:
   prepare: "[Triture {o blended+sharp} até obter um purê liso.][Retire a polpa {do strained} e passe-a por um passador.][Rale a casca {do citrus} para uma tigela e esprema o suco por cima.]"
-  fold: "[Em outra tigela, misture {o body+flavour} com uma colherada {do cream} {cream=batido}, até não haver grumos, e depois incorpore o restante. ][{?fruit}Junte aos poucos [{?citrus}o suco com a raspa//{?strained}a polpa coada//o purê de fruta], envolvendo delicadamente de baixo para cima. ]Distribua a mousse por taças."
+  fold: "[Em outra tigela, misture [{o powder} {powder=dissolvido}[ e {o body}]//{o body+flavour}]{?body+flavour} com uma colherada {do cream} {cream=batido}, até não haver grumos, e depois incorpore o restante. ][{?fruit}Junte aos poucos [{?citrus}o suco com a raspa//{?strained}a polpa coada//o purê de fruta], envolvendo delicadamente de baixo para cima. ]Distribua a mousse por taças."
 fr:
   title: "Mousse [{au citrus.sg}//{au fruit+flavour.sg}]"
   prepare: "[Mixez {le blended}[ avec {le sharp}] en une purée bien lisse.][Prélevez la pulpe {du strained} et passez-la au tamis.][Râpez le zeste {du citrus}, pressez-en le jus et mélangez les deux dans un bol.]"
@@ -95,6 +95,6 @@ it:
   prepare: "[Frullate {il blended+sharp} fino a ottenere una purea liscia.][Prelevate la polpa {del strained} e passatela al setaccio.][Grattugiate la scorza {del citrus} in una ciotolina, poi {citrus=spremetelo} e unite il succo.]"
   dissolve: "Stemperate {il powder} con poca acqua bollente, quanto basta per ottenere una crema liscia e fluida, e lasciate raffreddare."
   whip: "Montate {il cream} con {il sugar+spice}, finché {cream=sarà ben sodo}."
-  fold: "[In un'altra ciotola amalgamate {il body+flavour} con un cucchiaio {del cream} {cream=montato}, poi incorporate delicatamente {cream|quello rimasto|quella rimasta|quelli rimasti|quelle rimaste}. ][{?fruit}Unite poco alla volta [{?citrus}il succo e la scorza//la purea], mescolando dal basso verso l'alto. ]Distribuite la mousse nei bicchierini."
+  fold: "[In un'altra ciotola amalgamate [{il powder} {powder=sciolto}[ e {il body}]//{il body+flavour}]{?body+flavour} con un cucchiaio {del cream} {cream=montato}, poi incorporate delicatamente {cream|quello rimasto|quella rimasta|quelli rimasti|quelle rimaste}. ][{?fruit}Unite poco alla volta [{?citrus}il succo e la scorza//la purea], mescolando dal basso verso l'alto. ]Distribuite la mousse nei bicchierini."
   finish: "Al momento di servire, guarnite la mousse con {il crunch}."
   tips: "Usate una ciotola ben fredda e smettete di montare appena {il cream} {cream=è sodo}, altrimenti la mousse risulterà granulosa."

@@ -13,6 +13,7 @@ apart:
     [pineapple, fig],
     [pineapple, grape],
     [pineapple, rhubarb],
+    [banana, blueberry],
   ]
 items:
   pastry: shortcrust-pastry or sweet-pastry or puff-pastry 1 sheet

@@ -30,7 +30,6 @@ apart:
   - [tuna, brussels-sprout]
   - [tuna, belgian-endive]
   - [mixed-herbs, thyme]
-  - [evaporated-milk, starch]
   - [thick, water]
   - [thin, thinner]
   - [light, fried]
@@ -53,6 +52,8 @@ apart:
   - [eggplant, cabbage]
   - [feta, salmon]
   - [feta, smoked-haddock]
+  - [protein, vegan-cheese]
+  - [white-sauce, thinner]
 palettes: [french, italian, german, british, nordic, spanish, portuguese, american, argentine, brazilian]
 items:
   salt: to-taste
@@ -112,7 +113,7 @@ slots:
     from:
       cream: 300 ml
       cooking-cream: 300 ml
-      evaporated-milk: 300 ml
+      evaporated-milk: 400 ml, as thin
       white-sauce: 400 ml
       creme-fraiche: 250 g, as thick
       sour-cream: 250 g, as thick

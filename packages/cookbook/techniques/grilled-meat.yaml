@@ -31,6 +31,12 @@ apart:
   - [mixed-herbs, marjoram]
   - [mixed-herbs, herbes-de-provence]
   - [herbes-de-provence, thyme]
+  - [paprika, smoked-paprika]
+  - [mustard, tuna-steak]
+  - [marjoram, sea]
+  - [marjoram, tuna-steak]
+  - [marjoram, steak]
+  - [steak, basil]
 palettes: [french, italian, spanish, portuguese, german, british, greek, levantine, maghreb, american, mexican, caribbean, andean, argentine, brazilian, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -50,7 +56,7 @@ slots:
       beef-fillet: 700 g, sliced-thick, 3 min, as steak
       lamb-chop: 8, 3 min, as pink
       salmon: 600 g, 4 min, as sea
-      tuna-steak: 600 g, 3 min, as sea
+      tuna-steak: 600 g, 2 min, as pink
       shrimp: 600 g, deveined, 2 min, as sea
   veg:
     pick: 0-2
@@ -70,7 +76,7 @@ en:
   title: "Grilled [{?steak}steak//{protein}][ with {veg}]"
   marinate: "[{?aromatic+spice+acid}Mix [{?veg}half of ]{the oil} with {the aromatic+spice+acid}, and season with {salt+pepper}. Rub the mixture over {the protein} and leave to marinate for {time}.//Rub {the protein} with [{?veg}half of ]{the oil}, season with {salt+pepper} and set aside for {time}.]"
   side: "Meanwhile, heat a griddle pan or barbecue. Toss {the veg} with the rest of {the oil}, season lightly and grill in a single layer for {time}, turning once, until tender. Keep warm."
-  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until [{?pink+steak}well browned but still pink inside. If you prefer your meat well done, allow a little longer//lightly charred and cooked through]."
+  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until [{?pink+steak}well browned but still pink inside. For well done, allow a little longer//lightly charred and cooked through]."
   rest: "[{!sea}Leave to rest on a warm plate for {time}.][ Scatter with {the herb}.][ Serve with {the veg+sauce}.]"
   tips: ["{!aromatic+spice+sauce+steak}For more flavour, add a little {garlic+paprika} to the oil.", "Wait until the pieces come away by themselves before you turn them."]
   serve: "With rice or {bread}, and a green salad."
@@ -110,7 +116,7 @@ it:
   title: "{protein} alla griglia[ con {veg}]"
   marinate: "Mescolate [{?veg}metà {del oil}//{il oil}] con {il aromatic+spice+acid+salt+pepper}. Massaggiate {il protein} con questo condimento e {protein=lasciatelo} insaporire per {time}."
   side: "Intanto scaldate una bistecchiera o la griglia. Condite {il veg} con il resto {del oil}, {veg=salatelo} e {veg=grigliatelo} in un solo strato per {time}, {veg=girandolo} a metà cottura, finché {veg=sarà tenero}. {veg=Tenetelo} in caldo."
-  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. Cuocete//Grigliate] {il protein} per circa {time} per lato, finché {protein=sarà dorato} [{?pink+steak}fuori e ancora {protein=rosato} al centro. Se preferite la carne ben cotta, prolungate un po' la cottura//fuori e ben {protein=cotto} all'interno]."
+  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. Cuocete//Grigliate] {il protein} per circa {time} per lato, finché {protein=sarà dorato} [{?pink+steak}fuori e ancora {protein=rosato} al centro. Se preferite una cottura completa, aspettate qualche minuto in più//fuori e ben {protein=cotto} all'interno]."
   rest: "[{!sea}Lasciate riposare {il protein} per {time} su un piatto caldo[, poi {protein=cospargetelo} con {il herb}].[ {protein=Servitelo} con {il veg+sauce}.]//Cospargete {il protein} con {il herb} e {protein=servitelo}[ con {il veg+sauce}// subito].//Servite {il protein} con {il veg+sauce}.]"
   tips: ["{!aromatic+spice+sauce+steak}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Prima di girare {il protein}, aspettate che {protein=si stacchi/stacchino} facilmente dalla griglia."]
   serve: "Con un'insalata verde e un po' di riso o di {bread}."

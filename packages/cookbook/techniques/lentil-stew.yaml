@@ -37,6 +37,15 @@ apart:
   - [dal, vinegar]
   - [dal, paprika]
   - [dal, artichoke]
+  - [ginger, ground-ginger]
+  - [base, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [split-pea, pea]
+  - [paprika, smoked-paprika]
+  - [celeriac, celery]
+  - [split-pea, basil]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 fewest: 3
 items:

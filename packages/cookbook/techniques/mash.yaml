@@ -40,6 +40,8 @@ apart:
   - [cauliflower, cassava]
   - [cauliflower, yam]
   - [cauliflower, green-plantain]
+  - [pumpkin, basil]
+  - [cassava, basil]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, american, caribbean, andean, argentine, brazilian]
 items:
   fat: olive-oil or butter or oil 3 tbsp, minor

@@ -62,6 +62,18 @@ apart:
   - [okra, cooked-chestnut]
   - [cider, olive]
   - [beer, olive]
+  - [ginger, ground-ginger]
+  - [base, onion-powder]
+  - [pearl-onion, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
+  - [yam, taro]
+  - [celeriac, celery]
+  - [sauerkraut, ground-lamb]
+  - [sauerkraut, chestnut]
+  - [sauerkraut, cooked-chestnut]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -82,7 +94,6 @@ slots:
       chicken-leg: 1000 g, 25 min
       chicken-pieces: 1000 g, 20 min
       boneless-chicken: 600 g, chunks, 10 min, as brief
-      whole-chicken: 1400 g, jointed, 30 min
       guinea-fowl: 1400 g, jointed, 30 min
       chicken-wing: 1000 g, 20 min
       pork-shoulder: 700 g, cubed, 60 min

@@ -26,6 +26,13 @@ apart:
   - [fish, soured]
   - [soured, cheese]
   - [garlic, garlic-powder]
+  - [ginger, ground-ginger]
+  - [onion, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
+  - [creamy, boiled]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
 fewest: 3
 items:
@@ -65,6 +72,7 @@ slots:
   side: { pick: 0-1, from: { rice: "280 g, as steamed", pasta: "spaghetti 320 g, as boiled", potato: "800 g, peeled-chunks, as spuds" } }
 steps: { mix: "4, during", shape: "6, during", cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: "sauce, if juices", simmer: "sauce, if red creamy", enrich: "sauce, if soured", boil: "12, if boiled, during", plate: "1, if side" }
 en:
+  aka: [pan-fried meatballs]
   title: "[{fish.sg} polpette//{?hen}Chicken meatballs//{?bird}Turkey meatballs//{?mutton}Lamb meatballs//{?meatless}Plant-based meatballs//{?plain}[{?juices}Pan-fried meatballs//Meatballs]][{?red} in tomato sauce//{?creamy+soured} in a creamy sauce][ with {side}]"
   mix: "[Moisten {the crumbs} with a few spoonfuls of water in a bowl//Put {the binder} in a bowl]. Add {the meat+bond+cheese+allium+veg+spice+herb}, season with {salting+pepper} and mix just until it holds together."
   shape: "With wet hands, roll the mixture into balls about {4 cm} across."

@@ -20,6 +20,7 @@ apart:
     [chocolate-spread, peach],
     [chocolate-spread, apricot],
     [chocolate-spread, passion-fruit],
+    [coconut-milk, cream],
   ]
 items:
   starch: cornstarch or potato-starch or custard-powder or flour 45 g

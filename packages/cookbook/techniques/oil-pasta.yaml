@@ -59,6 +59,7 @@ apart:
   - [topping, beef-steak]
   - [topping, thin-beef-steak]
   - [lime-juice, white-asparagus]
+  - [bell-pepper, roasted-pepper]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
 fewest: 3
 items:

@@ -29,6 +29,7 @@ apart:
   - [blue-cheese, basil]
   - [blue-cheese, cilantro]
   - [blue-cheese, dill]
+  - [bell-pepper, roasted-pepper]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, japanese, chinese]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor

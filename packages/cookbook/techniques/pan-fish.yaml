@@ -10,7 +10,6 @@ apart:
   - [rich, mackerel]
   - [rich, fresh-sardine]
   - [rich, herring]
-  - [rich, cooked-octopus]
   - [rich, tuna-steak]
   - [shell, flour]
   - [meaty, flour]
@@ -45,6 +44,8 @@ apart:
   - [cajun-seasoning, garlic-powder]
   - [mixed-herbs, oregano]
   - [mixed-herbs, thyme]
+  - [fresh-sardine, vermouth]
+  - [mustard, cumin]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -69,7 +70,6 @@ slots:
       shrimp: 600 g, deveined, 4 min, as shell
       scallop: 500 g, 2 min, as meaty
       squid: 700 g, cleaned, strips, 3 min, as shell
-      cooked-octopus: 500 g, chunks, 4 min, as shell
       seafood-mix: 600 g, thawed, 5 min, as shell
   veg:
     pick: 0-2
@@ -164,7 +164,7 @@ en:
   fry: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a non-stick frying pan. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?meaty}just cooked through//easy to flake]. Transfer to a warm plate."
   turn: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a non-stick frying pan. ]Fry {the protein} over a high heat for about {time}, turning often, until lightly golden and just cooked through. Transfer to a warm plate."
   sauce: "[Lower the heat and fry {the aromatic} for a minute. ]Pour [{the wine}//a good splash of water] into the pan and simmer for {time}, scraping up the browned bits.[ Stir in {the rich+tang}[{?rich} and simmer gently until the sauce coats a spoon].]"
-  plate: "Spoon the [{?rich+wine}sauce//pan juices] over {the protein}[ and finish with {the acid+herb}].[ Serve with {the veg+base}.][{?salted}{!veg+base} Taste before adding any {salt}.]"
+  plate: "Spoon [{?rich+wine}the sauce//{?tang+aromatic}the pan juices//a little of {the oil} from the pan] over {the protein}[ and finish with {the acid+herb}].[ Serve with {the veg+base}.][{?salted}{!veg+base} Taste before adding any {salt}.]"
   tips: ["{!acid+rich}A squeeze of {lemon.sg} at the table brightens the whole dish.", "{!shell}Dry the fish well and let the pan get properly hot, so that nothing sticks. Turn each piece only once."]
   serve: "[{?root+boiled}With a green salad.//{?veg}With rice or {bread}.//With rice or {bread}, and a green salad.]"
 es:
@@ -181,7 +181,7 @@ es:
   fry: "[{?veg+base}Limpia la sartén con papel de cocina y calienta el resto {del oil}. //Calienta {el oil} en una sartén antiadherente. ]Cocina {el protein} a fuego medio-alto, aproximadamente {time} por cada lado, hasta que {protein=esté dorado} y [{?meaty}en su punto//su carne se separe fácilmente con un tenedor]. {protein=Pásalo} a un plato caliente."
   turn: "[{?veg+base}Limpia la sartén con papel de cocina y calienta el resto {del oil}. //Calienta {el oil} en una sartén antiadherente. ]Cocina {el protein} a fuego fuerte unos {time}, {protein=dándole/dándoles} la vuelta a menudo, hasta que {protein=esté dorado} y en su punto. {protein=Pásalo} a un plato caliente."
   sauce: "[Baja el fuego y rehoga {el aromatic} durante un minuto en la misma sartén. ]Vierte [{el wine}//un buen chorro de agua][{!aromatic} en la sartén] y deja que hierva durante {time}, raspando bien el fondo.[ Incorpora {el rich+tang}[{?rich} y cocina a fuego suave hasta que la salsa espese un poco// y mezcla bien].]"
-  plate: "Riega {el protein} con [{?rich+wine}la salsa//los jugos de la sartén][ y añade por encima {el acid+herb}].[ {protein=Sírvelo} con {el veg+base}.][{?salted}{!veg+base} {protein=Pruébalo} antes de añadir {salt}.]"
+  plate: "Riega {el protein} con [{?rich+wine}la salsa//{?tang+aromatic}los jugos de la sartén//un poco {del oil} de la sartén][ y añade por encima {el acid+herb}].[ {protein=Sírvelo} con {el veg+base}.][{?salted}{!veg+base} {protein=Pruébalo} antes de añadir {salt}.]"
   tips: ["{!acid+rich}Unas gotas de {lemon.sg} al servir realzan el sabor.", "{!shell}Para que {el protein} no {protein=se pegue/peguen}, {protein=sécalo} bien, espera a que la sartén esté muy caliente y {protein=dale/dales} la vuelta una sola vez."]
   serve: "[{?root+boiled}Con una ensalada verde.//{?veg}Con arroz o {bread}.//Con una ensalada verde y un poco de arroz o {bread}.]"
 pt:
@@ -198,7 +198,7 @@ pt:
   fry: "[{?veg+base}Limpe a frigideira com papel-toalha e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira antiaderente. ]Frite {o protein} em fogo médio-alto por cerca de {time} de cada lado, até [{?meaty}{protein=dourar} por fora e {protein=ficar} no ponto//{protein=dourar} e a carne se soltar facilmente em lascas]. {protein=Passe-o} para um prato aquecido."
   turn: "[{?veg+base}Limpe a frigideira com papel-toalha e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira antiaderente. ]Frite {o protein} em fogo alto por cerca de {time}, mexendo com frequência, até {protein=ficar} no ponto e levemente {protein=dourado}. {protein=Passe-o} para um prato aquecido."
   sauce: "[Abaixe o fogo e, na mesma frigideira, refogue {o aromatic} por um minuto. Acrescente [{o wine}//um pouco de água]//Despeje [{o wine}//um pouco de água] na frigideira] e deixe reduzir por {time}, raspando o fundo.[ Junte {o rich+tang}[{?rich} e cozinhe em fogo baixo até o molho encorpar// e misture bem].]"
-  plate: "Regue {o protein} com o molho da frigideira[ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.][{?salted}{!veg+base} Prove antes de acrescentar {salt}.]"
+  plate: "Regue {o protein} com [{?rich+wine+tang+aromatic}o molho//um pouco {do oil}] da frigideira[ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.][{?salted}{!veg+base} Prove antes de acrescentar {salt}.]"
   tips: ["{!acid+rich}Umas gotas de {lemon.sg} na hora de servir realçam o sabor.", "{!shell}Use a frigideira bem quente e seque bem {o protein}, para que não {protein=grude/grudem}. {protein=Vire-o} uma única vez."]
   serve: "Com arroz ou {bread} e uma salada verde."
 fr:
@@ -215,7 +215,7 @@ fr:
   fry: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle antiadhésive. ]Saisissez {le protein} à feu assez vif, environ {time} par face, jusqu'à ce {protein=qu'il soit doré} et [{?meaty}tout juste {protein=cuit}//que la chair se détache facilement]. Réservez-{protein|le|la|les|les} sur une assiette chaude."
   turn: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle antiadhésive. ]Déposez-y {le protein} et faites-{protein|le|la|les|les} cuire environ {time} à feu vif, en {protein|le|la|les|les} retournant souvent, jusqu'à ce {protein=qu'il soit doré} et tout juste {protein=cuit}. Réservez-{protein|le|la|les|les} sur une assiette chaude."
   sauce: "[Baissez le feu et faites revenir {le aromatic} une minute dans la même poêle. ]Déglacez[{!aromatic} la poêle] avec [{le wine}//un peu d'eau], puis laissez réduire {time} en grattant les sucs.[ Incorporez {le rich+tang}[{?rich}, puis laissez frémir jusqu'à ce que la sauce nappe la cuillère].]"
-  plate: "Au moment de servir, arrosez {le protein} [{?rich+wine}de sauce//du jus de cuisson][, puis ajoutez {le acid+herb}].[ Disposez {le veg+base} à côté.][{?salted}{!veg+base} Goûtez avant d'ajouter {du salt}.]"
+  plate: "Au moment de servir, arrosez {le protein} [{?rich+wine}de sauce//{?tang+aromatic}du jus de cuisson//d'un peu {de oil} de cuisson][, puis ajoutez {le acid+herb}].[ Disposez {le veg+base} à côté.][{?salted}{!veg+base} Goûtez avant d'ajouter {du salt}.]"
   tips: ["{!acid+rich}Un filet de jus {de lemon.sg} au moment de servir relève le plat.", "{!shell}Pour que le poisson n'attache pas, séchez-le soigneusement, déposez-le dans une poêle bien chaude et ne le retournez qu'une fois."]
   serve: "[{?root+boiled}Avec une salade verte.//{?veg}Avec du riz ou {du bread}.//Avec du riz ou {du bread}, et une salade verte.]"
 de:
@@ -249,7 +249,7 @@ it:
   fry: "[{?veg+base}Pulite la padella e scaldatevi il resto {del oil}. //Scaldate {il oil} in una padella antiaderente. ]Cuocete {il protein} a fuoco vivace per circa {time} per lato, finché {protein=è dorato} e [{?meaty}{protein=cotto} al punto giusto//la polpa si sfalda facilmente]. {protein=Trasferitelo} su un piatto caldo."
   turn: "[{?veg+base}Pulite la padella e scaldatevi il resto {del oil}. //Scaldate {il oil} in una padella antiaderente. ]Rosolate {il protein} a fuoco alto per circa {time}, {protein=girandolo} spesso, finché {protein=è dorato} e {protein=cotto} al punto giusto. {protein=Trasferitelo} su un piatto caldo."
   sauce: "[Abbassate la fiamma e, nella stessa padella, fate soffriggere {il aromatic} per un minuto. Bagnate con //Versate nella stessa padella ][{il wine}//un po' d'acqua] e fate restringere per {time}, staccando il fondo di cottura con un cucchiaio di legno.[ Incorporate {il rich+tang}[{?rich} e fate sobbollire finché la salsa vela il cucchiaio].]"
-  plate: "Irrorate {il protein} con [{?rich+wine}la salsa//il fondo di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.][{?salted}{!veg+base} Assaggiate prima di aggiungere {salt}.]"
+  plate: "Irrorate {il protein} con [{?rich+wine}la salsa//{?tang+aromatic}il fondo di cottura//un po' {del oil} di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.][{?salted}{!veg+base} Assaggiate prima di aggiungere {salt}.]"
   tips: ["{!acid+rich}Qualche goccia di {lemon.sg} al momento di servire ravviva il sapore.", "{!shell}Per evitare che il pesce si attacchi, asciugatelo con cura, scaldate bene la padella e giratelo una volta sola."]
   serve: "[{?root+boiled}Con un'insalata verde.//{?veg}Con del riso o qualche fetta di {bread}.//Con un'insalata verde e del riso, oppure qualche fetta di {bread}.]"
 pt-PT:

@@ -80,6 +80,11 @@ apart:
   - [paprika, smoked-paprika]
   - [paprika, taco-seasoning]
   - [garlic-powder, cajun-seasoning]
+  - [onion, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [rich, smoked-sausage]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil 3 tbsp, minor

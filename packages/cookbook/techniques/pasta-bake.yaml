@@ -22,6 +22,14 @@ apart:
   - [gnocchi, milky]
   - [spaetzle, milky]
   - [tortellini, milky]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
+  - [bell-pepper, roasted-pepper]
+  - [protein, vegan-cheese]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian, german, british]
 fewest: 3
 items:

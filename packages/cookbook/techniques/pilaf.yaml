@@ -25,6 +25,13 @@ apart:
   - [mixed-vegetables, pea]
   - [mixed-vegetables, sweetcorn]
   - [garlic, garlic-powder]
+  - [ginger, ground-ginger]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
 palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 fewest: 3
 items:

@@ -76,6 +76,9 @@ apart:
   - [mixed-herbs, marjoram]
   - [mixed-herbs, herbes-de-provence]
   - [herbes-de-provence, thyme]
+  - [onion, onion-powder]
+  - [paprika, smoked-paprika]
+  - [eggplant, marjoram]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor

@@ -26,6 +26,8 @@ apart:
   - [mint, protein]
   - [nopal, basil]
   - [nopal, dill]
+  - [bell-pepper, roasted-pepper]
+  - [nopal, palm-heart]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, indian, japanese, chinese]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor

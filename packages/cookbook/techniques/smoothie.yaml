@@ -27,6 +27,7 @@ apart:
     [watery, cinnamon],
     [watery, condensed-milk],
     [avocado, mild],
+    [kiwi, quark],
   ]
 slots:
   fruit:
@@ -57,10 +58,10 @@ slots:
   mild: { pick: 0-1, from: { apple: "1, peeled-diced", pear: "1, peeled-diced" } }
   base:
     pick: 1-2
-    from: { milk: "300 ml, as creamy", yogurt: "250 g, as creamy", kefir: "or buttermilk 300 ml, as creamy", fruit-yogurt: "250 g, as creamy", quark: "200 g, as creamy", coconut-milk: "200 ml, as creamy", orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
+    from: { milk: "300 ml, as creamy", yogurt: "250 g, as creamy", kefir: "or buttermilk 300 ml, as creamy", fruit-yogurt: "250 g, as creamy", coconut-milk: "200 ml, as creamy", orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
   flavour: { pick: 0-1, role: minor, from: { cocoa: 1 tbsp, peanut-butter: or almond-butter 2 tbsp } }
   green: { pick: 0-1, from: { spinach: "40 g, washed", kale: "30 g, leaves" } }
-  body: { pick: 0-2, role: minor, from: { oats: 3 tbsp, chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, whey-protein: 30 g, date: "30 g, pitted" } }
+  body: { pick: 0-2, role: minor, from: { oats: 3 tbsp, chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, quark: "100 g, as creamy", whey-protein: 30 g, date: "30 g, pitted" } }
   spice: { pick: 0-1, seasoning: true, from: { vanilla: 0.5 tsp, cinnamon: 1 pinch, ginger: "5 g, peeled-grated", mint: 6 leaf } }
   sweet: { pick: 0-1, role: minor, from: { honey: 1 tbsp, sugar: or brown-sugar 1 tbsp, condensed-milk: 2 tbsp } }
 steps: { load: 1, blend: 1, taste: "" }

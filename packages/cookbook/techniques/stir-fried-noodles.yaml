@@ -24,6 +24,8 @@ apart:
   - [sweet, teriyaki-sauce]
   - [mixed-vegetables, veg]
   - [mixed-vegetables, more]
+  - [baby-corn, sweetcorn]
+  - [cauliflower, coleslaw-mix]
 palettes: [chinese, japanese, korean, thai]
 fewest: 3
 items:

@@ -18,6 +18,12 @@ apart:
   - [harissa, parmesan]
   - [harissa, basil]
   - [harissa, dill]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [paprika, smoked-paprika]
 palettes: [italian, french, spanish, portuguese, german, british, east-european, greek, levantine, maghreb, american, mexican, argentine, brazilian]
 items:
   oil: olive-oil or oil 3 tbsp, minor

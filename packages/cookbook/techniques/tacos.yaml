@@ -31,6 +31,7 @@ apart:
   - [mayonnaise, chickpea]
   - [mayonnaise, mushroom]
   - [mayonnaise, potato]
+  - [chilli, chilli-powder]
 items:
   oil: 2 tbsp, minor
   sour: lime 2, optional, wedges

@@ -41,8 +41,10 @@ apart:
   - [gherkin, avocado]
   - [gherkin, olive]
   - [gherkin, basil]
+  - [bell-pepper, roasted-pepper]
+  - [kimchi, chorizo]
 items:
-  fat: oil or butter 1 tbsp, minor
+  fat: butter or olive-oil or oil 1 tbsp, minor
   pepper: to-taste
 slots:
   bread:

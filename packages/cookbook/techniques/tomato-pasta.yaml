@@ -58,6 +58,13 @@ apart:
   - [garlic-powder, cajun-seasoning]
   - [tomatoes, turmeric]
   - [tomatoes, ground-annatto]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [bell-pepper, roasted-pepper]
+  - [blue-cheese, cilantro]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor

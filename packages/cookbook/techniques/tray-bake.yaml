@@ -72,6 +72,9 @@ apart:
   - [mixed-herbs, marjoram]
   - [mixed-herbs, herbes-de-provence]
   - [herbes-de-provence, thyme]
+  - [onion, onion-powder]
+  - [paprika, smoked-paprika]
+  - [seasoned, ground-ginger]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   salt: to-taste
@@ -83,7 +86,6 @@ slots:
     from:
       chicken-leg: 1100 g, 45 min, as slow
       chicken-pieces: 1100 g, 45 min, as slow
-      whole-chicken: 1500 g, jointed, 50 min, as slow
       chicken-wing: 1100 g, 40 min, as slow
       rabbit: 1200 g, jointed, 40 min, as slow
       pork-belly: 700 g, sliced-thick, 45 min, as slow

@@ -230,6 +230,13 @@ apart:
   - [paprika, smoked-paprika]
   - [paprika, taco-seasoning]
   - [garlic-powder, cajun-seasoning]
+  - [ginger, ground-ginger]
+  - [onion, onion-powder]
+  - [shallot, onion-powder]
+  - [thyme, mixed-herbs]
+  - [thyme, herbes-de-provence]
+  - [mixed-herbs, herbes-de-provence]
+  - [broad-bean, pulse]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor

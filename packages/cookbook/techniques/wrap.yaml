@@ -55,6 +55,7 @@ apart:
   - [smoked-salmon, cabbage]
   - [smoked-salmon, sweetcorn]
   - [black-bean, caesar-dressing]
+  - [bell-pepper, roasted-pepper]
 fewest: 3
 items:
   salt: to-taste

@@ -372,7 +372,7 @@ saute-side:
   carrot: 500 g, peeled-sliced, 5 min, as hard
   turnip: 600 g, peeled-diced, 6 min, as root
   sweet-potato: 700 g, peeled-diced, 4 min, as root
-  pumpkin: 700 g, peeled-diced, 3 min, as root
+  pumpkin: 700 g, peeled-chunks, 3 min, as root
   tomato: 500 g, wedges, 4 min, as quick
   pea: 400 g, 5 min, as quick
   mixed-vegetables: 500 g, 3 min, as hard
