@@ -8,6 +8,8 @@ chopped:
 chopped-rough:
   - { for: [vegetables, fruit, mushrooms, meat, fish, seafood, charcuterie], fr: en gros morceaux, it: a pezzi }
 sliced:
+  - { for: [roasted-pepper], en: cut into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
+  - { for: [pork-loin], es: en filetes }
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
   - { for: [onion], es: en juliana, es-419: en tiras, fr: "{x=émincé}", it: "{x=affettato}", de: in Streifen }
   - { for: [leek, spring-onion], es: en rodajas, pt: em rodelas, fr: "{x=émincé}", it: a rondelle, de: in Ringen }
@@ -46,6 +48,7 @@ peeled:
   - { for: [asparagus, white-asparagus], it: "{x=pelato}" }
   - { for: [tomato, peach], fr: "{x=pelé}", it: "{x=pelato}" }
 shelled:
+  - { for: [edamame], es: "{x=desgranado}", fr: "{x=écossé}", it: "{x=sgranato}" }
   - { for: [shrimp], en-US: peeled }
   - { for: [broad-bean, pea, pulses], es: "{x=desgranado}", pt: "{x=debulhado}", fr: "{x=écossé}", de: enthülst, it: "{x=sgranato}" }
 trimmed:
@@ -63,6 +66,7 @@ for-frying:
   - { for: [butter], fr: pour la cuisson, de: zum Braten, it: per la padella }
   - { for: [fats], fr: pour la friture }
 for-coating:
+  - { for: [breadcrumbs], de: zum Panieren }
   - { for: [flour], es: para enharinar, it: per infarinare }
   - { for: [sugar, icing-sugar, cocoa, desiccated-coconut], es: para cubrir, pt: para envolver, it: per ricoprire }
 desalted:
@@ -83,8 +87,6 @@ leaves:
   - { for: [cabbage], en: leaves separated, es: con las hojas separadas, pt: com as folhas separadas, de: in Blätter zerteilt, it: a foglie intere }
 grated:
   - { for: [desiccated-coconut], en: "", es: "", pt: "", fr: "", de: "", it: "" }
-crumbled:
-  - { for: [plant-mince], en-US: "" }
 for-topping:
   - { for: [puff-pastry], en: for the top, es: para tapar, de: zum Abdecken }
 chopped-fine:
@@ -92,10 +94,27 @@ chopped-fine:
 peeled-diced:
   - { for: [tomato], pt-PT: "{x=pelado} e em cubos" }
 cored:
+  - { for: [apple, pear, quince], fr: "{x=épépiné}" }
   - { for: [apple, pear], pt-PT: sem caroço }
 torn:
-  - { for: [fish], pt: em lascas }
+  - { for: [herbs], fr: "grossièrement {x=ciselé}" }
+  - { for: [fish], pt: em lascas, fr: "{x=effeuillé}" }
+  - { for: [charcuterie], fr: en chiffonnade, de: in Stücke gezupft }
 pounded:
   - { for: [thin-beef-steak], en: pounded flat }
 cold:
-  - { for: [coffee, espresso, boiled-potato, mashed-potato, cooked-rice, stocks], pt: "{x=frio}" }
+  - { for: [coffee, espresso, boiled-potato, mashed-potato, cooked-rice, cooked-quinoa, cooked-pasta, stocks], pt: "{x=frio}" }
+seeded-chopped:
+  - { for: [bell-pepper, watermelon, melon, cucumber], fr: "{x=épépiné} et {x=coupé} en dés", de: entkernt und gewürfelt, it: senza semi e a dadini }
+cleaned:
+  - { for: [fish], fr: "{x=vidé} et {x=écaillé}" }
+peeled-sliced:
+  - { for: [carrot, parsnip], fr: "{x=épluché} et {x=coupé} en rondelles" }
+peeled-grated:
+  - { for: [carrot, beetroot, celeriac, kohlrabi], de: geschält und geraspelt }
+bite-size:
+  - { for: [vegetables, mushrooms], it: a pezzetti }
+patted-dry:
+  - { for: [tofu], es: "bien {x=escurrido}" }
+halved:
+  - { for: [shimeji], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }

@@ -2,31 +2,31 @@
 # {x=word} is a masculine singular word that is made to agree with the food.
 
 chopped: { en: chopped, es: "{x=picado}", pt: "{x=picado}", fr: "{x=haché}", de: gehackt, it: "{x=tritato}" }
-chopped-fine: { en: finely chopped, es: "{x=picado} {x=fino}", pt: "bem {x=picado}", fr: "finement {x=haché}", de: fein gehackt, it: "{x=tritato} finemente" }
+chopped-fine: { en: finely chopped, es: "{x=picado} finamente", pt: "bem {x=picado}", fr: "finement {x=haché}", de: fein gehackt, it: "{x=tritato} finemente" }
 chopped-rough: { en: roughly chopped, es: "{x=troceado}", pt: "{x=picado} grosseiramente", fr: "grossièrement {x=haché}", de: grob gehackt, it: "{x=tritato} grossolanamente", en-US: coarsely chopped }
-diced: { en: diced, es: en dados, pt: em cubos, fr: en dés, de: gewürfelt, it: a dadini }
-diced-small: { en: finely diced, es: en dados pequeños, pt: em cubinhos, fr: en petits dés, de: fein gewürfelt, it: a dadini piccoli }
-cubed: { en: cubed, es: en cubos, pt: em cubos, fr: en cubes, de: in Würfeln, it: a cubetti }
+diced: { en: diced, es: en dados, pt: em cubos, fr: "{x=coupé} en dés", de: gewürfelt, it: a dadini }
+diced-small: { en: finely diced, es: en dados pequeños, pt: em cubinhos, fr: "{x=coupé} en petits dés", de: fein gewürfelt, it: a dadini piccoli }
+cubed: { en: cubed, es: en cubos, pt: em cubos, fr: "{x=coupé} en cubes", de: in Würfel geschnitten, it: a cubetti }
 chunks: { en: cut into chunks, es: en trozos, pt: em pedaços, fr: en morceaux, de: in groben Stücken, it: a pezzi }
-bite-size: { en: cut into bite-size pieces, es: en trozos pequeños, pt: em pedaços pequenos, fr: en petits morceaux, de: in mundgerechten Stücken, it: a bocconcini }
+bite-size: { en: cut into bite-size pieces, es: en trozos pequeños, pt: em pedaços pequenos, fr: "{x=coupé} en petits morceaux", de: in mundgerechte Stücke geschnitten, it: a bocconcini }
 sliced:
-  { en: sliced, es: en rodajas, pt: "{x=fatiado}", fr: en tranches, de: in Scheiben, it: a fette }
+  { en: sliced, es: en rodajas, pt: "{x=fatiado}", fr: en tranches, de: in Scheiben geschnitten, it: a fette }
 sliced-thin: { en: thinly sliced, es: en láminas finas, pt: em fatias finas, fr: en fines tranches, de: in dünnen Scheiben, it: a fette sottili }
 sliced-thick: { en: thickly sliced, es: en rodajas gruesas, pt: em fatias grossas, fr: en tranches épaisses, de: in dicken Scheiben, it: a fette spesse }
 rings: { en: cut into rings, es: en aros, pt: em anéis, fr: en anneaux, de: in Ringen, it: ad anelli, pt-PT: em argolas }
 rounds: { en: sliced into rounds, es: en rodajas, pt: em rodelas, fr: en rondelles, de: in Scheiben, it: a rondelle }
 half-moons: { en: sliced into half-moons, es: en medias lunas, pt: em meias-luas, fr: en demi-rondelles, de: halbiert und in Scheiben geschnitten, it: a mezzelune }
 strips: { en: cut into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
-matchsticks: { en: cut into matchsticks, es: en juliana, pt: em palitos finos, fr: en julienne, de: in feinen Stiften, it: a fiammifero }
-sticks: { en: cut into sticks, es: en bastones, pt: em palitos, fr: en bâtonnets, de: in Stiften, it: a bastoncini }
-wedges: { en: cut into wedges, es: en gajos, pt: em gomos, fr: en quartiers, de: in Spalten, it: a spicchi }
+matchsticks: { en: cut into matchsticks, es: en juliana, pt: em palitos finos, fr: en julienne, de: in feine Stifte geschnitten, it: a fiammifero }
+sticks: { en: cut into sticks, es: en bastones, pt: em palitos, fr: "{x=coupé} en bâtonnets", de: in Stifte geschnitten, it: a bastoncini }
+wedges: { en: cut into wedges, es: en gajos, pt: em gomos, fr: "{x=coupé} en quartiers", de: in Spalten geschnitten, it: a spicchi }
 halved: { en: halved, es: "{x=cortado} por la mitad", pt: "{x=cortado} ao meio", fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 halved-lengthwise: { en: halved lengthways, es: "{x=cortado} por la mitad a lo largo", pt: "{x=cortado} ao meio no comprimento", fr: "{x=coupé} en deux dans la longueur", de: längs halbiert, it: "{x=tagliato} a metà per il lungo", en-US: halved lengthwise, pt-PT: "{x=cortado} ao meio no sentido do comprimento" }
 quartered: { en: quartered, es: en cuartos, pt: "{x=cortado} em quatro", fr: "{x=coupé} en quatre", de: geviertelt, it: "{x=tagliato} in quarti" }
 florets: { en: cut into florets, es: en ramilletes, pt: em floretes, fr: en fleurettes, de: in Röschen, it: a cimette, pt-PT: em raminhos }
 shredded: { en: shredded, es: en tiras finas, pt: em tiras finas, fr: "finement {x=émincé}", de: in feinen Streifen, it: a striscioline }
 pulled: { en: shredded, es: "{x=desmenuzado}", pt: "{x=desfiado}", fr: "{x=effiloché}", de: zerzupft, it: "{x=sfilacciato}" }
-torn: { en: torn, es: "{x=troceado} a mano", pt: "{x=rasgado}", fr: "{x=déchiré} en morceaux", de: zerpflückt, it: "{x=spezzettato}" }
+torn: { en: torn, es: "{x=troceado} a mano", pt: "{x=rasgado}", fr: en morceaux, de: zerpflückt, it: "{x=spezzettato}" }
 grated: { en: grated, es: "{x=rallado}", pt: "{x=ralado}", fr: "{x=râpé}", de: gerieben, it: "{x=grattugiato}" }
 grated-fine: { en: finely grated, es: "{x=rallado} {x=fino}", pt: "finamente {x=ralado}", fr: "finement {x=râpé}", de: fein gerieben, it: "{x=grattugiato} finemente" }
 grated-coarse: { en: coarsely grated, es: "{x=rallado} {x=grueso}", pt: "{x=ralado} grosso", fr: "grossièrement {x=râpé}", de: grob geraspelt, it: "{x=grattugiato} grossolanamente", pt-PT: "{x=ralado} grosseiramente" }
@@ -46,7 +46,7 @@ peeled-halved: { en: peeled and halved, es: "{x=pelado} y {x=cortado} por la mit
 peeled-wedges: { en: peeled and cut into wedges, es: "{x=pelado} y en gajos", pt: "{x=descascado} e em gomos", fr: "{x=épluché} et {x=coupé} en quartiers", de: geschält und in Spalten geschnitten, it: "{x=sbucciato} e a spicchi" }
 peeled-segmented: { en: peeled and segmented, es: "{x=pelado} y en gajos", pt: "{x=descascado} e em gomos", fr: "{x=épluché} et en quartiers", de: geschält und in Spalten geteilt, it: "{x=sbucciato} e a spicchi" }
 pared-sliced: { en: trimmed to the heart and thinly sliced, es: "sin las hojas duras, en láminas finas", pt: "só o coração, em fatias finas", fr: "{x=tourné} et finement {x=émincé}", de: "geputzt, das Herz in dünnen Scheiben", it: "{x=pulito} e a fettine" }
-pulp-only: { en: pulp only, es: solo la pulpa, pt: só a polpa, fr: pulpe seulement, de: nur das Mark, it: solo la polpa }
+pulp-only: { en: pulp only, es: solo la pulpa, pt: só a polpa, fr: pour la pulpe, de: nur das Mark, it: solo la polpa }
 pared-quartered: { en: trimmed to the heart and quartered, es: "sin las hojas duras, en cuartos", pt: "só o coração, em quartos", fr: "{x=tourné} et {x=coupé} en quatre", de: "geputzt, das Herz geviertelt", it: "{x=pulito} e a spicchi" }
 scalded-peeled: { en: "slit, scalded and peeled", es: "{x=escaldado} y {x=pelado}", pt: "{x=escaldado} e {x=descascado}", fr: "{x=ébouillanté} et {x=épluché}", de: "eingeritzt, überbrüht und geschält", it: "{x=sbollentato} e {x=sbucciato}" }
 unpeeled: { en: unpeeled, es: sin pelar, pt: com casca, fr: avec la peau, de: ungeschält, it: con la buccia }
@@ -80,7 +80,7 @@ desalted: { en: soaked to remove the salt, es: "{x=desalado}", pt: "{x=dessalgad
 beaten: { en: beaten, es: "{x=batido}", pt: "{x=batido}", fr: "{x=battu}", de: verquirlt, it: "{x=sbattuto}" }
 separated: { en: separated, es: separando la clara de la yema, pt: com clara e gema separadas, fr: "{x|blanc et jaune|blanc et jaune|blancs et jaunes|blancs et jaunes} séparés", de: getrennt, it: con tuorlo e albume separati }
 hard-boiled: { en: hard-boiled, es: "{x=duro}", pt: "{x=cozido}", fr: "{x=dur}", de: hart gekocht, it: "{x=sodo}" }
-softened: { en: softened, es: "{x=ablandado}", pt: "{x=amolecido}", fr: "{x=ramolli}", de: weich, it: "{x=ammorbidito}" }
+softened: { en: softened, es: "{x=blando}", pt: "{x=amolecido}", fr: "{x=ramolli}", de: weich, it: "{x=ammorbidito}" }
 melted: { en: melted, es: "{x=derretido}", pt: "{x=derretido}", fr: "{x=fondu}", de: geschmolzen, it: "{x=fuso}" }
 cold: { en: cold, es: "{x=frío}", pt: "{x=gelado}", fr: "{x=froid}", de: kalt, it: "{x=freddo}", pt-PT: "{x=frio}" }
 cold-cubed: { en: cold and cubed, es: "{x=frío} y en dados", pt: "{x=gelado} e em cubos", fr: "{x=froid} et en dés", de: kalt und gewürfelt, it: "{x=freddo} e a cubetti", pt-PT: "{x=frio} e em cubos" }
@@ -102,7 +102,7 @@ whole:
   { en: whole, es: "{x=entero}", pt: "{x=inteiro}", fr: "{x=entier}", de: ganz, it: "{x=intero}" }
 juiced: { en: juiced, es: "{x=exprimido}", pt: "{x=espremido}", fr: "{x=pressé}", de: ausgepresst, it: "{x=spremuto}" }
 zested: { en: zested, es: solo la ralladura, pt: só as raspas, fr: pour le zeste, de: nur die abgeriebene Schale, it: solo la scorza grattugiata, pt-PT: só a raspa }
-zested-juiced: { en: zested and juiced, es: la ralladura y el zumo, pt: raspas e suco, fr: pour le zeste et le jus, de: Abrieb und Saft, it: scorza e succo, es-419: la ralladura y el jugo, pt-PT: raspa e sumo }
+zested-juiced: { en: zested and juiced, es: ralladura y zumo, pt: raspas e suco, fr: pour le zeste et le jus, de: Abrieb und Saft, it: scorza e succo, es-419: ralladura y jugo, pt-PT: raspa e sumo }
 to-taste: { en: to taste, es: al gusto, pt: a gosto, fr: selon le goût, de: nach Geschmack, it: quanto basta }
 to-serve: { en: to serve, es: para servir, pt: para servir, fr: pour servir, de: zum Servieren, it: per servire, en-US: for serving }
 to-garnish: { en: to garnish, es: para decorar, pt: para decorar, fr: pour décorer, de: zum Garnieren, it: per guarnire, en-US: for garnish }

@@ -348,6 +348,8 @@ es-419:
   déjala templar: déjala entibiar
   déjalos templar: déjalos entibiar
   déjalas templar: déjalas entibiar
+  ración: porción
+  templar: entibiar
 
 es-MX:
   bandeja de horno: charola para hornear
@@ -377,6 +379,7 @@ es-MX:
   píntalas: barnízalas
   empanado: empanizado
   empanados: empanizados
+  para rebozar: para empanizar
 
 es-AR:
   la nevera: la heladera
@@ -428,6 +431,11 @@ es-AR:
   rehógalos: rehógalos
   rehógalas: rehógalas
   a ebullición: a hervor
+  papel para hornear: papel manteca
+  añade: agrega
+  sazona: condimenta
+  sándwich caliente: tostado
+  un sándwich caliente: un tostado
 
 es-CL:
   bol: bol
@@ -820,7 +828,13 @@ pt-PT:
   até o palito sair limpo: até um palito sair limpo
   espumar: fazer espuma
   frigideira seca: frigideira sem gordura
-  se desmanchar: se desfazer
+  se desmanchar: se desfizer
+  testar; se desmanchar: testar; se se desfizer
+  não se desmanchar: não se desfazer
+  podem se desmanchar: podem desfazer-se
+  sem se desmanchar: sem se desfazer
+  a se desmanchar: a desfazer-se
+  até se desmanchar: até se desfazer
   na metade do tempo de forno: a meio da cozedura
   aro removível: aro amovível
   tampadas: tapadas
@@ -937,6 +951,8 @@ pt-PT:
   pequenas porções: pequenas porções
   porções de: porções de
   porções do: porções do
+  bem de leve: muito ligeiramente
+  em outro: noutro
 
 fr-CA:
   papier sulfurisé: papier parchemin
@@ -978,6 +994,9 @@ fr-CA:
   plaque chemisée de: plaque chemisée de
   du coleslaw: de la salade de chou
   cookies: biscuits
+  en chantilly: en crème fouettée
+  de chantilly: de crème fouettée
+  poêle-gril: poêle striée
 
 de-AT:
   den Backofen: das Backrohr
@@ -1038,6 +1057,9 @@ de-AT:
   Schweinebauch: Schweinsbauch
   Panade: Panier
   Frikadellen: Fleischlaibchen
+  Küchenpapier: Küchenrolle
+  vom Küchenpapier: von der Küchenrolle
+  unteren Ofendrittel: unteren Drittel des Backrohrs
 
 de-CH:
   Pfanne: Bratpfanne
@@ -1093,3 +1115,5 @@ de-CH:
   den Karamell: das Caramel
   bis der Karamell: bis das Caramel
   sich der Karamell: sich das Caramel
+  Nudelauflauf: Teigwarengratin
+  Kekse: Guetzli

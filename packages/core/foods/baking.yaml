@@ -151,7 +151,7 @@ golden-syrup:
   es: sirope dorado m | golden syrup
   es-419: jarabe dorado m
   pt: golden syrup m | xarope dourado
-  fr: golden syrup m | sirop doré, mélasse claire
+  fr: sirop doré m | golden syrup, mélasse claire
   de: heller Zuckersirup m | Golden Syrup, heller Sirup
   it: golden syrup m | melassa chiara
 molasses:
@@ -290,7 +290,7 @@ chocolate-spread:
   fr: pâte à tartiner f | Nutella, pâte à tartiner au chocolat
   fr-CA: tartinade choco-noisette f
   de: Nuss-Nougat-Creme f = Nuss-Nougat n ^Nuss-Nougat | Nutella, Schokocreme, Schokoaufstrich
-  it: crema spalmabile alle nocciole f > crema alle nocciole f = gianduia f | Nutella, crema gianduia
+  it: crema spalmabile alle nocciole f > crema alle nocciole f = gianduia m | Nutella, crema gianduia
 jam:
   contains: []
   alike: true
@@ -389,6 +389,7 @@ redcurrant-jelly:
   contains: []
   cupG: 320
   en: redcurrant jelly | red currant jelly
+  en-US: red currant jelly
   es: jalea de grosella f
   pt: geleia de groselha f > geleia f
   fr: gelée de groseille f

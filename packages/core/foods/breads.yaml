@@ -518,7 +518,7 @@ shortcrust-pastry:
   de: Mürbeteig m > Teig m ^Mürbeteig | Quicheteig, Tarteteig
   de-AT: Mürbteig m > Teig m
   de-CH: Kuchenteig m > Teig m
-  it: pasta brisée f > brisée f | brisée
+  it: pasta brisée f | brisée
 sweet-pastry:
   contains: [gluten, milk]
   maybe: [egg]

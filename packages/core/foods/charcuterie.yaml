@@ -9,7 +9,7 @@ bacon:
   es-AR: panceta f
   es-CO: tocineta f
   pt: bacon m | toucinho defumado, toucinho, toucinho fumado, bacon defumado
-  fr: poitrine fumée f | lard, lard fumé, bacon, tranches de lard
+  fr: poitrine fumée f = lard m | lard, lard fumé, bacon, tranches de lard
   fr-CA: bacon m
   de: Speck m | Bacon, Frühstücksspeck, Bauchspeck, durchwachsener Speck, Räucherspeck, geräucherter Speck, Dörrfleisch, Bratspeck
   it: pancetta affumicata f > pancetta f | bacon
@@ -72,7 +72,7 @@ ham:
   fr: jambon blanc m > jambon m | jambon, jambon cuit, jambon de Paris, dés de jambon, talon de jambon, jambon fumé, jambon à l'os, jambon supérieur
   fr-CA: jambon cuit m > jambon m
   de: Kochschinken m > Schinken m | Schinken, gekochter Schinken, Hinterschinken, Vorderschinken, Beinschinken, Toastschinken
-  it: prosciutto cotto m > prosciutto m | prosciutto, cubetti di prosciutto cotto, spalla cotta
+  it: prosciutto cotto m > prosciutto m = prosciutto cotto m | prosciutto, cubetti di prosciutto cotto, spalla cotta
 cured-ham:
   contains: [meat]
   alike: true
@@ -80,6 +80,7 @@ cured-ham:
   en: cured ham > ham = cured ham | dry-cured ham, air-dried ham, country ham
   es: jamón curado m > jamón m
   es-419: jamón crudo m > jamón m
+  es-MX: jamón curado m > jamón m
   pt: presunto cru m > presunto m = presunto cru m | presunto curado
   pt-PT: presunto m
   fr: jambon cru m > jambon m = jambon cru m | jambon sec, jambon de Bayonne, jambon de pays, jambon fumé cru
@@ -125,7 +126,7 @@ gammon:
   en-US: uncooked ham > ham
   es: lacón salado m > lacón m | lacón crudo
   es-419: paleta de cerdo salada f > cerdo m = cerdo salado m
-  pt: pernil curado m > pernil m
+  pt: pernil curado m > pernil curado m
   fr: jambon demi-sel m > jambon m | jambon à cuire
   de: gepökelter Schinkenbraten m > Schinken m ^Schinken | Rollschinken, Rollschinkli
   it: prosciutto da cuocere m > prosciutto m
@@ -168,12 +169,12 @@ smoked-pork-rib:
   contains: [meat]
   safety: cook
   en: smoked pork rib/smoked pork ribs
-  es: costilla ahumada/costillas ahumadas f
+  es: costilla ahumada/costillas ahumadas f = costillas ahumadas fp
   pt: costelinha defumada/costelinhas defumadas f | costela defumada
   pt-PT: entrecosto fumado m
   fr: travers de porc fumé/travers de porc fumés m
-  de: geräuchertes Rippchen/geräucherte Rippchen n ^Rippchen | Selchripperl
-  it: costina affumicata/costine affumicate f
+  de: geräuchertes Rippchen/geräucherte Rippchen n = geräucherte Rippchen p ^Rippchen | Selchripperl
+  it: costina affumicata/costine affumicate f = costine affumicate fp
 turkey-ham:
   is: ham
   contains: [meat]
@@ -212,7 +213,7 @@ italian-sausage:
   pt: linguiça toscana/linguiças toscanas f > linguiça/linguiças f | toscana
   pt-PT: salsicha toscana/salsichas toscanas f > salsicha/salsichas f
   fr: saucisse italienne/saucisses italiennes f > saucisse/saucisses f | saucisse au fenouil
-  de: Salsiccia/Salsicce f | italienische Bratwurst, Fenchelbratwurst
+  de: Salsiccia/Salsiccia f = Salsiccia f | Salsicce, italienische Bratwurst, Fenchelbratwurst
   it: salsiccia al finocchietto/salsicce al finocchietto f > salsiccia/salsicce f | salsiccia al finocchio
 chicken-sausage:
   is: sausage
@@ -233,7 +234,7 @@ sausage-meat:
   safety: done
   en: sausage meat = sausage | sausagemeat, sausage mince
   en-US: bulk sausage > sausage = sausage | ground sausage
-  es: carne de salchicha f > carne f = salchicha f
+  es: carne de salchicha f = salchicha f
   pt: carne de linguiça f = linguiça f | linguiça sem pele
   pt-PT: carne de salsicha fresca f > carne f = salsicha fresca f
   fr: chair à saucisse f | farce de porc
@@ -263,7 +264,7 @@ smoked-sausage:
   pt: linguiça defumada/linguiças defumadas f > linguiça/linguiças f
   pt-PT: linguiça/linguiças f | salsicha fumada
   fr: saucisse fumée/saucisses fumées f > saucisse/saucisses f = saucisse fumée/saucisses fumées f | saucisse de Morteau, saucisse de Montbéliard, saucisses de Montbéliard, Morteau
-  de: Mettwurst/Mettwürste f > Wurst/Würste f = Mettwurst/Mettwürste f | Mettenden, Mettwürstchen, Räucherwurst, geräucherte Wurst, Krakauer, Cabanossi, Kabanossi, Kochwurst, Debreziner
+  de: geräucherte Wurst/geräucherte Würste f > Wurst/Würste f = Räucherwurst/Räucherwürste f ^Räucherwurst | Räucherwurst, Mettwurst, Mettenden, Mettwürstchen, Krakauer, Cabanossi, Kabanossi, Kochwurst, Debreziner
   de-AT: geräucherte Wurst/geräucherte Würste f > Wurst/Würste f = geräucherte Wurst/geräucherte Würste f ^Wurst
   de-CH: Rauchwurst/Rauchwürste f > Wurst/Würste f = Rauchwurst/Rauchwürste f
   it: salsiccia affumicata/salsicce affumicate f > salsiccia/salsicce f = salsiccia affumicata/salsicce affumicate f
@@ -352,6 +353,7 @@ fresh-chorizo:
   es: chorizo fresco/chorizos frescos m > chorizo/chorizos m | chistorra, picadillo de chorizo, chorizo para freír
   es-MX: chorizo/chorizos m | longaniza
   pt: chorizo fresco/chorizos frescos m > chorizo/chorizos m
+  pt-PT: chouriço fresco/chouriços frescos m > chouriço/chouriços m = chouriço fresco m
   fr: chorizo à cuire/chorizos à cuire m > chorizo/chorizos m = chorizo m | chorizo à griller
   de: Bratchorizo/Bratchorizos f > Chorizo/Chorizos f | Chorizo-Bratwurst
   it: chorizo fresco/chorizo freschi m > chorizo/chorizo m
@@ -384,7 +386,7 @@ black-pudding:
   fr: boudin noir/boudins noirs m > boudin/boudins m = boudin noir/boudins noirs m | boudin
   de: Blutwurst/Blutwürste f | Rotwurst, Flönz
   de-AT: Blunze/Blunzen f
-  it: sanguinaccio salato m > sanguinaccio m = sanguinaccio salato m | biroldo, sanguinaccio
+  it: sanguinaccio salato m > sanguinaccio m = sanguinaccio m | biroldo, sanguinaccio
 boudin-blanc:
   contains: [meat, milk, egg]
   maybe: [gluten]
@@ -420,7 +422,7 @@ alheira:
   pt: alheira/alheiras f | alheira de Mirandela, alheira de caça
   fr: alheira/alheiras f
   de: Alheira/Alheiras f
-  it: alheira/alheira f
+  it: salsiccia alheira/salsicce alheira f > salsiccia/salsicce f = alheira f | alheira
 farinheira:
   contains: [meat, gluten]
   pieceG: 180

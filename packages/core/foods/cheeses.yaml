@@ -371,11 +371,11 @@ processed-cheese:
   pieceG: 20
   en: cheese slice/cheese slices = cheese | processed cheese, burger cheese, cheese singles
   en-US: American cheese slice/American cheese slices = American cheese | American cheese
-  es: loncha de queso fundido/lonchas de queso fundido f = queso fundido m | tranchetes, queso en lonchas, lonchas de queso
-  es-419: rebanada de queso americano/rebanadas de queso americano f = queso americano m | queso americano, queso amarillo
-  es-AR: feta de queso fundido/fetas de queso fundido f = queso fundido m | queso en fetas
+  es: loncha de queso fundido/lonchas de queso fundido f > queso m = queso m | tranchetes, queso en lonchas, lonchas de queso
+  es-419: rebanada de queso americano/rebanadas de queso americano f > queso m = queso americano m | queso americano, queso amarillo
+  es-AR: feta de queso fundido/fetas de queso fundido f > queso m = queso m | queso en fetas
   pt: fatia de queijo processado/fatias de queijo processado f = queijo processado m | queijo processado
-  fr: tranche de fromage fondu/tranches de fromage fondu f = fromage fondu m | toastinette, fromage à burger, fromage pour croque-monsieur
+  fr: tranche de fromage fondu/tranches de fromage fondu f > fromage m = fromage m | toastinette, fromage à burger, fromage pour croque-monsieur
   de: Schmelzkäsescheibe/Schmelzkäsescheiben f = Schmelzkäse m | Scheibletten, Scheiblettenkäse, Toastkäse
   it: sottiletta/sottilette f | formaggio fuso a fette
 cheese-spread:
@@ -634,6 +634,7 @@ herb-cream-cheese:
   en: garlic and herb cream cheese > cream cheese | Boursin, herb cream cheese
   es: queso crema a las finas hierbas m > queso crema m | queso a las finas hierbas
   pt: cream cheese com ervas m > cream cheese m
+  pt-PT: queijo-creme com ervas m > queijo-creme m
   fr: fromage ail et fines herbes m > fromage m | Boursin
   de: Kräuterfrischkäse m > Frischkäse m | Frischkäse mit Kräutern
   it: formaggio spalmabile alle erbe m > formaggio spalmabile m
@@ -684,7 +685,7 @@ quark:
   soldAs: [lactoseFree]
   cupG: 245
   en: quark | fromage frais, fromage blanc, curd cheese
-  es: queso fresco batido m > queso m = queso batido m | quark, queso quark
+  es: queso fresco batido m > queso batido m = queso batido m | quark, queso quark
   es-419: queso quark m
   es-AR: queso blanco descremado m > queso blanco m
   pt: queijo quark m > quark m | queijo fresco batido

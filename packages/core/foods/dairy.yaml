@@ -6,7 +6,7 @@ egg:
   es: huevo/huevos m | huevos de gallina, huevos camperos, huevos enteros, huevo duro, huevos duros, huevos cocidos, blanquillos, huevos M, huevos XL, huevos de corral
   pt: ovo/ovos m | ovos de galinha, ovo caipira, ovos caipiras, ovos inteiros, ovos brancos, ovos vermelhos, ovos cozidos
   fr: œuf/œufs m | oeuf, oeufs, œufs de poule, œufs entiers, œufs de plein air, œufs durs
-  de: Ei/Eier n ^Eier | Hühnerei, Hühnereier, Freilandeier, Vollei, gekochte Eier, hartgekochte Eier, Eier Größe M, Eier Größe L, Eier aus Bodenhaltung, Eier aus Freilandhaltung
+  de: Ei/Eier n = Ei n ^Eier | Hühnerei, Hühnereier, Freilandeier, Vollei, gekochte Eier, hartgekochte Eier, Eier Größe M, Eier Größe L, Eier aus Bodenhaltung, Eier aus Freilandhaltung
   it: uovo/uova m | uova di gallina, uova intere, uovo intero, uova sode, uovo sodo
 egg-yolk:
   contains: [egg]
@@ -25,7 +25,7 @@ egg-white:
   es: clara de huevo/claras de huevo f > clara/claras f | claras pasteurizadas
   pt: clara/claras f | clara de ovo, claras de ovo, claras em neve
   fr: blanc d'œuf/blancs d'œufs m | blanc d'oeuf, blancs d'oeufs, blancs d'œuf, blancs en neige
-  de: Eiweiß/Eiweiß n > Eiweiß/Eiweiße n | Eiweiße, Eischnee, Hühnereiweiß
+  de: Eiweiß/Eiweiß n > Eiweiß n | Eiweiße, Eischnee, Hühnereiweiß
   de-AT: Eiklar/Eiklar n
   it: albume/albumi m | albume d'uovo, bianco d'uovo, chiara d'uovo
 quail-egg:
@@ -305,6 +305,7 @@ labneh:
   en: labneh | labne, yogurt cheese
   es: labneh m | queso de yogur
   pt: coalhada seca f | labneh
+  pt-PT: labneh m
   fr: labné m | labneh
   de: Labneh m | Labne
   it: labneh m
@@ -323,8 +324,9 @@ whey-protein:
   en: whey protein | protein powder, whey powder
   es: proteína de suero f | proteína en polvo, proteína whey
   pt: whey protein m | whey, proteína em pó
+  pt-PT: proteína whey f
   fr: whey f | protéine en poudre, protéine de lactosérum
-  de: Molkenprotein n | Proteinpulver, Eiweißpulver, Whey
+  de: Proteinpulver n | Molkenprotein, Eiweißpulver, Whey
   it: proteine del siero di latte fp | proteine in polvere, proteine whey
 ice-cream:
   contains: [milk]

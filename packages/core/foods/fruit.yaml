@@ -13,9 +13,9 @@ lemon:
   pieceG: 110
   en: lemon/lemons | unwaxed lemons, Meyer lemons, lemon wedges, lemon slices
   es: limón/limones m | gajos de limón, rodajas de limón
-  es-MX: limón amarillo/limones amarillos m | limón eureka, limón real
-  es-CO: limón amarillo/limones amarillos m
-  es-PE: limón amarillo/limones amarillos m
+  es-MX: limón amarillo/limones amarillos m = limón m | limón eureka, limón real
+  es-CO: limón amarillo/limones amarillos m = limón m
+  es-PE: limón amarillo/limones amarillos m = limón m
   pt: limão-siciliano/limões-sicilianos m | limão amarelo
   pt-PT: limão/limões m
   fr: citron/citrons m | citron jaune, citron non traité, quartiers de citron
@@ -100,7 +100,7 @@ orange:
   en: orange/oranges | navel oranges, Valencia oranges, orange segments
   es: naranja/naranjas f | naranjas de zumo, naranjas de mesa, naranjas para jugo
   pt: laranja/laranjas f | laranja-pera, laranja-baía, laranja-lima
-  fr: orange/oranges f | oranges à jus, orange non traitée
+  fr: orange/oranges f = orange f | oranges à jus, orange non traitée
   de: Orange/Orangen f | Apfelsine, Saftorangen, Orangenfilets
   it: arancia/arance f | arancio, arance da spremuta
 orange-zest:
@@ -119,7 +119,7 @@ blood-orange:
   en: blood orange/blood oranges
   es: naranja sanguina/naranjas sanguinas f | naranja roja
   pt: laranja sanguínea/laranjas sanguíneas f
-  fr: orange sanguine/oranges sanguines f
+  fr: orange sanguine/oranges sanguines f = orange sanguine f
   de: Blutorange/Blutorangen f
   it: arancia rossa/arance rosse f | arancia tarocco, arancia sanguinella
 bitter-orange:
@@ -151,9 +151,9 @@ grapefruit:
   es-CO: toronja/toronjas f
   es-PE: toronja/toronjas f
   pt: toranja/toranjas f | grapefruit
-  fr: pamplemousse/pamplemousses m | pamplemousse rose, pomelo
-  de: Grapefruit/Grapefruits f | Pampelmuse, rosa Grapefruit
-  it: pompelmo/pompelmi m | pompelmo rosa
+  fr: pamplemousse/pamplemousses m = pamplemousse m | pamplemousse rose, pomelo
+  de: Grapefruit/Grapefruits f = Grapefruit f | Pampelmuse, rosa Grapefruit
+  it: pompelmo/pompelmi m = pompelmo m | pompelmo rosa
 kumquat:
   contains: []
   pieceG: 15
@@ -223,9 +223,9 @@ banana:
   es-CO: banano/bananos m
   es-PE: plátano de seda/plátanos de seda m > plátano/plátanos m
   pt: banana/bananas f | banana-prata, banana-nanica, banana-maçã, banana d'água, banana madura
-  fr: banane/bananes f | bananes mûres
+  fr: banane/bananes f = banane f | bananes mûres
   de: Banane/Bananen f | reife Bananen
-  it: banana/banane f | banane mature
+  it: banana/banane f = banana f | banane mature
 berries:
   contains: []
   covers: [strawberry, raspberry, blueberry, blackberry, redcurrant, blackcurrant]
@@ -439,8 +439,8 @@ kiwi:
   en: kiwi/kiwis = kiwi | kiwi fruit, kiwifruit, golden kiwi
   es: kiwi/kiwis m
   pt: kiwi/kiwis m | quivi
-  fr: kiwi/kiwis m
-  de: Kiwi/Kiwis f
+  fr: kiwi/kiwis m = kiwi m
+  de: Kiwi/Kiwis f = Kiwi f
   it: kiwi/kiwi m
 pomegranate:
   contains: []
@@ -469,8 +469,8 @@ persimmon:
   es: caqui/caquis m | kaki, persimón, pérsimo
   pt: caqui/caquis m
   pt-PT: dióspiro/dióspiros m
-  fr: kaki/kakis m
-  de: Kaki/Kakis f | Sharonfrucht, Persimone
+  fr: kaki/kakis m = kaki m
+  de: Kaki/Kakis f = Kaki f | Sharonfrucht, Persimone
   it: caco/cachi m | kaki, cacomela
 mango:
   contains: []
@@ -479,9 +479,9 @@ mango:
   en: mango/mangoes = mango | mangos, Alphonso mango, mango chunks
   es: mango/mangos m | mango ataulfo, mango manila
   pt: manga/mangas f | manga palmer, manga tommy, manga rosa
-  fr: mangue/mangues f
-  de: Mango/Mangos f | Flugmango
-  it: mango/manghi m
+  fr: mangue/mangues f = mangue f
+  de: Mango/Mangos f = Mango f | Flugmango
+  it: mango/manghi m = mango m
 green-mango:
   contains: []
   pieceG: 280
@@ -532,7 +532,7 @@ passion-fruit:
   es: maracuyá/maracuyás m | fruta de la pasión, parchita, chinola, pulpa de maracuyá
   pt: maracujá/maracujás m | polpa de maracujá
   fr: fruit de la passion/fruits de la passion m | maracuja
-  de: Passionsfrucht/Passionsfrüchte f | Maracuja
+  de: Passionsfrucht/Passionsfrüchte f = Passionsfrucht f | Maracuja
   it: frutto della passione/frutti della passione m | maracuja, passion fruit
 guava:
   contains: []
@@ -540,9 +540,9 @@ guava:
   en: guava/guavas = guava
   es: guayaba/guayabas f
   pt: goiaba/goiabas f | goiaba vermelha, goiaba branca
-  fr: goyave/goyaves f
-  de: Guave/Guaven f
-  it: guava/guave f | guaiava
+  fr: goyave/goyaves f = goyave f
+  de: Guave/Guaven f = Guave f ^Guaven
+  it: guava/guave f = guava f | guaiava
 lychee:
   contains: []
   pieceG: 15
@@ -559,8 +559,8 @@ dragon-fruit:
   en: dragon fruit/dragon fruits = dragon fruit | pitaya, dragonfruit
   es: pitahaya/pitahayas f | pitaya, fruta del dragón
   pt: pitaia/pitaias f | pitaya
-  fr: fruit du dragon/fruits du dragon m | pitaya
-  de: Drachenfrucht/Drachenfrüchte f | Pitahaya
+  fr: fruit du dragon/fruits du dragon m = fruit du dragon m | pitaya
+  de: Drachenfrucht/Drachenfrüchte f = Drachenfrucht f | Pitahaya
   it: pitaya/pitaya f | frutto del drago
 physalis:
   contains: []
@@ -605,7 +605,7 @@ acai:
 young-jackfruit:
   contains: []
   en: canned young jackfruit > jackfruit | green jackfruit, young jackfruit, tinned jackfruit
-  es: jackfruit verde en conserva m > jackfruit m | yaca verde, yaca, jaca
+  es: yaca verde en conserva f > yaca f | jackfruit verde en conserva, yaca verde, yaca, jaca
   pt: jaca verde f | carne de jaca
   fr: jacquier vert en conserve m > jacquier m | fruit du jacquier, jackfruit
   de: junge Jackfruit f > Jackfruit f ^Jackfruit | Jackfrucht
@@ -629,8 +629,8 @@ raisin:
   es: pasa/pasas f | uvas pasas
   es-AR: pasa de uva/pasas de uva f
   es-MX: pasa/pasas f | pasitas
-  pt: uva-passa/uvas-passas f > passa/passas f | uva-passa preta
-  pt-PT: passa/passas f
+  pt: uva-passa/uvas-passas f > passa/passas f = passas fp | uva-passa preta
+  pt-PT: passa/passas f = passas fp
   fr: raisin sec/raisins secs m
   de: Rosine/Rosinen f
   it: uvetta f | uva passa, uva passita
@@ -641,7 +641,7 @@ sultana:
   en: sultana/sultanas
   en-US: golden raisin/golden raisins
   es: pasa sultana/pasas sultanas f > pasa/pasas f | sultanas, pasas rubias, pasas doradas
-  pt: uva-passa branca/uvas-passas brancas f > passa/passas f
+  pt: uva-passa branca/uvas-passas brancas f > passa/passas f = passas fp
   pt-PT: sultana/sultanas f
   fr: raisin sec blond/raisins secs blonds m > raisin sec/raisins secs m | raisins de Smyrne, raisins sultanines
   de: Sultanine/Sultaninen f
@@ -652,7 +652,7 @@ currant:
   cupG: 145
   en: currant/currants | Zante currants, dried currants
   es: pasa de Corinto/pasas de Corinto f > pasa/pasas f
-  pt: passa de Corinto/passas de Corinto f > passa/passas f | corintos
+  pt: passa de Corinto/passas de Corinto f > passa/passas f = passas fp | corintos
   fr: raisin de Corinthe/raisins de Corinthe m
   de: Korinthe/Korinthen f
   it: uvetta di Corinto f > uvetta f
@@ -708,8 +708,8 @@ dried-cranberry:
   cupG: 120
   en: dried cranberry/dried cranberries | craisins
   es: arándano rojo seco/arándanos rojos secos m | arándanos secos, arándanos deshidratados
-  pt: cranberry seco/cranberries secos m | cranberry desidratado
-  pt-PT: arando seco/arandos secos m
+  pt: cranberry seco/cranberries secos m = cranberry m | cranberry desidratado
+  pt-PT: arando seco/arandos secos m = arandos secos mp
   fr: canneberge séchée/canneberges séchées f | cranberries séchées
   de: getrocknete Cranberry/getrocknete Cranberrys f ^Cranberry | getrocknete Cranberries
   it: mirtillo rosso secco/mirtilli rossi secchi m | mirtilli rossi disidratati

@@ -215,7 +215,7 @@ mixed-herbs:
   en-US: Italian seasoning
   es: mezcla de hierbas f > hierbas fp | hierbas, hierbas aromáticas, hierbas secas, hierbas italianas, finas hierbas, hierbas de olor
   pt: ervas secas fp > ervas fp | ervas, ervas finas, ervas aromáticas, mix de ervas
-  fr: mélange d'herbes séchées m > herbes fp | herbes, herbes aromatiques, fines herbes, herbes italiennes, herbes séchées
+  fr: mélange d'herbes séchées m > herbes séchées fp | herbes, herbes aromatiques, fines herbes, herbes italiennes, herbes séchées
   de: getrocknete Kräuter p > Kräuter p ^Kräuter | Kräuter, gemischte Kräuter, italienische Kräuter, Kräutermischung, TK-Kräuter
   it: erbe aromatiche miste fp > erbe aromatiche fp | erbe aromatiche, erbe miste, aromi misti
 herbes-de-provence:
@@ -225,7 +225,7 @@ herbes-de-provence:
   es: hierbas provenzales fp > hierbas fp | hierbas de Provenza
   pt: ervas de Provence fp > ervas fp | ervas da Provença
   pt-PT: ervas da Provença fp > ervas fp
-  fr: herbes de Provence fp > herbes fp
+  fr: herbes de Provence fp
   de: Kräuter der Provence p > Kräuter p
   it: erbe di Provenza fp > erbe fp | erbe provenzali
 bouquet-garni:

@@ -82,13 +82,13 @@ boneless-chicken:
   alike: true
   safety: done
   en: boneless chicken > chicken | diced chicken, chicken strips, skinless boneless chicken, boneless skinless chicken
-  es: pollo deshuesado m > pollo m | pollo sin hueso, tiras de pollo, dados de pollo
+  es: pollo deshuesado m > pollo m = pollo m | pollo sin hueso, tiras de pollo, dados de pollo
   pt: frango desossado m > frango m | frango sem osso, frango em cubos, iscas de frango
   fr: poulet désossé m > poulet m | émincé de poulet, poulet sans os
   de: Hähnchenfleisch ohne Knochen n > Hähnchen n | Hähnchengeschnetzeltes, Hähnchenstreifen
   de-AT: Hühnerfleisch ohne Knochen n > Hühnerfleisch n ^Hühner
   de-CH: Pouletfleisch ohne Knochen n > Poulet n | Pouletgeschnetzeltes
-  it: pollo disossato m > pollo m | bocconcini di pollo, straccetti di pollo
+  it: pollo disossato m > pollo m = pollo m | bocconcini di pollo, straccetti di pollo
 chicken-breast:
   is: boneless-chicken
   contains: [meat]
@@ -141,15 +141,15 @@ chicken-pieces:
   pieceG: 180
   safety: done
   en: bone-in chicken piece/bone-in chicken pieces > chicken | chicken pieces, chicken portions, chicken on the bone, bone-in chicken, bone-in chicken thighs, chicken parts, chicken breasts bone-in, bone-in chicken breasts
-  es: trozo de pollo con hueso/trozos de pollo con hueso m > pollo m | pollo troceado, pollo con hueso, pollo en trozos
-  es-419: presa de pollo/presas de pollo f > pollo m
-  es-MX: pieza de pollo/piezas de pollo f > pollo m
+  es: trozo de pollo con hueso/trozos de pollo con hueso m > pollo m = pollo m | pollo troceado, pollo con hueso, pollo en trozos
+  es-419: presa de pollo/presas de pollo f > pollo m = pollo m
+  es-MX: pieza de pollo/piezas de pollo f > pollo m = pollo m
   pt: pedaço de frango com osso/pedaços de frango com osso m > frango m | frango em pedaços, frango a passarinho, frango com osso
   fr: morceau de poulet avec os/morceaux de poulet avec os m > poulet m | morceaux de poulet, poulet découpé
   de: Hähnchenteil/Hähnchenteile n > Hähnchen n | Hähnchen mit Knochen
   de-AT: Hühnerteil/Hühnerteile n > Huhn n ^Hühner
   de-CH: Pouletstück/Pouletstücke n > Poulet n
-  it: pezzo di pollo con osso/pezzi di pollo con osso m > pollo m | pollo a pezzi, pollo in pezzi
+  it: pezzo di pollo con osso/pezzi di pollo con osso m > pollo m = pollo m | pollo a pezzi, pollo in pezzi
 chicken-leg:
   is: chicken-pieces
   contains: [meat]
@@ -202,13 +202,13 @@ whole-chicken:
   pieceG: 1600
   safety: done
   en: whole chicken/whole chickens > chicken | roasting chicken, fryer chicken, spatchcock chicken, capon
-  es: pollo entero/pollos enteros m > pollo m | pollo de corral, pollo campero, capón
+  es: pollo entero/pollos enteros m > pollo m = pollo m | pollo de corral, pollo campero, capón
   pt: frango inteiro/frangos inteiros m > frango m | frango caipira, frango do campo, capão
   fr: poulet entier/poulets entiers m > poulet m | poulet fermier, poulet à rôtir, chapon
   de: ganzes Hähnchen/ganze Hähnchen n > Hähnchen n ^Hähnchen | ganzes Huhn, Poularde, Maishähnchen, Kapaun
   de-AT: ganzes Huhn/ganze Hühner n > Huhn n ^Hühner
   de-CH: ganzes Poulet/ganze Poulets n > Poulet n ^Poulet
-  it: pollo intero/polli interi m > pollo m | pollo ruspante, cappone
+  it: pollo intero/polli interi m > pollo m = pollo m | pollo ruspante, cappone
 stewing-hen:
   contains: [meat]
   pieceG: 1800
@@ -238,13 +238,13 @@ cooked-chicken:
   contains: [meat]
   cupG: 140
   en: cooked chicken > chicken | leftover chicken, roast chicken, rotisserie chicken, shredded chicken, pulled chicken, leftover roast chicken, cooked chicken breast, smoked chicken
-  es: pollo cocido m > pollo m | pollo asado, sobras de pollo, restos de pollo, pollo desmenuzado, pollo deshebrado, pollo rostizado
+  es: pollo cocido m > pollo m = pollo m | pollo asado, sobras de pollo, restos de pollo, pollo desmenuzado, pollo deshebrado, pollo rostizado
   pt: frango cozido m > frango m | frango desfiado, frango assado, sobras de frango
   fr: poulet cuit m > poulet m | poulet rôti, restes de poulet, reste de poulet, poulet effiloché
   de: gegartes Hähnchenfleisch n > Hähnchen n ^Hähnchen | Hähnchenreste, Brathähnchen, Grillhähnchen, gekochtes Hähnchen, gekochtes Hühnerfleisch
   de-AT: gegartes Hühnerfleisch n > Hühnerfleisch n ^Hühner | Brathendl
   de-CH: gegartes Pouletfleisch n > Poulet n ^Poulet
-  it: pollo cotto m > pollo m | pollo arrosto, avanzi di pollo, pollo lesso, pollo allo spiedo
+  it: pollo cotto m > pollo m = pollo m | pollo arrosto, avanzi di pollo, pollo lesso, pollo allo spiedo
 cooked-turkey:
   is: cooked-chicken
   contains: [meat]
@@ -254,6 +254,7 @@ cooked-turkey:
   pt: peru assado m > peru m | sobras de peru, peru desfiado
   fr: dinde cuite f > dinde f | restes de dinde, dinde rôtie
   de: gegartes Putenfleisch n > Putenfleisch n ^Puten | Putenreste
+  de-CH: gegartes Trutenfleisch n > Trutenfleisch n ^Truten
   it: tacchino cotto m > tacchino m | avanzi di tacchino
 whole-turkey:
   contains: [meat]
@@ -336,6 +337,7 @@ guinea-fowl:
   safety: done
   en: guinea fowl/guinea fowls | guinea hen
   es: pintada/pintadas f | gallina de Guinea
+  es-419: gallina de Guinea/gallinas de Guinea f
   pt: galinha-d'angola/galinhas-d'angola f
   pt-PT: pintada/pintadas f
   fr: pintade/pintades f
@@ -374,7 +376,7 @@ ground-meat:
   pt-PT: carne picada f
   fr: viande hachée f
   de: Hackfleisch n | Hack, Gehacktes
-  de-AT: Faschiertes n
+  de-AT: Faschiertes n ^Fleisch
   it: carne macinata f > carne f = carne macinata f | macinato, carne trita, carne tritata, macinato di carne, trito di carne
 ground-beef:
   is: ground-meat
@@ -390,7 +392,7 @@ ground-beef:
   pt-PT: carne de vaca picada f > carne picada f | carne picada de vaca, carne picada de novilho
   fr: bœuf haché m > viande hachée f | viande hachée de bœuf, steak haché, steaks hachés, haché de bœuf, viande de bœuf hachée
   de: Rinderhackfleisch n > Hackfleisch n | Rinderhack, Rindergehacktes, Hackfleisch vom Rind, Rindertatar, Beefhack, gehacktes Rindfleisch, Rindfleisch gehackt
-  de-AT: Rinderfaschiertes n > Faschiertes n
+  de-AT: Faschiertes vom Rind n > Faschiertes n ^Rindfleisch | Rinderfaschiertes
   de-CH: Rindshackfleisch n > Hackfleisch n
   it: macinato di manzo m > carne f = carne macinata f | carne macinata di manzo, manzo macinato, macinato di bovino, trita di manzo, carne di manzo macinata, carne di manzo tritata, carne bovina macinata, carne trita di manzo, macinato scelto, manzo tritato
 ground-pork:
@@ -406,7 +408,7 @@ ground-pork:
   pt-PT: carne de porco picada f > carne picada f | carne picada de porco
   fr: porc haché m > viande hachée f | viande hachée de porc, haché de porc, viande de porc hachée
   de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter, Hackfleisch vom Schwein, gehacktes Schweinefleisch, Schweinegehacktes
-  de-AT: Schweinsfaschiertes n > Faschiertes n
+  de-AT: Faschiertes vom Schwein n > Faschiertes n ^Schweinefleisch | Schweinsfaschiertes
   de-CH: Schweinshackfleisch n > Hackfleisch n
   it: macinato di maiale m > carne f = carne macinata f | carne macinata di maiale, maiale macinato, macinato di suino, carne di maiale macinata, carne di maiale tritata, carne di suino macinata, carne trita di maiale, maiale tritato
 ground-mixed:
@@ -422,7 +424,7 @@ ground-mixed:
   pt-PT: carne picada mista f > carne picada f
   fr: viande hachée de porc et de bœuf f > viande hachée f | viande hachée porc et bœuf, haché porc et bœuf, viande hachée mixte, haché mixte
   de: gemischtes Hackfleisch n > Hackfleisch n ^Hackfleisch | gemischtes Hack, Hackfleisch gemischt, Hackfleisch halb und halb
-  de-AT: gemischtes Faschiertes n > Faschiertes n ^Faschiertes
+  de-AT: gemischtes Faschiertes n > Faschiertes n ^Fleisch
   it: macinato misto m > carne f = carne macinata f | carne macinata mista, trita mista
 ground-veal:
   is: ground-meat
@@ -437,7 +439,7 @@ ground-veal:
   pt-PT: vitela picada f > carne picada f
   fr: veau haché m > viande hachée f | haché de veau, viande hachée de veau, viande de veau hachée
   de: Kalbshackfleisch n > Hackfleisch n | Kalbshack, Hackfleisch vom Kalb
-  de-AT: Kalbsfaschiertes n > Faschiertes n
+  de-AT: Faschiertes vom Kalb n > Faschiertes n ^Kalbfleisch | Kalbsfaschiertes
   it: macinato di vitello m > carne f = carne macinata f | carne macinata di vitello, vitello macinato, carne di vitello macinata
 ground-lamb:
   contains: [meat]
@@ -450,8 +452,8 @@ ground-lamb:
   pt: carne de cordeiro moída f > carne moída f = cordeiro m | cordeiro moído, carne moída de cordeiro
   pt-PT: carne de borrego picada f > carne picada f = borrego m | borrego picado
   fr: agneau haché m > viande hachée f = agneau m | viande hachée d'agneau, haché d'agneau, viande d'agneau hachée
-  de: Lammhackfleisch n > Hackfleisch n = Lammhackfleisch n | Lammhack, Hackfleisch vom Lamm
-  de-AT: Lammfaschiertes n > Faschiertes n = Lammfaschiertes n
+  de: Lammhackfleisch n > Hackfleisch n = Lammhack n | Lammhack, Hackfleisch vom Lamm
+  de-AT: Faschiertes vom Lamm n > Faschiertes n = faschiertes Lamm n ^Lamm | Lammfaschiertes
   it: macinato di agnello m > carne f = agnello m | agnello macinato, carne macinata di agnello, carne di agnello macinata
 ground-chicken:
   contains: [meat]
@@ -465,10 +467,10 @@ ground-chicken:
   pt: frango moído m > frango m | carne moída de frango, carne de frango moída
   pt-PT: carne de frango picada f > frango m | frango picado
   fr: poulet haché m > poulet m | haché de poulet, haché de volaille, viande de poulet hachée, viande hachée de poulet
-  de: Hähnchenhackfleisch n > Hackfleisch n = Hähnchenhackfleisch n | Hähnchenhack, Geflügelhack, Geflügelhackfleisch
-  de-AT: Hühnerfaschiertes n > Faschiertes n = Hühnerfaschiertes n
-  de-CH: Poulethackfleisch n > Hackfleisch n = Poulethackfleisch n
-  it: macinato di pollo m > pollo m | pollo macinato, carne macinata di pollo, carne di pollo macinata
+  de: Hähnchenhackfleisch n > Hackfleisch n = Hähnchenhack n | Hähnchenhack, Geflügelhack, Geflügelhackfleisch
+  de-AT: Faschiertes vom Huhn n > Faschiertes n = faschiertes Hühnerfleisch n ^Hühner | Hühnerfaschiertes
+  de-CH: Poulethackfleisch n > Hackfleisch n = Poulethack n
+  it: macinato di pollo m > macinato di pollo m = pollo m | pollo macinato, carne macinata di pollo, carne di pollo macinata
 ground-turkey:
   is: ground-chicken
   contains: [meat]
@@ -481,9 +483,10 @@ ground-turkey:
   pt: peru moído m > peru m | carne de peru moída
   pt-PT: carne de peru picada f > peru m | peru picado
   fr: dinde hachée f > dinde f | haché de dinde, viande de dinde hachée
-  de: Putenhackfleisch n > Hackfleisch n = Putenhackfleisch n | Putenhack
-  de-AT: Putenfaschiertes n > Faschiertes n = Putenfaschiertes n
-  it: macinato di tacchino m > tacchino m | tacchino macinato, carne di tacchino macinata
+  de: Putenhackfleisch n > Hackfleisch n = Putenhack n | Putenhack
+  de-AT: Faschiertes von der Pute n > Faschiertes n = faschiertes Putenfleisch n ^Puten | Putenfaschiertes
+  de-CH: Trutenhackfleisch n > Hackfleisch n = Trutenhack n
+  it: macinato di tacchino m > macinato di tacchino m = tacchino m | tacchino macinato, carne di tacchino macinata
 stewing-beef:
   contains: [meat]
   alike: true
@@ -626,6 +629,7 @@ sirloin-steak:
   es: entrecot/entrecots m > carne f = entrecot m | lomo bajo, entrecot de ternera, lomo de ternera
   es-AR: bife de chorizo/bifes de chorizo m > bife/bifes m = bife de chorizo m | bife angosto
   es-CL: lomo liso m > carne f = lomo liso m
+  es-MX: bistec New York/bistecs New York m > carne f = bistec m
   pt: bife de contrafilé/bifes de contrafilé m > bife/bifes m = contrafilé m | contrafilé, contra filé
   pt-PT: bife da vazia/bifes da vazia m > bife/bifes m | vazia
   fr: faux-filet/faux-filets m > steak/steaks m | contre-filet
@@ -713,10 +717,10 @@ thin-beef-steak:
   safety: cook
   en: thin beef steak/thin beef steaks > steak/steaks = steak | minute steak, sandwich steak, sizzle steak
   en-US: thin round steak/thin round steaks > steak/steaks = steak | round steak, cube steak, top round steak
-  es: filete fino de ternera/filetes finos de ternera m > filete/filetes m | babilla, tapa de ternera, milanesa de res
-  es-MX: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | cecina
-  es-419: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | carne para milanesa, pulpa de res, posta negra, posta rosada
-  es-AR: bife de nalga/bifes de nalga m > bife/bifes m | nalga, bola de lomo, cuadrada
+  es: filete fino de ternera/filetes finos de ternera m > filete/filetes m = ternera f | babilla, tapa de ternera, milanesa de res
+  es-MX: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m = bistec m | cecina
+  es-419: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m = bistec m | carne para milanesa, pulpa de res, posta negra, posta rosada
+  es-AR: bife de nalga/bifes de nalga m > bife/bifes m = carne f | nalga, bola de lomo, cuadrada
   es-CL: bistec delgado de vacuno/bistecs delgados de vacuno m > bistec/bistecs m
   pt: bife de coxão mole/bifes de coxão mole m > bife/bifes m | coxão mole, patinho, bife de patinho, chã de dentro
   pt-PT: bife fino de vaca/bifes finos de vaca m > bife/bifes m | pojadouro
@@ -724,7 +728,7 @@ thin-beef-steak:
   de: dünnes Rinderschnitzel/dünne Rinderschnitzel n > Fleisch n = Rindfleisch n ^Rindfleisch | Rouladenfleisch, Rouladen, Rinderoberschale, Rinderroulade
   de-AT: Rindsschnitzel/Rindsschnitzel n > Fleisch n = Rindfleisch n ^Rindfleisch
   de-CH: Rindsplätzli/Rindsplätzli n > Fleisch n = Rindfleisch n ^Rindfleisch
-  it: fettina di manzo/fettine di manzo f > fettina/fettine f = fettina di manzo/fettine di manzo f | fettine, fesa di manzo
+  it: fettina di manzo/fettine di manzo f > fettina/fettine f = fettine di manzo fp | fettine, fesa di manzo
 beef-fillet:
   is: beef-steak
   contains: [meat]
@@ -796,6 +800,7 @@ veal-escalope:
   en: veal escalope/veal escalopes > veal = veal escalope/veal escalopes | veal schnitzel, veal steak
   en-US: veal cutlet/veal cutlets > veal = veal cutlet/veal cutlets | veal scallopini
   es: escalope de ternera/escalopes de ternera m | escalopines de ternera, escalopines
+  es-MX: escalopa de ternera/escalopas de ternera f
   pt: escalope de vitela/escalopes de vitela m | bife de vitela, bifes de vitela
   fr: escalope de veau/escalopes de veau f | émincé de veau
   de: Kalbsschnitzel/Kalbsschnitzel n | Kalbsgeschnetzeltes, Kalbsplätzli
@@ -810,6 +815,7 @@ stewing-veal:
   pt: vitela para ensopado f > vitela f | vitela em cubos
   pt-PT: vitela para estufar f > vitela f
   fr: sauté de veau m > veau m | épaule de veau, veau pour blanquette, tendron de veau, collier de veau, poitrine de veau
+  fr-CA: veau à braiser m > veau m
   de: Kalbsgulasch n > Kalbfleisch n ^Kalbs | Kalbsschulter, Kalbsragout, Kalbsvoressen
   de-CH: Kalbsragout n > Kalbfleisch n ^Kalbs
   it: vitello per spezzatino m > vitello m | spezzatino di vitello, bocconcini di vitello, spalla di vitello
@@ -821,6 +827,7 @@ veal-roast:
   en-US: veal roast/veal roasts > veal
   es: redondo de ternera blanca m > ternera f | aleta de ternera
   es-AR: peceto de ternera m > peceto m
+  es-MX: cuete de ternera m > ternera f
   pt: vitela para assar f > vitela f | lombo de vitela
   fr: rôti de veau/rôtis de veau m > rôti/rôtis m | noix de veau, quasi de veau
   de: Kalbsbraten/Kalbsbraten m > Fleisch n ^Kalbs | Kalbsnuss, Kalbsrücken
@@ -830,7 +837,7 @@ veal-chop:
   pieceG: 250
   safety: cook
   en: veal chop/veal chops
-  es: chuleta de ternera blanca/chuletas de ternera blanca f
+  es: chuleta de ternera blanca/chuletas de ternera blanca f > chuleta/chuletas f = chuleta de ternera/chuletas de ternera f
   pt: costeleta de vitela/costeletas de vitela f
   fr: côte de veau/côtes de veau f
   de: Kalbskotelett/Kalbskoteletts n
@@ -869,9 +876,9 @@ pork-loin:
   es-AR: carré de cerdo m > cerdo m = carré de cerdo m
   pt: lombo de porco m > lombo m = lombo de porco m | lombo, lombo suíno
   fr: longe de porc f > porc m | rôti de porc, filet de porc, carré de porc
-  de: Schweinerücken m > Fleisch n ^Schweine | Schweinelachs, Schweinebraten, Lachsbraten
-  de-AT: Schweinskarree n > Fleisch n ^Schweins | Karree, Schweinsbraten
-  de-CH: Schweinsnierstück n > Fleisch n ^Schweins
+  de: Schweinerücken m > Fleisch n ^Schweinefleisch | Schweinelachs, Schweinebraten, Lachsbraten
+  de-AT: Schweinskarree n > Fleisch n ^Schweinefleisch | Karree, Schweinsbraten
+  de-CH: Schweinsnierstück n > Fleisch n ^Schweinefleisch
   it: lonza di maiale f > lonza f = lonza di maiale f | lonza, arista, arista di maiale, lombo di maiale, carré di maiale
 pork-escalope:
   contains: [meat]
@@ -888,7 +895,7 @@ pork-escalope:
   de: Schweineschnitzel/Schweineschnitzel n | Schnitzel, Schnitzelfleisch, Minutensteak, Schweinesteak, Schweinegeschnetzeltes, Gyrosfleisch
   de-AT: Schweinsschnitzel/Schweinsschnitzel n
   de-CH: Schweinsplätzli/Schweinsplätzli n
-  it: fettina di maiale/fettine di maiale f | fettine di lonza, straccetti di maiale
+  it: fettina di maiale/fettine di maiale f = fettine di maiale fp | fettine di lonza, straccetti di maiale
 pork-tenderloin:
   contains: [meat]
   pieceG: 450
@@ -904,9 +911,9 @@ pork-tenderloin:
   pt-PT: lombinho de porco/lombinhos de porco m > lombinho/lombinhos m = lombinho de porco m | lombinho
   fr: filet mignon de porc/filets mignons de porc m > filet mignon m = filet mignon de porc m | filet mignon, médaillons de porc
   fr-CA: filet de porc/filets de porc m > porc m = filet de porc m
-  de: Schweinefilet/Schweinefilets n > Fleisch n ^Schweine | Schweinelende, Schweinemedaillons, Schweinelendchen
-  de-AT: Schweinslungenbraten/Schweinslungenbraten m > Fleisch n ^Schweins
-  de-CH: Schweinsfilet/Schweinsfilets n > Fleisch n ^Schweins
+  de: Schweinefilet/Schweinefilets n > Fleisch n ^Schweinefleisch | Schweinelende, Schweinemedaillons, Schweinelendchen
+  de-AT: Schweinslungenbraten/Schweinslungenbraten m > Fleisch n ^Schweinefleisch
+  de-CH: Schweinsfilet/Schweinsfilets n > Fleisch n ^Schweinefleisch
   it: filetto di maiale/filetti di maiale m | filetto di suino
 pork-shoulder:
   contains: [meat]
@@ -921,9 +928,9 @@ pork-shoulder:
   pt: paleta de porco f > carne f = carne de porco f | paleta suína, carne de porco em cubos
   pt-PT: pá de porco f > carne f = carne de porco f | rojões
   fr: épaule de porc f > porc m | sauté de porc, palette de porc
-  de: Schweineschulter f > Fleisch n ^Schweine | Schweinegulasch, Krustenbraten, Schweinsschulter
-  de-AT: Schweinsschulter f > Fleisch n ^Schweins
-  de-CH: Schweinsschulter f > Fleisch n ^Schweins
+  de: Schweineschulter f > Fleisch n = Schweinefleisch n ^Schweinefleisch | Schweinegulasch, Krustenbraten, Schweinsschulter
+  de-AT: Schweinsschulter f > Fleisch n = Schweinefleisch n ^Schweinefleisch
+  de-CH: Schweinsschulter f > Fleisch n = Schweinefleisch n ^Schweinefleisch
   it: spalla di maiale f > maiale m | spezzatino di maiale, polpa di maiale
 pork-neck:
   is: pork-shoulder
@@ -938,10 +945,10 @@ pork-neck:
   pt: copa-lombo f > carne f = carne de porco f | sobrepaleta, secretos de porco
   pt-PT: cachaço de porco m > carne f = carne de porco f | cachaço
   fr: échine de porc f > porc m | échine
-  de: Schweinenacken m > Fleisch n ^Schweine | Schweinekamm, Nackensteak, Nackenbraten, Schweinehals
-  de-AT: Schopfbraten m > Fleisch n ^Schweins | Schweinsschopf
-  de-CH: Schweinshals m > Fleisch n ^Schweins
-  it: coppa di maiale f > maiale m | capocollo di maiale, collo di maiale
+  de: Schweinenacken m > Fleisch n ^Schweinefleisch | Schweinekamm, Nackensteak, Nackenbraten, Schweinehals
+  de-AT: Schopfbraten m > Fleisch n ^Schweinefleisch | Schweinsschopf
+  de-CH: Schweinshals m > Fleisch n ^Schweinefleisch
+  it: coppa di maiale f > maiale m = coppa di maiale f | capocollo di maiale, collo di maiale
 pork-leg:
   is: pork-shoulder
   contains: [meat]
@@ -951,9 +958,9 @@ pork-leg:
   pt: pernil de porco m > pernil m | pernil, pernil suíno, carne de leitão
   pt-PT: perna de porco f > carne f
   fr: rouelle de porc f > porc m | cuisse de porc
-  de: Schweinekeule f > Fleisch n ^Schweine | Schinkenbraten, Schweinsschlögel
-  de-AT: Schweinskeule f > Fleisch n ^Schweins
-  de-CH: Schweinskeule f > Fleisch n ^Schweins
+  de: Schweinekeule f > Fleisch n = Schweinefleisch n ^Schweinefleisch | Schinkenbraten, Schweinsschlögel
+  de-AT: Schweinskeule f > Fleisch n = Schweinefleisch n ^Schweinefleisch
+  de-CH: Schweinskeule f > Fleisch n = Schweinefleisch n ^Schweinefleisch
   it: coscia di maiale f > maiale m | cosciotto di maiale
 pork-belly:
   contains: [meat]
@@ -969,7 +976,7 @@ pork-belly:
   de: Schweinebauch m | Bauchfleisch, Schweinebauchscheiben, Schweinsbauch
   de-AT: Schweinsbauch m | Schweinebauch
   de-CH: Schweinsbauch m | Schweinebauch
-  it: pancia di maiale f > maiale m = pancia di maiale f | pancetta fresca
+  it: pancetta fresca f > maiale m = pancetta fresca f | pancia di maiale
 pork-rib:
   contains: [meat]
   safety: done
@@ -1006,9 +1013,9 @@ pork-cheek:
   es: carrillera de cerdo/carrilleras de cerdo f > carrillera/carrilleras f | carrilleras, carrillada, carrillada ibérica
   pt: bochecha de porco/bochechas de porco f > bochecha/bochechas f
   fr: joue de porc/joues de porc f > joue/joues f
-  de: Schweinebäckchen/Schweinebäckchen n > Fleisch n ^Schweine
-  de-AT: Schweinsbäckchen/Schweinsbäckchen n > Fleisch n ^Schweins
-  de-CH: Schweinsbäckchen/Schweinsbäckchen n > Fleisch n ^Schweins
+  de: Schweinebäckchen/Schweinebäckchen n > Fleisch n ^Schweinefleisch
+  de-AT: Schweinsbäckchen/Schweinsbäckchen n > Fleisch n ^Schweinefleisch
+  de-CH: Schweinsbäckchen/Schweinsbäckchen n > Fleisch n ^Schweinefleisch
   it: guancia di maiale/guance di maiale f > guancia/guance f
 pig-trotter:
   contains: [meat]
@@ -1080,6 +1087,7 @@ lamb-chop:
   safety: cook
   en: lamb chop/lamb chops | lamb cutlets, lamb loin chops, rack of lamb, lamb rack
   es: chuleta de cordero/chuletas de cordero f | chuletillas de cordero, chuletillas, costillas de cordero, carré de cordero
+  es-AR: costillita de cordero/costillitas de cordero f
   pt: costeleta de cordeiro/costeletas de cordeiro f | carré de cordeiro
   pt-PT: costeleta de borrego/costeletas de borrego f
   fr: côtelette d'agneau/côtelettes d'agneau f | côtes d'agneau, côte d'agneau, carré d'agneau, côtelettes
@@ -1093,8 +1101,8 @@ lamb-leg:
   es: pierna de cordero/piernas de cordero f > cordero m
   pt: pernil de cordeiro/pernis de cordeiro m > cordeiro m | pernil de carneiro
   pt-PT: perna de borrego/pernas de borrego f > borrego m
-  fr: gigot d'agneau/gigots d'agneau m > gigot/gigots m | gigot
-  de: Lammkeule/Lammkeulen f | Lammbraten, Lammschlögel, Lammgigot
+  fr: gigot d'agneau/gigots d'agneau m > gigot/gigots m = agneau m | gigot
+  de: Lammkeule/Lammkeulen f ^Lamm | Lammbraten, Lammschlögel, Lammgigot
   it: cosciotto di agnello/cosciotti di agnello m > agnello m | cosciotto d'agnello, coscia di agnello
 lamb-shank:
   contains: [meat]
@@ -1102,6 +1110,7 @@ lamb-shank:
   safety: cook
   en: lamb shank/lamb shanks > lamb = lamb shank/lamb shanks
   es: jarrete de cordero/jarretes de cordero m > cordero m = jarrete de cordero/jarretes de cordero m | garrón de cordero
+  es-MX: chamorro de cordero/chamorros de cordero m > cordero m = chamorro de cordero/chamorros de cordero m
   pt: jarrete de cordeiro/jarretes de cordeiro m > cordeiro m = jarrete de cordeiro/jarretes de cordeiro m | stinco de cordeiro
   pt-PT: jarrete de borrego/jarretes de borrego m > borrego m = jarrete de borrego/jarretes de borrego m
   fr: souris d'agneau/souris d'agneau f > agneau m = souris d'agneau/souris d'agneau f | jarret d'agneau
@@ -1165,9 +1174,9 @@ chicken-liver:
   es: higadito de pollo/higaditos de pollo m | hígado de pollo, hígados de pollo, higaditos
   pt: fígado de frango/fígados de frango m | fígado de galinha
   fr: foie de volaille/foies de volaille m | foies de poulet
-  de: Hähnchenleber/Hähnchenlebern f | Hühnerleber, Geflügelleber, Pouletleber
-  de-AT: Hühnerleber/Hühnerlebern f
-  de-CH: Pouletleber/Pouletlebern f
+  de: Hähnchenleber/Hähnchenlebern f = Hähnchenleber f | Hühnerleber, Geflügelleber, Pouletleber
+  de-AT: Hühnerleber/Hühnerlebern f = Hühnerleber f
+  de-CH: Pouletleber/Pouletlebern f = Pouletleber f
   it: fegatino di pollo/fegatini di pollo m | fegatini
 liver:
   contains: [meat]

@@ -6,6 +6,7 @@ mushroom:
   es: champiñón/champiñones m | hongos, champiñón blanco, champis, champiñones de París
   pt: cogumelo/cogumelos m | champignon, cogumelo paris, cogumelos de Paris, cogumelos brancos
   fr: champignon de Paris/champignons de Paris m > champignon/champignons m | champignons, champignons blancs
+  fr-CA: champignon blanc/champignons blancs m > champignon/champignons m
   de: Champignon/Champignons m | Pilze, Pilz, weiße Champignons, Schwammerl, Champignons aus der Dose, Champignons aus dem Glas
   it: fungo champignon/funghi champignon m > fungo/funghi m | funghi, champignon, prataioli, funghi sott'olio
 chestnut-mushroom:
@@ -25,8 +26,8 @@ portobello:
   contains: []
   pieceG: 85
   en: portobello mushroom/portobello mushrooms > mushroom/mushrooms | portobello, portabella, flat mushrooms, field mushrooms
-  es: champiñón portobello/champiñones portobello m > portobello/portobellos m
-  pt: cogumelo portobello/cogumelos portobello m > cogumelo/cogumelos m | portobello
+  es: champiñón portobello/champiñones portobello m > portobello/portobellos m = portobellos mp
+  pt: cogumelo portobello/cogumelos portobello m > cogumelo/cogumelos m = cogumelos mp | portobello
   fr: champignon portobello/champignons portobello m > champignon/champignons m | portobello
   de: Portobello/Portobellos m | Riesenchampignons, Portobello-Pilze
   it: fungo portobello/funghi portobello m > fungo/funghi m | portobello
@@ -35,12 +36,12 @@ oyster-mushroom:
   contains: []
   safety: cook
   en: oyster mushroom/oyster mushrooms > mushroom/mushrooms = oyster mushroom/oyster mushrooms
-  es: seta de ostra/setas de ostra f > seta/setas f = seta de ostra/setas de ostra f | pleurotus
+  es: seta de ostra/setas de ostra f > seta/setas f = setas fp | pleurotus
   es-MX: seta/setas f
   es-AR: gírgola/gírgolas f
   es-CO: orellana/orellanas f
   es-CL: champiñón ostra/champiñones ostra m
-  pt: cogumelo-ostra/cogumelos-ostra m > cogumelo/cogumelos m = cogumelo-ostra/cogumelos-ostra m | pleurotus, hiratake
+  pt: cogumelo-ostra/cogumelos-ostra m > cogumelo/cogumelos m = cogumelos mp | pleurotus, hiratake
   fr: pleurote/pleurotes m
   de: Austernpilz/Austernpilze m > Pilz/Pilze m = Austernpilz/Austernpilze m | Austernseitlinge
   it: fungo pleurotus/funghi pleurotus m > fungo/funghi m = fungo pleurotus/funghi pleurotus m | pleurotus, orecchioni
@@ -50,8 +51,8 @@ king-oyster-mushroom:
   pieceG: 70
   safety: cook
   en: king oyster mushroom/king oyster mushrooms > mushroom/mushrooms | king trumpet mushrooms, eryngii
-  es: seta de cardo/setas de cardo f > seta/setas f
-  pt: cogumelo eryngui/cogumelos eryngui m > cogumelo/cogumelos m | eryngii
+  es: seta de cardo/setas de cardo f > seta/setas f = setas fp
+  pt: cogumelo eryngui/cogumelos eryngui m > cogumelo/cogumelos m = cogumelos mp | eryngii
   fr: pleurote du panicaut/pleurotes du panicaut m > pleurote/pleurotes m | eryngii
   de: Kräuterseitling/Kräuterseitlinge m > Pilz/Pilze m
   it: cardoncello/cardoncelli m | funghi cardoncelli
@@ -139,8 +140,8 @@ pioppino:
   contains: []
   safety: cook
   en: pioppino mushrooms p > mushrooms p = mushroom/mushrooms
-  es: seta de chopo/setas de chopo f > seta/setas f
-  pt: cogumelo pioppino/cogumelos pioppino m > cogumelo/cogumelos m
+  es: seta de chopo/setas de chopo f > seta/setas f = setas fp
+  pt: cogumelo pioppino/cogumelos pioppino m > cogumelo/cogumelos m = cogumelos mp
   fr: pholiote du peuplier/pholiotes du peuplier f > pholiote/pholiotes f
   de: Pioppino-Pilz/Pioppino-Pilze m > Pilz/Pilze m
   it: pioppino/pioppini m | funghi pioppini

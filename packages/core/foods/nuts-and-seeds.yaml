@@ -49,8 +49,8 @@ walnut:
   cupG: 110
   en: walnut/walnuts | walnut halves, walnut pieces
   es: nuez/nueces f | nueces peladas
-  es-MX: nuez de Castilla/nueces de Castilla f
-  pt: noz/nozes f | miolo de noz, nozes chilenas
+  es-MX: nuez de Castilla/nueces de Castilla f > nuez/nueces f
+  pt: noz/nozes f = nozes fp | miolo de noz, nozes chilenas
   fr: noix/noix f | cerneaux de noix
   fr-CA: noix de Grenoble/noix de Grenoble f
   de: Walnuss/Walnüsse f | Walnusskerne
@@ -176,7 +176,9 @@ chestnut:
   pt: castanha portuguesa/castanhas portuguesas f
   pt-PT: castanha/castanhas f
   fr: châtaigne/châtaignes f
-  de: Esskastanie/Esskastanien f | Kastanien, Edelkastanien
+  de: Esskastanie/Esskastanien f = Maronen p | Kastanien, Edelkastanien
+  de-AT: Maroni/Maroni f
+  de-CH: Marroni/Marroni f
   it: castagna/castagne f | marroni
 cooked-chestnut:
   contains: []
@@ -356,7 +358,7 @@ chia-seed:
   pt: sementes de chia fp > chia f | semente de chia
   fr: graines de chia fp > chia m
   de: Chiasamen p ^Chia | Chia
-  it: semi di chia mp > chia f
+  it: semi di chia mp = chia f
 hemp-seed:
   contains: []
   cupG: 160

@@ -114,7 +114,7 @@ coconut-milk:
   es: leche de coco f
   pt: leite de coco m
   fr: lait de coco m | lait de noix de coco
-  de: Kokosmilch f | Kokosnussmilch
+  de: Kokosmilch f ^Kokos | Kokosnussmilch
   it: latte di cocco m
 coconut-cream:
   contains: []
@@ -190,14 +190,14 @@ plant-mince:
   maybe: [gluten, egg]
   safety: cook
   en: plant mince | vegan mince, veggie mince, meat-free mince, vegetarian mince, plant-based mince
-  en-US: plant protein crumbles p = plant protein | veggie crumbles, meatless crumbles, plant-based ground meat
-  es: picada vegetal f | carne picada vegetal, carne vegetal
+  en-US: plant-based ground meat = plant protein | plant protein crumbles, veggie crumbles, meatless crumbles
+  es: carne picada vegetal f | picada vegetal, carne vegetal
   es-419: carne molida vegetal f
   es-AR: carne picada vegetal f
   pt: carne moída vegetal f | carne vegetal
   pt-PT: picado vegetal m
   fr: haché végétal m | haché vegan
-  de: Pflanzenhack n | veganes Hack, Veggie-Hack, vegetarisches Hack, pflanzliches Hack
+  de: veganes Hack n ^Veggie-Hack | Pflanzenhack, Veggie-Hack, vegetarisches Hack, pflanzliches Hack
   it: macinato vegetale m | macinato vegano
 veggie-burger:
   contains: []

@@ -11,22 +11,23 @@ canned-tomato:
   fr: tomates concassées fp > tomates fp = tomates fp | tomates pelées, tomates en boîte, tomates en conserve, pulpe de tomate, chair de tomate
   fr-CA: tomates en conserve fp > tomates fp = tomates fp | tomates en dés, tomates broyées
   de: gehackte Dosentomaten p > Tomaten p = Tomaten p | Dosentomaten, Tomaten aus der Dose, stückige Tomaten, gehackte Tomaten, geschälte Tomaten, Pizzatomaten, Schältomaten
-  de-CH: Pelati p
+  de-CH: Pelati p = Tomaten p ^Tomaten
+  de-AT: gehackte Paradeiser aus der Dose p > Paradeiser p = Paradeiser p ^Paradeiser
   it: pomodori pelati mp > pelati mp = pomodoro/pomodori m | polpa di pomodoro, pomodori in scatola, pomodori a pezzettoni, pomodorini in scatola
 passata:
   is: canned-tomato
   contains: []
   cupG: 250
-  en: passata | tomato passata, sieved tomatoes, strained tomatoes
-  en-US: tomato puree
-  es: tomate triturado m > tomate m | tomate tamizado, passata, tomate natural triturado
-  es-419: puré de tomate m | pulpa de tomate
-  es-MX: puré de tomate m | puré de jitomate
-  pt: passata de tomate f > passata f | polpa de tomate, purê de tomate
-  pt-PT: polpa de tomate f
-  fr: coulis de tomate m > coulis m | purée de tomate, passata
-  de: passierte Tomaten p ^Tomaten | Passata, Tomatenpassata
-  it: passata di pomodoro f > passata f | passata rustica, passato di pomodoro
+  en: passata = tomato/tomatoes | tomato passata, sieved tomatoes, strained tomatoes
+  en-US: tomato puree = tomato/tomatoes
+  es: tomate triturado m > tomate m = tomate m | tomate tamizado, passata, tomate natural triturado
+  es-419: puré de tomate m = tomate m | pulpa de tomate
+  es-MX: puré de tomate m = jitomate m | puré de jitomate
+  pt: passata de tomate f > passata f = tomate m | polpa de tomate, purê de tomate
+  pt-PT: polpa de tomate f = tomate m
+  fr: coulis de tomate m > coulis m = tomates fp | purée de tomate, passata
+  de: passierte Tomaten p = Tomaten p ^Tomaten | Passata, Tomatenpassata
+  it: passata di pomodoro f > passata f = pomodoro m | passata rustica, passato di pomodoro
 tomato-sauce:
   is: canned-tomato
   contains: []
@@ -208,16 +209,17 @@ roasted-pepper:
   pt: pimentão assado/pimentões assados m | pimentão em conserva
   pt-PT: pimento assado/pimentos assados m | pimentos em conserva
   fr: poivron grillé/poivrons grillés m | poivrons marinés, poivrons en bocal, piquillos, poivrons rôtis
-  de: geröstete Paprika/geröstete Paprika f ^Paprika | eingelegte Paprika, gegrillte Paprika, Paprika aus dem Glas
+  de: geröstete Paprika/geröstete Paprika f = geröstete Paprika f ^Paprika | eingelegte Paprika, gegrillte Paprika, Paprika aus dem Glas
   de-CH: geröstete Peperoni/geröstete Peperoni f ^Peperoni
+  de-AT: gerösteter Paprika/geröstete Paprika m ^Paprika
   it: peperone arrostito/peperoni arrostiti m | peperoni sott'olio, peperoni grigliati
 artichoke-heart:
   contains: []
   pieceG: 30
-  en: artichoke heart/artichoke hearts | marinated artichokes, jarred artichokes, canned artichokes, tinned artichokes
-  es: corazón de alcachofa/corazones de alcachofa m | alcachofas en conserva, alcachofas de bote, fondos de alcachofa
+  en: artichoke heart/artichoke hearts = artichoke/artichokes | marinated artichokes, jarred artichokes, canned artichokes, tinned artichokes
+  es: corazón de alcachofa/corazones de alcachofa m = alcachofas fp | alcachofas en conserva, alcachofas de bote, fondos de alcachofa
   es-AR: corazón de alcaucil/corazones de alcaucil m
-  pt: coração de alcachofra/corações de alcachofra m | alcachofra em conserva, fundo de alcachofra
+  pt: coração de alcachofra/corações de alcachofra m = alcachofra f | alcachofra em conserva, fundo de alcachofra
   fr: cœur d'artichaut/cœurs d'artichaut m | artichauts marinés, fonds d'artichaut
   de: Artischockenherz/Artischockenherzen n ^Artischocken | eingelegte Artischocken, Artischockenböden
   it: carciofino/carciofini m | carciofini sott'olio, cuori di carciofo, carciofi sott'olio

@@ -241,7 +241,7 @@ black-eyed-pea:
   cupG: 170
   en: cooked black-eyed bean/cooked black-eyed beans > black-eyed bean/black-eyed beans = black-eyed bean/black-eyed beans | black-eyed beans, black-eyed peas, cowpeas, lobia
   en-US: cooked black-eyed pea/cooked black-eyed peas > black-eyed pea/black-eyed peas = black-eyed pea/black-eyed peas
-  es: alubia carilla cocida/alubias carillas cocidas f > carilla/carillas f = alubia carilla/alubias carillas f | carillas, alubias carillas
+  es: alubia carilla cocida/alubias carillas cocidas f > alubia/alubias f = alubia carilla/alubias carillas f | carillas, alubias carillas
   es-419: frijol de carita cocido/frijoles de carita cocidos m > frijol/frijoles m = frijol de carita/frijoles de carita m | frijol de carita, frijol cabecita negra, frejol castilla, caupí
   es-AR: poroto de ojo negro cocido/porotos de ojo negro cocidos m > poroto/porotos m = poroto de ojo negro/porotos de ojo negro m
   es-CL: poroto de ojo negro cocido/porotos de ojo negro cocidos m > poroto/porotos m = poroto de ojo negro/porotos de ojo negro m
@@ -258,10 +258,10 @@ dried-black-eyed-pea:
   safety: cook
   en: dried black-eyed bean/dried black-eyed beans > bean/beans = black-eyed bean/black-eyed beans | dried cowpeas
   en-US: dried black-eyed pea/dried black-eyed peas > black-eyed pea/black-eyed peas = black-eyed pea/black-eyed peas
-  es: alubia carilla seca/alubias carillas secas f > carilla/carillas f = alubia carilla/alubias carillas f | carillas secas
+  es: alubia carilla seca/alubias carillas secas f > alubia/alubias f = alubia carilla/alubias carillas f | carillas secas
   es-419: frijol de carita seco/frijoles de carita secos m > frijol/frijoles m = frijol de carita/frijoles de carita m
-  es-AR: poroto de carita seco/porotos de carita secos m > poroto/porotos m = poroto de carita/porotos de carita m
-  es-CL: poroto de carita seco/porotos de carita secos m > poroto/porotos m = poroto de carita/porotos de carita m
+  es-AR: poroto de ojo negro seco/porotos de ojo negro secos m > poroto/porotos m = poroto de ojo negro/porotos de ojo negro m | poroto de carita seco
+  es-CL: poroto de ojo negro seco/porotos de ojo negro secos m > poroto/porotos m = poroto de ojo negro/porotos de ojo negro m | poroto de carita seco
   pt: feijão-fradinho seco m > feijão m = feijão-fradinho m | feijão-fradinho cru, feijão-de-corda seco
   pt-PT: feijão-frade seco m > feijão m = feijão-frade m
   fr: haricot cornille sec/haricots cornilles secs m > haricot/haricots m = haricot cornille/haricots cornilles m | niébé sec
@@ -351,7 +351,7 @@ mung-bean:
   es-CL: poroto mungo/porotos mungo m
   pt: feijão-mungo m | feijão-moyashi
   fr: haricot mungo/haricots mungo m | soja vert
-  de: Mungbohne/Mungbohnen f | Mungobohnen, Mung Dal
+  de: Mungobohne/Mungobohnen f | Mungbohne, Mung Dal
   it: fagiolo mung/fagioli mung m | soia verde, azuki verdi
 adzuki-bean:
   contains: []

@@ -151,8 +151,9 @@ squid:
   en: squid/squid | calamari, squid rings, squid tubes, baby squid
   es: calamar/calamares m | anillas de calamar, chipirones, chipirón, pota, anillos de calamar, tubo de calamar, puntillitas
   pt: lula/lulas f | anéis de lula, argolas de lula, pota
+  pt-PT: lula/lulas f = lulas fp
   fr: calamar/calamars m | encornet, calmar, anneaux de calamar, chipirons, blanc d'encornet
-  de: Tintenfisch/Tintenfische m | Kalmar, Calamari, Tintenfischringe, Tintenfischtuben, Calamares
+  de: Tintenfisch/Tintenfische m = Tintenfisch m | Kalmar, Calamari, Tintenfischringe, Tintenfischtuben, Calamares
   it: calamaro/calamari m | totani, totano, anelli di calamaro, calamaretti, anelli di totano
 cuttlefish:
   is: squid
@@ -164,7 +165,7 @@ cuttlefish:
   pt: sépia/sépias f
   pt-PT: choco/chocos m | choquinhos
   fr: seiche/seiches f | blanc de seiche, supions
-  de: Sepia/Sepien f
+  de: Sepia/Sepien f = Sepia f
   it: seppia/seppie f | seppioline
 octopus:
   contains: [fish]

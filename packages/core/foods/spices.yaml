@@ -13,7 +13,7 @@ pepper:
   en: black pepper > pepper | ground black pepper, ground pepper, cracked pepper, pepper, cracked black pepper
   es: pimienta negra f > pimienta f | pimienta molida, pimienta negra molida, pimienta en polvo
   pt: pimenta-do-reino f | pimenta-do-reino preta, pimenta-do-reino moída, pimenta negra, pimenta-do-reino em pó
-  pt-PT: pimenta preta f > pimenta f | pimenta moída
+  pt-PT: pimenta-preta f > pimenta f | pimenta preta, pimenta moída
   fr: poivre m | poivre noir, poivre moulu, poivre du moulin, poivre gris, poivre 5 baies, poivre cinq baies
   de: Pfeffer m | schwarzer Pfeffer, gemahlener Pfeffer, Pfeffer aus der Mühle
   it: pepe nero m > pepe m | pepe macinato, pepe nero macinato
@@ -545,7 +545,7 @@ five-spice:
   contains: []
   en: five-spice powder > five-spice | Chinese five spice, 5 spice
   es: cinco especias chinas fp | cinco especias, polvo de cinco especias
-  pt: cinco especiarias chinesas fp | cinco especiarias
+  pt: tempero cinco especiarias m | cinco especiarias chinesas, cinco especiarias
   fr: cinq-épices m | 5 épices, cinq parfums
   de: Fünf-Gewürze-Pulver n | 5-Gewürze-Pulver
   it: cinque spezie cinesi fp | cinque spezie
@@ -554,7 +554,7 @@ mixed-spice:
   en: mixed spice | gingerbread spice, apple pie spice
   en-US: pumpkin pie spice | pumpkin spice
   es: especias para repostería fp | especias para pan de jengibre
-  pt: especiarias para bolo fp
+  pt: especiarias para bolo fp = especiarias fp
   fr: épices à pain d'épices fp | mélange pour pain d'épices, épices à spéculoos
   de: Lebkuchengewürz n | Spekulatiusgewürz
   it: spezie per dolci fp | spezie per pan di zenzero, pisto napoletano

@@ -32,7 +32,7 @@ shallot:
   fr: échalote/échalotes f | échalion, échalote grise
   fr-CA: échalote française/échalotes françaises f
   de: Schalotte/Schalotten f | Eschalotte
-  it: scalogno/scalogni m
+  it: scalogno/scalogni m = scalogno m
 pearl-onion:
   contains: []
   pieceG: 15
@@ -56,7 +56,7 @@ spring-onion:
   es-CO: cebolla larga/cebollas largas f | cebolla junca, cebolla de rama
   es-PE: cebolla china/cebollas chinas f
   es-419: cebollín/cebollines m
-  pt: cebolinha/cebolinhas f | cebolinha verde
+  pt: cebolinha/cebolinhas f > cebolinha f | cebolinha verde
   pt-PT: cebola nova/cebolas novas f | ceboleto
   fr: oignon nouveau/oignons nouveaux m | cébette, cive, oignon botte
   fr-CA: oignon vert/oignons verts m
@@ -88,8 +88,8 @@ leek:
   es: puerro/puerros m | ajo porro
   es-MX: poro/poros m
   es-PE: poro/poros m
-  pt: alho-poró/alhos-porós m | alho-porro
-  pt-PT: alho-francês/alhos-franceses m
+  pt: alho-poró/alhos-porós m > alho-poró m | alho-porro
+  pt-PT: alho-francês/alhos-franceses m > alho-francês m
   fr: poireau/poireaux m | blanc de poireau, blancs de poireaux
   de: Lauch m | Porree, Lauchstange, Porreestange
   it: porro/porri m
@@ -115,6 +115,7 @@ cherry-tomato:
   pt: tomate-cereja/tomates-cereja m > tomate/tomates m = tomate-cereja/tomates-cereja m | tomatinho, tomate grape, tomate cherry
   fr: tomate cerise/tomates cerises f > tomate/tomates f = tomate cerise/tomates cerises f | tomates cocktail
   de: Kirschtomate/Kirschtomaten f > Tomate/Tomaten f = Kirschtomate/Kirschtomaten f | Cherrytomate, Cocktailtomate, Datteltomate, Minitomate, Snacktomate
+  de-AT: Kirschparadeiser/Kirschparadeiser m > Paradeiser/Paradeiser m = Kirschparadeiser/Kirschparadeiser m
   it: pomodorino/pomodorini m | ciliegini, datterini, pomodori ciliegini, pomodorini ciliegini, pomodori datterini, pachino
 green-tomato:
   contains: []
@@ -230,7 +231,7 @@ yam:
   pt: cará/carás m | inhame-da-costa
   pt-PT: inhame africano/inhames africanos m
   fr: igname/ignames f
-  de: Yamswurzel/Yamswurzeln f | Yams
+  de: Yamswurzel/Yamswurzeln f ^Yams | Yams
   it: igname/ignami m
 taro:
   contains: []
@@ -301,7 +302,7 @@ turnip:
   es: nabo/nabos m
   pt: nabo/nabos m
   fr: navet/navets m | navet boule d'or
-  fr-CA: rabiole/rabioles f
+  fr-CA: navet blanc/navets blancs m > navet/navets m | rabiole
   de: Mairübe/Mairüben f | Mairübchen, Speiserübe, weiße Rübe, Navette, Teltower Rübchen
   it: rapa/rape f | rapa bianca
 swede:
@@ -313,6 +314,7 @@ swede:
   pt: rutabaga/rutabagas f | couve-nabo
   fr: rutabaga/rutabagas m | chou-navet
   de: Steckrübe/Steckrüben f | Kohlrübe, Wruke
+  de-CH: Bodenkohlrabi/Bodenkohlrabi m
   it: rutabaga f | navone
 beetroot:
   contains: []
@@ -325,7 +327,7 @@ beetroot:
   es-PE: beterraga/beterragas f
   pt: beterraba/beterrabas f | beterraba cozida
   fr: betterave/betteraves f | betterave rouge, betterave cuite
-  de: Rote Bete/Rote Bete f ^Rote-Bete- | Rote Beete
+  de: rote Bete/rote Bete f > rote Bete f ^Rote-Bete- | Rote Beete
   de-AT: rote Rübe/rote Rüben f ^Rote-Rüben- | Rohnen
   de-CH: Rande/Randen f
   it: barbabietola/barbabietole f | rapa rossa, rape rosse
@@ -347,7 +349,8 @@ celery:
   es: apio m | rama de apio, ramas de apio, tallo de apio, apio verde
   pt: salsão m | talo de salsão, talo de aipo
   pt-PT: aipo m
-  fr: céleri branche m > céleri m | céleri, branche de céleri, branches de céleri
+  fr: céleri-branche m > céleri m | céleri branche, céleri, branche de céleri, branches de céleri
+  fr-CA: céleri m
   de: Staudensellerie m | Stangensellerie, Bleichsellerie, Selleriestange
   de-AT: Stangensellerie m > Sellerie m = Stangensellerie m
   de-CH: Stangensellerie m > Sellerie m = Stangensellerie m
@@ -426,6 +429,7 @@ jicama:
   en: jicama/jicamas = jicama | yam bean root
   es: jícama/jícamas f
   pt: jacatupé/jacatupés m | jicama
+  pt-PT: jícama/jícamas f
   fr: jicama/jicamas m
   de: Jicama f | Yambohnenwurzel
   it: jicama f
@@ -581,11 +585,11 @@ chilli:
   es-MX: chile/chiles m
   pt: pimenta fresca/pimentas frescas f | pimenta ardida, chili, pimenta biquinho
   pt-PT: malagueta/malaguetas f
-  fr: piment/piments m | piment frais, piment fort
-  de: Chilischote/Chilischoten f > Chili/Chilis f ^Chili | Chili, Peperoni, Pfefferschote, Chilli
+  fr: piment/piments m = piment m | piment frais, piment fort
+  de: Chilischote/Chilischoten f > Chili/Chilis f = Chili f ^Chili | Chili, Peperoni, Pfefferschote, Chilli
   de-CH: Peperoncino/Peperoncini m
-  de-AT: Chilischote/Chilischoten f > Chili/Chilis f ^Chili | Pfefferoni
-  it: peperoncino/peperoncini m | peperoncino fresco, peperoncino piccante
+  de-AT: Chilischote/Chilischoten f > Chili/Chilis f = Chili f ^Chili | Pfefferoni
+  it: peperoncino/peperoncini m = peperoncino m | peperoncino fresco, peperoncino piccante
 green-chilli:
   is: chilli
   contains: []
@@ -597,10 +601,10 @@ green-chilli:
   es-MX: chile verde/chiles verdes m > chile/chiles m
   pt: pimenta verde fresca/pimentas verdes frescas f > pimenta verde/pimentas verdes f
   pt-PT: malagueta verde/malaguetas verdes f > malagueta/malaguetas f
-  fr: piment vert/piments verts m > piment/piments m
-  de: grüne Chilischote/grüne Chilischoten f > Chili/Chilis f ^Chili | grüne Chili, grüne Peperoni
+  fr: piment vert/piments verts m > piment/piments m = piment m
+  de: grüne Chilischote/grüne Chilischoten f > Chili/Chilis f = Chili f ^Chili | grüne Chili, grüne Peperoni
   de-CH: grüner Peperoncino/grüne Peperoncini m > Peperoncino/Peperoncini m ^Peperoncino
-  it: peperoncino verde/peperoncini verdi m > peperoncino/peperoncini m
+  it: peperoncino verde/peperoncini verdi m > peperoncino/peperoncini m = peperoncino m
 red-chilli:
   is: chilli
   contains: []
@@ -612,10 +616,10 @@ red-chilli:
   es-MX: chile rojo/chiles rojos m > chile/chiles m
   pt: pimenta dedo-de-moça/pimentas dedo-de-moça f | dedo-de-moça, pimenta vermelha
   pt-PT: malagueta vermelha/malaguetas vermelhas f > malagueta/malaguetas f
-  fr: piment rouge/piments rouges m > piment/piments m
-  de: rote Chilischote/rote Chilischoten f > Chili/Chilis f ^Chili | rote Chili, rote Peperoni
+  fr: piment rouge/piments rouges m > piment/piments m = piment m
+  de: rote Chilischote/rote Chilischoten f > Chili/Chilis f = Chili f ^Chili | rote Chili, rote Peperoni
   de-CH: roter Peperoncino/rote Peperoncini m > Peperoncino/Peperoncini m ^Peperoncino
-  it: peperoncino rosso/peperoncini rossi m > peperoncino/peperoncini m
+  it: peperoncino rosso/peperoncini rossi m > peperoncino/peperoncini m = peperoncino m
 jalapeno:
   is: chilli
   contains: []
@@ -640,10 +644,10 @@ serrano-chilli:
   es-CO: ají serrano/ajíes serranos m > ají/ajíes m
   es-PE: ají serrano/ajíes serranos m > ají/ajíes m
   pt: pimenta serrano/pimentas serrano f
-  pt-PT: malagueta serrana/malaguetas serranas f > malagueta/malaguetas f | malagueta serrano
-  fr: piment serrano/piments serrano m > piment/piments m
-  de: Serrano-Chili/Serrano-Chilis f > Chili/Chilis f
-  it: peperoncino serrano/peperoncini serrano m > peperoncino/peperoncini m
+  pt-PT: malagueta serrano/malaguetas serrano f > malagueta/malaguetas f | malagueta serrana
+  fr: piment serrano/piments serrano m > piment/piments m = piment m
+  de: Serrano-Chili/Serrano-Chilis f > Chili/Chilis f = Chili f
+  it: peperoncino serrano/peperoncini serrano m > peperoncino/peperoncini m = peperoncino m
 birds-eye-chilli:
   is: chilli
   contains: []
@@ -655,9 +659,9 @@ birds-eye-chilli:
   es-MX: chile ojo de pájaro/chiles ojo de pájaro m > chile/chiles m | chile tailandés
   pt: pimenta-malagueta/pimentas-malagueta f | pimenta tailandesa
   pt-PT: malagueta piripíri/malaguetas piripíri f > malagueta/malaguetas f | malagueta tailandesa
-  fr: piment oiseau/piments oiseaux m > piment/piments m | piment thaï
-  de: Thai-Chili/Thai-Chilis f > Chili/Chilis f | Vogelaugenchili
-  it: peperoncino thai/peperoncini thai m > peperoncino/peperoncini m
+  fr: piment oiseau/piments oiseaux m > piment/piments m = piment m | piment thaï
+  de: Thai-Chili/Thai-Chilis f > Chili/Chilis f = Chili f | Vogelaugenchili
+  it: peperoncino thai/peperoncini thai m > peperoncino/peperoncini m = peperoncino m
 habanero:
   contains: []
   pieceG: 10
@@ -676,7 +680,7 @@ poblano:
   en: poblano pepper/poblano peppers > poblano/poblanos | poblano chile, Anaheim pepper
   es: chile poblano/chiles poblanos m > poblano/poblanos m
   pt: pimenta poblano/pimentas poblano f
-  pt-PT: malagueta poblano/malaguetas poblano f
+  pt-PT: pimento poblano/pimentos poblano m | malagueta poblano
   fr: piment poblano/piments poblano m
   de: Poblano/Poblanos f
   it: peperoncino poblano/peperoncini poblano m
@@ -792,8 +796,8 @@ cucumber:
   en: cucumber/cucumbers = cucumber | English cucumber, Persian cucumber, Lebanese cucumber, mini cucumber
   es: pepino/pepinos m | pepino holandés, pepino cohombro
   pt: pepino/pepinos m | pepino japonês, pepino caipira
-  fr: concombre/concombres m
-  de: Gurke/Gurken f | Salatgurke, Schlangengurke, Minigurke, Snackgurke, Landgurke
+  fr: concombre/concombres m = concombre m
+  de: Gurke/Gurken f = Gurke f ^Gurken | Salatgurke, Schlangengurke, Minigurke, Snackgurke, Landgurke
   it: cetriolo/cetrioli m
 pumpkin:
   pieceG: 2000
@@ -917,8 +921,8 @@ avocado:
   es-CL: palta/paltas f
   es-PE: palta/paltas f
   pt: abacate/abacates m | avocado
-  fr: avocat/avocats m
-  de: Avocado/Avocados f
+  fr: avocat/avocats m = avocat m
+  de: Avocado/Avocados f = Avocado f
   it: avocado/avocado m
 plantain:
   contains: []
@@ -932,7 +936,7 @@ plantain:
   pt-PT: banana-pão/bananas-pão f
   fr: banane plantain/bananes plantains f | plantain
   de: Kochbanane/Kochbananen f
-  it: platano/platani m | banana da cuocere
+  it: platano/platani m = platano m | banana da cuocere
 green-plantain:
   contains: []
   pieceG: 250
@@ -945,7 +949,7 @@ green-plantain:
   pt-PT: banana-pão verde/bananas-pão verdes f > banana-pão/bananas-pão f = banana-pão verde/bananas-pão verdes f
   fr: banane plantain verte/bananes plantains vertes f
   de: grüne Kochbanane/grüne Kochbananen f > Kochbanane/Kochbananen f = grüne Kochbanane/grüne Kochbananen f ^Kochbananen
-  it: platano verde/platani verdi m > platano/platani m = platano verde/platani verdi m
+  it: platano verde/platani verdi m > platano/platani m = platano verde m
 nopal:
   contains: []
   pieceG: 80
@@ -953,7 +957,7 @@ nopal:
   en: cactus paddle/cactus paddles | nopales, nopal, nopalitos
   es: nopal/nopales m | nopalitos
   pt: folha de nopal/folhas de nopal f = nopal m | palma de cacto, nopal
-  fr: nopal/nopales m | nopals, raquette de cactus
+  fr: nopal/nopals m | nopales, raquette de cactus
   de: Kaktusblatt/Kaktusblätter n | Nopal, Nopales
   it: pala di fico d'India/pale di fico d'India f | nopal
 cabbage:
@@ -967,10 +971,10 @@ cabbage:
   pt: repolho/repolhos m | repolho verde, repolho branco
   pt-PT: repolho/repolhos m | couve branca
   fr: chou blanc/choux blancs m > chou/choux m | chou, chou cabus, chou pommé
-  de: Weißkohl m > Kohl m | Kohl, Kohlkopf, Kappes
+  de: Weißkohl m > Kohl m = Weißkohl m | Kohl, Kohlkopf, Kappes
   de-AT: Weißkraut n > Kraut n | Kraut
   de-CH: Weisskabis m > Kabis m
-  it: cavolo cappuccio/cavoli cappucci m > cavolo/cavoli m | cavolo, cavolo bianco
+  it: cavolo cappuccio/cavoli cappucci m > cavolo/cavoli m = cavolo cappuccio m | cavolo, cavolo bianco
 savoy-cabbage:
   is: cabbage
   contains: []
@@ -1049,7 +1053,7 @@ brussels-sprout:
   fr: chou de Bruxelles/choux de Bruxelles m
   de: Rosenkohl m
   de-AT: Kohlsprosse/Kohlsprossen f
-  it: cavoletto di Bruxelles/cavoletti di Bruxelles m > cavoletto/cavoletti m | cavolini di Bruxelles
+  it: cavoletto di Bruxelles/cavoletti di Bruxelles m > cavoletto/cavoletti m = cavoletti di Bruxelles mp | cavolini di Bruxelles
 kale:
   contains: []
   alike: true
@@ -1057,7 +1061,7 @@ kale:
   es: kale m | col kale, col crespa
   pt: couve-crespa f | couve kale, kale, couve crespa, couve frisada
   pt-PT: couve frisada f > couve f
-  fr: chou kale m > kale m | chou frisé
+  fr: chou kale m | chou frisé
   de: Grünkohl m | Kale, Braunkohl
   de-CH: Federkohl m
   it: cavolo riccio m | kale
@@ -1132,6 +1136,7 @@ turnip-greens:
   en: turnip tops p | turnip greens, rapini, cime di rapa
   en-US: broccoli rabe
   es: grelos mp | nabizas
+  es-MX: rapini m
   pt: folhas de nabo fp
   pt-PT: grelos mp | nabiças
   fr: pousses de navet fp | brocoli-rave, cime di rapa
@@ -1297,8 +1302,9 @@ salad-leaves:
   cupG: 30
   en: mixed salad leaves p > salad leaves p | salad, mixed leaves, mixed salad, mesclun, bagged salad, baby leaves
   en-US: mixed greens p > greens p | salad greens, spring mix
-  es: mezcla de lechugas f | mézclum, brotes tiernos, ensalada de bolsa, hojas verdes
-  pt: mix de folhas m | folhas verdes, salada verde
+  es: mezcla de lechugas f = lechugas variadas fp | mézclum, brotes tiernos, ensalada de bolsa, hojas verdes
+  pt: mix de folhas m = folhas verdes fp | folhas verdes, salada verde
+  pt-PT: mistura de alfaces f = alface f
   fr: mesclun m | jeunes pousses, salade mélangée, salade en sachet
   de: Salatmischung f > Salat m | Pflücksalat, Salatmix, gemischter Salat
   it: misticanza f | insalata mista, insalata in busta, lattughino
@@ -1397,8 +1403,8 @@ asparagus:
   pieceG: 20
   en: asparagus | green asparagus, asparagus spears, asparagus tips
   es: espárrago verde/espárragos verdes m > espárrago/espárragos m | espárragos, espárragos trigueros, trigueros
-  pt: aspargo/aspargos m | aspargos verdes
-  pt-PT: espargo/espargos m
+  pt: aspargo/aspargos m = aspargos mp | aspargos verdes
+  pt-PT: espargo/espargos m = espargos mp
   fr: asperge verte/asperges vertes f > asperge/asperges f | asperges, pointes d'asperges
   de: grüner Spargel m > Spargel m ^Spargel | Grünspargel, Spargelspitzen
   it: asparago/asparagi m | asparagi verdi, punte di asparagi, asparagina
@@ -1407,9 +1413,9 @@ white-asparagus:
   pieceG: 45
   safety: cook
   en: white asparagus > asparagus = white asparagus
-  es: espárrago blanco/espárragos blancos m > espárrago/espárragos m = espárrago blanco/espárragos blancos m
-  pt: aspargo branco/aspargos brancos m > aspargo/aspargos m = aspargo branco/aspargos brancos m
-  pt-PT: espargo branco/espargos brancos m > espargo/espargos m = espargo branco/espargos brancos m
+  es: espárrago blanco/espárragos blancos m > espárrago/espárragos m = espárragos blancos mp
+  pt: aspargo branco/aspargos brancos m > aspargo/aspargos m = aspargos brancos mp
+  pt-PT: espargo branco/espargos brancos m > espargo/espargos m = espargos brancos mp
   fr: asperge blanche/asperges blanches f > asperge/asperges f = asperge blanche/asperges blanches f
   de: weißer Spargel m > Spargel m = weißer Spargel m ^Spargel | Spargel, Bleichspargel
   it: asparago bianco/asparagi bianchi m > asparago/asparagi m = asparago bianco/asparagi bianchi m
@@ -1555,8 +1561,8 @@ edamame:
   en: edamame | edamame beans, green soybeans
   es: edamame m
   pt: edamame m
-  fr: edamame mp | fèves edamame
-  de: Edamame p | Edamame-Bohnen
+  fr: edamames mp | edamame, fèves edamame
+  de: Edamame-Bohnen p = Edamame f ^Edamame | Edamame
   it: edamame mp
 sweetcorn:
   contains: []
@@ -1661,7 +1667,7 @@ mixed-vegetables:
   es-419: verduras mixtas fp > verduras fp | verduras mixtas congeladas
   pt: seleta de legumes f > legumes mp | seleta, legumes congelados, mix de legumes, jardineira de legumes
   pt-PT: macedónia de legumes f > legumes mp
-  fr: mélange de légumes m > légumes mp | légumes surgelés, macédoine de légumes, jardinière de légumes, poêlée de légumes, petits pois carottes, mélange de légumes surgelés
+  fr: mélange de légumes m > légumes mp = légumes variés mp | légumes surgelés, macédoine de légumes, jardinière de légumes, poêlée de légumes, petits pois carottes, mélange de légumes surgelés
   de: Gemüsemischung f > Gemüse n | Mischgemüse, TK-Gemüse, Tiefkühlgemüse, Kaisergemüse, Erbsen und Möhren, TK-Gemüsemischung
   it: verdure miste surgelate fp > verdure fp | verdure miste, verdure surgelate, minestrone surgelato
 stir-fry-vegetables:
@@ -1681,16 +1687,19 @@ soup-greens:
   es: verduras para caldo fp > verduras fp | verduras para sopa, verduras para cocido
   pt: legumes para sopa mp > legumes mp
   fr: légumes pour pot-au-feu mp > légumes mp | légumes pour soupe, légumes pour potage, mirepoix
-  de: Suppengrün n | Suppengemüse, Wurzelwerk
+  de: Suppengrün n = Gemüse n | Suppengemüse, Wurzelwerk
   it: misto per soffritto m = verdure fp | soffritto, verdure per brodo, odori
 coleslaw-mix:
   contains: []
   cupG: 70
   en: coleslaw mix = cabbage | slaw mix
-  es: mezcla de col y zanahoria f = col f
+  es: mezcla de col con zanahoria f = col f | mezcla de col y zanahoria
   pt: mix de repolho e cenoura m = repolho m
-  fr: mélange chou et carotte m = chou m
-  de: Coleslaw-Mischung f = Kohl m
+  pt-PT: mistura de couve e cenoura f = couve f
+  fr: mélange pour salade de chou m = chou m | mélange chou et carotte
+  de: Coleslaw-Mischung f = Weißkohl m
+  de-AT: Coleslaw-Mischung f = Kraut n
+  de-CH: Coleslaw-Mischung f = Kabis m
   it: misto di cavolo e carote m = cavolo m
 nori:
   contains: []
