@@ -150,8 +150,8 @@ en:
   title: "Baked {protein}[ with {veg}]"
   bed: "Toss [{?root}{the root+firm+dense+base}//{the veg+base}] with half of {the fat} in an ovenproof dish and season lightly.[{?root+firm} Add just enough water to cover the bottom of the dish.][{?root+firm+dense} Bake for {time}, until almost tender.//{!whole} Bake for {time}.][{?root} Add {the tender} [{?whole}at the end//halfway through].]"
   onions: "[{!veg}Toss {the base} with half of {the fat} in an ovenproof dish, season lightly and bake for {time}, until starting to soften.]"
-  season: "Pat {the protein} dry[{?whole}, slash the skin a few times on each side] and season[{?whole} inside and out] with [{?salted}{pepper+spice}//{salt+pepper+spice}]. [{?aromatic}Stir {the aromatic} into [{?veg+base}the rest of ]{the fat} and spoon it over.//Brush all over with [{?veg+base}the rest of ]{the fat}.]"
-  bake: "Lay {the protein} [{?veg+base}on top//in an ovenproof dish][ and add {the wine+briny}]. Bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
+  season: "Pat {the protein} dry[{?whole}, slash the skin a few times on each side] and season[{?whole} inside and out] with [{?salted}{pepper+spice}//{salt+pepper+spice}]. [{?aromatic}Stir {the aromatic} into [{?veg+base}the rest of ]{the fat} and spoon the mixture over {the protein}.//Brush all over with [{?veg+base}the rest of ]{the fat}.]"
+  bake: "Lay {the protein} [on top of {the veg+base}//in an ovenproof dish][ and add {the wine+briny}]. Bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
   finish: "Spoon the juices over the top[ and sprinkle with {the acid+herb}]."
   tips: ["{!acid}A squeeze of {lemon.sg} at the table brings out the flavour.", "{!shell}The time depends on thickness, so check thin pieces a few minutes early."]
   serve: "[{?root}With a green salad.//With rice or {bread}[{!veg}, and a green salad].]"
@@ -171,7 +171,7 @@ pt:
   bed: "Em um refratário, misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} e tempere com um pouco de {salt}.[{?root+firm} Junte água suficiente para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase macio.//{!whole} Asse por {time}.][{?root} Acrescente {o tender} [{?whole}só no fim desse tempo//na metade do tempo].]"
   onions: "[{!veg}Em um refratário, misture {o base} com metade {do fat} e tempere com um pouco de {salt}. Asse por {time}, até {base=começar/começarem} a murchar.]"
   season: "Seque {o protein} com papel-toalha[{?whole}, faça alguns cortes na pele] e {protein=tempere-o}[{?whole} por dentro e por fora] com [{?salted}{pepper+spice}//{salt+pepper+spice}]. {protein=pincele-o} com [{?veg+base}o restante {do fat}//{o fat}][ e espalhe por cima {o aromatic}]."
-  bake: "Disponha {o protein} [{?veg+base}no refratário, por cima [{?root}{do root+firm+dense+base}//{do veg+base}]//em um refratário][, junte {o wine+briny}] e asse por {time}, até {protein=ficar opaco} por dentro[{!shell} e {protein=se separar/separarem} em lascas]."
+  bake: "Disponha {o protein} [{?veg+base}por cima [{?root}{do root+firm+dense+base}//{do veg+base}]//em um refratário][, junte {o wine+briny}] e asse por {time}, até {protein=ficar opaco} por dentro[{!shell} e {protein=se separar/separarem} em lascas]."
   finish: "Regue com o molho que se formou[ e com {o acid}][. Salpique {o herb} e sirva//{!acid} e sirva]."
   tips: ["{!acid}Umas gotas de {lemon.sg} na hora de servir realçam o sabor.", "{!shell}O tempo de forno depende da espessura: verifique o ponto das partes mais finas alguns minutos antes."]
   serve: "[{?root}Com uma salada verde.//Com arroz ou {bread}[{!veg} e uma salada verde].]"
@@ -194,7 +194,7 @@ de:
   bake: "{Den protein} [{?veg}auf das Gemüse//auf {den base}//in eine Auflaufform] legen[ und {den wine+briny} zugeben]. Im Ofen {time} garen, bis das Fleisch nicht mehr glasig ist[{!shell} und sich mit einer Gabel leicht zerteilen lässt]."
   finish: "{Den protein} mit dem Sud aus der Form[ und {dem acid}] beträufeln[, mit {herb} bestreuen] und sofort servieren."
   tips: ["{!acid}Ein Spritzer {lemon.sg} kurz vor dem Essen sorgt für Frische.", "{!shell}Die Garzeit hängt von der Dicke ab. Bei dünneren Stücken schon ein paar Minuten früher prüfen, ob sie gar sind."]
-  serve: "[{?root}Dazu passt ein grüner Salat.//Dazu passen Reis oder {bread}[{!veg} und ein grüner Salat].]"
+  serve: "[{?root}Dazu passt ein grüner Salat.//{!veg}Dazu Reis oder {bread} und einen grünen Salat reichen.//Dazu passt Reis oder {bread}.]"
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}]"
@@ -210,5 +210,5 @@ pt-PT:
   bed: "Em um refratário, misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} e tempere com um pouco de {salt}.[{?root+firm} Junte água suficiente para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase tenro.//{!whole} Asse por {time}.][{?root} Acrescente {o tender} [{?whole}só no fim desse tempo//na metade do tempo].]"
   onions: "[{!veg}Em um refratário, misture {o base} com metade {do fat} e tempere com um pouco de {salt}. Asse por {time}, até {base=começar/começarem} a amolecer.]"
   season: "Seque {o protein} com papel-toalha[{?whole}, dê alguns golpes na pele] e {protein=tempere-o}[{?whole} por dentro e por fora] com [{?salted}{pepper+spice}//{salt+pepper+spice}]. {protein=pincele-o} com [{?veg+base}o restante {do fat}//{o fat}][ e espalhe por cima {o aromatic}]."
-  bake: "Disponha {o protein} [{?veg+base}no refratário, por cima [{?root}{do root+firm+dense+base}//{do veg+base}]//em um refratário][, junte {o wine+briny}] e asse por {time}, até {protein=ficar opaco} por dentro[{!shell} e {protein=lascar/lascarem} facilmente]."
+  bake: "Disponha {o protein} [{?veg+base}por cima [{?root}{do root+firm+dense+base}//{do veg+base}]//em um refratário][, junte {o wine+briny}] e asse por {time}, até {protein=ficar opaco} por dentro[{!shell} e {protein=lascar/lascarem} facilmente]."
   finish: "Regue com o molho que se formou[ e com {o acid}][. Polvilhe com {o herb} e sirva//{!acid} e sirva]."

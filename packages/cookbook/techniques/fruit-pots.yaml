@@ -57,9 +57,9 @@ fr:
 de:
   title: "{creamy~creme} mit {fruit}"
   aka: [Schichtdessert]
-  steep: "{Den fruit} mit der Hälfte {vom sweet} mischen und {time} Saft ziehen lassen."
+  steep: "{Den fruit} mit der Hälfte {vom sweet} mischen und {time} ziehen lassen."
   beat: "Inzwischen {den creamy+spice} mit dem Rest {vom sweet} zu einer glatten Creme verrühren."
-  layer: "Die Creme und das Obst abwechselnd in Gläser schichten.[ Zum Schluss mit {crunch} bestreuen.]"
+  layer: "Die Creme und das Obst abwechselnd in ein Glas pro Portion schichten.[ Zum Schluss mit {crunch} bestreuen.]"
   tips: "Das Dessert lässt sich einige Stunden im Voraus zubereiten und kalt stellen. Knusprige Zutaten erst kurz vor dem Servieren darüberstreuen."
 it:
   title: "Coppette di {creamy} con {fruit}"

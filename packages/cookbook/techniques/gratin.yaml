@@ -242,7 +242,7 @@ de:
   brown: "{Den oil} in einer Pfanne erhitzen. {Den meaty} darin {time} braten, bis {meaty|er|sie|es|sie} goldbraun und gar {meaty=ist/sind}.[{?fried} Herausnehmen, das Bratfett aber in der Pfanne lassen.]"
   fry: "[{!meaty}{Den oil} in einer Pfanne erhitzen. ]{Den fried} [{?meaty}im Bratfett//darin] {time} weich dünsten.[{?zucchini+mushroom} Die austretende Flüssigkeit bei starker Hitze verdampfen lassen.]"
   thicken: "{Den starch} in einem Topf mit {dem sauce} glatt rühren, dann erst auf den Herd stellen. Unter Rühren aufkochen und {time} köcheln lassen, bis die Sauce eindickt. Mit {salt+pepper+aromatic+spice} würzen."
-  mix: "[{!starch}{Den sauce} mit {dem binder} verrühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}Eine Auflaufform mit {dem oil} einfetten. {Den veg+protein} hineinschichten//{Den veg+protein+base} in eine Auflaufform schichten]. Die Sauce darübergießen und {den topping} darauf verteilen."
+  mix: "[{!starch}{Den sauce} mit {dem binder} verrühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}Eine Auflaufform mit {dem oil} einfetten. {Den veg+protein} hineinschichten//{Den veg+protein+base} in eine Auflaufform schichten]. [{?starch}Die Sauce//Den Guss] darübergießen und {den topping} darauf verteilen."
   bake: "Das Gratin {time} backen, bis es goldbraun und das Gemüse weich ist."
   stand: "Vor dem Servieren {time} ruhen lassen."
   tips: "Falls die Oberfläche zu schnell bräunt, die Form locker mit Alufolie abdecken."

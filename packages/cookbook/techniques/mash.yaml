@@ -106,7 +106,7 @@ pt-PT:
   title: "Puré de {veg}[ com {cheese+crisp}]"
   boil: "Numa panela, cubra {o firm} com água fria e junte uma pitada de sal. Leve ao lume e, quando ferver, deixe cozer durante {time}, até {firm=ficar} bem {firm=tenro}."
   add: "[{?firm}Acrescente {o quick} à mesma panela e deixe cozer//Coza {o quick} em água a ferver com sal] durante {time}."
-  mash: "Escorra {o veg}, reservando um pouco da água da cozedura, e deixe o vapor sair durante um minuto. {veg=Reduza-o} a puré com [{?crisp}o resto {do fat}//{o fat}].[ Em lume brando, envolva {o dairy+cheese}.] Se o puré ficar muito espesso, junte um pouco da água reservada."
+  mash: "Escorra {o veg}, reservando um pouco da água da cozedura, e deixe o vapor sair durante um minuto. {veg=Reduza-o} a puré com [{?crisp}o resto {do fat}//{o fat}].[ Em lume brando, incorpore {o dairy+cheese}.] Se o puré ficar muito espesso, junte um pouco da água reservada."
   tips: ["Esmague {o veg} ainda {veg=quente} e junte o líquido aos poucos.", "{!firm}Para um purê mais liso, use um mixer."]
   serve: "Como acompanhamento de assados, estufados ou qualquer prato com molho."
 fr:
@@ -132,7 +132,7 @@ it:
   boil: "Mettete {il firm} in una pentola e {firm=copritelo} di acqua fredda salata. Portate a bollore e cuocete per {time}, finché {firm=è} molto {firm=tenero}."
   add: "[{?firm}Aggiungete {il quick} nella stessa pentola e proseguite la cottura//Lessate {il quick} in acqua bollente salata] per {time}."
   fry: "Intanto rosolate {il crisp} in padella con un terzo {del fat} per {time} a fuoco medio, finché {crisp=è dorato}."
-  mash: "Scolate {il veg}, tenendo da parte un po' di acqua di cottura, e {veg=lasciatelo} asciugare per un minuto. {veg=Schiacciatelo} e amalgamate [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Se il purè è troppo sodo, ammorbiditelo con l'acqua tenuta da parte."
+  mash: "Scolate {il veg}, tenendo da parte un po' di acqua di cottura, e {veg=lasciatelo} asciugare per un minuto. {veg=Schiacciatelo} e {veg=amalgamatelo} con [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Se il purè è troppo sodo, ammorbiditelo con l'acqua tenuta da parte."
   finish: "Insaporite il purè con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
   tips: ["Schiacciate {il veg} quando {veg=è} ancora {veg=caldo} e aggiungete i liquidi poco per volta.", "{!firm}Per un purè più liscio, usate il frullatore a immersione."]
   serve: "Come contorno per un arrosto, uno stufato o qualsiasi piatto ricco di sugo."

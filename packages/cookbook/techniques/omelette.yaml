@@ -101,8 +101,8 @@ en:
   toss: "[{!raw+seared+sea+firm}Heat half of {the oil} in a non-stick frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned."
   last: "[{!raw+seared+sea+firm+hard}Heat half of {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
   wilt: "[{!raw+seared+sea+firm+hard+quick}Heat half of {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
-  set: "[{?firm+hard+quick+leafy}Transfer {the veg+base} to a plate. ][{?raw+seared+sea+firm+hard+quick+leafy}Wipe out the pan and heat a little more of {the oil}. //Heat a little of {the oil} in a non-stick frying pan. ]Pour in one serving of the egg mixture and cook over a medium heat for {time}, drawing the edges to the centre, until just set."
-  fold: "[Spread {the protein+veg+base+topping} over one half, using an equal share for each omelette. ]Fold and slide onto a warm plate.[ Scatter with {the herb}.] Repeat with any remaining egg mixture."
+  set: "[{?firm+hard+quick+leafy}Transfer {the veg+base} to a plate. ][{?raw+seared+sea+firm+hard+quick+leafy}Wipe out the pan and heat a little more of {the oil}. //Heat a little of {the oil} in a non-stick frying pan. ]Pour in the egg mixture (one serving at a time if you are cooking for more than one) and cook over a medium heat for {time}, drawing the edges to the centre, until just set."
+  fold: "[Spread {the protein+veg+base+topping} over one half, keeping some back if you have more omelettes to make. ]Fold and slide onto a warm plate.[ Scatter with {the herb}.]"
   tips: "Fold while the top still looks moist: it finishes cooking on the plate."
   serve: "With a crisp green salad."
 es:

@@ -58,6 +58,8 @@ en:
   finish: "[Off the heat, stir in {the flavour+spice+sweet+rich}. ][{!sweet}Sweeten to taste. ]Serve hot[, topped with {the fruit+nut}]."
   tips: "It thickens as it stands, so take it off the heat while still a little loose."
   serve: "[{!fruit}With fresh or dried fruit on top.]"
+en-US:
+  title: "[{?oaty}[{flavour+fruit.sg}//{spice}//Simple] oatmeal//{grain} porridge[ with {flavour+fruit}// with {spice}]]"
 es:
   title: "Gachas de {grain}[ con {flavour+fruit}// con {spice}]"
   start: "Pon en una olla {el grain+liquid+salt}. Calienta sin dejar de remover hasta que empiece a hervir."

@@ -168,9 +168,9 @@ es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}// con {topping}]"
   head: "En una bandeja de horno, mezcla {el firm} con [{?tender}la mitad {del oil}//{el oil}]. Sazona con {salt+pepper+spice}, extiende todo en una sola capa y hornea {time}."
-  roast: "[{?firm}[Añade a la bandeja {el tender+bacon+aromatic}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//En una bandeja de horno, mezcla {el tender+bacon} con {el oil+aromatic+spice}. Sazona con {salt+pepper}, extiende todo en una sola capa y hornea {time}], hasta que los ingredientes estén tiernos y dorados por los bordes.[ A media cocción, incorpora {el brief+chorizo} y remueve.]"
+  roast: "[{?firm}[Añade a la bandeja {el tender+bacon+aromatic}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//En una bandeja de horno, mezcla {el tender+bacon} con {el oil+aromatic+spice}. Sazona con {salt+pepper}, extiende todo en una sola capa y hornea {time}], hasta que {el firm+tender} {firm+tender=esté tierno} y {firm+tender=dorado} por los bordes.[ A media cocción, incorpora {el brief+chorizo} y remueve.]"
   spears: "[{!firm+tender}En una bandeja de horno, mezcla {el brief+cured} con {el oil+aromatic+spice}. Sazona con {salt+pepper} y hornea {time}, hasta que todo esté tierno y ligeramente dorado.]"
-  finish: "[Al sacar la bandeja del horno, riega todo con {el drizzle}.][ Reparte por encima {el topping+herb} antes de servir.]"
+  finish: "[Reparte por encima {el mozzarella} y hornea unos minutos más, hasta que se derrita. ][Al sacar la bandeja del horno, riega todo con {el drizzle}. ][{?mozzarella}[Sirve con {el herb} por encima.]//Reparte por encima {el topping+herb} antes de servir.]"
   tips: ["{!aromatic+spice}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "No amontones los ingredientes en la bandeja: si quedan muy juntos, sueltan vapor y no se doran."]
   serve: "[{?protein}Como plato ligero, con {bread} y una ensalada verde.//Como guarnición.]"
 pt:
@@ -193,7 +193,7 @@ fr:
   head: "Sur une plaque, mélangez {le firm} avec [{?tender}la moitié {du oil}//{le oil}], puis assaisonnez {de salt+pepper+spice}. Étalez bien le tout et enfournez pour {time}."
   roast: "[{?firm}[{?tender}Mélangez {le tender+bacon} avec le reste {du oil}[, {le aromatic}] et une pincée {de salt}, puis {tender+bacon=ajoutez-le} sur la plaque. Remuez//Ajoutez {le bacon+aromatic}, remuez//Remuez] et poursuivez la cuisson {time}//Sur une plaque, mélangez {le tender+bacon} avec {le oil+aromatic+spice}, puis assaisonnez {de salt+pepper}. Étalez bien le tout et faites rôtir {time}], jusqu'à ce que les légumes soient tendres et dorés sur les bords.[ À mi-cuisson, ajoutez {le brief+chorizo}, puis mélangez.]"
   spears: "[{!firm+tender}Sur une plaque, mélangez {le brief+cured} avec {le oil+aromatic+spice}, puis assaisonnez {de salt+pepper}. Faites rôtir {time}, jusqu'à ce que les légumes soient juste tendres et légèrement dorés.]"
-  finish: "[{?drizzle+topping+herb}À la sortie du four, [arrosez les légumes {de drizzle}[, puis parsemez-les {de topping+herb}]//parsemez les légumes {de topping+herb}].]"
+  finish: "[{?drizzle+topping+herb}À la sortie du four, [arrosez les légumes {de drizzle}[, puis parsemez-les {de topping+herb}]//parsemez le tout {de topping+herb}].]"
   tips: ["{!aromatic+spice}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Étalez les légumes en une seule couche, sur deux plaques au besoin, pour qu'ils dorent bien."]
   serve: "[{?protein}Avec {du bread} et une salade verte, pour un repas léger.//En accompagnement.]"
 de:

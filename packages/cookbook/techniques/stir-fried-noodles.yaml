@@ -99,7 +99,7 @@ en:
   last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
   wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
   scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or frying pan until very hot. //{?hard+firm+quick+leafy}Push everything to one side. ]Pour in {the eggs} and stir until just set."
-  toss: "[{!eggs}[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or frying pan until very hot. ]][Add {the aromatic} and stir for a minute. ]Tip in {the strands+protein}, followed by {the soy+sauce+sweet}. Toss over a high heat with a splash of water for {time}, until hot and evenly coated.[ Scatter with {the herb}.]"
+  toss: "[{!eggs}[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or frying pan until very hot. ]][Add {the aromatic} and stir for a minute. ]Put {the strands+protein} in the pan, followed by {the soy+sauce+sweet}. Toss over a high heat with a splash of water for {time}, until hot and evenly coated.[ Scatter with {the herb}.]"
   tips: "After draining, toss {the strands} with a few drops of oil to prevent sticking."
   serve: "Straight away, in warm bowls."
 es:

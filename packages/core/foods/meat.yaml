@@ -198,6 +198,7 @@ chicken-wing:
   de-AT: Hühnerflügel/Hühnerflügel m
   it: aletta di pollo/alette di pollo f | ali di pollo
 whole-chicken:
+  covers: [chicken-pieces]
   contains: [meat]
   pieceG: 1600
   safety: done

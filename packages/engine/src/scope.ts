@@ -43,7 +43,9 @@ const shortKey = memo(({ short }: FoodName): string => formOf(short, true).toLow
 /** What the placeholders of a plan's steps mean. */
 export function scopeOf({ kitchen }: Situation, plan: Plan, place: Place, batch: number): Scope {
   const locale = localeOf(place);
-  const shorts = plan.choices.map(({ product: { food } }) => ({
+  // No one takes "the chicken" for the chicken stock.
+  const rivals = plan.choices.filter(({ product }) => product.food.group !== "stocks");
+  const shorts = rivals.map(({ product: { food } }) => ({
     food,
     short: shortKey(nameOf(food, locale)),
   }));

@@ -20,7 +20,7 @@ en:
   tips: "Serve at once, while there is still some crunch."
 es:
   title: "Revuelto Gramajo"
-  fry: "Enjuaga y seca {el potato}. {potato=Fríelo} en {el oil} {time} a fuego fuerte, hasta que {potato=esté crujiente}, y {potato=escúrrelo}."
+  fry: "Calienta bien {el oil} en una sartén honda. Enjuaga y seca {el potato} y {potato=fríelo} por tandas a fuego fuerte, unos {time} cada tanda, hasta que {potato=esté crujiente}. {potato=Escúrrelo} bien."
   soften: "Deja una cucharada de aceite en la sartén y saltea {el onion+ham+pea} {time} a fuego medio."
   set: "Añade {el egg} y remueve {time}, hasta que {egg=esté} apenas {egg=cuajado}. Incorpora {el potato} y sazona con {salt}."
   tips: "Sírvelo enseguida, antes de que {el potato} {potato=se ablande/ablanden}."

@@ -37,7 +37,7 @@ fr:
   title: Frites belges
   aka: [frites maison, pommes frites]
   cut: "Taillez {le potato} en bâtonnets de {1 cm}. Rincez-les rapidement et séchez-les très soigneusement dans un linge."
-  blanch: "Pochez les frites environ {time}, en plusieurs fois : elles doivent être tendres mais pâles. Étalez-les et laissez refroidir {time2}."
+  blanch: "Pochez les frites environ {time}, en plusieurs fois : elles doivent être tendres mais pâles. Étalez-les et laissez-les refroidir {time2}."
   crisp: "Portez le bain de friture à {temp} et replongez-y les frites environ {time}, par petites quantités, jusqu'à ce qu'elles soient dorées et croustillantes. Égouttez-les et saupoudrez-les {de salt}."
   tips: "Prenez une variété farineuse, bintje ou agria."
 de:

@@ -34,8 +34,8 @@ pt:
 fr:
   title: "Raclette"
   aka: [raclette suisse, raclette savoyarde]
-  table: "Faites chauffer l'appareil au centre de la table et disposez autour {le cheese+gherkin+onion+ham}. Gardez {le potato} au chaud dans un panier garni d'un linge."
-  melt: "Déposez une tranche {de cheese} dans chaque poêlon et laissez-la fondre {time}, jusqu'à ce qu'elle bouillonne. Faites-la glisser sur {le potato} et relevez avec {le pepper+paprika}."
+  table: "Faites chauffer l'appareil au centre de la table et disposez {le cheese+gherkin+onion+ham} tout autour. Gardez {le potato} au chaud dans un panier garni d'un linge."
+  melt: "Déposez une tranche {de cheese} dans chaque poêlon et laissez-la fondre {time}, jusqu'à ce qu'elle bouillonne. Faites-la glisser sur {le potato} et assaisonnez {de pepper+paprika}."
   tips: "Sans appareil, faites fondre les tranches dans un petit plat sous le gril du four."
 de:
   title: "Raclette"

@@ -18,7 +18,7 @@ en:
   serve: "With a hot arepa."
 es:
   title: Huevos pericos
-  soften: "Derrite {el butter} a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se evapore el jugo."
+  soften: "Derrite {el butter} en una sartén a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se evapore el jugo."
   scramble: "Bate un poco {el egg} con {el salt}, vierte la mezcla en la sartén y revuelve {time} a fuego bajo, hasta que {egg=cuaje/cuajen} sin secarse."
   serve: "Con una arepa caliente."
 pt:

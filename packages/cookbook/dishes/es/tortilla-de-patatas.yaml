@@ -30,6 +30,9 @@ es:
   flip: "Dale la vuelta con un plato ancho y deslízala de nuevo en la sartén. Cuájala {time} más, hasta que el centro esté apenas firme."
   tips: "Dale la vuelta a la tortilla sobre el fregadero y con un movimiento decidido."
   serve: "Templada, con {bread} y una ensalada de {tomato.sg}."
+es-419:
+  tips: "Para darle la vuelta a la tortilla, usa un plato más ancho que la sartén y hazlo con un movimiento decidido."
+  serve: "Tibia, con {bread} y una ensalada de {tomato.sg}."
 pt:
   title: Tortilha espanhola
   aka: [tortilha de batata, omelete espanhola]

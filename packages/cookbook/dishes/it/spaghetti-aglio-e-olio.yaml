@@ -42,7 +42,7 @@ de:
   toss: "{Den pasta} und die Hälfte des aufgefangenen Kochwassers zugeben. Bei starker Hitze {time} schwenken, bis die Sauce cremig wird.[ Mit {dem parsley} bestreuen.]"
   tips: "{Den garlic} nicht braun werden lassen, sonst schmeckt alles bitter."
 it:
-  title: "Spaghetti aglio, olio e peperoncino"
+  title: "Spaghetti aglio[{?chilli}, olio e peperoncino// e olio]"
   aka: [ajo e ojo]
   infuse: "Intanto mettete {il oil+garlic+chilli} in una padella fredda. Fate imbiondire per {time} a fuoco dolce e spegnete."
   toss: "Unite {il pasta} e metà dell'acqua tenuta da parte. Saltate per {time} a fuoco vivo, finché si forma una cremina[, e completate con {il parsley}]."

@@ -11,7 +11,7 @@ items:
 steps: { build: 2, fry: 3-4 + 3 }
 en:
   title: Grilled cheese sandwich
-  build: "Spread {the butter} on one side of each slice of {the bread}, right to the edges. Sandwich {the cheese} between the slices, with the coated sides facing out."
+  build: "Spread {the butter} on one side of each slice of {bread}, right to the edges. Sandwich {the cheese} between the slices, with the coated sides facing out."
   fry: "Cook in a frying pan over a medium-low heat for {time}, pressing lightly. Flip and cook for {time2}, until deep golden and melted inside."
   tips: "Cover the pan for a moment if the outside browns before the middle melts."
 es:

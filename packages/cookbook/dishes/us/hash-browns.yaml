@@ -12,7 +12,7 @@ items:
 steps: { wring: 5, fry: 7 + 6 }
 en:
   title: Diner hash browns
-  wring: "Rinse {the potato} until the water runs clear. Put {the potato+onion} in a tea towel and wring out as much liquid as you can, then toss with {the salt+pepper}."
+  wring: "Rinse {the potato} until the water runs clear. Put {potato=it/them} in a tea towel[ with {the onion}] and wring out as much liquid as you can, then toss with {the salt+pepper}."
   fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Press the mixture into the pan in a layer {1 cm} thick and leave it untouched for {time}, then flip it in sections and fry for another {time2}, until crisp."
   tips: "The drier the shreds, the crisper the crust."
 es:
@@ -34,7 +34,7 @@ pt-PT:
 fr:
   title: Hash browns
   aka: [pommes de terre rissolées à l'américaine]
-  wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire. Essorez fortement {le potato+onion} dans un torchon, puis mélangez avec {le salt+pepper}."
+  wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire. {potato=Essorez-le} fortement dans un torchon[ avec {le onion}], puis assaisonnez {de salt+pepper} et mélangez bien le tout."
   fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez-y la préparation en une couche de {1 cm} et laissez dorer {time} sans y toucher. Coupez la galette en parts, retournez-les et poursuivez la cuisson {time2}."
   tips: "Plus vous essorez les pommes de terre, plus la croûte croustille."
 de:

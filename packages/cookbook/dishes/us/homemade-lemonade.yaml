@@ -14,7 +14,7 @@ steps: { syrup: 3 + 10, mix: 2 }
 en:
   title: "Homemade lemonade"
   syrup: "Warm {the sugar} with some of {the water} for {time}, until dissolved. Cool for {time2}."
-  mix: "Strain the juice of {the lemon} into a jug and stir in the syrup and the remaining water, which should be very cold.[ Add {the ice+mint}.]"
+  mix: "Strain the {lemon.sg} juice into a jug and stir in the syrup and the remaining water, which should be very cold.[ Add {the ice+mint}.]"
   tips: "Steep a few strips of zest in the hot syrup for more aroma."
 es:
   title: "Limonada casera"
