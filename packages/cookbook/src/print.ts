@@ -14,7 +14,9 @@ export function printRecipe(lexicon: Lexicon, recipe: RecipeContent): string {
     lines.join(" | "),
     ...recipe.steps.map((step, at) => `${at + 1}. ${step}`),
     ...recipe.tips.map((tip) => `Tip: ${tip}`),
-    ...recipe.substitutions.map(({ from, to }) => `Swap: ${from} > ${to}`),
+    ...recipe.substitutions.map(
+      ({ from, to, note }) => `Swap: ${from} > ${to}${note ? ` (${note})` : ""}`,
+    ),
     ...recipe.servingIdeas.map((idea) => `Serve: ${idea}`),
     "",
   ].join("\n");

@@ -45,6 +45,8 @@ export type Step = {
   during?: boolean;
   /** Cooks one large piece, such as a joint, so its longest time follows the piece's size. */
   bySize?: boolean;
+  /** Fries vegetables, which goes faster in an emptier pan. */
+  byLoad?: boolean;
   /** The step is left out unless one of these keys has a food. */
   onlyWith?: string[];
   /** What `{x}` means in a shared step. */
@@ -70,6 +72,8 @@ export type Formula = {
   home: string[];
   family: string;
   classic: boolean;
+  /** It is made for another dish, as pastry is, so no pantry is answered with it. */
+  component: boolean;
   serves: number;
   /** The fewest servings that can be cooked. */
   least: number;

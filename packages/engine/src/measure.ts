@@ -147,7 +147,11 @@ export function measure(
     return ounces(value);
   const { pieceG = 0 } = food;
   if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {
-    if (value / pieceG <= 4.5) return pieces(value / pieceG, food);
+    const count = value / pieceG;
+    // "1 potato" says too little about what a meal is made of.
+    const isVague =
+      item.role === "core" && food.group === "vegetables" && pieceG < 200 && count < 1.5;
+    if (count <= 4.5 && !isVague) return pieces(count, food);
   }
   return measureIn(value, item.unit, food, country);
 }

@@ -2,13 +2,17 @@ import { type FoodName, fits, formOf, localeOf, memo, nameOf, type Place } from 
 import type { Formula } from "./cookbook";
 import { measure } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
-import { chosenFor, type Plan } from "./planning/plan";
+import { chosenFor, isChosen, type Plan } from "./planning/plan";
 import { isSeveral } from "./plural";
 import type { Mentioned, Scope } from "./text/sentence";
+
+// The guard `{?single}` holds when the recipe makes one serving.
+const SINGLE = "single";
 
 /** Every key that a formula's sentences can use for its own foods. */
 export const keysOf = memo(({ items, dropped, slots }: Formula): string[] => [
   ...new Set([
+    SINGLE,
     ...dropped,
     ...items.map(({ key }) => key),
     ...slots.flatMap(({ key, fillers }) => [key, ...fillers.flatMap(({ tag }) => tag ?? [])]),
@@ -61,7 +65,9 @@ export function scopeOf({ kitchen }: Situation, plan: Plan, place: Place, batch:
         : mentioned;
     }),
   );
-  return { place, foods, times: [], temps: [], batch, reword: kitchen.rewording(locale) };
+  const has = (key: string): boolean =>
+    key === SINGLE ? Math.round(batch * plan.formula.serves) <= 1 : isChosen(plan.choices, key);
+  return { place, foods, has, times: [], temps: [], batch, reword: kitchen.rewording(locale) };
 }
 
 /** Titles and tips may also name foods that are not in the recipe, unless a diet rules them out. */
@@ -75,5 +81,5 @@ export function withAnyFood({ kitchen, diets }: Situation, { formula }: Plan, sc
     const plural = isSeveral({ quantity: null, unit: null }, food, scope.place.language);
     return [food.covers ? { name, plural } : inFull({ name, plural })];
   }
-  return { ...scope, foods, has: (key) => scope.foods(key).length > 0 };
+  return { ...scope, foods };
 }

@@ -16,6 +16,7 @@ function write(place, template, foods = {}, more = {}) {
         name: parseName(line.replace("+", "")),
         plural: line.startsWith("+"),
       })),
+    has: (key) => key in foods,
     times: [
       [5, 5],
       [20, 25],

@@ -92,6 +92,7 @@ export function compileFormula(
     family,
     classic,
     serves,
+    component: source.component,
     fewest: source.fewest,
     needs,
     apart,

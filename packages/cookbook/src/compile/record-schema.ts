@@ -54,6 +54,7 @@ export const recordSchema = z.strictObject({
   serves: z.int().min(1).max(24),
   items: lines.default({}),
   slots: z.record(idSchema, slotSchema).default({}),
+  component: z.boolean().default(false),
   fewest: z.int().positive().default(2),
   needs: z.array(idSchema).default([]),
   apart: z.array(z.tuple([idSchema, idSchema])).default([]),

@@ -10,13 +10,14 @@ function parseDuration(text: string): Duration {
   return [Number(from) * scale, Number(to) * scale];
 }
 
-/** Reads `[TIME + TIME…][, 180C…][, during][, by-size][, of KEY][, if KEY…]`. */
+/** Reads `[TIME + TIME…][, 180C…][, during][, by-size][, by-load][, of KEY][, if KEY…]`. */
 export function parseStep(id: string, line: string): Step {
   const step: Step = { id, times: [], temps: [] };
   for (const part of line.split(",").map((text) => text.trim())) {
     if (part === "") continue;
     if (part === "during") step.during = true;
     else if (part === "by-size") step.bySize = true;
+    else if (part === "by-load") step.byLoad = true;
     else if (/^\d+C$/.test(part)) step.temps.push(Number.parseInt(part, 10));
     else if (part.startsWith("of ")) step.subject = part.slice(3);
     else if (part.startsWith("if ")) step.onlyWith = part.slice(3).split(" ");

@@ -26,7 +26,7 @@ function casesFor(
   const plans =
     formula.kind === "dish"
       ? [planItems(situation, formula) ?? []].flat()
-      : planTechnique(situation, formula, { maxMinutes: null, shopping: ids.length === 0 });
+      : planTechnique(situation, formula, { shopping: ids.length === 0 });
   return plans.map((plan) => ({ situation, plan }));
 }
 

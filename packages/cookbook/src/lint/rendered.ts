@@ -95,6 +95,9 @@ export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report)
       const recipe = lintCase(kitchen, one, locale, report);
       if (recipe) lintRegionalWords(kitchen.lexicon, formula, recipe, locale, report);
     }
+    // One serving may have sentences of its own.
+    const single = formula.kind === "technique" && cases[0] && write(cases[0], locale, 1, report);
+    if (single) lintProse(single, report);
     if (cases[0] && (locale === "en" || locale === "en-US")) lintAmounts(cases[0], locale, report);
   }
   for (const language of LANGUAGES) {

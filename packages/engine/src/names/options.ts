@@ -81,7 +81,7 @@ function merit(situation: Situation, plan: Plan, reading: Reading): number {
 export function optionsFor(situation: Situation, formula: Formula, reading: Reading): Option[] {
   const plans =
     formula.kind === "technique"
-      ? planTechnique(situation, formula, { maxMinutes: null, shopping: true }).slice(-1)
+      ? planTechnique(situation, formula, { shopping: true }).slice(-1)
       : [planItems(situation, formula, true) ?? []].flat();
   return plans
     .filter((plan) => features(situation, plan, reading) && repeatsName(situation, plan, reading))

@@ -38,7 +38,7 @@ function partsOf(kitchen: Kitchen, { items, slots, needs }: Formula): Part[] {
  * far cheaper than planning, so that only the few formulas that could win a card are planned.
  */
 export function createEstimator(kitchen: Kitchen) {
-  const { recipes } = kitchen.cookbook;
+  const recipes = kitchen.cookbook.recipes.filter(({ component }) => !component);
   let partCount = 0;
   // For each food, the parts that take it: pairs of a place among all parts and a formula's index.
   const partsByFood = new Map<string, number[]>();

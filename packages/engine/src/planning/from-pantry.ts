@@ -24,7 +24,7 @@ export function createPantryPlanner(kitchen: Kitchen) {
     const planOut = (formula: Formula): Candidate[] => {
       const plans =
         formula.kind === "technique"
-          ? planTechnique(situation, formula, { maxMinutes, shopping: false })
+          ? planTechnique(situation, formula, { limit: { maxMinutes, servings }, shopping: false })
           : [planItems(situation, formula) ?? []].flat();
       return plans.map((plan) => assess(situation, plan, servings)).filter(inTime);
     };

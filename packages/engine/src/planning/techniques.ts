@@ -8,7 +8,8 @@ import { minutesOf } from "./timing";
 const MOST_LEADS = 3;
 
 type Options = {
-  maxMinutes: number | null;
+  /** The time limit, and the servings that it is for. */
+  limit?: { maxMinutes: number | null; servings: number };
   /** The foods come from a dish name, so the rest is bought as the recipe usually has it. */
   shopping: boolean;
 };
@@ -72,15 +73,15 @@ function fillInTime(
   base: Plan,
   held: Choice[][],
   style: Style,
-  { maxMinutes, shopping }: Options,
+  options: Options,
 ): Plan | undefined {
-  const plan = fillSlots(situation, base, held, style, shopping);
-  if (!plan || maxMinutes === null || minutesOf(plan, plan.formula.serves) <= maxMinutes)
-    return plan;
+  const plan = fillSlots(situation, base, held, style, options.shopping);
+  const { maxMinutes = null, servings = 0 } = options.limit ?? {};
+  if (!plan || maxMinutes === null || minutesOf(plan, servings) <= maxMinutes) return plan;
   const slowest = Math.max(0, ...held.flat().map(({ item }) => item.minutes ?? 0));
   if (slowest === 0) return undefined;
   const quicker = held.map((fillers) => fillers.filter(({ item }) => item.minutes !== slowest));
-  return fillInTime(situation, base, quicker, style, { maxMinutes, shopping });
+  return fillInTime(situation, base, quicker, style, options);
 }
 
 /** The ways to cook a technique from a pantry: as it is, and in the style of the country. */

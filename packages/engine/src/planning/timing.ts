@@ -20,9 +20,15 @@ function ovenAt({ formula: { steps } }: Plan, step: Step): number {
   return settings.filter((celsius) => celsius >= 100).at(-1) ?? 0;
 }
 
-/** A step's times. A joint's longest follows its size; all others are the same for any batch. */
+/** A step's times. They are the same for any batch, but for a joint or a pan of vegetables. */
 export function timesOf(plan: Plan, step: Step, servings: number): Range[] {
   const times = step.times.map((time) => rangeOf(time, plan.choices));
+  if (step.byLoad) {
+    // Past the written batch a tip asks for a second pan, so times only shrink.
+    const factor = Math.cbrt(Math.min(1, batchOf(plan, servings)));
+    const shorter = (minutes: number): number => Math.min(minutes, Math.ceil(minutes * factor));
+    return times.map(([from, to]) => [shorter(from), shorter(to)]);
+  }
   const size = step.bySize ? jointsOf(plan, batchOf(plan, servings)).size : 1;
   if (size === 1) return times;
   // Roasting goes by the square of the thickness. Slow cooking mostly waits for meat to soften.

@@ -34,7 +34,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "lactose-free",
     },
     brand: "check that the brand is %",
-    extras: "Even better with {x}, if you have some.",
+    extras: "The full recipe also includes {x}, but it works well as it is.",
     smallestBatch: "This is the smallest batch that works well. It makes about % servings.",
     roundedUp:
       "The amounts have been rounded up to keep the proportions right, so this makes about % servings.",
@@ -59,7 +59,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "sin lactosa",
     },
     brand: "comprueba que {x=sea} %",
-    extras: "Queda aún mejor con {x}, si tienes.",
+    extras: "La receta completa lleva también {x}, pero así queda igualmente bien.",
     smallestBatch:
       "Esta es la cantidad mínima para que la receta salga bien. Da para unas % personas.",
     roundedUp:
@@ -84,7 +84,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "sans lactose",
     },
     brand: "vérifiez {x=qu'il est} %",
-    extras: "C'est encore meilleur avec {du x}, si vous en avez.",
+    extras: "La recette complète comprend aussi {du x}, mais on peut s'en passer.",
     smallestBatch:
       "Cette recette ne se prête pas à de plus petites quantités : vous obtiendrez environ % parts.",
     roundedUp:
@@ -109,7 +109,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "sem lactose",
     },
     brand: "confirme se {x=é/são} %",
-    extras: "Fica ainda melhor com {x}, se tiver.",
+    extras: "A receita completa leva também {x}, mas fica boa mesmo assim.",
     smallestBatch: "Esta é a quantidade mínima para a receita sair bem. Rende cerca de % porções.",
     roundedUp:
       "As quantidades foram arredondadas para manter as proporções. Rende cerca de % porções.",
@@ -133,7 +133,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "laktosefrei",
     },
     brand: "darauf achten, dass {x=er} % {x=ist}",
-    extras: "Schmeckt noch besser mit {x}, falls vorhanden.",
+    extras: "Das vollständige Rezept enthält außerdem {x}, es gelingt aber auch ohne.",
     smallestBatch: "Das ist die kleinste Menge, die gut gelingt. Sie ergibt etwa % Portionen.",
     roundedUp:
       "Die Mengen sind aufgerundet, damit die Verhältnisse stimmen. Sie ergeben etwa % Portionen.",
@@ -157,7 +157,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "senza lattosio",
     },
     brand: "verificate che {x=sia} %",
-    extras: "Viene ancora meglio con {x}, se ne avete.",
+    extras: "La ricetta completa prevede anche {il x}, ma se ne può fare a meno.",
     smallestBatch: "Questa è la dose minima per una buona riuscita: basta per circa % porzioni.",
     roundedUp:
       "Le dosi sono arrotondate per rispettare le proporzioni e bastano per circa % porzioni.",

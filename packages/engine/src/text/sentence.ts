@@ -13,8 +13,8 @@ export type Mentioned = { name: FoodName; plural: boolean };
 export type Scope = {
   place: Place;
   foods: (key: string) => Mentioned[];
-  /** Whether the recipe itself has a key, where `foods` may also name others. */
-  has?: (key: string) => boolean;
+  /** What a guard asks: whether the recipe has a food for the key, or the key holds of it. */
+  has: (key: string) => boolean;
   times: [number, number][];
   temps: number[];
   /** The size of the batch against the one that was written; pans grow with its root. */
@@ -76,10 +76,7 @@ function writeNode(nodes: Node[], at: number, scope: Scope, before: string): str
       }
       return "";
   }
-  if (node.type === "guard") {
-    const has = scope.has ?? ((key) => scope.foods(key).length > 0);
-    return node.of.keys.some(has) === node.present ? "" : undefined;
-  }
+  if (node.type === "guard") return node.of.keys.some(scope.has) === node.present ? "" : undefined;
   const terms = termsOf(node.of, scope);
   if (terms.length === 0) return undefined;
   switch (node.type) {
