@@ -9,7 +9,7 @@ items:
   milk: 1 l, core, hot
   egg: 5, core
   sugar: 170 g
-  burnt: sugar 150 g, for-caramel
+  burnt: sugar 150 g, for-caramel, keep
   zest: lemon-zest 2 tsp, optional
   vanilla: 2 tsp, minor
   raisin: 60 g, optional

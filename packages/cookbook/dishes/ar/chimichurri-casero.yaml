@@ -1,6 +1,7 @@
 home: [AR, UY, PY]
 family: sauce
 classic: true
+component: true
 serves: 8
 prep: 10
 aka: [chimichurri, chimi]

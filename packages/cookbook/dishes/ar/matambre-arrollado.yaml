@@ -6,7 +6,7 @@ difficulty: medium
 prep: 20
 aka: [matambre arrollado, matambre relleno, matambre casero]
 items:
-  beef: matambre or flank-steak 1500 g, core, trimmed
+  beef: matambre or flank-steak 1500 g, core, trimmed, keep
   egg: 5, core, hard-boiled
   carrot: 2, grated
   roasted: roasted-pepper 150 g, strips

@@ -4,7 +4,7 @@ serves: 4
 prep: 2
 aka: [provoleta, provolone a la parrilla]
 items:
-  provolone: 350 g, core, sliced-thick
+  provolone: 350 g, core, sliced-thick, keep
   flour: or cornstarch 1 tbsp, minor
   oregano: 1 tsp, minor, dried
   chilli-flakes: 0.5 tsp, optional

@@ -11,7 +11,7 @@ items:
   water: 60 ml
   filling: dulce-de-leche 800 g, core
   white: egg-white 3
-  sugar: 200 g
+  sugar: 200 g, keep
 steps: { knead: 8, chill: 30, heat-oven: 190C, bake: 6-8 + 37, stack: 10, top: 15 }
 en:
   title: "Rogel (Argentine layer cake)"

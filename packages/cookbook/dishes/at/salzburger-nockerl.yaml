@@ -8,7 +8,7 @@ aka: [Salzburger Nockerl, Salzburger Nockerln]
 items:
   white: egg-white 5, core
   yolk: egg-yolk 3, core
-  sugar: 60 g
+  sugar: 60 g, keep
   flour: or cornstarch 20 g
   vanilla: 1 tsp, minor
   butter: 15 g

@@ -9,7 +9,7 @@ items:
   flour: or gluten-free-flour 180 g
   cocoa: 30 g, core
   cornflakes: 60 g, core
-  chocolate: dark-chocolate 100 g, optional, melted
+  chocolate: dark-chocolate 100 g, melted
   walnut: 50 g, optional, halved
 steps: { heat-oven: 180C, mix: 7, bake: 15-17 + 20 }
 en:

@@ -6,7 +6,7 @@ least: 5
 prep: 3
 aka: [pé de moleque]
 items:
-  sugar: 300 g, core
+  sugar: or demerara-sugar 300 g, core, keep
   water: 80 ml
   peanut: 300 g, core, toasted
   soda: baking-soda 0.5 tsp, optional

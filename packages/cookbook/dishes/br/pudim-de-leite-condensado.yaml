@@ -7,7 +7,7 @@ difficulty: medium
 prep: 5
 aka: [pudim, pudim de leite condensado, pudim de leite]
 items:
-  sugar: 180 g, for-caramel
+  sugar: 180 g, for-caramel, keep
   water: 80 ml, hot
   condensed: condensed-milk 395 g, core
   milk: 500 ml, core

@@ -7,7 +7,7 @@ items:
   starch: tapioca-starch 120 g, core
   water: 70 ml
   salt: 1 pinch
-  cheese: coalho-cheese or mozzarella 80 g, optional, grated
+  cheese: coalho-cheese or mozzarella 80 g, grated
   coconut: or desiccated-coconut 40 g, optional, grated
   butter: 10 g, minor
 steps: { wet: 5, set: 2, fill: 1 + 3 }

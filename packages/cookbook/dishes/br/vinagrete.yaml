@@ -1,6 +1,7 @@
 home: [BR]
 family: sauce
 serves: 6
+least: 3
 prep: 12
 aka: [molho à campanha, vinagrete brasileiro, vinagrete]
 items:

@@ -5,7 +5,7 @@ least: 6
 prep: 25
 aka: [ketchup aux fruits, ketchup maison aux fruits]
 items:
-  tomato: 600 g, core, peeled-diced
+  tomato: 600 g, core, peeled-diced, keep
   apple: 2, core, peeled-diced
   peach: or pear 2, peeled-diced
   onion: 1, chopped

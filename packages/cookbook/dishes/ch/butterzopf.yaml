@@ -5,7 +5,7 @@ prep: 5
 difficulty: medium
 aka: [Zopf, Butterzopf, Züpfe]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   milk: 300 ml, core, lukewarm
   butter: 70 g, softened
   yeast: 2 tsp, core

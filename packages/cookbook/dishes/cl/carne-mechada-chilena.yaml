@@ -6,7 +6,7 @@ least: 4
 prep: 15
 aka: [carne mechada, carne mechada chilena, mechada]
 items:
-  beef: beef-roast or beef-chuck 1200 g, core
+  beef: beef-roast or beef-chuck 1200 g, core, keep
   carrot: 3, sticks
   garlic: 4 clove, minor, halved
   onion: 2, sliced

@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [ensalada chilena, ensalada a la chilena]
 items:
-  tomato: 4, core, ripe
+  tomato: 4, core, ripe, keep
   onion: 1, core, sliced-thin
   cilantro: 5 sprig, minor, chopped
   chilli: green-chilli 1, minor, seeded-chopped

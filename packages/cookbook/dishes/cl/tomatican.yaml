@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [tomaticán]
 items:
-  tomato: 6, core, peeled-diced
+  tomato: 6, core, peeled-diced, keep
   corn: sweetcorn 350 g, core
   onion: 2, sliced-thin
   beef: beef-steak 300 g, optional, strips

@@ -8,7 +8,7 @@ items:
   rice: cooked-rice 700 g, core, cold
   egg: 4, core, beaten
   green: spring-onion 3, sliced-thin
-  pea: 120 g, optional
+  pea: 120 g
   ham: 100 g, optional, diced-small
   soy: soy-sauce 1.5 tbsp, minor
   oil: 3 tbsp

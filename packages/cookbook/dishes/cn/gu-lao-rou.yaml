@@ -6,7 +6,7 @@ difficulty: medium
 prep: 12
 aka: [gu lao rou, gu lou yuk]
 items:
-  meat: pork-shoulder or pork-loin 500 g, core, bite-size
+  meat: pork-shoulder or pork-loin or pork-neck or pork-leg 500 g, core, bite-size, keep
   pineapple: canned-pineapple or pineapple 200 g, chunks
   bell: bell-pepper 1, chunks
   onion: 1, chunks

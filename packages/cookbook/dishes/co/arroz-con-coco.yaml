@@ -1,6 +1,7 @@
 home: [CO, PA]
 family: rice
 serves: 4
+least: 2
 prep: 2
 aka: [arroz con coco, arroz con coco titoté, arroz de coco]
 items:

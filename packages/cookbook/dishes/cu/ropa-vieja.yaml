@@ -5,7 +5,7 @@ serves: 4
 prep: 15
 aka: [ropa vieja]
 items:
-  beef: flank-steak or beef-brisket 750 g, core
+  beef: flank-steak or beef-brisket or skirt-steak 750 g, core, keep
   onion: 2, sliced
   bell: bell-pepper 2, core, strips
   garlic: 4 clove, minor, crushed

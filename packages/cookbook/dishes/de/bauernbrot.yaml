@@ -6,7 +6,7 @@ difficulty: medium
 prep: 5
 aka: [Bauernbrot, Mischbrot]
 items:
-  flour: or bread-flour 350 g, core
+  flour: or bread-flour 350 g, core, keep
   rye: rye-flour 250 g, core
   yeast: 5 g
   water: 420 ml, lukewarm

@@ -7,7 +7,7 @@ prep: 15
 aka: [Frankfurter Kranz]
 items:
   butter: 400 g, core, softened
-  sugar: 360 g
+  sugar: 360 g, keep
   egg: 4, core
   flour: 275 g, core
   powder: baking-powder 1 tbsp, minor

@@ -2,6 +2,7 @@ home: [DE, AT, ES]
 family: sweets
 classic: true
 serves: 6
+least: 3
 prep: 1
 aka: [gebrannte Mandeln]
 items:

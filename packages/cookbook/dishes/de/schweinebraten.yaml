@@ -7,7 +7,7 @@ least: 4
 prep: 15
 aka: [Schweinebraten, Schweinsbraten, Krustenbraten]
 items:
-  pork: pork-shoulder or pork-belly 1.5 kg, core
+  pork: pork-shoulder or pork-belly or pork-leg 1.5 kg, core, keep
   onion: 2, wedges
   carrot: 2, chunks
   garlic: 3 clove, minor, crushed

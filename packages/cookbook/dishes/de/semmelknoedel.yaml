@@ -1,6 +1,7 @@
 home: [DE, AT, CZ]
 family: dumpling
 serves: 4
+least: 2
 prep: 8
 aka: [Semmelknödel]
 items:

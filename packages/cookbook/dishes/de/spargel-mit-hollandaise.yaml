@@ -5,7 +5,7 @@ difficulty: medium
 prep: 12
 aka: [Spargel mit Sauce hollandaise, Spargel mit Hollandaise]
 items:
-  asparagus: white-asparagus or asparagus 1.5 kg, core, peeled
+  asparagus: white-asparagus 1.5 kg, core, peeled, keep
   butter: 200 g, core, keep, melted
   yolk: egg-yolk 3, core
   wine: white-wine or water 3 tbsp

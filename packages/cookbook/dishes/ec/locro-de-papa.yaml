@@ -10,7 +10,7 @@ items:
   annatto: ground-annatto or paprika 1 tsp, minor
   cumin: 0.5 tsp, minor
   milk: 250 ml
-  cheese: fresh-cheese 150 g, optional, crumbled
+  cheese: fresh-cheese 150 g, crumbled
   avocado: 1, optional, sliced
   water: 1.1 l
   oil: 2 tbsp

@@ -9,7 +9,7 @@ items:
   oil: olive-oil 4 tbsp
   onion: 1, chopped-fine
   garlic: 3 clove, minor, chopped-fine
-  tomato: 2, grated
+  tomato: 2, grated, keep
   rice: paella-rice 350 g, core
   ink: squid-ink 1 tbsp, core
   stock: fish-stock 1 l, hot

@@ -5,7 +5,7 @@ prep: 2
 aka: [pan con tomate, pa amb tomàquet, pan tumaca]
 items:
   bread: 4 slice, core
-  tomato: 2, core, very-ripe, halved
+  tomato: 2, core, very-ripe, halved, keep
   garlic: 1 clove, optional, halved
   oil: olive-oil 2 tbsp
   salt: 1 pinch

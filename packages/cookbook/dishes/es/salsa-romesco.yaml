@@ -5,7 +5,7 @@ prep: 5
 aka: [romesco, salsa romesco]
 items:
   nora: nora-pepper or ancho-chilli 2, seeded
-  tomato: 3, core
+  tomato: 3, core, keep
   garlic: 5 clove, unpeeled
   almond: 60 g, core, toasted
   hazelnut: 30 g, optional, toasted

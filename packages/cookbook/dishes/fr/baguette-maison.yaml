@@ -5,7 +5,7 @@ difficulty: medium
 prep: 3
 aka: [baguette, baguettes]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   yeast: 4 g, core
   water: 350 ml, lukewarm
   salt: 1.5 tsp

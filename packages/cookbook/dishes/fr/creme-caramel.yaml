@@ -9,7 +9,7 @@ items:
   egg: 5, core
   sugar: 80 g
   vanilla: vanilla-pod 1, minor, halved-lengthwise
-  caramel: sugar 120 g, for-caramel
+  caramel: sugar 120 g, for-caramel, keep
 steps: { heat-oven: 150C, melt: 8, mix: 8, bake: 40 + 40, chill: 4h, turn: 2 }
 en:
   title: "Crème caramel"

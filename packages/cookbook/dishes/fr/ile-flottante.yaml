@@ -11,7 +11,7 @@ items:
   white: egg-white 4
   sugar: 110 g
   vanilla: vanilla-pod 1, minor, halved-lengthwise
-  caramel: sugar 80 g, for-caramel
+  caramel: sugar 80 g, for-caramel, keep
   almond: flaked-almond 20 g, optional, toasted
 steps: { custard: 10, poach: 5 + 4, set: 2h, finish: 6 }
 en:

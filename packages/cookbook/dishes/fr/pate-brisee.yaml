@@ -1,5 +1,6 @@
 home: [FR, BE, IT, ES, GB, DE, BR]
 family: pastry
+component: true
 serves: 6
 prep: 3
 aka: [pâte brisée]

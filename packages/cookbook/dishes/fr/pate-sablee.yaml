@@ -1,5 +1,6 @@
 home: [FR, BE]
 family: pastry
+component: true
 serves: 8
 least: 8
 prep: 3

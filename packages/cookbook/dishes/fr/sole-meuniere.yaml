@@ -4,9 +4,9 @@ serves: 2
 prep: 5
 aka: [sole meunière]
 items:
-  fish: sole or plaice or white-fish 400 g, core, skinless
+  fish: sole or plaice 400 g, core, skinless
   flour: or gluten-free-flour 3 tbsp, minor
-  butter: 60 g, core
+  butter: 60 g, core, keep
   lemon: lemon-juice 2 tbsp
   parsley: 5 g, optional, chopped
   oil: 1 tbsp

@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [tomates farcies]
 items:
-  tomato: 8, core
+  tomato: 8, core, keep
   meat: sausage-meat or ground-meat 500 g, core
   bread: 50 g, minor, stale
   milk: 80 ml, minor

@@ -6,7 +6,7 @@ difficulty: hard
 prep: 15
 aka: [beef Wellington, Wellington]
 items:
-  beef: beef-fillet 900 g, core, whole
+  beef: beef-fillet 900 g, core, whole, keep
   pastry: puff-pastry 400 g, core
   mushroom: 400 g, core, chopped-fine
   ham: cured-ham 100 g

@@ -1,6 +1,7 @@
 home: [IT]
 family: vegetables
 serves: 4
+least: 2
 prep: 5
 aka: [carciofi alla romana]
 items:

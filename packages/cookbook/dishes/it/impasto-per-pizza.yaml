@@ -1,11 +1,12 @@
 home: [IT, US, GB, FR, DE, ES, BR, AR, PT, MX, AT, CH]
 family: pizza
 classic: true
+component: true
 serves: 4
 prep: 3
 aka: [impasto pizza, impasto per pizza]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   water: 325 ml, lukewarm
   yeast: 1 tsp, core
   salt: 2 tsp

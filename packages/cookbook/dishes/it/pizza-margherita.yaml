@@ -6,7 +6,7 @@ prep: 10
 difficulty: medium
 aka: [margherita, pizza margarita, pizza]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   water: 320 ml, lukewarm
   yeast: 1 tsp
   salt: 2 tsp

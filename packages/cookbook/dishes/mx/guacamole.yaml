@@ -9,7 +9,7 @@ items:
   onion: 0.5, minor, chopped-fine
   chilli: serrano-chilli or chilli 1, optional, chopped-fine
   cilantro: 1 handful, optional, chopped
-  tomato: 1, optional, seeded-chopped
+  tomato: 1, optional, seeded-chopped, keep
   lime: or lemon 1, minor
   salt: 0.5 tsp
 steps: { pound: 2, mash: 2, finish: 1 }

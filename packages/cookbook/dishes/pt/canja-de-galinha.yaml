@@ -1,6 +1,7 @@
 home: [PT, BR]
 family: soup
 serves: 4
+least: 2
 prep: 8
 aka: [canja, canja de galinha]
 items:

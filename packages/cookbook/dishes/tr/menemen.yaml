@@ -6,7 +6,7 @@ prep: 7
 aka: [menemen]
 items:
   egg: 4, core
-  tomato: 3, core, peeled-diced
+  tomato: 3, core, peeled-diced, keep
   bell: green-pepper or bell-pepper 1, diced-small
   onion: 0.5, optional, chopped-fine
   oil: olive-oil or butter 2 tbsp

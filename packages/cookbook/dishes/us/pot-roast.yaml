@@ -5,7 +5,7 @@ least: 4
 prep: 15
 aka: [pot roast, Yankee pot roast]
 items:
-  beef: beef-chuck or beef-brisket 1400 g, core, whole
+  beef: beef-chuck or beef-brisket or beef-roast 1400 g, core, whole, keep
   salt: 2 tsp
   pepper: 1 tsp
   oil: 2 tbsp
