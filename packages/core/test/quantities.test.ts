@@ -35,6 +35,7 @@ describe("an ingredient line", () => {
     ["writes pounds as fractions", "en/US", 1, "lb", "beef", 2, 3, "1½ lb beef"],
     ["puts English leaves last", "en/GB", 6, "leaf", "basil", 2, 2, "6 basil leaves"],
     ["keeps spoons", "de/DE", 2, "tbsp", "Öl", 4, 4, "2 EL Öl"],
+    ["joins German cloves to garlic", "de/DE", 1, "clove", "Knoblauch", 2, 6, "3 Knoblauchzehen"],
     ["elides in French", "fr/FR", 1, "clove", "ail", 2, 4, "2 gousses d'ail"],
     ["keeps an aspirated h", "fr/FR", 200, "g", "haricots", 2, 2, "200 g de haricots"],
     ["shows an unknown unit as it is", "en/GB", 1, "knob", "butter", 2, 4, "2 knob butter"],

@@ -58,6 +58,8 @@ export function ingredientLine(
       (PARTS.includes(amount) ? linkTo(word, language) : "") + word;
     if (unit === null) name = linked(counted(lexicon, name, plural, recipe));
     else if (unit === "leaf" && language === "en") name += ` ${unitName(unit, plural, recipe)}`;
+    else if (unit === "clove" && name === "Knoblauch")
+      name += unitName(unit, plural, recipe).toLowerCase();
     else {
       amount += ` ${linked(unitName(unit, plural, recipe))}`;
       if (isUnit(unit)) name = linkTo(name, language) + name;
