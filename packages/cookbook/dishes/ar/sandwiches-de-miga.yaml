@@ -5,7 +5,7 @@ serves: 4
 prep: 3
 aka: [sándwiches de miga, sándwich de miga, triples de miga]
 items:
-  bread: sandwich-bread 12 slice, core
+  bread: sandwich-bread or wholemeal-bread 12 slice, core, keep
   ham: 150 g, core, sliced-thin
   cheese: 150 g, sliced-thin
   mayo: mayonnaise 4 tbsp

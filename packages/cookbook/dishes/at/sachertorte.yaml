@@ -12,9 +12,9 @@ items:
   sugar: 200 g
   egg: 6, core
   flour: or gluten-free-flour 130 g
-  jam: apricot-jam 250 g, core
+  jam: apricot-jam 250 g, core, keep
   glaze: dark-chocolate 150 g, for-icing
-  syrup: sugar 200 g, for-icing
+  syrup: sugar 200 g, for-icing, keep
   water: 125 ml
 steps: { heat-oven: 170C, batter: 15, bake: 50-55 + 90, fill: 30, ice: 5 + 3h }
 en:

@@ -6,7 +6,7 @@ least: 4
 prep: 10
 aka: [Tafelspitz]
 items:
-  beef: beef-brisket or picanha or beef-roast 1.3 kg, core
+  beef: beef-brisket or picanha or beef-roast 1.3 kg, core, keep
   bone: beef-bone 500 g, optional
   onion: 1, halved
   carrot: 3, chunks

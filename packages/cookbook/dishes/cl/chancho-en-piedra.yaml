@@ -4,7 +4,7 @@ serves: 4
 prep: 8
 aka: [chancho en piedra]
 items:
-  tomato: 4, core, very-ripe
+  tomato: 4, core, very-ripe, keep
   garlic: 2 clove
   chilli: green-chilli 1, seeded-chopped
   oregano: 0.5 tsp, optional

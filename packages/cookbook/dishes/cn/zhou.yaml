@@ -4,7 +4,7 @@ serves: 4
 prep: 5
 aka: [congee, jook, zhou]
 items:
-  rice: jasmine-rice or rice 180 g, core, rinsed
+  rice: jasmine-rice or rice or basmati-rice 180 g, core, rinsed, keep
   water: 1.8 l
   chicken: boneless-chicken 250 g, optional, sliced-thin
   ginger: 20 g, matchsticks

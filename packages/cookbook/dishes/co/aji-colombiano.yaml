@@ -1,5 +1,6 @@
 home: [CO]
 family: sauce
+component: true
 serves: 8
 prep: 10
 aka: [ají colombiano, ají casero, ají para empanadas, ají pique]

@@ -1,6 +1,8 @@
 home: [CO]
 family: sauce
+component: true
 serves: 6
+least: 2
 prep: 8
 aka: [hogao, hogado, guiso colombiano]
 items:

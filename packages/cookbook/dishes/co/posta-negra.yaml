@@ -5,7 +5,7 @@ least: 4
 prep: 10
 aka: [posta negra, posta cartagenera, posta negra cartagenera]
 items:
-  beef: beef-roast or picanha 1200 g, core
+  beef: beef-roast or picanha 1200 g, core, keep
   panela: or brown-sugar 80 g, core, grated
   garlic: 4 clove, minor, crushed
   worcester: worcestershire-sauce 3 tbsp

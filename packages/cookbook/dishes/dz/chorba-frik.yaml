@@ -8,7 +8,7 @@ items:
   lamb: lamb-shoulder 400 g, core, diced
   frik: freekeh or bulgur 100 g, core, rinsed
   onion: 1, grated
-  tomato: 4, grated
+  tomato: 4, chopped-fine
   paste: tomato-paste 1 tbsp, minor
   chickpea: 150 g, drained
   cilantro: 1 bunch, chopped-fine

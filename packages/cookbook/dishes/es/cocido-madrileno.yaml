@@ -10,7 +10,7 @@ items:
   beef: beef-shin or stewing-beef 500 g, core
   chicken: chicken-leg 1
   bone: ham-bone 150 g, optional
-  pork: pancetta or salt-pork 120 g, optional, whole
+  pork: pancetta or salt-pork 120 g, optional, whole, keep
   chorizo: 200 g, whole
   potato: 3, peeled-halved
   carrot: 3, peeled

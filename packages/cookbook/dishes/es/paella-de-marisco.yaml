@@ -11,7 +11,7 @@ items:
   shrimp: 300 g, core
   squid: or cuttlefish 300 g, diced
   mussel: or clam 400 g, optional, scrubbed
-  tomato: 2, grated
+  tomato: 2, grated, keep
   garlic: 3 clove, minor, chopped-fine
   paprika: 1 tsp, minor
   saffron: 1 pinch, minor

@@ -7,7 +7,7 @@ aka: [potaje de vigilia]
 items:
   chickpea: 720 g, core, drained
   spinach: or chard 300 g, core, washed
-  cod: salt-cod or cod 300 g, core, desalted, chunks
+  cod: salt-cod 300 g, core, desalted, chunks
   onion: 1, chopped-fine
   garlic: 3 clove, chopped
   bread: 1 slice

@@ -1,5 +1,6 @@
 home: [FR, IT, ES, BE, AR, BR, GB]
 family: custard
+component: true
 serves: 6
 prep: 2
 aka: [crème pâtissière]

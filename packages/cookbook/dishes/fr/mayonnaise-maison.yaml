@@ -1,5 +1,6 @@
 home: [FR, BE, ES, IT, DE, GB, BR, AR]
 family: sauce
+component: true
 serves: 6
 least: 6
 prep: 2

@@ -7,7 +7,7 @@ aka: [mousse au chocolat]
 items:
   chocolate: dark-chocolate 200 g, core, chopped
   egg: 6, core
-  sugar: 2 tbsp, optional
+  sugar: 2 tbsp, minor
   salt: 1 pinch
 steps: { melt: 8, whip: 4, fold: 3, chill: 4h }
 en:

@@ -1,5 +1,6 @@
 home: [FR, DE, BE, GB, US, AT, CH]
 family: sauce
+component: true
 serves: 4
 least: 2
 difficulty: medium

@@ -10,7 +10,7 @@ items:
   sugar: 50 g, minor
   butter: 30 g, minor, cold-cubed
   water: 3 tbsp
-  jam: apricot-jam 2 tbsp, optional
+  jam: apricot-jam or marmalade or redcurrant-jelly 2 tbsp, optional, keep
 steps: { stew: 15, heat-oven: 200C, fill: 10, bake: 35-40 }
 en:
   title: French apple tart

@@ -6,7 +6,7 @@ prep: 15
 aka: [Cornish pasty, Cornish pasties, pasty]
 items:
   pastry: shortcrust-pastry 600 g, core
-  beef: skirt-steak or beef-chuck 350 g, core, diced-small
+  beef: skirt-steak or beef-chuck or flank-steak or beef-steak or rump-steak or sirloin-steak 350 g, core, diced-small, keep
   potato: 300 g, core, peeled-sliced-thin
   swede: or turnip 150 g, diced-small
   onion: 1, chopped-fine

@@ -6,7 +6,7 @@ prep: 3
 aka: [full English, English breakfast, fry-up]
 items:
   sausage: 220 g, core
-  bacon: 4 slice, core
+  bacon: 4 slice, core, keep
   egg: 2, core
   mushroom: 120 g, optional, halved
   tomato: 2, optional, halved

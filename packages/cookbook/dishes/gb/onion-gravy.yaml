@@ -1,6 +1,8 @@
 home: [GB, IE, AU]
 family: sauce
+component: true
 serves: 4
+least: 2
 prep: 4
 aka: [onion gravy, gravy]
 items:

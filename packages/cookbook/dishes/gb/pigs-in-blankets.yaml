@@ -5,7 +5,7 @@ prep: 2
 aka: [pigs in blankets]
 items:
   sausage: 400 g, core
-  bacon: 200 g, core, sliced-thin
+  bacon: or pancetta 200 g, core, sliced-thin, keep
   honey: 1 tbsp, optional
 steps: { heat-oven: 190C, wrap: "10, during", bake: 25-30 }
 en:

@@ -4,7 +4,7 @@ serves: 4
 prep: 15
 aka: [gemista, yemista]
 items:
-  tomato: 1 kg, core
+  tomato: 1 kg, core, keep
   sweet: bell-pepper 4
   rice: short-grain-rice or rice 250 g, core
   onion: 2, chopped-fine

@@ -5,7 +5,7 @@ serves: 4
 prep: 12
 aka: [souvlaki, souvlakia, suvlaki, kalamaki]
 items:
-  meat: pork-neck or pork-shoulder or boneless-chicken 700 g, core, cubed
+  meat: pork-neck or pork-shoulder or boneless-chicken or pork-leg or chicken-thigh or chicken-breast or turkey-breast 700 g, core, cubed, keep
   lemon: 1, juiced
   garlic: 2 clove, minor, crushed
   oregano: 1 tbsp, minor, dried

@@ -5,7 +5,7 @@ serves: 4
 prep: 3
 aka: [kheer, chawal ki kheer, payasam, payesh]
 items:
-  rice: basmati-rice or rice 60 g, core, rinsed
+  rice: basmati-rice or rice or jasmine-rice 60 g, core, rinsed, keep
   milk: 1 l, core
   sugar: 80 g
   cardamom: 0.5 tsp, minor

@@ -7,7 +7,7 @@ aka: [masala omelette, masala omelet]
 items:
   egg: 4, core
   onion: red-onion or onion 0.5, chopped-fine
-  tomato: 1, seeded-chopped
+  tomato: 1, chopped-fine
   chilli: green-chilli 1, chopped-fine
   cilantro: 2 tbsp, optional, chopped
   turmeric: 0.25 tsp, minor

@@ -1,6 +1,8 @@
 home: [IN]
 family: dip
+component: true
 serves: 4
+least: 4
 prep: 5
 aka: [nariyal chutney, thengai chutney]
 items:

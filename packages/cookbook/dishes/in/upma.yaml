@@ -5,7 +5,7 @@ serves: 3
 prep: 5
 aka: [upma, rava upma, uppittu, suji upma]
 items:
-  semolina: 180 g, core
+  semolina: 180 g, core, keep
   onion: 1, chopped-fine
   seed: mustard-seed 1 tsp, minor
   leaf: curry-leaf 10, optional

@@ -5,7 +5,7 @@ least: 4
 prep: 15
 aka: [brasato al Barolo, brasato al vino rosso]
 items:
-  beef: beef-chuck 1200 g, core, whole
+  beef: beef-chuck or beef-brisket or beef-roast 1200 g, core, whole, keep
   wine: red-wine 750 ml, core
   onion: 1, chunks
   carrot: 2, chunks

@@ -5,7 +5,7 @@ serves: 4
 prep: 5
 aka: [carpaccio, carpaccio di manzo]
 items:
-  beef: beef-fillet 320 g, core, whole
+  beef: beef-fillet 320 g, core, whole, keep
   oil: olive-oil 4 tbsp
   lemon: lemon-juice 2 tbsp, minor
   rocket: 60 g, optional

@@ -6,7 +6,7 @@ prep: 3
 aka: [gelato, gelato fiordilatte, fior di latte gelato]
 items:
   milk: 500 ml, core
-  sugar: 150 g
+  sugar: 150 g, keep
   starch: cornstarch 15 g, minor
   powder: milk-powder 30 g, optional
   cream: 250 ml, core

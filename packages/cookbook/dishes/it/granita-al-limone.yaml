@@ -5,7 +5,7 @@ prep: 8
 aka: [granita, granita al limone, granita siciliana]
 items:
   water: 500 ml
-  sugar: 170 g, core
+  sugar: 170 g, core, keep
   lemon: 5, core, juiced
 steps: { syrup: 4 + 30, freeze: 3h }
 en:

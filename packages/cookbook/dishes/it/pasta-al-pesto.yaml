@@ -16,7 +16,7 @@ en:
   boil: "Bring a large pan of salted water to the boil.[ Add {the potato+beans} and give the vegetables a few minutes' head start.] Add {the pasta} and cook until al dente."
   loosen: "In a serving bowl, loosen {the pesto} with a few spoonfuls of the cooking water."
   toss: "Drain, saving a little more water, and toss everything in the bowl until glossy.[ Serve with {the cheese}.]"
-  tips: "Dress the pasta off the heat, so that the sauce stays green and fragrant."
+  tips: "Dress the pasta off the heat, so that the sauce keeps its colour and fragrance."
 es:
   title: "Pasta al pesto"
   aka: [espaguetis al pesto, fideos con pesto, macarrones al pesto]

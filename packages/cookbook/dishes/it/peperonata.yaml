@@ -4,7 +4,7 @@ serves: 4
 prep: 12
 aka: [peperonata]
 items:
-  sweet: bell-pepper 900 g, core, strips
+  sweet: bell-pepper or red-pepper or yellow-pepper 900 g, core, strips, keep
   onion: 2, sliced
   tomato: passata or canned-tomato 300 g
   garlic: 1 clove, minor, bruised

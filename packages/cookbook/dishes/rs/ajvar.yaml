@@ -5,7 +5,7 @@ least: 4
 prep: 3
 aka: [ajvar]
 items:
-  bell: red-pepper 1.5 kg, core
+  bell: red-pepper or bell-pepper 1.5 kg, core, keep
   eggplant: 1, optional
   garlic: 2 clove, optional, crushed
   oil: sunflower-oil 100 ml
