@@ -6,7 +6,7 @@ aka: [fugazzeta, fugazzeta rellena, fugazza con queso]
 items:
   dough: pizza-dough 600 g, core
   mozzarella: or cremoso-cheese 500 g, core, sliced
-  onion: 3, core, sliced-thin
+  onion: or red-onion 3, core, sliced-thin, keep
   oregano: 2 tsp, minor, dried
   oil: olive-oil 4 tbsp
   salt: 1 tsp

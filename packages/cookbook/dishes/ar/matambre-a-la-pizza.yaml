@@ -5,7 +5,7 @@ least: 4
 prep: 5
 aka: [matambre a la pizza, matambre, matambre tiernizado]
 items:
-  beef: matambre or flank-steak 1200 g, core, trimmed
+  beef: matambre or flank-steak 1200 g, core, trimmed, keep
   milk: 1 l
   sauce: tomato-sauce or passata 300 g
   cheese: mozzarella 300 g, core, sliced

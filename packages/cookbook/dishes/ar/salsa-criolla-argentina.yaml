@@ -7,7 +7,7 @@ items:
   onion: 1, core, diced-small
   red: red-pepper 1, core, diced-small
   green: green-pepper 0.5, optional, diced-small
-  tomato: 1, seeded-chopped
+  tomato: 1, seeded-chopped, keep
   vinegar: red-wine-vinegar or vinegar 3 tbsp
   oil: 6 tbsp
   oregano: 1 tsp, optional, dried

@@ -6,7 +6,7 @@ aka: [Erdäpfelgulasch, Kartoffelgulasch]
 items:
   potato: 1 kg, core, peeled-chunks
   onion: 3, core, chopped-fine
-  paprika: 2 tbsp, core
+  paprika: 2 tbsp, core, keep
   sausage: smoked-sausage or frankfurter 250 g, optional, sliced
   oil: 3 tbsp
   vinegar: 1 tbsp, minor

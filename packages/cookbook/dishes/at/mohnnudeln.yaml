@@ -4,7 +4,7 @@ serves: 4
 prep: 5
 aka: [Mohnnudeln]
 items:
-  potato: 500 g, core, peeled-chunks
+  potato: 500 g, core, peeled-chunks, keep
   flour: 150 g, core
   semolina: 30 g, minor
   yolk: egg-yolk 1

@@ -5,7 +5,7 @@ least: 6
 prep: 2
 aka: [hokey pokey, honeycomb toffee, cinder toffee]
 items:
-  sugar: 150 g, core
+  sugar: 150 g, core, keep
   syrup: golden-syrup 80 g, core
   soda: baking-soda 2 tsp, core, sifted
 steps: { boil: "4 + 4, 150C", foam: 45 }

@@ -5,7 +5,7 @@ serves: 4
 prep: 15
 aka: [frites, frieten]
 items:
-  potato: 1200 g, core, peeled
+  potato: 1200 g, core, peeled, keep
   oil: or beef-dripping, for-frying
   salt: to-taste
 steps: { cut: 5, heat-frying-oil: "8, 150C, of oil", blanch: 7 + 30 + 7, crisp: "3 + 5, 180C" }

@@ -5,7 +5,7 @@ serves: 10
 prep: 5
 aka: [gaufres de Liège, Luikse wafels]
 items:
-  flour: 400 g, core
+  flour: or bread-flour 400 g, core, keep
   yeast: 7 g
   milk: 140 ml, lukewarm
   egg: 2

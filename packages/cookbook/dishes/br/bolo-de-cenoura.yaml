@@ -11,8 +11,8 @@ items:
   sugar: 300 g
   flour: or gluten-free-flour 260 g, core
   powder: baking-powder 1 tbsp, minor
-  chocolate: dark-chocolate 150 g, optional, chopped
-  cream: cooking-cream 120 ml, optional
+  chocolate: dark-chocolate 150 g, chopped
+  cream: cooking-cream 120 ml, minor
 steps: { heat-oven: 180C, blend: 3, mix: 3, bake: 40, top: 20 }
 en:
   title: Brazilian carrot cake

@@ -8,7 +8,7 @@ items:
   milk: 800 ml
   coconut: coconut-milk 400 ml, core
   starch: cornstarch 110 g, core
-  sugar: 250 g
+  sugar: 250 g, keep
   prune: 150 g, pitted
   water: 300 ml
 steps: { cook: 12, syrup: 15, set: 4h, turn: 2 }

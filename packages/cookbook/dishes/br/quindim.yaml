@@ -6,7 +6,7 @@ prep: 10
 aka: [quindim, quindins, quindão]
 items:
   yolk: egg-yolk 12, core
-  sugar: 250 g, core
+  sugar: 250 g, core, keep
   coconut: desiccated-coconut 80 g, core
   liquid: coconut-milk 150 ml
   butter: 40 g, melted

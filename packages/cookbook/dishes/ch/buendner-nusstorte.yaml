@@ -10,7 +10,7 @@ items:
   butter: 175 g, cold-cubed
   sugar: 100 g, for-dough
   egg: 1
-  caramel: sugar 250 g, for-caramel
+  caramel: sugar 250 g, for-caramel, keep
   walnut: 300 g, core, chopped-rough
   cream: 200 ml, core, hot
   honey: 2 tbsp

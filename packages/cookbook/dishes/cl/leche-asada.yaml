@@ -7,7 +7,7 @@ items:
   milk: 1 l, core, lukewarm
   egg: 6, core
   sugar: 120 g
-  burnt: sugar 120 g, for-caramel
+  burnt: sugar 120 g, for-caramel, keep
   vanilla: 2 tsp, minor
 steps: { heat-oven: 180C, melt: 7, mix: 4, bake: 45-50, chill: 4h }
 en:

@@ -4,7 +4,7 @@ serves: 4
 prep: 8
 aka: [char siu, cha shao, char siew]
 items:
-  pork: pork-neck or pork-shoulder 800 g, core
+  pork: pork-neck or pork-shoulder or pork-leg 800 g, core, keep
   hoisin: hoisin-sauce 3 tbsp, core
   soy: soy-sauce 2 tbsp
   honey: 4 tbsp

@@ -5,7 +5,7 @@ serves: 3
 prep: 7
 aka: [mapo tofu, mapo doufu, mabo tofu]
 items:
-  tofu: silken-tofu or tofu 500 g, core, cubed
+  tofu: silken-tofu or tofu 500 g, core, cubed, keep
   meat: ground-pork or ground-beef 120 g
   paste: doubanjiang 2 tbsp, core
   garlic: 3 clove, minor, chopped-fine

@@ -2,6 +2,7 @@ home: [CO, PE, MX, DO, VE, EC]
 family: fried
 classic: true
 serves: 4
+least: 2
 prep: 5
 aka: [chicharrón, chicharrones, chicharrón colombiano]
 items:

@@ -5,7 +5,7 @@ difficulty: medium
 prep: 5
 aka: [Berliner, Krapfen]
 items:
-  flour: 500 g, core
+  flour: or bread-flour 500 g, core, keep
   milk: 220 ml, lukewarm
   yeast: 7 g, core
   sugar: 60 g

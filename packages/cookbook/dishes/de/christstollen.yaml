@@ -5,7 +5,7 @@ difficulty: medium
 prep: 10
 aka: [Stollen, Christstollen]
 items:
-  flour: 500 g, core
+  flour: or bread-flour 500 g, core, keep
   yeast: 14 g, core
   milk: 170 ml, lukewarm
   sugar: 70 g

@@ -6,7 +6,7 @@ least: 12
 prep: 5
 aka: [Hefezopf, Osterzopf]
 items:
-  flour: 500 g, core
+  flour: or bread-flour 500 g, core, keep
   milk: 270 ml, lukewarm
   yeast: 7 g, core
   sugar: 75 g

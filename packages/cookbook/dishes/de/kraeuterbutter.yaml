@@ -1,6 +1,7 @@
 home: [DE, AT, CH]
 family: dip
 classic: true
+component: true
 serves: 8
 prep: 8
 aka: [Kräuterbutter]

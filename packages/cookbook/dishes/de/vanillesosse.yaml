@@ -1,6 +1,7 @@
 home: [DE, AT, CH]
 family: custard
 classic: true
+component: true
 serves: 4
 prep: 2
 aka: [Vanillesoße, Vanillesauce]

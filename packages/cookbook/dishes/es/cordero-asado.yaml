@@ -6,7 +6,7 @@ least: 2
 prep: 5
 aka: [cordero asado, lechazo asado, paletilla de cordero al horno]
 items:
-  lamb: lamb-shoulder or lamb-leg 1600 g, core, bone-in
+  lamb: lamb-shoulder or lamb-leg 1600 g, core, bone-in, keep
   lard: or olive-oil 2 tbsp
   salt: 2 tsp
   garlic: 4 clove, minor, crushed

@@ -5,7 +5,7 @@ difficulty: medium
 prep: 10
 aka: [roscón de Reyes, rosca de Reyes, roscón]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   yeast: 7 g, core
   milk: 160 ml, lukewarm
   egg: 3

@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [aligot]
 items:
-  potato: 1 kg, core, peeled-chunks
+  potato: 1 kg, core, peeled-chunks, keep
   cheese: tomme or cantal or mozzarella 400 g, core, sliced-thin, keep
   cream: creme-fraiche or cream 200 g
   butter: 40 g

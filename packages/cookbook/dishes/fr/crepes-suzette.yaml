@@ -6,9 +6,9 @@ aka: [crêpes Suzette]
 items:
   crepe: 8, core
   orange: 3, core, zested-juiced
-  sugar: 80 g
+  sugar: 80 g, keep
   butter: 60 g
-  liqueur: orange-liqueur 50 ml, optional
+  liqueur: orange-liqueur 50 ml, minor
 steps: { sauce: 5 + 4, fold: 6 }
 en:
   title: "Crêpes Suzette"

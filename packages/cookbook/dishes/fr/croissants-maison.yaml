@@ -6,7 +6,7 @@ difficulty: hard
 prep: 10
 aka: [croissants, croissant]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   butter: 280 g, core, keep, cold
   milk: 150 ml, cold
   water: 130 ml, cold

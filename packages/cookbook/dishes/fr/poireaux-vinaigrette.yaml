@@ -8,7 +8,7 @@ items:
   mustard: dijon-mustard 1 tbsp, minor
   vinegar: red-wine-vinegar 2 tbsp
   oil: 5 tbsp
-  shallot: 1, optional, chopped-fine
+  shallot: 30 g, optional, chopped-fine
   parsley: 1 tbsp, optional, chopped
   salt: to-taste
 steps: { boil: 15, dress: "3, during", finish: 5 }

@@ -5,7 +5,7 @@ serves: 6
 prep: 20
 aka: [pot-au-feu]
 items:
-  beef: beef-shin or beef-short-rib or stewing-beef 1300 g, core
+  beef: beef-shin or beef-short-rib or beef-chuck 1300 g, core, keep
   carrot: 6, core, peeled-halved
   leek: 3, trimmed
   turnip: 3, optional, peeled-halved

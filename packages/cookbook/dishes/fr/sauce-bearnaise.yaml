@@ -1,5 +1,6 @@
 home: [FR, BE, SE, DK]
 family: sauce
+component: true
 serves: 4
 least: 2
 difficulty: medium

@@ -5,10 +5,10 @@ serves: 2
 prep: 10
 aka: [steak tartare, tartare de bœuf, filet américain]
 items:
-  beef: beef-fillet 300 g, core, cold
+  beef: beef-fillet 300 g, core, cold, keep
   yolk: egg-yolk 2
   mustard: dijon-mustard 2 tsp, minor
-  shallot: 1, chopped-fine
+  shallot: 30 g, chopped-fine
   caper: 1 tbsp, chopped
   gherkin: 30 g, optional, chopped-fine
   worcester: worcestershire-sauce 1 tsp, optional

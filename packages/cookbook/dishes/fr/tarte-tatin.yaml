@@ -7,7 +7,7 @@ aka: [tarte Tatin, tatin]
 items:
   apple: 1200 g, core, peeled-wedges
   pastry: puff-pastry or shortcrust-pastry 250 g, core
-  sugar: 130 g
+  sugar: 130 g, keep
   butter: 70 g
 steps: { caramel: 7, stew: 15, heat-oven: 190C, bake: 35, turn: 10 }
 en:

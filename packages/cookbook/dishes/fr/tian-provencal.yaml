@@ -6,7 +6,7 @@ aka: [tian, tian provençal]
 items:
   zucchini: 2, core, sliced-thin
   eggplant: 1, sliced-thin
-  tomato: 5, core, sliced-thin
+  tomato: 5, core, sliced-thin, keep
   onion: 2, sliced-thin
   garlic: 2 clove, minor, chopped
   herbs: thyme or herbes-de-provence 2 tsp, minor

@@ -1,12 +1,13 @@
 home: [FR, BE, CH, CA]
 family: dressing
+component: true
 serves: 4
 prep: 2
 items:
   mustard: dijon-mustard or mustard 2 tsp, core
   vinegar: red-wine-vinegar or vinegar 2 tbsp, core
   oil: olive-oil or oil 6 tbsp
-  shallot: 1, optional, chopped-fine
+  shallot: 20 g, optional, chopped-fine
   salt: 0.25 tsp
   pepper: to-taste
 steps: { mix: 1, whisk: 2 }

@@ -8,7 +8,7 @@ items:
   mayonnaise: 100 g, core
   yogurt: 80 g, minor
   curry: curry-powder 1 tbsp, core
-  chutney: mango-chutney or apricot-jam 2 tbsp
+  chutney: mango-chutney or apricot-jam 2 tbsp, keep
   sultana: 40 g, optional
   almond: flaked-almond 20 g, optional, toasted
   salt: to-taste

@@ -6,7 +6,7 @@ aka: [kelewele]
 items:
   plantain: 3, core, ripe, peeled-diced
   ginger: 30 g, core, grated
-  onion: 0.5, minor, grated
+  onion: 60 g, minor, grated
   cayenne: or chilli-flakes 1 tsp, minor
   nutmeg: 1 pinch, optional
   oil: for-frying

@@ -6,7 +6,7 @@ aka: [paprikás csirke, csirkepaprikás, paprikash]
 items:
   chicken: chicken-pieces 1.1 kg, core
   onion: 2, chopped-fine
-  paprika: 2 tbsp, core
+  paprika: 2 tbsp, core, keep
   bell: bell-pepper 1, diced
   tomato: 1, optional, diced
   cream: sour-cream 200 g

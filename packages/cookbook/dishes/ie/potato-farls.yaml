@@ -4,7 +4,7 @@ serves: 4
 prep: 4
 aka: [potato farls, fadge, tattie scones]
 items:
-  potato: 500 g, core, peeled-diced
+  potato: 500 g, core, peeled-diced, keep
   flour: 110 g, core
   butter: 30 g, minor
   salt: 0.5 tsp

@@ -1,6 +1,8 @@
 home: [IN, PK]
 family: sauce
+component: true
 serves: 6
+least: 4
 prep: 7
 aka: [hari chutney, pudina chutney]
 items:

@@ -12,7 +12,7 @@ items:
   yogurt: 100 g
   warm: water 100 ml, lukewarm, for-batter
   soda: baking-soda 1 pinch, minor
-  sugar: 300 g, core
+  sugar: 300 g, core, keep
   water: 180 ml, for-syrup
   saffron: 1 pinch, optional
   lemon: lemon-juice 1 tsp, minor

@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [pasta e patate, pasta patate e provola]
 items:
-  pasta: short-pasta or soup-pasta 280 g, core
+  pasta: short-pasta 280 g, core
   potato: 600 g, core, peeled-diced
   onion: 1, chopped-fine
   carrot: 1, optional, chopped-fine

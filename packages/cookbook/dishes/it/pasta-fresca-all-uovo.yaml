@@ -6,8 +6,8 @@ prep: 2
 difficulty: medium
 aka: [pasta fresca, pasta all'uovo]
 items:
-  flour: 300 g, core
-  egg: 3, core
+  flour: or bread-flour 400 g, core, keep
+  egg: 4, core
   semolina: durum-flour or semolina 2 tbsp, optional, for-dusting
 steps: { knead: 12, rest: 30, roll: 20, cut: 10 + 5, boil: 2-3 }
 en:

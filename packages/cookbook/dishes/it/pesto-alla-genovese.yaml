@@ -2,10 +2,11 @@ home: [IT, DE, FR, GB, US, AR, CH]
 family: sauce
 classic: true
 serves: 4
+least: 2
 prep: 8
 aka: [pesto, pesto genovese]
 items:
-  basil: 2 bunch, core, leaves
+  basil: 2 bunch, core, leaves, keep
   nuts: pine-nut or walnut or cashew 25 g
   cheese: parmesan or hard-cheese 60 g, grated
   sharp: pecorino 20 g, optional, grated

@@ -9,7 +9,7 @@ items:
   tomatillo: or tomato 600 g, core
   chilli: serrano-chilli or chilli 2
   garlic: 2 clove, minor
-  onion: 0.5, minor, sliced-thin
+  onion: 60 g, minor, sliced-thin
   cheese: fresh-cheese or feta 100 g, optional, crumbled
   cream: sour-cream or creme-fraiche 100 g, optional
   oil: 150 ml

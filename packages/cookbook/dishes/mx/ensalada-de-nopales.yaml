@@ -7,7 +7,7 @@ aka: [ensalada de nopales, ensalada de nopal, nopalitos]
 items:
   nopal: 500 g, core, cleaned, strips
   tomato: 2, diced
-  onion: 0.5, chopped-fine
+  onion: 60 g, chopped-fine
   chilli: serrano-chilli 1, optional, chopped-fine
   cilantro: 1 handful, optional, chopped
   cheese: fresh-cheese 80 g, optional, crumbled

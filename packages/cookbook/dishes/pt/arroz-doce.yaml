@@ -5,7 +5,7 @@ serves: 6
 prep: 3
 aka: [arroz doce, arroz-doce]
 items:
-  rice: short-grain-rice or rice 180 g, core
+  rice: short-grain-rice or risotto-rice or rice 180 g, core, keep
   water: 400 ml
   milk: 1 l, core, hot
   sugar: 150 g

@@ -7,7 +7,7 @@ items:
   wrapper: brick-pastry or filo-pastry or spring-roll-wrapper 4 sheet, core
   egg: 4, core
   tuna: 120 g, optional, drained
-  onion: 0.5, minor, chopped-fine
+  onion: 60 g, minor, chopped-fine
   parsley: 20 g, minor, chopped
   caper: 1 tbsp, optional
   oil: 200 ml, for-frying
@@ -18,7 +18,7 @@ en:
   aka: [egg brik, tuna brik]
   mix: "Mix {the tuna+onion+parsley+caper} and season with {salt}."
   heat: "Heat {the oil} in a wide frying pan over a medium-high heat."
-  fill: "Make one brik at a time. Lay one sheet of {the wrapper} in a soup plate, spoon a ring of filling onto one half, crack one {egg.sg} into the ring and fold the sheet into a triangle."
+  fill: "Make one brik at a time, using one sheet for each. Lay {the wrapper} in a soup plate, spoon a ring of filling onto one half, crack one {egg.sg} into the ring and fold the sheet into a triangle."
   fry: "Slide straight into the oil, press the edges shut and fry, basting and turning once, until the pastry is golden and the white is set. Drain."
   tips: "Fill each parcel just before frying, or it will go soggy and tear."
 es:

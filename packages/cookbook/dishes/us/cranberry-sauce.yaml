@@ -1,5 +1,6 @@
 home: [US, CA, GB]
 family: sauce
+component: true
 serves: 8
 prep: 3
 aka: [cranberry sauce]
