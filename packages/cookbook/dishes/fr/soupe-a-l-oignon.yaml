@@ -11,7 +11,7 @@ items:
   wine: white-wine 150 ml, optional
   stock: beef-stock or vegetable-stock 1.2 l
   bread: baguette or bread 150 g, sliced, toasted
-  cheese: gruyere or emmental or cheese 150 g, minor, grated
+  cheese: gruyere or emmental or cheese 150 g, optional, grated
   salt: to-taste
   pepper: to-taste
 steps: { brown: 40, simmer: 20, top: 4 }
