@@ -12,7 +12,7 @@ items:
   breadcrumbs: 200 g, core
   oil: for-frying
   sauce: tomato-sauce 200 g
-  ham: 120 g, optional, sliced-thin
+  ham: 120 g, sliced-thin
   mozzarella: 250 g, core, sliced
   oregano: 1 tsp, optional, dried
   salt: 0.75 tsp

@@ -5,7 +5,7 @@ serves: 6
 prep: 20
 aka: [puchero, puchero criollo, puchero argentino]
 items:
-  beef: beef-shin 1400 g, core, bone-in
+  beef: beef-shin 1400 g, core, bone-in, keep
   water: 3 l
   onion: 1, halved
   leek: 1, optional

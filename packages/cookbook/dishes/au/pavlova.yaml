@@ -8,7 +8,7 @@ prep: 10
 aka: [pavlova, pav]
 items:
   white: egg-white 6, core, room-temperature
-  sugar: 330 g, core
+  sugar: 330 g, core, keep
   cornstarch: 1 tbsp, minor
   vinegar: 1 tsp, minor
   cream: 300 ml, cold

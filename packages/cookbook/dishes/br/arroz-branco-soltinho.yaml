@@ -2,6 +2,7 @@ home: [BR, PT]
 family: rice
 classic: true
 serves: 4
+least: 2
 prep: 3
 aka: [arroz soltinho, arroz branco soltinho]
 items:

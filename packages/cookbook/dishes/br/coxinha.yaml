@@ -6,7 +6,7 @@ difficulty: medium
 prep: 15
 aka: [coxinha, coxinha de frango, coxinhas]
 items:
-  chicken: chicken-breast 400 g, core
+  chicken: chicken-breast or boneless-chicken or chicken-thigh 400 g, core, keep
   stock: chicken-stock 650 ml
   butter: 40 g
   onion: 1, chopped-fine

@@ -13,7 +13,7 @@ items:
   salt: 2 tsp
   meat: ground-beef 450 g, core
   onion: 1, chopped-fine
-  tomato: 2, seeded-chopped
+  tomato: 2, seeded-chopped, keep
   lime: lime-juice or lemon-juice 2 tbsp, minor
   spice: baharat or allspice 1 tsp, optional
 steps: { knead: 10, rise: 60, fill: 20, heat-oven: "240C, during", bake: 12-15 }

@@ -4,7 +4,7 @@ serves: 8
 prep: 12
 aka: [torta de frango, torta de liquidificador, torta de frango de liquidificador]
 items:
-  filling: cooked-chicken 450 g, core
+  filling: cooked-chicken 450 g, core, keep
   flour: 280 g, core
   egg: 3, core
   milk: 450 ml

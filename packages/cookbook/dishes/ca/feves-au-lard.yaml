@@ -6,7 +6,7 @@ prep: 10
 aka: [fèves au lard]
 items:
   beans: dried-white-bean 450 g, core
-  pork: salt-pork or bacon 150 g, optional, diced
+  pork: salt-pork or bacon 150 g, diced
   onion: 1, chopped
   syrup: maple-syrup or molasses 150 ml, core
   mustard: mustard-powder or mustard 2 tsp, minor

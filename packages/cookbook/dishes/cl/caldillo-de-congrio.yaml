@@ -8,7 +8,7 @@ items:
   potato: 500 g, core, peeled-sliced
   onion: 1, sliced-thin
   carrot: 1, rounds
-  tomato: 2, peeled-diced
+  tomato: 2, peeled-diced, keep
   garlic: 2 clove, minor, crushed
   paprika: 1 tsp, minor
   wine: white-wine 150 ml

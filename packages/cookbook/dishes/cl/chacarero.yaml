@@ -7,7 +7,7 @@ items:
   beef: thin-beef-steak 250 g, core
   bean: green-bean 150 g, core, strips
   roll: bread-roll 2, core
-  tomato: 1, sliced
+  tomato: 1, sliced, keep
   chilli: green-chilli 1, optional, sliced-thin
   mayo: mayonnaise 2 tbsp, optional
   oil: 1 tbsp

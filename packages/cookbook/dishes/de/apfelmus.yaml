@@ -1,6 +1,7 @@
 home: [DE, AT, CH, NL]
 family: compote
 serves: 4
+least: 2
 prep: 10
 aka: [Apfelmus, appelmoes]
 items:

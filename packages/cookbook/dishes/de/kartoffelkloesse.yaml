@@ -4,7 +4,7 @@ serves: 4
 prep: 5
 aka: [Kartoffelklöße, Kartoffelknödel]
 items:
-  potato: 1 kg, core, unpeeled
+  potato: or andean-yellow-potato 1 kg, core, unpeeled, keep
   starch: potato-starch or cornstarch 150 g, core
   yolk: egg-yolk 2, optional
   butter: 20 g, melted

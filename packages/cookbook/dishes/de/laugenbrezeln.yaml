@@ -6,7 +6,7 @@ difficulty: medium
 prep: 5
 aka: [Brezel, Brezeln, Laugenbrezeln, Brezn]
 items:
-  flour: 500 g, core
+  flour: or bread-flour 500 g, core, keep
   water: 290 ml, lukewarm
   yeast: 7 g, core
   butter: 30 g, softened

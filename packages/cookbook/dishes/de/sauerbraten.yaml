@@ -7,7 +7,7 @@ least: 4
 prep: 15
 aka: [Sauerbraten]
 items:
-  beef: beef-roast or beef-chuck 1.3 kg, core
+  beef: beef-roast or beef-chuck 1.3 kg, core, keep
   wine: red-wine 500 ml
   vinegar: red-wine-vinegar or vinegar 250 ml, core
   water: 400 ml

@@ -5,7 +5,7 @@ serves: 4
 prep: 3
 aka: [arroz con leche]
 items:
-  rice: short-grain-rice or rice 120 g, core
+  rice: short-grain-rice or rice or jasmine-rice or basmati-rice 120 g, core, keep
   milk: 1 l, core
   sugar: 90 g
   stick: cinnamon-stick 1, minor

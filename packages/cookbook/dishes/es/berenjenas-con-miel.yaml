@@ -6,7 +6,7 @@ aka: [berenjenas con miel]
 items:
   eggplant: 500 g, core, sliced-thin
   flour: or chickpea-flour 100 g
-  syrup: molasses or honey 3 tbsp, core
+  syrup: molasses or honey 3 tbsp, core, keep
   oil: for-frying
   salt: 0.5 tsp
 steps: { steep: 15, heat-frying-oil: "5, 180C, of oil, during", fry: 9 }

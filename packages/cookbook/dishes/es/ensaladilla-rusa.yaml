@@ -7,7 +7,7 @@ aka: [ensaladilla rusa, ensaladilla]
 items:
   potato: 600 g, core, unpeeled
   carrot: 2, peeled
-  pea: 100 g, optional
+  pea: 100 g
   egg: 2, optional, hard-boiled, chopped
   tuna: 150 g, optional, drained
   green-olive: 50 g, optional, sliced

@@ -7,7 +7,7 @@ items:
   beans: dried-white-bean 500 g, core
   chorizo: 250 g, core, whole
   black-pudding: 200 g, whole
-  pork: pancetta or salt-pork 200 g, whole
+  pork: pancetta or salt-pork 200 g, whole, keep
   saffron: 1 pinch, optional
   water: 2 l
   salt: to-taste

@@ -9,7 +9,7 @@ items:
   egg: 5, core
   milk: 600 ml, core
   sugar: 120 g
-  burnt: sugar 100 g, for-caramel
+  burnt: sugar 100 g, for-caramel, keep
   vanilla: 1 tsp, optional
 steps: { heat-oven: 160C, caramel: 7, mix: 5, bake: 50-60, cool: 4h }
 en:

@@ -8,7 +8,7 @@ items:
   potato: 800 g, core, peeled
   onion: 1, chopped-fine
   green-pepper: 2, diced
-  tomato: 2, grated
+  tomato: 2, grated, keep
   garlic: 2 clove, minor, chopped
   paprika: 2 tsp, minor
   stock: fish-stock 900 ml

@@ -2,6 +2,7 @@ home: [ES]
 family: seafood
 classic: true
 serves: 4
+least: 2
 prep: 15
 aka: [mejillones al vapor]
 items:

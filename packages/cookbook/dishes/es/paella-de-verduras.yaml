@@ -9,7 +9,7 @@ items:
   green: runner-bean or green-bean 200 g, core, chunks
   red-pepper: 1, strips
   artichoke: artichoke-heart or cauliflower 200 g, quartered
-  tomato: 2, grated
+  tomato: 2, grated, keep
   garlic: 3 clove, minor, chopped-fine
   paprika: 1 tsp, minor
   saffron: 1 pinch, minor

@@ -1,6 +1,8 @@
 home: [FR, BE, GB, IT]
 family: custard
+component: true
 serves: 4
+least: 2
 prep: 2
 aka: [crème anglaise]
 items:

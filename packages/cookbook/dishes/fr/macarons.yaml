@@ -9,7 +9,7 @@ items:
   almond: ground-almond 125 g, core
   icing: icing-sugar 125 g, core
   white: egg-white 100 g, core, room-temperature
-  sugar: 90 g
+  sugar: 90 g, keep
   chocolate: dark-chocolate 120 g, chopped
   cream: 120 ml
 steps: { sift: 4, whip: 8, fold: 4, pipe: 10 + 40, heat-oven: 150C, bake: 15-17 + 20, fill: 45, chill: 12h }

@@ -1,7 +1,9 @@
 home: [FR, IT, ES, BE, BR, AR, GB, DE]
 family: sauce
 classic: true
+component: true
 serves: 4
+least: 2
 prep: 0
 aka: [béchamel, sauce béchamel]
 items:

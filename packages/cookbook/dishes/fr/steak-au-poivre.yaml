@@ -4,7 +4,7 @@ serves: 2
 prep: 5
 aka: [steak au poivre]
 items:
-  steak: beef-steak or beef-fillet 360 g, core
+  steak: beef-steak or beef-fillet or sirloin-steak or ribeye-steak or rump-steak 360 g, core, keep
   corns: peppercorn 1 tbsp, minor, crushed
   cream: 120 ml, core
   brandy: 3 tbsp, optional

@@ -1,11 +1,12 @@
 home: [FR, BE, CH]
 family: gratin
 serves: 4
+least: 2
 prep: 15
 aka: [tartiflette]
 items:
   potato: waxy-potato or potato 1 kg, core, peeled-chunks
-  cheese: reblochon or raclette or camembert 450 g, core
+  cheese: reblochon or raclette or camembert or morbier or tomme 450 g, core, keep
   lardons: or bacon 200 g, optional
   onion: 2, sliced-thin
   wine: white-wine 100 ml, optional

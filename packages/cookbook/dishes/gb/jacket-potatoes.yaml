@@ -5,7 +5,7 @@ serves: 4
 prep: 3
 aka: [jacket potatoes, baked potatoes]
 items:
-  potato: 1200 g, core, scrubbed
+  potato: or waxy-potato 1200 g, core, scrubbed, keep
   oil: 1 tbsp
   salt: 1 tsp
   butter: 40 g, minor

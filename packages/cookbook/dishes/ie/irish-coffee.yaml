@@ -4,7 +4,7 @@ serves: 2
 prep: 2
 aka: [Irish coffee]
 items:
-  coffee: 240 ml, core, hot
+  coffee: 240 ml, core, hot, keep
   whisky: irish-whiskey or whisky 80 ml, core
   sugar: brown-sugar 4 tsp
   cream: 80 ml, core, cold

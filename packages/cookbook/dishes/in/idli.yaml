@@ -7,7 +7,7 @@ difficulty: medium
 prep: 5
 aka: [idli, idly, idlis]
 items:
-  rice: parboiled-rice or short-grain-rice 400 g, core
+  rice: parboiled-rice or short-grain-rice 400 g, core, keep
   dal: urad-dal 130 g, core
   water: 480 ml, cold
   salt: 1.5 tsp

@@ -4,7 +4,7 @@ serves: 4
 prep: 2
 aka: [jeera rice, jeera chawal, zeera rice]
 items:
-  rice: basmati-rice 300 g, core, rinsed
+  rice: basmati-rice or jasmine-rice 300 g, core, rinsed, keep
   cumin: cumin-seed 1 tbsp, core
   bay: bay-leaf 1, optional
   fat: ghee or oil 2 tbsp, minor

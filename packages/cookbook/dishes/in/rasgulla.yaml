@@ -8,7 +8,7 @@ aka: [rasgulla, rosogolla, rasagola]
 items:
   milk: 1 l, core, keep
   lemon: lemon-juice 3 tbsp
-  sugar: 300 g, core
+  sugar: 300 g, core, keep
   water: 1 l
   cardamom: cardamom-pod 3, optional
 steps: { curdle: 12 + 45, knead: 8, boil: 15, cool: 3h }

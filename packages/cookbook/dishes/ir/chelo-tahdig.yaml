@@ -6,7 +6,7 @@ difficulty: medium
 prep: 5
 aka: [tahdig, chelo, chelow]
 items:
-  rice: basmati-rice 350 g, core
+  rice: basmati-rice 350 g, core, keep
   saffron: 1 pinch, ground
   butter: 40 g, melted
   oil: 3 tbsp

@@ -5,7 +5,7 @@ serves: 8
 prep: 5
 aka: [focaccia, fugassa]
 items:
-  flour: bread-flour or flour 500 g, core
+  flour: bread-flour or flour 500 g, core, keep
   water: 350 ml, lukewarm
   yeast: 1.5 tsp, core
   oil: olive-oil 80 ml

@@ -6,7 +6,7 @@ prep: 5
 difficulty: medium
 aka: [gnocchi, gnocchi di patate]
 items:
-  potato: 1 kg, core, unpeeled
+  potato: or andean-yellow-potato 1 kg, core, unpeeled, keep
   flour: or gluten-free-flour 250 g, core
   egg: 1, optional
   salt: 1 tsp

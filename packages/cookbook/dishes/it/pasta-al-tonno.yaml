@@ -5,7 +5,7 @@ prep: 5
 aka: [pasta al tonno, spaghetti al tonno, pasta col tonno]
 items:
   pasta: spaghetti or pasta 360 g, core
-  tuna: 220 g, core, drained
+  tuna: 220 g, core, drained, keep
   tomato: canned-tomato or passata 400 g
   onion: 0.5, chopped-fine
   caper: 1 tbsp, optional, rinsed

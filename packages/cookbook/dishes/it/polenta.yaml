@@ -2,6 +2,7 @@ home: [IT, CH, AR, BR]
 family: polenta
 classic: true
 serves: 4
+least: 2
 prep: 1
 aka: [polenta]
 items:

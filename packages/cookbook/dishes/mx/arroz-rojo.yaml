@@ -2,6 +2,7 @@ home: [MX, US]
 family: rice
 classic: true
 serves: 4
+least: 2
 prep: 5
 aka: [arroz rojo, arroz a la mexicana]
 items:

@@ -1,5 +1,6 @@
 home: [US, CA, AU, BR]
 family: sauce
+component: true
 serves: 8
 least: 6
 prep: 3
