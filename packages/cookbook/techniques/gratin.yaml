@@ -124,9 +124,9 @@ slots:
     pick: 1
     role: minor
     from:
-      water: 3 tbsp
+      water: as splash
       thinner: water 120 ml
-      egg: 2
+      egg: 3
       flour: 3 tbsp, as starch
       cornstarch: 1.5 tbsp, as starch
   topping:
@@ -177,7 +177,7 @@ steps:
   scald: 3 + 5, during, if quick medley
   wilt: 2 + 5, during, if leafy
   brown: meaty, during, if meaty
-  fry: fried, during, if fried
+  fry: fried, during, by-load, if fried
   thicken: 3, if starch
   mix: 3
   bake: 25-30
@@ -188,9 +188,9 @@ en:
   scald: "[{!boiled}Blanch {the quick+medley} in plenty of boiling salted water for {time}. Drain very well.]"
   wilt: "Blanch {the leafy} [{?boiled+quick}separately in//in plenty of] boiling salted water for {time}. Drain, leave to cool a little and squeeze dry."
   brown: "Heat {the oil} in a frying pan. Fry {the meaty} for {time}, until browned and cooked through.[{?fried} Lift out, leaving the fat in the pan.]"
-  fry: "[{!meaty}Heat {the oil} in a frying pan. ]Add {the fried} and fry[{?zucchini+mushroom} over a fairly high heat] for {time}, until soft.[{?zucchini+mushroom} Let all the liquid cook away.]"
+  fry: "[{!meaty}Heat {the oil} in a frying pan and fry {the fried}//Fry {the fried} in the same pan] over a [{?zucchini+mushroom}fairly high//medium] heat for {time}, until soft.[{?zucchini+mushroom} Let all the liquid cook away.]"
   thicken: "Whisk {the starch} into {the sauce} in a saucepan, off the heat. Bring to a simmer and cook for {time}, whisking, until thickened. Season with {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}[{?thinner}Whisk {the binder} into {the sauce} until smooth and pourable,//Whisk {the sauce} with {the binder}] and season with {salt+pepper+aromatic+spice}. ][{!meaty+fried}Grease an ovenproof dish with {the oil} and spread {the veg+protein} in it//Spread {the veg+protein+base} in an ovenproof dish]. Pour the sauce over and top with {the topping}."
+  mix: "[{!starch}[{?thinner}Whisk {the binder} into {the sauce} until smooth and pourable,//Whisk {the sauce} with [a splash of {splash}//{the binder}]] and season with {salt+pepper+aromatic+spice}. ][{!meaty+fried}Grease an ovenproof dish with {the oil} and spread {the veg+protein} in it//Spread {the veg+protein+base} in an ovenproof dish]. Pour the sauce over and top with {the topping}.[{?breadcrumbs} Drizzle with a little oil.]"
   bake: "Bake for {time}, until golden, bubbling and tender all the way through."
   stand: "Leave to stand for {time} before serving."
   tips: "If the top browns too fast, cover it loosely with foil."
@@ -203,7 +203,7 @@ es:
   brown: "Calienta {el oil} en una sartén y saltea {el meaty} durante {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}.[{?fried} {meaty=Pásalo} a un plato y deja la grasa en la sartén.]"
   fry: "[{!meaty}Calienta {el oil} en una sartén y saltea//En esa misma grasa, saltea] {el fried} durante {time}[{?zucchini+mushroom} a fuego vivo], hasta que {fried=esté tierno}[{?zucchini+mushroom} y no quede líquido]."
   thicken: "En una cacerola, disuelve en frío {el starch} en {el sauce}. Lleva la mezcla a ebullición y cocínala {time} sin dejar de batir, hasta que espese. Sazónala con {el salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Bate {el sauce} con {el binder} y sazona la mezcla con {el salt+pepper+aromatic+spice}. ][{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte en ella {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la salsa por encima y cubre todo con {el topping}."
+  mix: "[{!starch}Bate {el sauce} con [un chorrito de {splash}//{el binder}] y sazona la mezcla con {el salt+pepper+aromatic+spice}. ][{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte en ella {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la salsa por encima y cubre todo con {el topping}.[{?breadcrumbs} Termina con un hilo de aceite.]"
   bake: "Hornea {time}, hasta que la salsa burbujee y el gratinado esté dorado por encima y tierno por dentro."
   stand: "Deja reposar el gratinado {time} antes de servirlo."
   tips: "Si el gratinado se dora demasiado rápido, cúbrelo con papel de aluminio."
@@ -216,7 +216,7 @@ pt:
   brown: "Aqueça {o oil} em uma frigideira e frite {o meaty} por {time}, até {meaty=ficar dourado}[{?ground-meat+boneless-chicken+sausage} e {meaty=cozido} por dentro].[{?fried} {meaty=retire-o}, deixando a gordura na frigideira.]"
   fry: "[{!meaty}Aqueça {o oil} em uma frigideira e refogue//Na mesma frigideira, refogue] {o fried}[{?zucchini+mushroom} em fogo alto] por {time}, até {fried=ficar macio}[{?zucchini+mushroom} e o líquido evaporar]."
   thicken: "Em uma panela, ainda fora do fogo, dissolva {o starch} {no sauce}. Leve ao fogo e, quando ferver, cozinhe por {time}, mexendo sempre, até o molho engrossar. Tempere com {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}Bata {o sauce} com {o binder} e tempere com {salt+pepper+aromatic+spice}. ][{!meaty+fried}Unte um refratário com {o oil} e disponha nele {o veg+protein}//Disponha {o veg+protein+base} em um refratário]. Regue com o molho e cubra com {o topping}."
+  mix: "[{!starch}Bata {o sauce} com [um pouco de {splash}//{o binder}] e tempere com {salt+pepper+aromatic+spice}. ][{!meaty+fried}Unte um refratário com {o oil} e disponha nele {o veg+protein}//Disponha {o veg+protein+base} em um refratário]. Regue com o molho e cubra com {o topping}.[{?breadcrumbs} Finalize com um fio de azeite.]"
   bake: "Asse por {time}, até o gratinado ficar dourado por cima e macio por dentro, com o molho borbulhando."
   stand: "Deixe descansar por {time} antes de servir."
   tips: "Se o gratinado dourar rápido demais, cubra-o com papel-alumínio."
@@ -229,7 +229,7 @@ fr:
   brown: "Dans une poêle, faites revenir {le meaty} {time} dans {le oil}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur.[{?fried} {meaty=Réservez-le} en laissant le gras dans la poêle.]"
   fry: "[{!meaty}Chauffez {le oil} dans une poêle et faites-y revenir//Dans la même poêle, faites revenir] {le fried} {time}[{?zucchini+mushroom} à feu assez vif], jusqu'à ce {fried=qu'il soit tendre}[{?zucchini+mushroom} et que {fried|son|leur} eau se soit évaporée]."
   thicken: "Dans une casserole, délayez à froid {le starch} dans {le sauce}. Portez à frémissement et laissez épaissir {time} en fouettant. [Ajoutez {le aromatic+spice}, puis assaisonnez//Assaisonnez] {de salt+pepper}."
-  mix: "[{!starch}[{?egg}Battez {le binder} avec {le sauce}//Délayez {le sauce} avec {le binder}][, ajoutez {le aromatic+spice}], puis assaisonnez {de salt+pepper}. ][{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Versez la sauce par-dessus et recouvrez {de topping}."
+  mix: "[{!starch}[{?egg}Battez {le binder} avec {le sauce}//Délayez {le sauce} avec [un filet {de splash}//{le binder}]][, ajoutez {le aromatic+spice}], puis assaisonnez {de salt+pepper}. ][{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Versez la sauce par-dessus et recouvrez {de topping}.[{?breadcrumbs} Arrosez d'un filet d'huile.]"
   bake: "Faites cuire {time} au four, jusqu'à ce que le gratin soit bien doré, bouillonnant et fondant à cœur."
   stand: "Laissez reposer {time} avant de servir."
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
@@ -242,7 +242,7 @@ de:
   brown: "{Den oil} in einer Pfanne erhitzen. {Den meaty} darin {time} braten, bis {meaty|er|sie|es|sie} goldbraun und gar {meaty=ist/sind}.[{?fried} Herausnehmen, das Bratfett aber in der Pfanne lassen.]"
   fry: "[{!meaty}{Den oil} in einer Pfanne erhitzen. ]{Den fried} [{?meaty}im Bratfett//darin] {time} weich dünsten.[{?zucchini+mushroom} Die austretende Flüssigkeit bei starker Hitze verdampfen lassen.]"
   thicken: "{Den starch} in einem Topf mit {dem sauce} glatt rühren, dann erst auf den Herd stellen. Unter Rühren aufkochen und {time} köcheln lassen, bis die Sauce eindickt. Mit {salt+pepper+aromatic+spice} würzen."
-  mix: "[{!starch}{Den sauce} mit {dem binder} verrühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}Eine Auflaufform mit {dem oil} einfetten. {Den veg+protein} hineinschichten//{Den veg+protein+base} in eine Auflaufform schichten]. [{?starch}Die Sauce//Den Guss] darübergießen und {den topping} darauf verteilen."
+  mix: "[{!starch}{Den sauce} mit [einem Schuss {splash}//{dem binder}] verrühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}Eine Auflaufform mit {dem oil} einfetten. {Den veg+protein} hineinschichten//{Den veg+protein+base} in eine Auflaufform schichten]. [{?starch}Die Sauce//Den Guss] darübergießen und {den topping} darauf verteilen.[{?breadcrumbs} Mit etwas Öl beträufeln.]"
   bake: "Das Gratin {time} backen, bis es goldbraun und das Gemüse weich ist."
   stand: "Vor dem Servieren {time} ruhen lassen."
   tips: "Falls die Oberfläche zu schnell bräunt, die Form locker mit Alufolie abdecken."
@@ -257,7 +257,7 @@ it:
   brown: "Scaldate {il oil} in una padella e rosolate {il meaty} per {time}, finché {meaty=sarà dorato e ben cotto}.[{?fried} {meaty=Trasferitelo} in un piatto, lasciando il grasso in padella.]"
   fry: "[{!meaty}Scaldate {il oil} in una padella e cuocete//Nella stessa padella cuocete] {il fried} per {time}[{?zucchini+mushroom} a fuoco vivace], finché {fried=sarà tenero}[{?zucchini+mushroom} e l'acqua di vegetazione sarà evaporata]."
   thicken: "In un pentolino stemperate a freddo {il starch} con {il sauce}. Portate a bollore e fate addensare la salsa per {time}, mescolando con la frusta. Insaporitela con {salt+pepper+aromatic+spice}."
-  mix: "[{!starch}In una ciotola [{?egg}sbattete//mescolate] {il sauce} con {il binder} e insaporite con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Ungete una pirofila con {il oil} e disponetevi {il veg+protein}//Disponete {il veg+protein+base} in una pirofila]. Coprite con [{?starch}la salsa//il composto preparato] e distribuite in superficie {il topping}."
+  mix: "[{!starch}In una ciotola [{?egg}sbattete//mescolate] {il sauce} con [un goccio d'{splash}//{il binder}] e insaporite con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Ungete una pirofila con {il oil} e disponetevi {il veg+protein}//Disponete {il veg+protein+base} in una pirofila]. Coprite con [{?starch}la salsa//il composto preparato] e distribuite in superficie {il topping}.[{?breadcrumbs} Completate con un filo d'olio.]"
   bake: "Infornate per {time}, finché il gratin sarà dorato in superficie e tenero all'interno."
   stand: "Lasciatelo riposare per {time} prima di servirlo."
   tips: "Se la superficie scurisce troppo in fretta, copritela con un foglio di alluminio."

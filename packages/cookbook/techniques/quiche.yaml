@@ -63,7 +63,7 @@ slots:
     usually: 1
     from: { cheese: "100 g, grated", goat-cheese: "120 g, crumbled, as strong", feta: "120 g, crumbled", blue-cheese: "100 g, crumbled, as strong", brie: "or reblochon 125 g, sliced, as strong", parmesan: "50 g, grated", mozzarella: "125 g, diced, patted-dry", ricotta: or cottage-cheese or cream-cheese 150 g }
   spice: { pick: 0-2, seasoning: true, from: { nutmeg: 1 pinch, mustard: 2 tsp, thyme: "1 tsp, leaves", chives: "2 tbsp, chopped-fine", parsley: "2 tbsp, chopped", dill: "1 tbsp, chopped", basil: "1 handful, torn", oregano: "1 tsp, dried", mixed-herbs: 1 tsp } }
-steps: { heat-oven: 190C, blind: "15 + 5", crisp: "fried, if fried, during", soften: "cooked, if cooked, during", wilt: "4, if leafy, during", fill: 4, bake: "30-35 + 10" }
+steps: { heat-oven: 190C, blind: "15 + 5", crisp: "fried, if fried, during", soften: "cooked, by-load, if cooked, during", wilt: "4, if leafy, during", fill: 4, bake: "30-35 + 10" }
 en:
   title: "[{?veg}{?meat}{veg+meat.sg}//{veg+meat+cheese.sg}] quiche"
   blind: "Grease a {pan 26} tart tin with [{?cooked}a little of ]{the oil}, line it with {the pastry} and prick the base. Cover with baking paper and baking beans and bake for {time}. Uncover and bake for another {time2}."
@@ -138,7 +138,7 @@ variants:
       heat-oven: 190C
       blind: 15 + 5
       crisp: fried, if fried, during
-      soften: cooked, if cooked, during
+      soften: cooked, by-load, if cooked, during
       wilt: 4, if leafy, during
       fill: 4
       bake: 30-35 + 10
