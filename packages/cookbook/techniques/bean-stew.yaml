@@ -96,8 +96,8 @@ steps:
   soak: 8h, of soaked, if soaked
   boil: soaked + 10, if soaked
   brown: 5, if protein
-  soften: 8
-  fry: fried, if fried
+  soften: 8, by-load
+  fry: fried, if fried, by-load
   start: 10
   braise: 35, if slow
   simmer: firm, if firm
@@ -109,7 +109,7 @@ en:
   title: "{pulse.sg} stew[ with {protein+veg}]"
   boil: "Cover {the soaked} with plenty of fresh water and boil hard for {time2}. Lower the heat, simmer for about {time}, until soft, and drain."
   brown: "Heat {the oil} in a heavy pot. Brown {the protein} over a medium-high heat for {time}, stirring now and then.[{?aside} Transfer to a plate.]"
-  soften: "[{!protein}Heat {the oil} in a heavy pot. ]Add {the base} and cook over a medium heat for {time}, until soft and golden."
+  soften: "[{!protein}Heat {the oil} in a heavy pot. ]Add {the base}[{?aside} to the pot] and cook over a medium heat for {time}, until soft and golden."
   fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the pulse+tomatoes+liquid} and simmer for {time}[, until {the raw} {raw=is/are} cooked through]."
   braise: "Cover and simmer gently for another {time}, until {the slow} {slow=is/are} tender and cooked through."
@@ -124,7 +124,7 @@ es:
   title: "Guiso de {pulse}[ con {protein.sg} y {veg}// con {protein.sg}// con {veg}]"
   boil: "Pon {el soaked} en una olla con abundante agua limpia y {soaked=hiérvelo} a fuego fuerte durante {time2}. Baja el fuego y {soaked=cuécelo} unos {time}, hasta que {soaked=esté tierno}. Después, {soaked=escúrrelo}."
   brown: "Calienta {el oil} en una cazuela y dora {el protein} a fuego medio-alto durante {time}, removiendo de vez en cuando.[{?aside} {protein=Resérvalo} en un plato.]"
-  soften: "[{!protein}Calienta {el oil} en una cazuela y sofríe {el base}//Agrega {el base} y {base=sofríelo}] a fuego medio durante {time}, hasta que {base=esté dorado}."
+  soften: "[{!protein}Calienta {el oil} en una cazuela y sofríe {el base}//{?aside}En la misma cazuela, sofríe {el base}//Agrega {el base} y {base=sofríelo}] a fuego medio durante {time}, hasta que {base=esté dorado}."
   fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   start: "[Añade {el aromatic+spice} y remueve durante un minuto. ]Incorpora {el pulse+tomatoes}, vierte {el liquid} y cuece a fuego suave durante {time}[, hasta que {el raw} {raw=esté} bien {raw=cocido}]."
   braise: "Tapa y cuece {time} más a fuego suave, hasta que {el slow} {slow=esté tierno} y bien {slow=cocido}."
@@ -139,7 +139,7 @@ pt:
   title: "Ensopado de {pulse}[ com {protein+veg}]"
   boil: "Em uma panela, cubra {o soaked} com bastante água limpa e deixe ferver em fogo alto por {time2}. Abaixe o fogo e cozinhe por cerca de {time}, até {soaked=ficar macio}. Escorra."
   brown: "Aqueça {o oil} em uma panela. Doure {o protein} em fogo médio-alto por {time}, mexendo de vez em quando.[{?aside} Reserve em um prato.]"
-  soften: "[{!protein}Aqueça {o oil} em uma panela. ]Junte {o base} e refogue em fogo médio por {time}, até {base=dourar}."
+  soften: "[{!protein}Aqueça {o oil} em uma panela. ][{?aside}Na mesma panela, refogue {o base}//Junte {o base} e refogue] em fogo médio por {time}, até {base=dourar}."
   fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
   start: "[Adicione {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe em fogo baixo por {time}[, até {o raw} {raw=estar} bem {raw=cozido}]."
   braise: "Tampe e cozinhe por mais {time} em fogo baixo, até {o slow} {slow=ficar} bem {slow=cozido e macio}."
@@ -154,7 +154,7 @@ fr:
   title: "Mijoté {de pulse}[ {au protein+veg}]"
   boil: "Mettez {le soaked} dans une casserole, couvrez-{soaked|le|la|les|les} largement d'eau froide et faites-{soaked|le|la|les|les} bouillir {time2} à gros bouillons. Baissez le feu et laissez frémir environ {time}, jusqu'à ce {soaked=qu'il soit tendre}, puis égouttez-{soaked|le|la|les|les}."
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant.[{?aside} Réservez-{protein|le|la|les|les} sur une assiette.]"
-  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites-{base|le|la|les|les} blondir {time} à feu moyen."
+  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ][{?aside}Mettez {le base} dans la cocotte//Ajoutez {le base}] et faites-{base|le|la|les|les} blondir {time} à feu moyen."
   fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
   start: "[Ajoutez {le aromatic+spice}, puis faites revenir une minute en remuant. ]Incorporez {le pulse+tomatoes}, versez {le liquid} et laissez mijoter {time}[, jusqu'à ce que {le raw} {raw=soit/soient} {raw=cuit} à cœur]."
   braise: "Couvrez et laissez mijoter encore {time}, jusqu'à ce que {le slow} {slow=soit/soient} {slow=tendre} et {slow=cuit} à cœur."
@@ -169,7 +169,7 @@ de:
   title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
   boil: "{Den soaked} mit reichlich frischem Wasser aufsetzen und {time2} sprudelnd kochen lassen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
   brown: "{Den oil} in einem Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten.[{?aside} Herausnehmen und beiseitestellen.]"
-  soften: "[{!protein}{Den oil} in einem Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} goldgelb dünsten."
+  soften: "[{!protein}{Den oil} in einem Topf erhitzen. ]{Den base} [{?aside}in den Topf geben//zugeben] und bei mittlerer Hitze {time} goldgelb dünsten."
   fry: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
   start: "[{Den aromatic+spice} zugeben und eine Minute unter Rühren anschwitzen. ]{Den pulse+tomatoes} hinzufügen, {den liquid} angießen und alles {time} köcheln lassen[, bis {der raw} durchgegart {raw=ist/sind}]."
   braise: "Den Eintopf zugedeckt weitere {time} sanft köcheln lassen, bis {der slow} zart und durchgegart {slow=ist/sind}."
@@ -184,7 +184,7 @@ it:
   title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
   boil: "Mettete {il soaked} in una pentola con abbondante acqua fresca e {soaked=fatelo} bollire a fuoco alto per {time2}. Abbassate la fiamma e proseguite la cottura per circa {time}, finché {soaked=è tenero}, poi {soaked=scolatelo}."
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando.[{?aside} {protein=Trasferitelo} in un piatto.]"
-  soften: "[{!protein}Scaldate {il oil} in una casseruola e fatevi imbiondire {il base}//Aggiungete {il base} e {base=fatelo} imbiondire] per {time} a fuoco medio."
+  soften: "[{!protein}Scaldate {il oil} in una casseruola e fatevi imbiondire {il base}//{?aside}Nella stessa casseruola fate imbiondire {il base}//Aggiungete {il base} e {base=fatelo} imbiondire] per {time} a fuoco medio."
   fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
   start: "[Unite {il aromatic+spice} e fate insaporire per un minuto. ]Versate nella casseruola {il pulse+tomatoes+liquid} e lasciate sobbollire per {time}[, finché {il raw} {raw=è} ben {raw=cotto}]."
   braise: "Coprite e cuocete ancora per {time} a fuoco basso, finché {il slow} {slow=è tenero} e ben {slow=cotto}."
@@ -198,7 +198,7 @@ pt-PT:
   title: "Guisado de {pulse}[ com {protein+veg}]"
   boil: "Numa panela, cubra {o soaked} com bastante água limpa e deixe ferver em lume forte durante {time2}. Baixe o lume e deixe cozer durante cerca de {time}, até {soaked=ficar tenro}. Escorra."
   brown: "Aqueça {o oil} num tacho. Aloure {o protein} em lume médio-forte durante {time}, mexendo de vez em quando.[{?aside} Reserve num prato.]"
-  soften: "[{!protein}Aqueça {o oil} num tacho. ]Junte {o base} e refogue em lume médio durante {time}, até {base=dourar}."
+  soften: "[{!protein}Aqueça {o oil} num tacho. ][{?aside}No mesmo tacho, refogue {o base}//Junte {o base} e refogue] em lume médio durante {time}, até {base=dourar}."
   fry: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
   start: "[Adicione {o aromatic+spice} e mexa durante um minuto. ]Acrescente {o pulse+tomatoes+liquid} e deixe cozinhar em lume brando durante {time}[, até {o raw} {raw=estar} bem {raw=cozinhado}]."
   braise: "Tape e deixe cozinhar durante mais {time} em lume brando, até {o slow} {slow=ficar} bem {slow=cozinhado e tenro}."

@@ -133,7 +133,7 @@ slots:
     role: minor
     from: { cream: 100 ml, cooking-cream: 100 ml, creme-fraiche: 100 g, sour-cream: 100 g, cream-cheese: or cheese-spread 80 g, coconut-milk: 200 ml, milk: 150 ml }
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
-steps: { soften: 5, fry: "fried, if fried", start: 6, simmer: "firm, if firm", greens: "green, if green", leaves: "leafy, if leafy", last: "quick, if quick", blend: 3 }
+steps: { soften: "5, by-load", fry: "fried, if fried, by-load", start: 6, simmer: "firm, if firm", greens: "green, if green", leaves: "leafy, if leafy", last: "quick, if quick", blend: 3 }
 en:
   title: "{veg.sg} soup"
   soften: "Heat {the oil} in a heavy pot and soften {the base} for {time} over a medium heat."

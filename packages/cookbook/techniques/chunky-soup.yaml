@@ -60,11 +60,15 @@ apart:
   - [yam, taro]
   - [celeriac, celery]
   - [topping, taco-seasoning]
+  - [firm, little]
+  - [starch, little]
+  - [pulse, little]
+  - [slow, little]
+  - [bony, little]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
-  liquid: water or stock 1.2 l, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -162,6 +166,8 @@ slots:
     from:
       canned-tomato: 250 g
       tomato: 2, chopped
+  # Soft vegetables drink up little water.
+  liquid: { pick: 1, role: minor, from: { little: water or stock 900 ml, plenty: water or stock 1.2 l } }
   base:
     pick: 1
     role: minor
@@ -185,8 +191,8 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   brown: 5, if meaty slow bony cured
-  soften: 7
-  fry: fried, if fried
+  soften: 7, by-load
+  fry: fried, if fried, by-load
   start: 10
   stew: protein, if slow bony
   grains: 25, if chewy

@@ -28,7 +28,7 @@ slots:
       gooseberry: or redcurrant or blackcurrant or cranberry 500 g, 8 min, as soft
       fig: 600 g, quartered, 8 min, as soft
       mango: 600 g, peeled-diced, 8 min, as soft
-  sweet: { pick: 1, role: minor, from: { sugar: or brown-sugar or panela 70 g, honey: 3 tbsp } }
+  sweet: { pick: 1, role: minor, from: { sugar: or brown-sugar 70 g, honey: 3 tbsp, panela: 70 g } }
   dried: { pick: 0-1, role: minor, from: { raisin: 40 g, prune: 60 g, dried-apricot: "60 g, chopped" } }
   splash: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: or lime-juice 1 tbsp, orange-juice: 4 tbsp, white-wine: or red-wine 5 tbsp, port: or marsala or rum or brandy 2 tbsp } }
   spice: { pick: 0-2, seasoning: true, use: [dessert-spices], from: { ginger: "10 g, peeled-grated" } }

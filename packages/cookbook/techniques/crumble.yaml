@@ -94,3 +94,5 @@ it:
   bake: "Distribuite le briciole sulla frutta, senza premere. Infornate per circa {time}, finché la superficie sarà dorata e il succo sobbollirà lungo i bordi."
   rest: "Lasciate riposare il crumble per {time} e servitelo tiepido[ con {il side}]."
   tips: "Assaggiate prima la frutta: se è molto aspra, aggiungete un cucchiaio di {sugar}."
+fr-CA:
+  title: "Croustade {au fruit}"

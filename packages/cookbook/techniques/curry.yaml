@@ -147,8 +147,8 @@ slots:
   grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
 steps:
   brown: 5, if meaty mince slow, during
-  soften: 6, during
-  fry: fried, if fried, during
+  soften: 6, during, by-load
+  fry: fried, if fried, during, by-load
   start: 2, during
   braise: slow, if slow, during
   cook-rice: 12 + 5, of rice, if grain

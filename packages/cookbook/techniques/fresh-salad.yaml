@@ -197,7 +197,7 @@ slots:
       radish: or daikon 400 g, sliced-thin, as partner
       kohlrabi: 500 g, peeled-grated, as partner
       celeriac: 400 g, peeled-grated, as partner
-      zucchini: 500 g, shaved, as partner
+      zucchini: 500 g, sliced-thin, as partner
       celery: 400 g, sliced-thin, as partner
       jicama: 500 g, matchsticks, as partner
       palm-heart: 400 g, sliced, as partner
@@ -285,7 +285,7 @@ pt:
   tips: ["Seque bem os ingredientes depois de lavá-los e tempere só na hora de servir, para a salada não soltar água.", "[{!allium+accent}Para dar mais sabor, junte um pouco de {onion.sg} em fatias finas ou misture uma colherzinha de {mustard} no molho.]"]
   serve: "[{?protein+boiled+cheese}Com {bread}, como refeição leve.//Como acompanhamento ou entrada.]"
 fr:
-  title: "Salade [{?slaw}{de cabbage+partner.sg}//{?lettuce}{!partner+sturdy}verte//{de veg}][ {au protein}// {au cheese}// {au fruit}// {au extra}]"
+  title: "Salade [{?lettuce}{?cooked-chicken+boneless-chicken+tuna+shrimp+cooked-shrimp}{de protein} {au partner.sg}//[{?slaw}{de cabbage+partner.sg}//{?lettuce}{!partner+sturdy}verte//{de veg}][ {au protein}// {au cheese}// {au fruit}// {au extra}]]"
   eggs: "[{?sturdy}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante. {boiled=Passez-le} sous l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
   sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} d'une pincée {de salt}, puis {seared=faites-le} sauter//Faites sauter {le seared}] {time} à la poêle dans un peu {de oil}, à feu assez vif, jusqu'à ce {seared=qu'il soit} [{?shrimp}{seared=rose} et {seared=opaque}//{?bacon+tofu+halloumi}bien {seared=doré}//{seared=cuit} à cœur]. Laissez tiédir."
   dress: "Dans un saladier, fouettez [{?seared}le reste {du oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
@@ -295,7 +295,7 @@ fr:
   tips: ["Séchez bien les légumes après les avoir lavés et assaisonnez la salade au dernier moment, pour qu'elle ne rende pas d'eau.", "[{!allium+accent}Pour relever cette salade, ajoutez un peu {de onion.sg} finement émincé ou une pointe {de mustard} à la vinaigrette.]"]
   serve: "[{?protein+boiled+cheese}Avec {du bread}, pour un repas léger.//En entrée ou en accompagnement.]"
 de:
-  title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}// mit {extra}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}// mit {extra}]]"
+  title: "[{?leaves}[{?lambs-lettuce}{!lettuce+escarole}{leaves}//Grüner Salat][ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}// mit {extra}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}// mit {extra}]]"
   eggs: "[{?sturdy}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
   sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
   dress: "Für das Dressing [{?seared}den Rest {vom oil}//{den oil}] in einer großen Schüssel mit {dem acid+creamy+accent} verquirlen. Mit {salt+pepper} würzen."

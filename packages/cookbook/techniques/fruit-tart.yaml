@@ -137,3 +137,6 @@ variants:
       title: "Tarte caseira de {fruit.sg}"
       dough: "Com a ponta dos dedos, trabalhe {o butter} com {o flour} e uma pitada de {salt}, até obter uma mistura areada. Junte {o water} e ligue a massa, sem sovar. Embrulhe-a e leve-a à geladeira por {time}. Depois, estenda-a com o rolo até ficar com {3 mm} de espessura."
       line: "Forre uma tarteira de {pan 26} com a massa, apare o excesso e pique o fundo com um garfo.[ Espalhe {o layer} sobre a massa, para absorver o líquido da fruta.]"
+en-US:
+  line: "Line a {pan 26} tart pan with {the pastry}, trim the edge and prick the bottom with a fork.[ Scatter with {the layer} to soak up the juices.]"
+  tips: "Set the pan on a preheated baking sheet for a crisp bottom crust."

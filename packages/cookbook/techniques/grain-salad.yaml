@@ -190,7 +190,7 @@ steps:
     steep: "steeped + 5, if steeped",
     blanch: "blanched, if blanched, during",
     eggs: "10, if boiled, during",
-    saute: "sauteed, if sauteed",
+    saute: "sauteed, if sauteed, by-load",
     sear: "seared, if seared, during",
     dress: 2,
     toss: 2,
@@ -207,7 +207,7 @@ en:
   cook: "Boil {the simmered} in plenty of salted water for about {time}, until just tender. Rinse under cold water and drain for {time2}."
   steep: "Put {the steeped} in a bowl and pour over the same volume of boiling salted water. Cover and leave for {time}, then fluff with a fork and spread out to cool for {time2}."
   toss: "Add {the grain} and toss well, then fold in {the veg+extra+allium}. Taste and adjust the seasoning."
-  tips: "If you make it ahead, chill it straight away, eat it within a day and freshen it with a little more {oil}."
+  tips: "{?simmered+steeped}If you make it ahead, chill it straight away, eat it within a day and freshen it with a little more {oil}."
   serve: "Cold, for a packed lunch or a picnic."
 es:
   title: "Ensalada de {grain} con [{?protein}{?cheese}{protein+cheese}//{veg}[ y {protein}// y {cheese}]]"
@@ -220,7 +220,7 @@ es:
   cook: "Cuece {el simmered} en abundante agua con sal durante {time}, hasta que {simmered=esté} al dente. {simmered=Pásalo} por agua fría y {simmered=déjalo} escurrir {time2}."
   steep: "Cubre {el steeped} con el mismo volumen de agua hirviendo con sal, {steeped=tápalo} y espera {time}. Suelta los granos con un tenedor y deja enfriar {time2}."
   toss: "Añade {el grain} al bol y mezcla bien. Incorpora {el veg+extra+allium}. Prueba y ajusta el punto de sal."
-  tips: "Si preparas la ensalada con antelación, guárdala enseguida en la nevera y consúmela en el plazo de un día. Antes de servirla, añádele un poco más de {oil}."
+  tips: "{?simmered+steeped}Si preparas la ensalada con antelación, guárdala enseguida en la nevera y consúmela en el plazo de un día. Antes de servirla, añádele un poco más de {oil}."
   serve: "Fría. Es ideal para llevar al trabajo o a una excursión."
 pt:
   title: "Salada de {grain} com [{protein+veg.sg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese.sg}]"
@@ -233,7 +233,7 @@ pt:
   cook: "Cozinhe {o simmered} em bastante água com sal por cerca de {time}, até {simmered=ficar} al dente. {simmered=passe-o} por água fria e deixe escorrer por {time2}."
   steep: "Cubra {o steeped} com o mesmo volume de água fervente com sal, tampe e espere {time}. Solte os grãos com um garfo e deixe esfriar por {time2}."
   toss: "Junte {o grain} ao molho e misture bem. Acrescente {o veg+extra+allium}, mexa, prove e acerte o tempero."
-  tips: "Se fizer a salada com antecedência, guarde-a logo na geladeira e consuma-a até o dia seguinte. Antes de servir, regue com mais um fio de {oil}."
+  tips: "{?simmered+steeped}Se fizer a salada com antecedência, guarde-a logo na geladeira e consuma-a até o dia seguinte. Antes de servir, regue com mais um fio de {oil}."
   serve: "Fria, na marmita ou em um piquenique."
 fr:
   title: "Salade {de grain} [{?protein}{?cheese}{au protein+cheese}//{?blanched+antipasto}{au protein+veg+cheese}//{au protein} et {au veg.sg}//{au veg.sg} et {au cheese}//{au veg.sg}]"
@@ -246,7 +246,7 @@ fr:
   cook: "Faites cuire {le simmered} environ {time} dans un grand volume d'eau bouillante salée. {simmered=Rincez-le} à l'eau froide et {simmered=laissez-le} s'égoutter {time2}."
   steep: "Versez sur {le steeped} le même volume d'eau bouillante salée, couvrez et laissez gonfler {time}. {steeped=Égrainez-le} à la fourchette et {steeped=laissez-le} refroidir {time2}."
   toss: "Ajoutez {le grain}, mélangez bien, puis incorporez {le veg+extra+allium}. Goûtez et rectifiez l'assaisonnement."
-  tips: "Si vous préparez cette salade à l'avance, mettez-la aussitôt au réfrigérateur et consommez-la dans la journée. Ajoutez un filet {de oil} avant de servir."
+  tips: "{?simmered+steeped}Si vous préparez cette salade à l'avance, mettez-la aussitôt au réfrigérateur et consommez-la dans la journée. Ajoutez un filet {de oil} avant de servir."
   serve: "Bien fraîche, à emporter au bureau ou en pique-nique."
 de:
   title: "{grain~salat} mit [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
@@ -259,7 +259,7 @@ de:
   cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
   steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Mit einer Gabel auflockern und {time2} abkühlen lassen."
   toss: "{Den grain} gründlich mit dem Dressing mischen, dann {den veg+extra+allium} unterheben. Den Salat noch einmal abschmecken."
-  tips: "Wer den Salat vorbereitet, stellt ihn gleich in den Kühlschrank und isst ihn spätestens am nächsten Tag. Vor dem Servieren noch etwas {oil} untermischen."
+  tips: "{?simmered+steeped}Wer den Salat vorbereitet, stellt ihn gleich in den Kühlschrank und isst ihn spätestens am nächsten Tag. Vor dem Servieren noch etwas {oil} untermischen."
   serve: "Der Salat wird kalt gegessen und eignet sich gut fürs Büro oder für ein Picknick."
 it:
   title: "Insalata di {grain} con [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
@@ -272,7 +272,7 @@ it:
   cook: "Lessate {il simmered} in abbondante acqua salata per circa {time}. {simmered=Scolatelo} al dente, {simmered=passatelo} sotto l'acqua fredda e {simmered=lasciatelo} sgocciolare per {time2}."
   steep: "Mettete {il steeped} in una ciotola, versate un pari volume di acqua bollente salata, coprite e lasciate gonfiare per {time}. {steeped=Sgranatelo} con una forchetta e {steeped=fatelo} raffreddare per {time2}."
   toss: "Unite {il grain} al condimento e mescolate bene, poi aggiungete {il veg+extra+allium}. Assaggiate e regolate di sale."
-  tips: "Se preparate l'insalata in anticipo, mettetela subito in frigorifero e consumatela entro un giorno. Prima di servirla, ravvivatela con un filo di {oil}."
+  tips: "{?simmered+steeped}Se preparate l'insalata in anticipo, mettetela subito in frigorifero e consumatela entro un giorno. Prima di servirla, ravvivatela con un filo di {oil}."
   serve: "Fredda, per il pranzo in ufficio o per un picnic."
 pt-PT:
   title: "Salada de {grain} com [{?protein}{?cheese}{protein+cheese}//{protein+cheese+veg}]"
@@ -283,4 +283,4 @@ pt-PT:
   saute: "Salteie {o sauteed} em um fio de {oil}, em fogo alto, por {time}, até {sauteed=dourar} sem {sauteed=amolecer}. {sauteed=passe-o} para um prato e deixe esfriar."
   cook: "Coza {o simmered} em bastante água com sal por cerca de {time}, até {simmered=ficar} al dente. {simmered=passe-o} por água fria e deixe escorrer por {time2}."
   toss: "Junte {o grain} ao molho e misture bem. Acrescente {o veg+extra+allium}, envolva, prove e acerte o tempero."
-  tips: "Se fizer a salada com antecedência, guarde-a logo na geladeira e consuma-a até ao dia seguinte. Antes de servir, regue com mais um fio de {oil}."
+  tips: "{?simmered+steeped}Se fizer a salada com antecedência, guarde-a logo na geladeira e consuma-a até ao dia seguinte. Antes de servir, regue com mais um fio de {oil}."

@@ -193,8 +193,8 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   brown: 8
-  soften: 5
-  fry: fried, if fried
+  soften: 5, by-load
+  fry: fried, if fried, by-load
   start: 4
   stew: protein
   simmer: firm, if firm
@@ -234,7 +234,7 @@ es:
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "de panela", "estufado"]
-  title: "Ensopado de {protein}[ com {veg}// com {accent}]"
+  title: "Ensopado de {protein}[ com {veg.sg}// com {accent}]"
   brown: "Em uma panela, aqueça {o oil} em fogo médio-alto. [Refogue {o sea} por {time}, até o líquido evaporar//Doure {o mince+mixed} por {time}, mexendo para {mince+mixed=ficar solto}//Doure {o protein} de todos os lados por cerca de {time}]."
   soften: "Junte {o base} e refogue em fogo médio por {time}."
   fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
@@ -279,7 +279,7 @@ de:
   serve: "Dazu passt {bread} zum Auftunken der Sauce."
 it:
   aka: ["spezzatino", "in umido"]
-  title: "{protein} in umido[{?red} al {tomato.sg}[ con {firm+fried+green+quick+ready+accent}]// con {veg+accent}]"
+  title: "[{?ground-lamb}Macinato di ]{protein} in umido[{?red} al {tomato.sg}[ con {firm+fried+green+quick+ready+accent}]// con {veg+accent}]"
   brown: "Scaldate {il oil} in una casseruola a fuoco vivace. [Fate saltare {il sea} per {time}, finché l'acqua che {sea=rilascia/rilasciano} è evaporata//Rosolate {il mince+mixed} per {time}, {mince+mixed=sgranandolo} con un cucchiaio//Rosolate {il protein} su tutti i lati per circa {time}]."
   soften: "Aggiungete {il base} e {base=fatelo} appassire per {time} a fuoco medio."
   fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
@@ -306,6 +306,8 @@ pt-PT:
   greens: "Acrescente {o green} e deixe cozinhar durante {time}, até {green=ficar macio}."
   last: "Adicione {o quick} e deixe cozinhar durante {time}."
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e conserva-se durante três dias no frigorífico."]
+es-419:
+  serve: "Con arroz blanco o con {bread} para mojar."
 es-MX:
   title: "Guisado de {protein}[ con {veg+accent}]"
   serve: "Con arroz y tortillas calientes."

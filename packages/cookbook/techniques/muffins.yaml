@@ -53,7 +53,6 @@ items:
   egg: 2
   sugar: or brown-sugar 140 g
   fat: oil 100 ml, minor
-  liquid: milk or yogurt or buttermilk or kefir or sour-cream or cream 150 ml
   salt: 1 pinch
 slots:
   flour:
@@ -62,6 +61,7 @@ slots:
     from:
       flour: or spelt-flour or wholemeal-flour or gluten-free-flour 260 g
       self-raising-flour: 260 g
+  liquid: { pick: 1, from: { milk: or buttermilk or kefir or cream 150 ml, yogurt: or sour-cream 150 g } }
   # Self-raising flour needs only a little help.
   lift: { pick: 1, role: minor, from: { full-lift: baking-powder 2.5 tsp, small-lift: baking-powder 0.5 tsp } }
   fruit: { pick: 0-1, use: [baking-fruit], from: { blueberry: "180 g, as pieces" } }

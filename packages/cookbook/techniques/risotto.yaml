@@ -156,15 +156,15 @@ slots:
       lemon-zest: 1 tsp
 steps:
   sear: protein, if raw seared sea
-  fry: 7
-  brown: fried, if fried
+  fry: 7, by-load
+  brown: fried, if fried, by-load
   toast: 3
   ladle: grain
   finish: 2
 en:
   title: "[{?chewy}{grain} risotto[ with {protein+veg}// with {topping}]//{protein+veg.sg} risotto//{topping} risotto//{spice} risotto//Simple risotto]"
   sear: "Heat {the oil} in a heavy pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Heat {the oil} in a heavy pan. ]Soften {the base+firm} over a medium heat for {time}."
+  fry: "[{!raw+seared+sea}Heat {the oil} in a heavy pan. ]Soften {the base+firm}[{?raw+seared+sea} in the same pan] over a medium heat for {time}."
   brown: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   toast: "Add {the grain+aromatic+spice} and stir for two minutes.[ Pour in {the wine} and let it evaporate.]"
   ladle: "Add {the liquid} a ladle at a time, stirring often, for about {time}, until the grains are tender with a little bite. Continue with hot water if you run out.[ Stir in {the quick} for the last six minutes.]"
@@ -184,7 +184,7 @@ es:
 pt:
   title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg}]// de {protein.sg}[ com {veg}]// de {veg}// de {topping.sg}// de {spice}// simples]"
   sear: "Aqueça {o oil} em uma panela. Frite {o protein} em fogo médio-alto por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela. ]Refogue {o base+firm} em fogo médio por {time}."
+  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela. Refogue//Na mesma panela, refogue] {o base+firm} em fogo médio por {time}."
   brown: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
   toast: "Acrescente {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
   ladle: "Vá juntando {o liquid}, uma concha de cada vez, e cozinhe por cerca de {time}, mexendo com frequência, até {o grain} {grain=ficar} al dente. Se faltar líquido, continue com água quente.[ Seis minutos antes do fim, acrescente {o quick}.]"
@@ -224,7 +224,7 @@ it:
 pt-PT:
   title: "Risotto[{?chewy} de {grain.sg}[ com {protein+veg}]// de {protein.sg}[ com {veg}]// de {veg}// de {topping.sg}// de {spice}// simples]"
   sear: "Aqueça {o oil} num tacho. Frite {o protein} em lume médio-forte durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} num tacho. ]Refogue {o base+firm} em lume médio durante {time}."
+  fry: "[{!raw+seared+sea}Aqueça {o oil} num tacho. Refogue//No mesmo tacho, refogue] {o base+firm} em lume médio durante {time}."
   brown: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
   ladle: "Vá juntando {o liquid}, uma concha de cada vez, e deixe cozinhar durante cerca de {time}, mexendo com frequência, até {o grain} {grain=ficar} al dente. Se faltar líquido, continue com água quente.[ Seis minutos antes do fim, acrescente {o quick}.]"
   finish: "[{?raw+seared+sea}Junte {o protein} que reservou e deixe aquecer bem. //Junte {o protein} e deixe aquecer bem. ][Fora do lume, acrescente {o knob+topping} e mexa energicamente. //Fora do lume, mexa energicamente até o risotto ficar cremoso. ]Tempere com {salt+pepper}. Tape e deixe repousar durante {time}.[ Termine com {o herb}.]"
