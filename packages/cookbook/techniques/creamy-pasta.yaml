@@ -117,9 +117,9 @@ steps:
   blanch: hard + 5, if hard
   boil: 15
   sear: protein, during, if raw seared sea
-  fry: firm, during, if firm
-  last: quick, during, if quick
-  wilt: leafy, during, if leafy
+  fry: firm, during, by-load, if firm
+  last: quick, during, by-load, if quick
+  wilt: leafy, during, by-load, if leafy
   sauce: 3, during
   toss: 2
 en:
@@ -129,9 +129,9 @@ en:
   boil: "[{!hard}Bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet, aiming to finish at the same time as the sauce. Save a cup of the cooking water, then drain."
   sear: "Meanwhile, heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
-  last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
-  wilt: "[{!raw+seared+sea+firm+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+spice} and stir for a minute. ]Lower the heat, stir in {the rich} with a splash of the cooking water and warm for {time}, without boiling.[ Add {the topping} and stir until melted.]"
+  last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick}[{?raw+seared+sea}{!firm} to the pan] and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+firm+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy}[{?raw+seared+sea}{!firm+quick} to the pan] a handful at a time and stir until wilted and tender, about {time}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+spice}[{?raw+seared+sea}{!firm+quick+leafy} to the pan] and stir for a minute. ]Lower the heat, stir in {the rich} with a splash of the cooking water and warm for {time}, without boiling.[ Add {the topping} and stir until melted.]"
   toss: "[Stir in {the hard+protein} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!cloves+aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "Leave the sauce a little runny: it thickens quickly on the plate."]
   serve: "Straight away, in warm bowls."
@@ -142,9 +142,9 @@ es:
   boil: "[{!hard}Pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete, procurando que {shape=esté listo} a la vez que la salsa. {shape=Escúrrelo}, pero reserva antes una taza del agua de cocción."
   sear: "Mientras tanto, calienta {el oil} en una sartén honda y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}]. {protein=Resérvalo} en un plato."
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda y sofríe//En la misma sartén, sofríe] {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y {firm=empiece} a dorarse."
-  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda y cocina {el quick}//Agrega {el quick} y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Ve agregando {el leafy} poco a poco y {leafy=saltéalo} unos {time}, hasta que {leafy=esté tierno}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+spice} y remueve durante un minuto. ]Con el fuego bajo, agrega {el rich} y un poco del agua de cocción, y cocina la salsa durante {time} sin dejar que hierva.[ Añade {el topping} y mezcla bien.]"
+  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda y cocina {el quick}//Agrega {el quick}[{?raw+seared+sea}{!firm} a la sartén] y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Ve agregando {el leafy}[{?raw+seared+sea}{!firm+quick} a la sartén] poco a poco y {leafy=saltéalo} unos {time}, hasta que {leafy=esté tierno}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+spice}[{?raw+seared+sea}{!firm+quick+leafy} a la sartén] y remueve durante un minuto. ]Con el fuego bajo, agrega {el rich} y un poco del agua de cocción, y cocina la salsa durante {time} sin dejar que hierva.[ Añade {el topping} y mezcla bien.]"
   toss: "[Incorpora {el hard+protein} y deja que {hard+protein=se caliente/calienten} bien. ]Echa {el shape} en la sartén y remueve durante un minuto, añadiendo el agua de cocción necesaria para que la salsa quede cremosa. Sazona con {salt+pepper}.[ Sirve con {el herb} por encima.]"
   tips: ["{!cloves+aromatic+spice}Para darle más sabor, sofríe un poco de {garlic} al empezar la salsa.", "Deja la salsa un poco líquida, porque espesa enseguida en el plato."]
   serve: "Enseguida, en platos calientes."
@@ -155,9 +155,9 @@ pt:
   boil: "[{!hard}Ferva bastante água com sal em uma panela grande. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem, para que {shape=fique pronto} junto com o molho. Escorra, reservando uma xícara da água do cozimento."
   sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} em fogo médio-alto por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo com frequência, até {firm=ficar macio} e levemente {firm=dourado}."
-  last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy} aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+spice} e mexa por um minuto. ]Abaixe o fogo, acrescente {o rich} e um pouco da água reservada e mexa por {time}, sem deixar ferver.[ Incorpore {o topping}.]"
+  last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick}[{?raw+seared+sea}{!firm} à frigideira] e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy}[{?raw+seared+sea}{!firm+quick} à frigideira] aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+spice}[{?raw+seared+sea}{!firm+quick+leafy} à frigideira] e mexa por um minuto. ]Abaixe o fogo, acrescente {o rich} e um pouco da água reservada e mexa por {time}, sem deixar ferver.[ Incorpore {o topping}.]"
   toss: "[Junte {o hard+protein} ao molho e deixe aquecer bem. ]Passe {o shape} para a frigideira e misture por um minuto, com a água reservada que for necessária para o molho ficar cremoso. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
   tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic} antes de fazer o molho.", "Deixe o molho um pouco mais líquido do que o desejado, pois ele engrossa rápido no prato."]
   serve: "Sirva na hora, em pratos aquecidos."
@@ -168,9 +168,9 @@ fr:
   boil: "[{!hard}Portez à ébullition une grande casserole d'eau salée. ][{?hard}Dans la même eau, faites//Faites-y] cuire {le shape} en respectant le temps le plus court indiqué sur le paquet, de sorte {shape=qu'il soit} {shape|prêt|prête|prêts|prêtes} en même temps que la sauce. Égouttez-{shape|le|la|les|les} en réservant une tasse d'eau de cuisson."
   sear: "Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
   fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][{?raw+seared+sea}Dans la même poêle, faites//Faites-y] revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}, puis laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy} poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+spice}, puis faites revenir une minute en remuant. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et laissez chauffer {time} sans faire bouillir.[ Incorporez {le topping}.]"
+  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}[{?raw+seared+sea}{!firm} dans la poêle], puis laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy}[{?raw+seared+sea}{!firm+quick} dans la poêle] poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+spice}[{?raw+seared+sea}{!firm+quick+leafy} dans la poêle], puis faites revenir une minute en remuant. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et laissez chauffer {time} sans faire bouillir.[ Incorporez {le topping}.]"
   toss: "[Incorporez {le hard+protein}, puis laissez bien réchauffer. ]Versez {le shape} dans la poêle et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: ["{!cloves+aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."]
   serve: "Sans attendre, dans des assiettes chaudes."
@@ -182,8 +182,8 @@ de:
   sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen."
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} [{!raw+seared+sea}darin//in derselben Pfanne] bei mittlerer Hitze etwa {time} unter Rühren braten, bis {firm|er|sie|es|sie} weich und leicht gebräunt {firm=ist/sind}."
   last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} [{!raw+seared+sea+firm}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten."
-  wilt: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} nach und nach zugeben und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+spice} zugeben und eine Minute unter Rühren anschwitzen. ]Bei kleiner Hitze {den rich} und etwas Kochwasser einrühren. Die Sauce {time} erwärmen, aber nicht kochen lassen.[ {Den topping} darin schmelzen lassen.]"
+  wilt: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} nach und nach [{?raw+seared+sea}{!firm+quick}in die Pfanne geben//zugeben] und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+spice} [{?raw+seared+sea}{!firm+quick+leafy}in die Pfanne geben//zugeben] und eine Minute unter Rühren anschwitzen. ]Bei kleiner Hitze {den rich} und etwas Kochwasser einrühren. Die Sauce {time} erwärmen, aber nicht kochen lassen.[ {Den topping} darin schmelzen lassen.]"
   toss: "[{Den hard+protein} untermischen und heiß werden lassen. ]{Den shape} hinzufügen und eine Minute in der Pfanne schwenken. Dabei so viel Kochwasser angießen, dass die Sauce schön cremig wird. Mit {salt+pepper} würzen[ und mit {herb} bestreuen]."
   tips: ["{!cloves+aromatic+spice}Wer es würziger mag, dünstet für die Sauce etwas {garlic} mit an.", "Die Sauce darf ruhig etwas flüssiger sein, denn sie dickt auf dem Teller schnell nach."]
   serve: "Am besten sofort auf vorgewärmten Tellern servieren."
@@ -194,9 +194,9 @@ it:
   boil: "[{!hard}Portate a bollore abbondante acqua salata e cuocetevi {il shape}//Nella stessa acqua cuocete {il shape}] per il tempo minimo indicato sulla confezione, regolandovi in modo che {shape=sia pronto} insieme al condimento. {shape=Scolatelo}, tenendo da parte una tazza di acqua di cottura."
   sear: "Intanto scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella dai bordi alti e fatevi//Nella stessa padella fate] cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e leggermente {firm=dorato}."
-  last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy} una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Intanto scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+spice} e fate insaporire per un minuto. ]Abbassate la fiamma, aggiungete {il rich} e {rich=diluitelo} con un po' di acqua di cottura. Scaldate la salsa per {time} senza farla bollire[, poi incorporate {il topping}]."
+  last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il quick}[{?raw+seared+sea}{!firm} in padella] e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy}[{?raw+seared+sea}{!firm+quick} in padella] una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Intanto scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+spice}[{?raw+seared+sea}{!firm+quick+leafy} in padella] e fate insaporire per un minuto. ]Abbassate la fiamma, aggiungete {il rich} e {rich=diluitelo} con un po' di acqua di cottura. Scaldate la salsa per {time} senza farla bollire[, poi incorporate {il topping}]."
   toss: "[Unite {il hard+protein} alla salsa e fate scaldare bene. ]Versate {il shape} in padella e {shape=mantecatelo} per un minuto, aggiungendo tanta acqua di cottura quanta ne serve per legare il tutto. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: ["{!cloves+aromatic+spice}Per dare più sapore, iniziate il condimento facendo soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
   serve: "Da portare subito in tavola, in piatti caldi."
@@ -205,8 +205,8 @@ pt-PT:
   blanch: "Ponha a ferver uma panela com bastante água e sal. Coza {o hard} durante cerca de {time}, até {hard=ficar tenro}, e {hard=retire-o} com uma escumadeira."
   boil: "[{!hard}Ponha a ferver uma panela com bastante água e sal. ]Coza {o shape}[{?hard} na mesma água] durante o tempo mínimo indicado na embalagem, para que {shape=fique pronto} ao mesmo tempo que o molho. Escorra, reservando uma chávena da água da cozedura."
   sear: "Entretanto, aqueça {o oil} numa frigideira funda. Frite {o protein} em lume médio-forte durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
-  last: "[{!raw+seared+sea+firm}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o quick} e deixe cozinhar durante {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+quick}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o leafy} aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
-  sauce: "[{!raw+seared+sea+firm+quick+leafy}Entretanto, aqueça {o oil} numa frigideira funda. ][Junte {o cloves+aromatic+spice} e mexa durante um minuto. ]Baixe o lume, acrescente {o rich} e um pouco da água reservada e mexa durante {time}, sem deixar ferver.[ Envolva {o topping}.]"
+  last: "[{!raw+seared+sea+firm}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o quick}[{?raw+seared+sea}{!firm} à frigideira] e deixe cozinhar durante {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+quick}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o leafy}[{?raw+seared+sea}{!firm+quick} à frigideira] aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
+  sauce: "[{!raw+seared+sea+firm+quick+leafy}Entretanto, aqueça {o oil} numa frigideira funda. ][Junte {o cloves+aromatic+spice}[{?raw+seared+sea}{!firm+quick+leafy} à frigideira] e mexa durante um minuto. ]Baixe o lume, acrescente {o rich} e um pouco da água reservada e mexa durante {time}, sem deixar ferver.[ Envolva {o topping}.]"
   toss: "[Junte {o hard+protein} ao molho e deixe aquecer bem. ]Passe {o shape} para a frigideira e envolva durante um minuto, com a água reservada que for necessária para o molho ficar cremoso. Tempere com {salt+pepper}.[ Termine com {o herb}.]"
   tips: ["{!cloves+aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic} antes de fazer o molho.", "Deixe o molho um pouco mais líquido do que o desejado, pois engrossa depressa no prato."]

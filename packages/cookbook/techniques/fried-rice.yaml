@@ -133,9 +133,9 @@ steps:
   boil: uncooked + 12, if uncooked
   sear: protein, during, if raw seared sea
   steam: hard + 2, if hard
-  fry: firm, if firm
-  last: quick, if quick
-  wilt: leafy, if leafy
+  fry: firm, by-load, if firm
+  last: quick, by-load, if quick
+  wilt: leafy, by-load, if leafy
   scramble: 2, if eggs
   toss: 4
 en:
@@ -143,7 +143,7 @@ en:
   boil: "Rinse {the uncooked} and boil in plenty of salted water for about {time}, until just tender. Drain well, spread out on a tray and leave to steam dry for {time2}."
   sear: "Heat half of {the oil} in a wok or frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
   steam: "[{!raw+seared+sea}Heat {the oil} in a wok or frying pan until very hot. ]Stir-fry {the hard} for a couple of minutes. Add a good splash of water, cover and steam for {time}, until almost tender, then uncover and let the water cook off.[{?firm} Transfer to a plate, and add a little more {oil} if the pan is dry.]"
-  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything catches.[ Return {the hard} to the pan.]"
+  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything sticks.[ Return {the hard} to the pan.]"
   last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
   wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
   scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or frying pan until very hot. //{?hard+firm+quick+leafy}Push everything to one side. ]Pour in {the eggs} and stir until just set."

@@ -3,6 +3,7 @@ serves: 4
 prep: 2
 needs: [shape, protein, veg]
 apart:
+  - [artichoke, artichoke-heart]
   - [sea, topping]
   - [sea, pumpkin]
   - [sea, filled]
@@ -136,11 +137,11 @@ steps:
   blanch: hard + 5, if hard
   boil: 15
   sear: protein, during, if raw seared sea
-  fry: firm, during, if firm
+  fry: firm, during, by-load, if firm
   scent: 1, during, if cloves aromatic melting briny
-  coat: 3, during, if hard
-  last: quick, during, if quick
-  wilt: leafy, during, if leafy
+  coat: 3, during, by-load, if hard
+  last: quick, during, by-load, if quick
+  wilt: leafy, during, by-load, if leafy
   toss: 2
 en:
   title: "{shape} with [{veg} and {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{allium.pl}//{oil+pepper}]"
@@ -148,10 +149,10 @@ en:
   boil: "[{!hard}Bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet, aiming to finish at the same time as the sauce. Save a cup of the cooking water, then drain."
   sear: "Meanwhile, heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned].[{?firm+hard+quick+leafy} Transfer to a plate.]"
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
-  scent: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+melting+briny} and stir over a low heat for a minute, until fragrant.]"
-  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the hard} and cook for {time}, stirring now and then."
-  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
+  scent: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+melting+briny}[{?raw+seared+sea}{!firm} to the pan] and stir over a low heat for a minute, until fragrant.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} to the pan] and cook for {time}, stirring now and then."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} to the pan] and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} to the pan] a handful at a time and stir until wilted and tender, about {time}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Heat {the oil} in a deep frying pan. ][{?firm+hard+quick+leafy}Stir in {the raw+seared+sea+ready+fishy+pulse} and heat through. //Stir in {the ready+fishy+pulse} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the topping+herb}.]"
   tips: "Toss hard: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
@@ -161,10 +162,10 @@ es:
   boil: "[{!hard}Pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete, procurando que {shape=esté listo} a la vez que la salsa. {shape=Escúrrelo}, pero reserva antes una taza del agua de cocción."
   sear: "Mientras tanto, calienta {el oil} en una sartén honda y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}].[{?firm+hard+quick+leafy} {protein=Resérvalo} en un plato.]"
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén honda y sofríe//En la misma sartén, sofríe] {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y {firm=empiece} a dorarse."
-  scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+briny} y remueve durante un minuto a fuego suave, con cuidado de que no {cloves+aromatic+melting+briny=se queme/quemen}.]"
-  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Mientras tanto, calienta {el oil} en una sartén honda y saltea {el hard}//Incorpora {el hard} y {hard=saltéalo}] durante {time}, removiendo de vez en cuando."
-  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Mientras tanto, calienta {el oil} en una sartén honda y cocina {el quick}//Agrega {el quick} y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Ve agregando {el leafy} poco a poco y {leafy=saltéalo} unos {time}, hasta que {leafy=esté tierno}."
+  scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+briny}[{?raw+seared+sea}{!firm} a la sartén] y remueve durante un minuto a fuego suave, con cuidado de que no {cloves+aromatic+melting+briny=se queme/quemen}.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Mientras tanto, calienta {el oil} en una sartén honda y saltea {el hard}//Incorpora {el hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} a la sartén] y {hard=saltéalo}] durante {time}, removiendo de vez en cuando."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Mientras tanto, calienta {el oil} en una sartén honda y cocina {el quick}//Agrega {el quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} a la sartén] y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Ve agregando {el leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} a la sartén] poco a poco y {leafy=saltéalo} unos {time}, hasta que {leafy=esté tierno}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Calienta {el oil} en una sartén honda. ][{?firm+hard+quick+leafy}Incorpora {el raw+seared+sea+ready+fishy+pulse} y deja que {raw+seared+sea+ready+fishy+pulse=se caliente/calienten} bien. //Incorpora {el ready+fishy+pulse} y deja que {ready+fishy+pulse=se caliente/calienten} bien. ]Echa {el shape} en la sartén y remueve durante un minuto, añadiendo el agua de cocción necesaria para ligar la salsa. Sazona con {salt+pepper+acid}.[ Sirve con {el topping+herb} por encima.]"
   tips: "Al final, remueve con energía: el almidón del agua de cocción es lo que liga la salsa."
   serve: "Enseguida, en platos calientes."
@@ -174,10 +175,10 @@ pt:
   boil: "[{!hard}Ferva bastante água com sal em uma panela grande. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem, para que {shape=fique pronto} junto com o molho. Escorra, reservando uma xícara da água do cozimento."
   sear: "Enquanto isso, aqueça {o oil} em uma frigideira funda. Frite {o protein} em fogo médio-alto por {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}].[{?firm+hard+quick+leafy} Reserve em um prato.]"
   fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo com frequência, até {firm=ficar macio} e levemente {firm=dourado}."
-  scent: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+briny} e mexa por um minuto em fogo baixo, sem deixar queimar.]"
-  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o hard} e cozinhe por {time}, mexendo de vez em quando."
-  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy} aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
+  scent: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+briny}[{?raw+seared+sea}{!firm} à frigideira] e mexa por um minuto em fogo baixo, sem deixar queimar.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} à frigideira] e cozinhe por {time}, mexendo de vez em quando."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} à frigideira] e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} à frigideira] aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} em uma frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Passe {o shape} para a frigideira, junte um pouco da água reservada e misture por um minuto, até se formar um molho leve. Tempere com {salt+pepper+acid}.[ Finalize com {o topping+herb}.]"
   tips: "Mexa com vigor no final: é o amido da água do cozimento que dá liga ao molho."
   serve: "Sirva na hora, em pratos aquecidos."
@@ -187,10 +188,10 @@ fr:
   boil: "[{!hard}Portez à ébullition une grande casserole d'eau salée. ][{?hard}Dans la même eau, faites//Faites-y] cuire {le shape} en respectant le temps le plus court indiqué sur le paquet, de sorte {shape=qu'il soit} {shape|prêt|prête|prêts|prêtes} en même temps que la sauce. Égouttez-{shape|le|la|les|les} en réservant une tasse d'eau de cuisson."
   sear: "Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}].[{?firm+hard+quick+leafy} Réservez-{protein|le|la|les|les} sur une assiette.]"
   fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][{?raw+seared+sea}Dans la même poêle, faites//Faites-y] revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  scent: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+briny}, puis faites revenir une minute à feu doux, sans laisser brunir.]"
-  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le hard} et faites-{hard|le|la|les|les} revenir {time} en remuant de temps en temps."
-  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}, puis laissez cuire {time} en remuant de temps en temps."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy} poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
+  scent: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+briny}[{?raw+seared+sea}{!firm} dans la poêle], puis faites revenir une minute à feu doux, sans laisser brunir.]"
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} dans la poêle] et faites-{hard|le|la|les|les} revenir {time} en remuant de temps en temps."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} dans la poêle], puis laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} dans la poêle] poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse}, puis laissez bien réchauffer. //Incorporez {le ready+fishy+pulse}, puis laissez bien réchauffer. ][{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy+ready+fishy+pulse}Versez-y {le shape}//Versez {le shape} dans la poêle] et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
@@ -200,10 +201,10 @@ de:
   boil: "[{!hard}Reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach Packungsangabe knapp gar kochen, am besten so, dass {shape|er|sie|es|sie} gleichzeitig mit der Sauce fertig {shape=ist/sind}. Abgießen und dabei eine Tasse Kochwasser auffangen."
   sear: "Inzwischen {den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten].[{?firm+hard+quick+leafy} Herausnehmen und beiseitestellen.]"
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} [{!raw+seared+sea}darin//in derselben Pfanne] bei mittlerer Hitze etwa {time} unter Rühren braten, bis {firm|er|sie|es|sie} weich und leicht gebräunt {firm=ist/sind}."
-  scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+briny} zugeben und bei kleiner Hitze eine Minute unter Rühren anschwitzen.]"
+  scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+briny} [{?raw+seared+sea}{!firm}in die Pfanne geben//zugeben] und bei kleiner Hitze eine Minute unter Rühren anschwitzen.]"
   coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den hard} [{!raw+seared+sea+firm+cloves+aromatic+melting+briny}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten."
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} [{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} nach und nach zugeben und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} nach und nach [{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick}in die Pfanne geben//zugeben] und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}{Den oil} in einer tiefen Pfanne erhitzen. ][{?firm+hard+quick+leafy}{Den raw+seared+sea+ready+fishy+pulse} untermischen und heiß werden lassen. //{Den ready+fishy+pulse} zugeben und heiß werden lassen. ]{Den shape} hinzufügen und eine Minute in der Pfanne schwenken. Dabei so viel Kochwasser angießen, dass eine sämige Sauce entsteht. Mit {salt+pepper+acid} abschmecken[ und mit {topping+herb} bestreuen]."
   tips: "Die Pfanne kräftig schwenken, damit sich Fett und Kochwasser zu einer Sauce verbinden."
   serve: "Am besten sofort auf vorgewärmten Tellern servieren."
@@ -214,9 +215,9 @@ it:
   sear: "Intanto scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}].[{?firm+hard+quick+leafy} {protein=Trasferitelo} in un piatto.]"
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella dai bordi alti e fatevi//Nella stessa padella fate] cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e leggermente {firm=dorato}."
   scent: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella dai bordi alti. ][[{?raw+seared+sea}Mettete in padella//Unite] {il cloves+aromatic+melting+briny} e fate insaporire per un minuto a fuoco dolce.]"
-  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il hard} e {hard=ripassatelo} per {time}, mescolando ogni tanto."
-  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?hard}Unite anche//Aggiungete] {il quick} e cuocete per {time}, mescolando ogni tanto."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy} una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Intanto scaldate {il oil} in una padella dai bordi alti. ]Aggiungete {il hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} in padella] e {hard=ripassatelo} per {time}, mescolando ogni tanto."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?hard}Unite anche//Aggiungete] {il quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} in padella] e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} in padella] una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Scaldate {il oil} in una padella dai bordi alti. ][{?firm+hard+quick+leafy}Unite {il raw+seared+sea+ready+fishy+pulse} al condimento e fate scaldare bene. //Aggiungete {il ready+fishy+pulse} e fate scaldare bene. ]Versate {il shape} in padella e {shape=fatelo} saltare per un minuto, aggiungendo tanta acqua di cottura quanta ne serve per legare il tutto. Regolate di {salt+pepper}[, poi profumate con {il acid}].[ Completate con {il topping+herb}.]"
   tips: "Fate saltare {il shape} con energia: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Da portare subito in tavola, in piatti caldi."
@@ -225,8 +226,8 @@ pt-PT:
   blanch: "Ponha a ferver uma panela com bastante água e sal. Coza {o hard} durante cerca de {time}, até {hard=ficar tenro}, e {hard=retire-o} com uma escumadeira."
   boil: "[{!hard}Ponha a ferver uma panela com bastante água e sal. ]Coza {o shape}[{?hard} na mesma água] durante o tempo mínimo indicado na embalagem, para que {shape=fique pronto} ao mesmo tempo que o molho. Escorra, reservando uma chávena da água da cozedura."
   sear: "Entretanto, aqueça {o oil} numa frigideira funda. Frite {o protein} em lume médio-forte durante {time}, até [{?raw}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}].[{?firm+hard+quick+leafy} Reserve num prato.]"
-  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o hard} e deixe cozinhar durante {time}, mexendo de vez em quando."
-  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o quick} e deixe cozinhar durante {time}, mexendo de vez em quando."
-  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o leafy} aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
+  coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} à frigideira] e deixe cozinhar durante {time}, mexendo de vez em quando."
+  last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} à frigideira] e deixe cozinhar durante {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} à frigideira] aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} numa frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Passe {o shape} para a frigideira, junte um pouco da água reservada e envolva durante um minuto, até se formar um molho leve. Tempere com {salt+pepper+acid}.[ Termine com {o topping+herb}.]"
   tips: "Mexa energicamente no final: é o amido da água da cozedura que liga o molho."

@@ -86,16 +86,16 @@ steps:
   boil-noodles: 10, of strands
   sear: protein, if raw seared sea
   steam: hard + 2, if hard
-  fry: firm, if firm
-  last: quick, if quick
-  wilt: leafy, if leafy
+  fry: firm, by-load, if firm
+  last: quick, by-load, if quick
+  wilt: leafy, by-load, if leafy
   scramble: 2, if eggs
   toss: 3
 en:
   title: "Stir-fried {strands}[ with {protein+veg}// with {eggs.sg}]"
   sear: "Heat half of {the oil} in a wok or frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
   steam: "[{!raw+seared+sea}Heat {the oil} in a wok or frying pan until very hot. ]Stir-fry {the hard} for a couple of minutes. Add a good splash of water, cover and steam for {time}, until almost tender, then uncover and let the water cook off.[{?firm} Transfer to a plate, and add a little more {oil} if the pan is dry.]"
-  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything catches.[ Return {the hard} to the pan.]"
+  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything sticks.[ Return {the hard} to the pan.]"
   last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
   wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
   scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or frying pan until very hot. //{?hard+firm+quick+leafy}Push everything to one side. ]Pour in {the eggs} and stir until just set."

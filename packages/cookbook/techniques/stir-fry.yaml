@@ -79,16 +79,16 @@ steps:
   mix: 1, during
   sear: protein + 1, if raw seared sea, during
   steam: hard + 2, if hard, during
-  fry: firm, if firm, during
-  last: quick, if quick, during
-  wilt: leafy, if leafy, during
+  fry: firm, by-load, if firm, during
+  last: quick, by-load, if quick, during
+  wilt: leafy, by-load, if leafy, during
   toss: 2, during
 en:
   title: "{protein+veg.sg} stir-fry"
   mix: "[{?grain}Meanwhile, make//Make] the sauce by mixing {the soy+sauce+starch+sweet} with {the water} in a small bowl."
   sear: "Heat half of {the oil} in a wok or frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
   steam: "[{!raw+seared+sea}Heat {the oil} in a wok or frying pan until very hot. ]Stir-fry {the hard} for a couple of minutes. Add a good splash of water, cover and steam for {time}, until almost tender, then uncover and let the water cook off.[{?firm} Transfer to a plate, and add a little more {oil} if the pan is dry.]"
-  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything catches.[ Return {the hard} to the pan.]"
+  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything sticks.[ Return {the hard} to the pan.]"
   last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
   wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
   toss: "[Add {the aromatic} and stir for a minute. ][{?ready}Add {the protein}. //Return {the protein} to the pan. ]Pour in the sauce and toss for {time}, until everything is hot and well coated.[ Scatter with {the herb}.][ Serve with {the grain}.]"

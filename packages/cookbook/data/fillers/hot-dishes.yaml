@@ -30,9 +30,9 @@ saute-protein:
 
 # Vegetables for a frying pan: `firm` ones are fried until tender, `quick` ones go in last.
 saute-veg:
-  mushroom: 350 g, sliced, 10 min, as firm
+  mushroom: 350 g, sliced, 8 min, as firm
   zucchini: 400 g, half-moons, 8 min, as firm
-  bell-pepper: 300 g, strips, 10 min, as firm
+  bell-pepper: 300 g, strips, 8 min, as firm
   broccoli: 350 g, florets, 8 min, as firm
   leek: 300 g, sliced-thin, 8 min, as firm
   asparagus: 300 g, bite-size, 6 min, as firm
@@ -353,25 +353,25 @@ roast-veg:
 # Vegetables beside meat or fish: `root` and `hard` ones are boiled before they are fried.
 saute-side:
   mushroom: 400 g, sliced, 10 min, as tender
-  bell-pepper: 600 g, strips, 12 min, as tender
+  bell-pepper: 600 g, strips, 10 min, as tender
   zucchini: 720 g, half-moons, 10 min, as tender
-  potato: 800 g, peeled-diced, 7 min, as root
+  potato: 900 g, peeled-diced, 7 min, as root
   boiled-potato: 700 g, sliced, as boiled
   green-bean: 500 g, trimmed, 5 min, as hard
   broccoli: 500 g, florets, 3 min, as hard
   cauliflower: 500 g, florets, 4 min, as hard
   asparagus: 500 g, trimmed, bite-size, 7 min, as quick
-  spinach: 500 g, washed, 5 min, as leafy
+  spinach: 500 g, washed, 4 min, as leafy
   chard: 450 g, shredded, 7 min, as leafy
   kale: 300 g, shredded, 7 min, as leafy
   cabbage: 500 g, shredded, 12 min, as tender
   brussels-sprout: 500 g, halved, 5 min, as hard
-  leek: 450 g, sliced-thin, 10 min, as tender
+  leek: 450 g, sliced-thin, 8 min, as tender
   fennel: 500 g, sliced-thin, 12 min, as tender
   artichoke: 6, pared-sliced, 5 min, as hard
   carrot: 500 g, peeled-sliced, 5 min, as hard
   turnip: 600 g, peeled-diced, 6 min, as root
-  sweet-potato: 700 g, peeled-diced, 4 min, as root
+  sweet-potato: 900 g, peeled-diced, 4 min, as root
   pumpkin: 700 g, peeled-chunks, 3 min, as root
   tomato: 500 g, wedges, 4 min, as quick
   pea: 400 g, 5 min, as quick
