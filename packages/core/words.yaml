@@ -25,7 +25,10 @@ en:
     thickly, coarsely, small, medium, large, big, huge, jumbo, giant, mini, baby, tiny, thin, thick,
     fine, coarse, long, short, size, sized, young, red, green, yellow, white, black, brown, purple,
     pink, golden, dark, skin-on, bone-in, sustainable, wild, premium, homegrown, creamy, crunchy,
-    smooth, iodised, refined, unrefined, pasteurised, sweetened, flaked
+    smooth, iodised, refined, unrefined, pasteurised, sweetened, flaked, wilted, wilting, limp,
+    floppy, bendy, tired, sad, wrinkly, wrinkled, shrivelled, shriveled, bruised, spotty, browning,
+    squishy, mushy, soggy, manky, over, very, too, slightly, from, yesterday's, last, night, left,
+    rest, end, bottom, dregs, heel, scraps
   homonyms: >-
     mash, toast, roll, rolls, wrap, wraps, mince, chop, chops, batter, crumble, skate, game, dough,
     pastry, heart, hearts, leg, legs, breast, crackling, ice, caramel, juice, seeds, savory, relish,
@@ -83,7 +86,10 @@ es:
     largo, larga, corto, corta, rojo, roja, verde, amarillo, amarilla, blanco, blanca, negro, negra,
     morado, morada, rosado, rosada, oscuro, oscura, marino, marina, refinado, refinada, yodada,
     pasteurizado, pasteurizada, azucarado, ibérico, ibérica, artesano, selecto, desgranado,
-    remojado, salvaje, temporada, tipo
+    remojado, salvaje, temporada, tipo, mustio, mustia, marchito, marchita, lacio, lacia, pocho,
+    pocha, pasado, pasada, arrugado, arrugada, magullado, magullada, blandito, blandita, demasiado,
+    ayer, anoche, día, anterior, que, sobró, sobraron, quedó, queda, último, última, final, fondo,
+    culín, restito, empezado, empezada
   homonyms: >-
     dorada, doradas, dorado, dorados, pasta, masa, crema, bonito, mero, tostada, tostadas, caramelo,
     jugo, zumo, hielo, corazón, pecho, lomo, paleta, aguja, falda, semillas, dulces, cocido, raya,
@@ -143,7 +149,9 @@ pt:
     grosso, grossa, comprido, comprida, curto, curta, vermelho, vermelha, verde, amarelo, amarela,
     branco, branca, preto, preta, roxo, roxa, escuro, escura, claro, refinado, refinada, iodado,
     pasteurizado, açucarado, tradicional, artesanal, nacional, demolhado, debulhado, higienizado,
-    selvagem, bebé, tipo
+    selvagem, bebé, tipo, murcho, murcha, murchinho, murchinha, passado, passada, enrugado,
+    enrugada, machucado, machucada, tocado, tocada, dormido, demais, demasiado, ontem, dia,
+    anterior, que, sobrou, sobraram, restinho, fim, final, finzinho, fundo, último, última
   homonyms: >-
     massa, dourada, douradas, dourado, dourados, creme, pasta, torrada, torradas, caramelo, suco,
     sumo, gelo, coração, peito, coxa, lombo, pá, agulha, sementes, doces, clara, claras, gelado,
@@ -198,7 +206,10 @@ fr:
     petite, moyen, moyenne, grand, grande, gros, grosse, mini, fin, fine, épais, épaisse, long,
     longue, court, courte, rouge, vert, verte, jaune, blanc, blanche, noir, noire, brun, brune,
     violet, violette, rose, marin, iodé, raffiné, pasteurisé, artisanal, sauvage, supérieur, émondé,
-    mondé, écossé, dessalé, type
+    mondé, écossé, dessalé, type, flétri, flétrie, fané, fanée, défraîchi, défraîchie, fatigué,
+    fatiguée, ramollo, ridé, ridée, fripé, fripée, ratatiné, ratatinée, abîmé, abîmée, noirci,
+    noircie, mûre, trop, hier, veille, soir, fond, dernier, dernière, ouvert, ouverte, canne,
+    cannage
   homonyms: >-
     moule, moules, pâte, lieu, bar, crème, glace, jus, caramel, blanc, blancs, cœur, côte, côtes,
     noix, noisette, mûre, mûres, sole, farce, rôti, graines, fond, café, sucre, sale, biscuit,
@@ -251,7 +262,10 @@ de:
     verquirlt, gesiebt, stückig, klein, mittel, mittelgroß, groß, riesig, mini, baby, dünn, dick,
     fein, grob, lang, kurz, rot, grün, gelb, weiß, schwarz, braun, lila, violett, rosa, hell,
     dunkel, sonnengetrocknet, sonnengereift, naturtrüb, pasteurisiert, haltbar, jodiert, raffiniert,
-    blanchiert, eingeweicht, konzentriert, Größe, Type, gestückelt, frei
+    blanchiert, eingeweicht, konzentriert, Größe, Type, gestückelt, frei, welk, verwelkt, angewelkt,
+    schlapp, labbrig, schrumpelig, runzlig, verschrumpelt, angeschlagen, matschig, älter, zu, von,
+    vom, aus, gestern, gestrig, Vortag, Abend, letzt, geblieben, übriggeblieben, Restchen, Resten,
+    geöffnet
   homonyms: >-
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
@@ -314,7 +328,9 @@ it:
     sottile, spesso, spessa, lungo, lunga, corto, corta, rosso, rossa, verde, giallo, gialla,
     bianco, bianca, bianchi, bianche, nero, nera, viola, rosa, scuro, scura, chiaro, chiara, marino,
     iodato, raffinato, pastorizzato, nostrano, scelto, artigianale, sgranato, ammollato, novello,
-    tipo, dop, igp, spellato
+    tipo, dop, igp, spellato, appassito, appassita, avvizzito, avvizzita, moscio, moscia, mosce,
+    floscio, floscia, molle, ammaccato, ammaccata, annerito, annerita, raggrinzito, stramaturo,
+    troppo, ieri, sera, giorno, prima, rimasto, rimasta, rimasuglio, ultimo, ultima, fondo
   homonyms: >-
     schiacciata, pasta, impasto, crema, polpa, coppa, rombo, succo, ghiaccio, caramello, cuore,
     petto, coscia, noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca,

@@ -22,6 +22,8 @@ sliced:
   - { for: [breads], es: en rebanadas }
   - { for: [garlic, mushrooms, ginger], es: en láminas }
   - { for: [shallot], fr: "{x=émincé}" }
+  - { for: [okra], es: en rodajas, pt: em rodelas, fr: en rondelles, it: a rondelle }
+  - { for: [apricot, peach, nectarine, plum], de: in Spalten }
 sliced-thin:
   - { for: [carrot, cucumber, radish], pt: em rodelas finas }
   - { for: [onion], es: en juliana fina, es-419: en tiras finas, fr: "finement {x=émincé}", it: "{x=affettato} finemente", de: in feinen Streifen }
@@ -100,8 +102,10 @@ torn:
   - { for: [herbs], fr: "grossièrement {x=ciselé}" }
   - { for: [fish], pt: em lascas, fr: "{x=effeuillé}" }
   - { for: [charcuterie], fr: en chiffonnade, de: in Stücke gezupft }
+  - { for: [cheeses], es: en trozos, pt: em pedaços }
 pounded:
   - { for: [thin-beef-steak], en: pounded flat }
+  - { for: [turkey-breast], pt: em bifes finos }
 cold:
   - { for: [coffee, espresso, boiled-potato, mashed-potato, cooked-rice, cooked-quinoa, cooked-pasta, stocks], pt: "{x=frio}" }
 seeded-chopped:
@@ -118,3 +122,7 @@ patted-dry:
   - { for: [tofu], es: "bien {x=escurrido}" }
 halved:
   - { for: [shimeji], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }
+shaved:
+  - { for: [zucchini, carrot, cucumber, asparagus], es: en láminas finas, pt: em fitas, fr: en rubans, it: a nastri sottili }
+peeled-chunks:
+  - { for: [cassava], en: "peeled, cored and cut into chunks", es: "{x=pelado}, sin la vena y en trozos", pt: "{x=descascado}, sem o fio central e em pedaços", fr: "{x=épluché}, sans la fibre centrale et en morceaux", de: "geschält, ohne Mittelfaser und in Stücken", it: "{x=sbucciato}, senza la fibra centrale e a pezzi" }

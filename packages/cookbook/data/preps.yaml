@@ -88,6 +88,7 @@ ice-cold: { en: ice-cold, es: "muy {x=frío}", pt: "bem {x=gelado}", fr: "très 
 room-temperature: { en: at room temperature, es: a temperatura ambiente, pt: em temperatura ambiente, fr: à température ambiante, de: zimmerwarm, it: a temperatura ambiente, pt-PT: à temperatura ambiente }
 lukewarm: { en: lukewarm, es: "{x=tibio}", pt: "{x=morno}", fr: "{x=tiède}", de: lauwarm, it: "{x=tiepido}" }
 hot: { en: hot, es: "{x=caliente}", pt: "{x=quente}", fr: "{x=chaud}", de: heiß, it: "{x=caldo}" }
+strong-cold: { en: strong and cold, es: "{x=cargado} y {x=frío}", pt: "forte e {x=frio}", fr: "{x=fort} et {x=froid}", de: stark und kalt, it: "forte e {x=freddo}" }
 boiling: { en: boiling, es: hirviendo, pt: "{x=fervente}", fr: "{x=bouillant}", de: kochend heiß, it: "{x=bollente}", pt-PT: a ferver }
 sifted: { en: sifted, es: "{x=tamizado}", pt: "{x=peneirado}", fr: "{x=tamisé}", de: gesiebt, it: "{x=setacciato}" }
 toasted: { en: toasted, es: "{x=tostado}", pt: "{x=tostado}", fr: "{x=grillé}", de: geröstet, it: "{x=tostato}" }

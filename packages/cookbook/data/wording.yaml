@@ -228,6 +228,7 @@ en-US:
   between tumblers: among tumblers
   between small baking dishes: among small baking dishes
   between the holes of: among the cups of
+  anything catches: anything sticks
 
 en-AU:
   cling film: plastic wrap
@@ -436,6 +437,9 @@ es-AR:
   sazona: condimenta
   sándwich caliente: tostado
   un sándwich caliente: un tostado
+  el fregadero: la pileta
+  batidora de mano: minipimer
+  la batidora de mano: la minipimer
 
 es-CL:
   bol: bol
@@ -1060,6 +1064,8 @@ de-AT:
   Küchenpapier: Küchenrolle
   vom Küchenpapier: von der Küchenrolle
   unteren Ofendrittel: unteren Drittel des Backrohrs
+  unter dem Backofengrill: unter dem Grill im Rohr
+  unter dem heißen Backofengrill: unter dem heißen Grill im Rohr
 
 de-CH:
   Pfanne: Bratpfanne

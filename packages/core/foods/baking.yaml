@@ -478,7 +478,7 @@ baking-powder:
   fr: levure chimique f | poudre à lever, poudre levante, levure alsacienne
   fr-CA: poudre à pâte f
   de: Backpulver n | Weinsteinbackpulver
-  it: lievito in polvere m | lievito chimico, lievito vanigliato, lievito in polvere per dolci, lievito per dolci, lievito istantaneo
+  it: lievito per dolci m | lievito chimico, lievito vanigliato, lievito in polvere per dolci, lievito istantaneo, lievito in polvere
 baking-soda:
   contains: []
   en: bicarbonate of soda | bicarb, sodium bicarbonate, bread soda

@@ -405,7 +405,7 @@ plain-biscuit:
   maybe: [milk, egg, honey]
   soldAs: [glutenFree]
   pieceG: 8
-  en: plain biscuit/plain biscuits > biscuit/biscuits | biscuits, digestive biscuits, digestives, rich tea biscuits, Marie biscuits, cookies, shortbread, ginger nuts
+  en: plain biscuit/plain biscuits > biscuit/biscuits | biscuits, digestive biscuits, digestives, rich tea biscuits, Marie biscuits, cookies, shortbread, ginger nuts, bikkies, bickies
   en-US: graham cracker/graham crackers | vanilla wafers, Maria cookies
   es: galleta María/galletas María f > galleta/galletas f | galletas, galletas Marías, galletas digestive, galletas dulces, galletas de vainilla
   es-AR: galletita dulce/galletitas dulces f > galletita/galletitas f | galletitas
@@ -507,7 +507,7 @@ shortcrust-pastry:
   maybe: [milk, egg, meat]
   soldAs: [glutenFree, vegan]
   en: shortcrust pastry > pastry | shortcrust, pastry, pastry case, pie dough, pie shell
-  en-US: pie crust > pie dough
+  en-US: pie dough | pie crust
   es: masa quebrada f > masa f | masa brisa, pasta brisa, pasta quebrada, masa para tarta
   es-AR: masa para tarta f > masa f | masa de tarta, tapa de tarta, tapa de pascualina
   es-MX: masa para pay f > masa f

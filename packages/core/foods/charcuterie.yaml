@@ -194,11 +194,11 @@ sausage:
   alike: true
   pieceG: 70
   safety: done
-  en: sausage/sausages | pork sausages, bangers, fresh sausage, chipolatas, Cumberland sausages, breakfast sausage, sausage links, beef sausages
+  en: sausage/sausages | pork sausages, bangers, fresh sausage, chipolatas, Cumberland sausages, breakfast sausage, sausage links, beef sausages, snags, snaggers
   es: salchicha fresca/salchichas frescas f > salchicha/salchichas f | longaniza, longaniza fresca, butifarra, salchichas de cerdo
   es-AR: salchicha parrillera/salchichas parrilleras f > salchicha/salchichas f
   es-CL: longaniza/longanizas f
-  pt: linguiça fresca/linguiças frescas f > linguiça/linguiças f | linguiça, linguiça de porco, linguiça de pernil, linguiça suína, linguiça fininha
+  pt: linguiça fresca/linguiças frescas f > linguiça/linguiças f = linguiça f | linguiça, linguiça de porco, linguiça de pernil, linguiça suína, linguiça fininha
   pt-PT: salsicha fresca/salsichas frescas f > salsicha/salsichas f
   fr: saucisse/saucisses f | saucisse de Toulouse, saucisses de Toulouse, chipolata, saucisse fraîche, saucisse de porc, diots, crépinettes
   de: Bratwurst/Bratwürste f | Bratwürstchen, Rostbratwurst, Nürnberger, Nürnberger Rostbratwürstchen, Thüringer Rostbratwurst, Grillwurst, grobe Bratwurst, Bratwürstel, Wurst
@@ -210,7 +210,7 @@ italian-sausage:
   safety: done
   en: Italian sausage/Italian sausages > sausage/sausages | sweet Italian sausage, hot Italian sausage, fennel sausage, salsiccia
   es: salchicha italiana/salchichas italianas f > salchicha/salchichas f
-  pt: linguiça toscana/linguiças toscanas f > linguiça/linguiças f | toscana
+  pt: linguiça toscana/linguiças toscanas f > linguiça/linguiças f = linguiça f | toscana
   pt-PT: salsicha toscana/salsichas toscanas f > salsicha/salsichas f
   fr: saucisse italienne/saucisses italiennes f > saucisse/saucisses f | saucisse au fenouil
   de: Salsiccia/Salsiccia f = Salsiccia f | Salsicce, italienische Bratwurst, Fenchelbratwurst
@@ -223,7 +223,7 @@ chicken-sausage:
   safety: done
   en: chicken sausage/chicken sausages > sausage/sausages | turkey sausage
   es: salchicha de pollo/salchichas de pollo f > salchicha/salchichas f | longaniza de pollo
-  pt: linguiça de frango/linguiças de frango f > linguiça/linguiças f
+  pt: linguiça de frango/linguiças de frango f > linguiça/linguiças f = linguiça f
   pt-PT: salsicha fresca de aves/salsichas frescas de aves f > salsicha/salsichas f
   fr: saucisse de volaille/saucisses de volaille f > saucisse/saucisses f | saucisse de poulet
   de: Geflügelbratwurst/Geflügelbratwürste f > Bratwurst/Bratwürste f
@@ -261,7 +261,7 @@ smoked-sausage:
   en: smoked sausage/smoked sausages > sausage/sausages = smoked sausage | kielbasa, Polish sausage, andouille sausage, kransky, smoked pork sausage
   es: salchicha ahumada/salchichas ahumadas f > salchicha/salchichas f = salchicha ahumada/salchichas ahumadas f | longaniza ahumada, salchicha polaca
   es-CL: longaniza ahumada/longanizas ahumadas f > longaniza/longanizas f = longaniza ahumada/longanizas ahumadas f
-  pt: linguiça defumada/linguiças defumadas f > linguiça/linguiças f
+  pt: linguiça defumada/linguiças defumadas f > linguiça/linguiças f = linguiça f
   pt-PT: linguiça/linguiças f | salsicha fumada
   fr: saucisse fumée/saucisses fumées f > saucisse/saucisses f = saucisse fumée/saucisses fumées f | saucisse de Morteau, saucisse de Montbéliard, saucisses de Montbéliard, Morteau
   de: geräucherte Wurst/geräucherte Würste f > Wurst/Würste f = Räucherwurst/Räucherwürste f ^Räucherwurst | Räucherwurst, Mettwurst, Mettenden, Mettwürstchen, Krakauer, Cabanossi, Kabanossi, Kochwurst, Debreziner
@@ -277,7 +277,7 @@ calabresa:
   sold: [BR, PT]
   en: calabresa sausage/calabresa sausages > sausage/sausages | calabresa, linguica
   es: longaniza calabresa/longanizas calabresas f > longaniza/longanizas f | calabresa
-  pt: linguiça calabresa/linguiças calabresas f > calabresa/calabresas f | calabresa, calabresa defumada
+  pt: linguiça calabresa/linguiças calabresas f > calabresa/calabresas f = calabresa f | calabresa, calabresa defumada
   pt-PT: linguiça calabresa/linguiças calabresas f > linguiça/linguiças f
   fr: saucisse calabresa/saucisses calabresa f > saucisse/saucisses f
   de: Calabresa-Wurst/Calabresa-Würste f > Wurst/Würste f
@@ -300,7 +300,7 @@ frankfurter:
   maybe: [gluten, milk]
   pieceG: 50
   safety: cook
-  en: frankfurter/frankfurters | hot dog sausages, wieners, franks, Vienna sausages, frankfurts
+  en: frankfurter/frankfurters | hot dog sausages, wieners, franks, Vienna sausages, frankfurts, cheerios sausages, saveloys, footy franks
   en-US: hot dog/hot dogs
   es: salchicha de Frankfurt/salchichas de Frankfurt f > salchicha/salchichas f | salchicha, frankfurt, salchichas tipo Frankfurt
   es-419: salchicha/salchichas f | salchicha de Viena, salchichas de Viena, salchicha de pavo
@@ -500,7 +500,7 @@ mortadella:
 bologna:
   contains: [meat]
   maybe: [gluten, milk]
-  en: bologna sausage > sausage = bologna | polony, baloney
+  en: bologna sausage > sausage = bologna | polony, baloney, devon, fritz
   en-US: bologna
   es: chóped m | chopped de cerdo, salchichón cervecero
   es-419: mortadela de Bolonia f
@@ -579,7 +579,7 @@ luncheon-meat:
   en: luncheon meat | Spam, canned ham, tinned ham
   es: magro de cerdo en lata m > fiambre m | jamonilla
   pt: fiambre enlatado m > fiambre m | presuntada
-  fr: jambon en conserve m > jambon m
+  fr: jambon en conserve m > jambon m | jambon en canne
   de: Frühstücksfleisch n | Dosenfleisch
   it: carne di maiale in scatola f > carne f = carne in scatola f
 carne-seca:

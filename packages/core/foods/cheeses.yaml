@@ -402,12 +402,21 @@ parmesan:
   soldAs: [lactoseFree]
   twin: { vegetarian: hard-cheese }
   cupG: 90
-  en: parmesan | parmesan cheese, Parmigiano Reggiano, parmigiano, parm, parmesan rind
+  en: parmesan | parmesan cheese, Parmigiano Reggiano, parmigiano, parm
   es: queso parmesano m > parmesano m | parmigiano, parmigiano reggiano, reggianito, queso reggianito, queso sardo
   pt: queijo parmesão m > parmesão m | parmesão ralado, parmigiano reggiano
-  fr: parmesan m | parmigiano reggiano, parmigiano, copeaux de parmesan, fromage parmesan, croûte de parmesan
-  de: Parmesan m | Parmesankäse, Parmigiano Reggiano, Parmigiano, Sbrinz, Parmesanrinde
-  it: parmigiano m | parmigiano reggiano, formaggio parmigiano, scaglie di parmigiano, croste di parmigiano, crosta di parmigiano
+  fr: parmesan m | parmigiano reggiano, parmigiano, copeaux de parmesan, fromage parmesan
+  de: Parmesan m | Parmesankäse, Parmigiano Reggiano, Parmigiano, Sbrinz
+  it: parmigiano m | parmigiano reggiano, formaggio parmigiano, scaglie di parmigiano
+parmesan-rind:
+  contains: [milk, rennet]
+  pieceG: 30
+  en: parmesan rind/parmesan rinds
+  es: corteza de parmesano/cortezas de parmesano f
+  pt: casca de parmesão/cascas de parmesão f
+  fr: croûte de parmesan/croûtes de parmesan f
+  de: Parmesanrinde/Parmesanrinden f
+  it: crosta di parmigiano/croste di parmigiano f | crosta di grana
 grana-padano:
   is: parmesan
   contains: [milk, rennet, egg]
@@ -709,8 +718,8 @@ fresh-cheese:
   maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 122
-  en: queso fresco | fresh cheese, queso blanco, panela cheese
-  es: queso fresco m | queso de Burgos, queso blanco, queso panela, queso ranchero, queso campesino, queso costeño, queso doble crema, queso de mano
+  en: queso fresco | fresh cheese, queso blanco
+  es: queso fresco m | queso de Burgos, queso blanco, queso ranchero, queso campesino, queso doble crema, queso de mano
   es-AR: queso blanco fresco m
   es-CL: quesillo m
   pt: queijo minas frescal m > queijo minas m | queijo branco, queijo frescal
@@ -718,6 +727,32 @@ fresh-cheese:
   fr: queso fresco m
   de: Queso fresco m
   it: primo sale m | queso fresco, primosale, formaggio fresco
+panela-cheese:
+  is: fresh-cheese
+  contains: [milk]
+  maybe: [rennet]
+  soldAs: [lactoseFree]
+  cupG: 122
+  sold: [MX]
+  en: panela cheese > cheese
+  es: queso panela m > queso m
+  pt: queijo panela m > queijo m
+  fr: fromage panela m > fromage m
+  de: Panela-Käse m > Käse m
+  it: formaggio panela m > formaggio m
+costeno-cheese:
+  is: fresh-cheese
+  contains: [milk]
+  maybe: [rennet]
+  soldAs: [lactoseFree]
+  cupG: 122
+  sold: [CO]
+  en: costeño cheese > cheese
+  es: queso costeño m > queso m
+  pt: queijo costeño m > queijo m
+  fr: fromage costeño m > fromage m
+  de: Costeño-Käse m > Käse m
+  it: formaggio costeño m > formaggio m
 paneer:
   contains: [milk]
   en: paneer | paneer cheese, panir

@@ -2,7 +2,7 @@ egg:
   contains: [egg]
   covers: [egg-yolk, egg-white]
   pieceG: 55
-  en: egg/eggs | hen's eggs, chicken eggs, free-range eggs, whole eggs, brown eggs, white eggs, boiled eggs, hard-boiled eggs
+  en: egg/eggs | hen's eggs, chicken eggs, free-range eggs, whole eggs, brown eggs, white eggs, boiled eggs, hard-boiled eggs, googs, googies
   es: huevo/huevos m | huevos de gallina, huevos camperos, huevos enteros, huevo duro, huevos duros, huevos cocidos, blanquillos, huevos M, huevos XL, huevos de corral
   pt: ovo/ovos m | ovos de galinha, ovo caipira, ovos caipiras, ovos inteiros, ovos brancos, ovos vermelhos, ovos cozidos
   fr: œuf/œufs m | oeuf, oeufs, œufs de poule, œufs entiers, œufs de plein air, œufs durs

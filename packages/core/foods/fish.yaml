@@ -588,7 +588,7 @@ tuna:
   en-AU: canned tuna > tuna
   es: atún en lata m > atún m | atún, atún en conserva, atún en aceite, atún al natural, atún claro, bonito del norte, bonito, atún en agua, atún enlatado, ventresca, atún en aceite de oliva, atún en aceite de girasol, atún en escabeche
   pt: atum em lata m > atum m | atum, atum em conserva, atum sólido, atum ralado, atum em óleo, atum ao natural, atum enlatado, atum em azeite
-  fr: thon en boîte m > thon m | thon, thon au naturel, thon à l'huile, miettes de thon, thon albacore
+  fr: thon en boîte m > thon m | thon, thon au naturel, thon à l'huile, miettes de thon, thon albacore, thon en canne
   fr-CA: thon en conserve m > thon m
   de: Thunfisch aus der Dose m > Thunfisch m | Thunfisch, Dosenthunfisch, Thunfisch in Öl, Thunfisch im eigenen Saft, Tunfisch
   de-CH: Thon aus der Dose m > Thon m | Thon
@@ -601,7 +601,7 @@ canned-salmon:
   en-AU: canned salmon > salmon
   es: salmón en lata m > salmón m | salmón en conserva, salmón al natural
   pt: salmão em lata m > salmão m | salmão em conserva
-  fr: saumon en boîte m > saumon m | saumon en conserve
+  fr: saumon en boîte m > saumon m | saumon en conserve, saumon en canne
   fr-CA: saumon en conserve m > saumon m
   de: Lachs aus der Dose m > Lachs m | Dosenlachs
   it: salmone in scatola m > salmone m | salmone al naturale
@@ -615,7 +615,7 @@ canned-mackerel:
   es-CL: jurel en lata m > jurel m | jurel, jurel en tarro
   pt: cavalinha em lata f > cavalinha f
   pt-PT: cavala em conserva f > cavala f | filetes de cavala
-  fr: maquereau en boîte m > maquereau m | maquereau en conserve, maquereaux au vin blanc
+  fr: maquereau en boîte m > maquereau m | maquereau en conserve, maquereaux au vin blanc, maquereau en canne
   fr-CA: maquereau en conserve m > maquereau m
   de: Makrele aus der Dose f > Makrele f ^Makrelen | Makrelenfilets in Öl
   it: sgombro in scatola m > sgombro m | sgombro sott'olio, filetti di sgombro
@@ -626,8 +626,9 @@ sardine:
   en-US: canned sardine/canned sardines > sardine/sardines
   en-AU: canned sardine/canned sardines > sardine/sardines
   es: sardina en lata/sardinas en lata f > sardina/sardinas f | sardinas, sardinas en aceite, sardinillas, sardinas en conserva
-  pt: sardinha em lata/sardinhas em lata f > sardinha/sardinhas f | sardinha, sardinha em conserva, sardinha em óleo, sardinha enlatada
-  fr: sardine à l'huile/sardines à l'huile f > sardine/sardines f | sardines, sardines en boîte, sardines en conserve
+  pt: sardinha em lata/sardinhas em lata f > sardinha/sardinhas f = sardinha f | sardinha, sardinha em conserva, sardinha em óleo, sardinha enlatada
+  pt-PT: sardinha em lata/sardinhas em lata f > sardinha/sardinhas f
+  fr: sardine à l'huile/sardines à l'huile f > sardine/sardines f | sardines, sardines en boîte, sardines en conserve, sardines en canne
   de: Ölsardine/Ölsardinen f > Sardine/Sardinen f | Sardinen, Sardinen aus der Dose, Sardinen in Öl
   it: sardina sott'olio/sardine sott'olio f > sardina/sardine f | sardine, sardine in scatola
 anchovy:

@@ -607,7 +607,7 @@ young-jackfruit:
   en: canned young jackfruit > jackfruit | green jackfruit, young jackfruit, tinned jackfruit
   es: yaca verde en conserva f > yaca f | jackfruit verde en conserva, yaca verde, yaca, jaca
   pt: jaca verde f | carne de jaca
-  fr: jacquier vert en conserve m > jacquier m | fruit du jacquier, jackfruit
+  fr: jacquier vert en conserve m > jacquier m | fruit du jacquier, jackfruit, jacquier vert en canne
   de: junge Jackfruit f > Jackfruit f ^Jackfruit | Jackfrucht
   it: jackfruit verde in scatola m > jackfruit m | giaca
 dried-fruit:
@@ -784,7 +784,7 @@ canned-peach:
   es: melocotón en almíbar m > melocotón m | melocotones en almíbar, melocotón en lata
   es-419: duraznos en almíbar mp > duraznos mp = durazno m | duraznos en lata, duraznos en conserva
   pt: pêssego em calda m > pêssego m | pêssego em lata
-  fr: pêches au sirop fp > pêches fp | pêches en conserve, pêches en boîte
+  fr: pêches au sirop fp > pêches fp | pêches en conserve, pêches en boîte, pêches en canne
   de: Dosenpfirsich/Dosenpfirsiche m > Pfirsich/Pfirsiche m | Pfirsiche aus der Dose, Pfirsichhälften
   it: pesche sciroppate fp > pesche fp | pesche in scatola
 canned-pineapple:
@@ -796,7 +796,7 @@ canned-pineapple:
   es-AR: ananá en almíbar m > ananá m | ananá en lata
   pt: abacaxi em calda m > abacaxi m | abacaxi em lata
   pt-PT: ananás em calda m > ananás m
-  fr: ananas au sirop m > ananas m | ananas en conserve, ananas en boîte
+  fr: ananas au sirop m > ananas m | ananas en conserve, ananas en boîte, ananas en canne
   de: Dosenananas f > Ananas f | Ananas aus der Dose, Ananasringe, Ananasstücke
   it: ananas sciroppato m > ananas m | ananas in scatola
 canned-pear:
@@ -805,7 +805,7 @@ canned-pear:
   en-US: canned pears p > pears p = pear/pears
   es: peras en almíbar fp > peras fp = pera f
   pt: pera em calda f > pera f
-  fr: poires au sirop fp > poires fp | poires en conserve
+  fr: poires au sirop fp > poires fp | poires en conserve, poires en canne
   de: Dosenbirne/Dosenbirnen f > Birne/Birnen f | Birnen aus der Dose, Birnenhälften
   it: pere sciroppate fp > pere fp
 canned-apricot:

@@ -12,14 +12,14 @@ chicken:
   contains: [meat]
   covers: [chicken-breast, chicken-thigh, chicken-leg, chicken-drumstick, whole-chicken]
   safety: done
-  en: chicken | chicken meat, poultry, chook
-  es: pollo m | carne de pollo
-  pt: frango m | carne de frango, galinha
-  fr: poulet m | viande de poulet, volaille
-  de: Hähnchen n | Huhn, Hühnchen, Hähnchenfleisch, Hühnerfleisch, Hühnchenfleisch, Geflügel, Geflügelfleisch
+  en: chicken | chicken meat, poultry, chook, leftover raw chicken, raw leftover chicken, leftover uncooked chicken, raw chicken from yesterday, raw chicken from last night, yesterday's raw chicken, raw chicken leftovers
+  es: pollo m | carne de pollo, pollo crudo de ayer, pollo crudo de anoche, sobras de pollo crudo, restos de pollo crudo, pollo crudo que sobró, pollo crudo sobrante
+  pt: frango m | carne de frango, galinha, frango cru de ontem, sobra de frango cru, resto de frango cru, frango cru que sobrou
+  fr: poulet m | viande de poulet, volaille, restant de poulet cru, reste de poulet cru, poulet cru d'hier, poulet cru de la veille, poulet cru restant
+  de: Hähnchen n | Huhn, Hühnchen, Hähnchenfleisch, Hühnerfleisch, Hühnchenfleisch, Geflügel, Geflügelfleisch, rohes Hähnchen von gestern, rohes Hähnchen vom Vortag, Rest rohes Hähnchen, übriges rohes Hähnchen
   de-AT: Huhn n ^Hühner | Hendl
   de-CH: Poulet n | Pouletfleisch
-  it: pollo m | carne di pollo, pollame
+  it: pollo m | carne di pollo, pollame, pollo crudo di ieri, pollo crudo avanzato, pollo crudo rimasto, avanzi di pollo crudo
 turkey:
   contains: [meat]
   covers: [turkey-breast, turkey-leg, ground-turkey]
@@ -238,14 +238,14 @@ poussin:
 cooked-chicken:
   contains: [meat]
   cupG: 140
-  en: cooked chicken > chicken | leftover chicken, roast chicken, rotisserie chicken, shredded chicken, pulled chicken, leftover roast chicken, cooked chicken breast, smoked chicken
-  es: pollo cocido m > pollo m = pollo m | pollo asado, sobras de pollo, restos de pollo, pollo desmenuzado, pollo deshebrado, pollo rostizado
-  pt: frango cozido m > frango m | frango desfiado, frango assado, sobras de frango
-  fr: poulet cuit m > poulet m | poulet rôti, restes de poulet, reste de poulet, poulet effiloché
-  de: gegartes Hähnchenfleisch n > Hähnchen n ^Hähnchen | Hähnchenreste, Brathähnchen, Grillhähnchen, gekochtes Hähnchen, gekochtes Hühnerfleisch
+  en: cooked chicken > chicken | leftover chicken, roast chicken, rotisserie chicken, shredded chicken, pulled chicken, leftover roast chicken, cooked chicken breast, smoked chicken, yesterday's chicken, chicken from yesterday, last night's chicken, chicken from last night, chicken leftovers, leftover chook, roast chook, hot chook, BBQ chook, barbecue chicken, BBQ chicken, charcoal chicken, cold chicken, boiled chicken, poached chicken, grilled chicken, roasted chicken, baked chicken
+  es: pollo cocido m > pollo m = pollo m | pollo asado, sobras de pollo, restos de pollo, pollo desmenuzado, pollo deshebrado, pollo rostizado, pollo de ayer, pollo de anoche, pollo del día anterior, pollo que sobró, pollo sobrante, pollo cocinado, pollo hervido, pechuga de pollo cocida
+  pt: frango cozido m > frango m | frango desfiado, frango assado, sobras de frango, frango de ontem, frango do dia anterior, resto de frango, restinho de frango, frango que sobrou, frango grelhado, peito de frango cozido
+  fr: poulet cuit m > poulet m | poulet rôti, restes de poulet, reste de poulet, poulet effiloché, restant de poulet, poulet d'hier, poulet de la veille, poulet restant, poulet froid, poulet grillé, poulet BBQ, blanc de poulet cuit
+  de: gegartes Hähnchenfleisch n > Hähnchen n ^Hähnchen | Hähnchenreste, Brathähnchen, Grillhähnchen, gekochtes Hähnchen, gekochtes Hühnerfleisch, Hähnchen von gestern, Hähnchen vom Vortag, Rest Hähnchen, Reste vom Hähnchen, Huhn von gestern, Huhn vom Vortag, Hühnchen von gestern, Hendl von gestern, Poulet von gestern, Hühnerreste, Hühnchenreste, Hendlreste, Pouletreste, übriges Hähnchen, restliches Hähnchen, gebratenes Hähnchen, gegartes Hähnchen, gekochtes Huhn, gekochte Hähnchenbrust
   de-AT: gegartes Hühnerfleisch n > Hühnerfleisch n ^Hühner | Brathendl
   de-CH: gegartes Pouletfleisch n > Poulet n ^Poulet
-  it: pollo cotto m > pollo m = pollo m | pollo arrosto, avanzi di pollo, pollo lesso, pollo allo spiedo
+  it: pollo cotto m > pollo m = pollo m | pollo arrosto, avanzi di pollo, pollo lesso, pollo allo spiedo, pollo di ieri, pollo del giorno prima, resti di pollo, pollo avanzato, pollo rimasto, pollo bollito, pollo lessato, petto di pollo cotto
 cooked-turkey:
   is: cooked-chicken
   contains: [meat]
@@ -253,10 +253,10 @@ cooked-turkey:
   en: cooked turkey > turkey | leftover turkey, roast turkey
   es: pavo cocido m > pavo m | pavo cocinado, pavo asado, sobras de pavo
   pt: peru assado m > peru m | sobras de peru, peru desfiado
-  fr: dinde cuite f > dinde f | restes de dinde, dinde rôtie
+  fr: dinde cuite f > dinde f | restes de dinde, dinde rôtie, restant de dinde
   de: gegartes Putenfleisch n > Putenfleisch n ^Puten | Putenreste
   de-CH: gegartes Trutenfleisch n > Trutenfleisch n ^Truten
-  it: tacchino cotto m > tacchino m | avanzi di tacchino
+  it: tacchino cotto m > tacchino m | avanzi di tacchino, tacchino avanzato
 whole-turkey:
   contains: [meat]
   pieceG: 5000
@@ -392,6 +392,7 @@ ground-beef:
   pt: carne bovina moída f > carne moída f | patinho moído, acém moído, carne moída bovina, carne de boi moída, carne moída de boi, carne moída de patinho, carne de vaca moída
   pt-PT: carne de vaca picada f > carne picada f | carne picada de vaca, carne picada de novilho
   fr: bœuf haché m > viande hachée f | viande hachée de bœuf, steak haché, steaks hachés, haché de bœuf, viande de bœuf hachée
+  fr-CA: bœuf haché m > viande hachée f = bœuf haché m
   de: Rinderhackfleisch n > Hackfleisch n | Rinderhack, Rindergehacktes, Hackfleisch vom Rind, Rindertatar, Beefhack, gehacktes Rindfleisch, Rindfleisch gehackt
   de-AT: Faschiertes vom Rind n > Faschiertes n ^Rindfleisch | Rinderfaschiertes
   de-CH: Rindshackfleisch n > Hackfleisch n
@@ -408,6 +409,7 @@ ground-pork:
   pt: carne de porco moída f > carne moída f | carne suína moída, pernil moído, carne moída de porco, carne moída suína, porco moído
   pt-PT: carne de porco picada f > carne picada f | carne picada de porco
   fr: porc haché m > viande hachée f | viande hachée de porc, haché de porc, viande de porc hachée
+  fr-CA: porc haché m > viande hachée f = porc haché m
   de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter, Hackfleisch vom Schwein, gehacktes Schweinefleisch, Schweinegehacktes
   de-AT: Faschiertes vom Schwein n > Faschiertes n ^Schweinefleisch | Schweinsfaschiertes
   de-CH: Schweinshackfleisch n > Hackfleisch n
@@ -791,7 +793,7 @@ cooked-beef:
   es-AR: carne de vaca cocida f > carne f
   es-CL: carne de vacuno cocida f > carne f
   pt: carne cozida f > carne f | sobras de carne, carne desfiada, carne assada, rosbife
-  fr: bœuf cuit m > bœuf m | restes de bœuf, restes de pot-au-feu, restes de rôti
+  fr: bœuf cuit m > bœuf m | restes de bœuf, restes de pot-au-feu, restes de rôti, restant de bœuf, restant de rôti
   de: gegartes Rindfleisch n > Fleisch n = Rindfleisch n ^Rindfleisch | Bratenreste, gekochtes Rindfleisch, kalter Braten
   it: manzo cotto m > carne f = manzo m | lesso, bollito, avanzi di bollito, avanzi di arrosto, roast beef
 veal-escalope:
@@ -1336,9 +1338,9 @@ burger-patty:
 cooked-pork:
   contains: [meat]
   en: cooked pork > pork | roast pork, pulled pork, leftover pork, carnitas
-  es: cerdo asado m > cerdo m | carnitas, cerdo cocido, cerdo desmenuzado
+  es: cerdo asado m > cerdo m | carnitas, cerdo cocido, cerdo desmenuzado, sobras de cerdo
   pt: carne de porco assada f > carne f | pernil assado, pernil desfiado
-  fr: porc cuit m > porc m | porc effiloché, rôti de porc cuit
+  fr: porc cuit m > porc m | porc effiloché, rôti de porc cuit, restant de porc, reste de porc
   de: gegartes Schweinefleisch n > Fleisch n ^Schweine | Pulled Pork
   it: maiale cotto m > maiale m | porchetta
 pigeon:

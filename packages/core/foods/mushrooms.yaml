@@ -2,7 +2,7 @@ mushroom:
   contains: []
   alike: true
   pieceG: 20
-  en: mushroom/mushrooms | button mushrooms, white mushrooms, closed cup mushrooms
+  en: mushroom/mushrooms | button mushrooms, white mushrooms, closed cup mushrooms, mushies
   es: champiñón/champiñones m | hongos, champiñón blanco, champis, champiñones de París
   pt: cogumelo/cogumelos m | champignon, cogumelo paris, cogumelos de Paris, cogumelos brancos
   fr: champignon de Paris/champignons de Paris m > champignon/champignons m | champignons, champignons blancs

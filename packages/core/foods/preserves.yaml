@@ -8,7 +8,7 @@ canned-tomato:
   es-419: tomate en lata m > tomate m = tomate m | tomate enlatado, tomate perita en lata
   es-MX: jitomate en lata m > jitomate m = jitomate m | jitomate enlatado
   pt: tomate pelado m > tomate m = tomate m | tomate em lata, tomate enlatado, tomate pelado em cubos, tomate em conserva
-  fr: tomates concassées fp > tomates fp = tomates fp | tomates pelées, tomates en boîte, tomates en conserve, pulpe de tomate, chair de tomate
+  fr: tomates concassées fp > tomates fp = tomates fp | tomates pelées, tomates en boîte, tomates en conserve, pulpe de tomate, chair de tomate, tomates en canne
   fr-CA: tomates en conserve fp > tomates fp = tomates fp | tomates en dés, tomates broyées
   de: gehackte Dosentomaten p > Tomaten p = Tomaten p | Dosentomaten, Tomaten aus der Dose, stückige Tomaten, gehackte Tomaten, geschälte Tomaten, Pizzatomaten, Schältomaten
   de-CH: Pelati p = Tomaten p ^Tomaten

@@ -9,7 +9,7 @@ beans:
   es-CL: porotos cocidos mp > porotos mp | porotos
   es-PE: frejoles cocidos mp > frejoles mp | frejoles, frejol
   pt: feijão cozido m > feijão m | feijão, feijões, feijão pronto, feijão em lata
-  fr: haricots cuits mp > haricots mp | haricots, haricots en conserve
+  fr: haricots cuits mp > haricots mp | haricots, haricots en conserve, haricots en canne
   de: gekochte Bohnen p > Bohnen p | Bohnen, Dosenbohnen, Bohnenkerne
   it: fagioli lessati mp > fagioli mp | fagioli, fagioli in scatola, fagioli precotti
 chickpea:
@@ -20,7 +20,7 @@ chickpea:
   es: garbanzo cocido/garbanzos cocidos m > garbanzo/garbanzos m = garbanzo/garbanzos m | garbanzos, garbanzos de bote, garbanzos en conserva, garbanzos de lata
   pt: grão-de-bico cozido m > grão-de-bico m = grão-de-bico m | grão-de-bico, grão-de-bico em conserva, grão-de-bico em lata
   pt-PT: grão-de-bico cozido m > grão m = grão m | grão, grão cozido
-  fr: pois chiche cuit/pois chiches cuits m > pois chiche/pois chiches m = pois chiche/pois chiches m | pois chiches, pois chiches en conserve, pois chiches en boîte
+  fr: pois chiche cuit/pois chiches cuits m > pois chiche/pois chiches m = pois chiche/pois chiches m | pois chiches, pois chiches en conserve, pois chiches en boîte, pois chiches en canne
   de: gekochte Kichererbse/gekochte Kichererbsen f > Kichererbse/Kichererbsen f = Kichererbse/Kichererbsen f | Kichererbsen, Kichererbsen aus der Dose
   it: cece lessato/ceci lessati m > cece/ceci m = cece/ceci m | ceci, ceci in scatola, ceci precotti, ceci cotti
 dried-chickpea:
@@ -101,7 +101,7 @@ kidney-bean:
   es-PE: frejol rojo cocido/frejoles rojos cocidos m > frejol/frejoles m = frejol rojo/frejoles rojos m | frejol rojo
   pt: feijão-vermelho cozido m > feijão m = feijão-vermelho m | feijão-vermelho, feijão-roxo
   pt-PT: feijão-encarnado cozido m > feijão m = feijão-encarnado m | feijão-encarnado
-  fr: haricot rouge cuit/haricots rouges cuits m > haricot rouge/haricots rouges m = haricot rouge/haricots rouges m | haricots rouges, haricots rouges en conserve
+  fr: haricot rouge cuit/haricots rouges cuits m > haricot rouge/haricots rouges m = haricot rouge/haricots rouges m | haricots rouges, haricots rouges en conserve, haricots rouges en canne
   de: gekochte Kidneybohne/gekochte Kidneybohnen f > Kidneybohne/Kidneybohnen f = Kidneybohne/Kidneybohnen f | Kidneybohnen, Kidney Bohnen, rote Bohnen, Indianerbohnen, Kidneybohnen aus der Dose
   it: fagiolo rosso lessato/fagioli rossi lessati m > fagiolo/fagioli m = fagiolo rosso/fagioli rossi m | fagioli rossi, fagioli red kidney
 scarlet-runner-bean:
@@ -274,7 +274,8 @@ lentil:
   safety: cook
   en: dried lentil/dried lentils > lentil/lentils | lentils, brown lentils, green lentils, Puy lentils, beluga lentils, black lentils, French lentils
   es: lenteja/lentejas f | lentejas secas, lentejas pardinas, lentejas castellanas, lentejas verdes, lentejas beluga, lentejones
-  pt: lentilha/lentilhas f | lentilha seca, lentilha verde, lentilha marrom, lentilhas castanhas
+  pt: lentilha/lentilhas f = lentilha f | lentilha seca, lentilha verde, lentilha marrom, lentilhas castanhas
+  pt-PT: lentilha/lentilhas f
   fr: lentille verte/lentilles vertes f > lentille/lentilles f | lentilles, lentilles sèches, lentilles du Puy, lentilles blondes, lentilles brunes, lentilles beluga, lentilles noires
   de: getrocknete Linse/getrocknete Linsen f > Linse/Linsen f ^Linsen | Linsen, Tellerlinsen, Berglinsen, braune Linsen, grüne Linsen, Belugalinsen, Puy-Linsen
   it: lenticchia secca/lenticchie secche f > lenticchia/lenticchie f | lenticchie, lenticchie verdi, lenticchie di Castelluccio, lenticchie nere
@@ -284,7 +285,8 @@ red-lentil:
   safety: cook
   en: red lentil/red lentils > lentil/lentils = red lentil/red lentils | split red lentils, red split lentils, masoor dal, yellow lentils, orange lentils
   es: lenteja roja/lentejas rojas f > lenteja/lentejas f = lenteja roja/lentejas rojas f | lentejas coral, lentejas peladas, lentejas turcas, lentejas naranjas
-  pt: lentilha vermelha/lentilhas vermelhas f > lentilha/lentilhas f = lentilha vermelha/lentilhas vermelhas f | lentilha rosa, lentilha laranja, lentilha coral
+  pt: lentilha vermelha/lentilhas vermelhas f > lentilha/lentilhas f = lentilha vermelha f | lentilha rosa, lentilha laranja, lentilha coral
+  pt-PT: lentilha vermelha/lentilhas vermelhas f > lentilha/lentilhas f = lentilha vermelha/lentilhas vermelhas f
   fr: lentille corail/lentilles corail f > lentille/lentilles f = lentille corail/lentilles corail f | lentilles rouges, lentilles jaunes
   fr-CA: lentille rouge/lentilles rouges f > lentille/lentilles f = lentille rouge/lentilles rouges f
   de: rote Linse/rote Linsen f > Linse/Linsen f = rote Linse/rote Linsen f ^Linsen | gelbe Linsen
@@ -294,8 +296,9 @@ cooked-lentil:
   cupG: 200
   en: cooked lentil/cooked lentils > lentil/lentils = lentil/lentils | canned lentils, tinned lentils, ready-to-eat lentils
   es: lenteja cocida/lentejas cocidas f > lenteja/lentejas f = lenteja/lentejas f | lentejas de bote, lentejas en conserva, lentejas de lata, lentejas en lata
-  pt: lentilha cozida/lentilhas cozidas f > lentilha/lentilhas f = lentilha/lentilhas f | lentilha em conserva, lentilha em lata
-  fr: lentille cuite/lentilles cuites f > lentille/lentilles f = lentille/lentilles f | lentilles en conserve, lentilles en boîte
+  pt: lentilha cozida/lentilhas cozidas f > lentilha/lentilhas f = lentilha f | lentilha em conserva, lentilha em lata
+  pt-PT: lentilha cozida/lentilhas cozidas f > lentilha/lentilhas f = lentilha/lentilhas f
+  fr: lentille cuite/lentilles cuites f > lentille/lentilles f = lentille/lentilles f | lentilles en conserve, lentilles en boîte, lentilles en canne
   de: gekochte Linse/gekochte Linsen f > Linse/Linsen f = Linse/Linsen f | Linsen aus der Dose, Dosenlinsen
   it: lenticchia lessata/lenticchie lessate f > lenticchia/lenticchie f = lenticchia/lenticchie f | lenticchie in scatola, lenticchie precotte, lenticchie cotte
 split-pea:
@@ -306,7 +309,8 @@ split-pea:
   es: guisante seco partido/guisantes secos partidos m > guisante/guisantes m | guisantes secos, guisantes partidos
   es-419: arveja partida/arvejas partidas f > arveja/arvejas f | arvejas secas
   es-MX: chícharo seco/chícharos secos m > chícharo/chícharos m
-  pt: ervilha partida/ervilhas partidas f > ervilha/ervilhas f = ervilha partida/ervilhas partidas f | ervilha seca
+  pt: ervilha partida/ervilhas partidas f > ervilha/ervilhas f = ervilha partida f | ervilha seca
+  pt-PT: ervilha partida/ervilhas partidas f > ervilha/ervilhas f = ervilha partida/ervilhas partidas f
   fr: pois cassé/pois cassés m | pois jaunes, pois secs
   de: Schälerbse/Schälerbsen f > Erbse/Erbsen f = Schälerbse/Schälerbsen f | getrocknete Erbsen, gelbe Erbsen, Spalterbsen, Trockenerbsen
   it: pisello spezzato/piselli spezzati m > pisello/piselli m = pisello spezzato/piselli spezzati m | piselli secchi

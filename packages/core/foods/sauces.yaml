@@ -565,7 +565,7 @@ cocktail-sauce:
   it: salsa rosa f | salsa cocktail
 ketchup:
   contains: []
-  en: ketchup | tomato ketchup, catsup
+  en: ketchup | tomato ketchup, catsup, dead horse
   en-AU: tomato sauce
   es: kétchup m
   es-MX: cátsup f | salsa cátsup

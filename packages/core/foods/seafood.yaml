@@ -33,7 +33,7 @@ shrimp:
   es-419: camarón/camarones m | camarones pelados
   es-AR: langostino/langostinos m
   es-PE: langostino/langostinos m
-  pt: camarão/camarões m | camarão descascado, camarão limpo, camarão cinza, miolo de camarão, camarão sete-barbas
+  pt: camarão/camarões m = camarão m | camarão descascado, camarão limpo, camarão cinza, miolo de camarão, camarão sete-barbas
   fr: crevette/crevettes f | crevettes crues, crevettes décortiquées, queues de crevettes
   de: Garnele/Garnelen f | Shrimps, rohe Garnelen, Garnelenschwänze
   de-CH: Crevette/Crevetten f | Krevetten
@@ -49,7 +49,7 @@ king-prawn:
   es-419: camarón grande/camarones grandes m > camarón/camarones m | camarón jumbo
   es-AR: langostino grande/langostinos grandes m > langostino/langostinos m
   es-PE: langostino grande/langostinos grandes m > langostino/langostinos m
-  pt: camarão grande/camarões grandes m > camarão/camarões m | camarão-rosa, camarão-tigre, camarão VG, gambas
+  pt: camarão grande/camarões grandes m > camarão/camarões m = camarão m | camarão-rosa, camarão-tigre, camarão VG, gambas
   fr: gambas/gambas f | grosses crevettes, crevettes tigrées
   fr-CA: grosse crevette/grosses crevettes f > crevette/crevettes f
   de: Riesengarnele/Riesengarnelen f > Garnele/Garnelen f | Gambas, King Prawns, Black-Tiger-Garnelen
@@ -62,7 +62,7 @@ cooked-shrimp:
   en-US: cooked shrimp/cooked shrimp > shrimp/shrimp | salad shrimp, cocktail shrimp
   es: gamba cocida/gambas cocidas f > gamba/gambas f | langostinos cocidos, quisquillas
   es-419: camarón cocido/camarones cocidos m > camarón/camarones m | camarón pacotilla
-  pt: camarão cozido/camarões cozidos m > camarão/camarões m
+  pt: camarão cozido/camarões cozidos m > camarão/camarões m = camarão m
   fr: crevette cuite/crevettes cuites f > crevette/crevettes f | crevettes roses, crevettes grises, crevettes nordiques
   de: gekochte Garnele/gekochte Garnelen f > Garnele/Garnelen f ^Garnelen | Krabben, Nordseekrabben, Eismeergarnelen, Cocktailgarnelen, Partygarnelen
   de-CH: gekochte Crevette/gekochte Crevetten f > Crevette/Crevetten f ^Crevetten
@@ -72,7 +72,7 @@ dried-shrimp:
   en: dried shrimp p | dried prawns
   es: gamba seca/gambas secas f
   es-419: camarón seco/camarones secos m
-  pt: camarão seco/camarões secos m | camarão defumado
+  pt: camarão seco/camarões secos m = camarão seco m | camarão defumado
   fr: crevette séchée/crevettes séchées f
   de: getrocknete Garnele/getrocknete Garnelen f
   de-CH: getrocknete Crevette/getrocknete Crevetten f
@@ -128,7 +128,7 @@ crab-meat:
   es-MX: pulpa de jaiba f > jaiba f
   pt: carne de siri f > siri m | carne de caranguejo
   pt-PT: miolo de sapateira m > sapateira f
-  fr: chair de crabe f > crabe m | miettes de crabe, crabe en boîte
+  fr: chair de crabe f > crabe m | miettes de crabe, crabe en boîte, crabe en canne
   de: Krebsfleisch n
   it: polpa di granchio f > granchio m
 surimi:
@@ -150,7 +150,7 @@ squid:
   safety: cook
   en: squid/squid | calamari, squid rings, squid tubes, baby squid
   es: calamar/calamares m | anillas de calamar, chipirones, chipirón, pota, anillos de calamar, tubo de calamar, puntillitas
-  pt: lula/lulas f | anéis de lula, argolas de lula, pota
+  pt: lula/lulas f = lula f | anéis de lula, argolas de lula, pota
   pt-PT: lula/lulas f = lulas fp
   fr: calamar/calamars m | encornet, calmar, anneaux de calamar, chipirons, blanc d'encornet
   de: Tintenfisch/Tintenfische m = Tintenfisch m | Kalmar, Calamari, Tintenfischringe, Tintenfischtuben, Calamares
@@ -212,7 +212,7 @@ canned-mussel:
   en-US: canned mussel/canned mussels > mussel/mussels
   es: mejillón en conserva/mejillones en conserva m > mejillón/mejillones m | mejillones en escabeche, mejillones en lata
   pt: mexilhão em conserva/mexilhões em conserva m > mexilhão/mexilhões m
-  fr: moule en conserve/moules en conserve f > moule/moules f | moules à l'escabèche
+  fr: moule en conserve/moules en conserve f > moule/moules f | moules à l'escabèche, moules en canne
   de: eingelegte Muschel/eingelegte Muscheln f > Muschel/Muscheln f ^Muschel
   it: cozza in conserva/cozze in conserva f > cozza/cozze f
 clam:
@@ -222,7 +222,7 @@ clam:
   safety: cook
   en: clam/clams | littleneck clams, Manila clams, vongole, pipis
   es: almeja/almejas f | chirlas, coquinas, machas
-  pt: vôngole/vôngoles m | lambreta, miolo de amêijoa
+  pt: vôngole/vôngoles m = vôngole m | lambreta, miolo de amêijoa
   pt-PT: amêijoa/amêijoas f | conquilhas
   fr: palourde/palourdes f | praires, tellines, clams
   de: Venusmuschel/Venusmuscheln f > Muschel/Muscheln f | Vongole
@@ -245,7 +245,7 @@ canned-clam:
   es: almeja en conserva/almejas en conserva f > almeja/almejas f | almejas en lata
   pt: vôngole em conserva/vôngoles em conserva m > vôngole/vôngoles m
   pt-PT: amêijoa em conserva/amêijoas em conserva f > amêijoa/amêijoas f
-  fr: palourde en conserve/palourdes en conserve f > palourde/palourdes f
+  fr: palourde en conserve/palourdes en conserve f > palourde/palourdes f | palourdes en canne
   de: Venusmuschel aus dem Glas/Venusmuscheln aus dem Glas f > Muschel/Muscheln f
   it: vongola al naturale/vongole al naturale f > vongola/vongole f | vongole in barattolo
 razor-clam:

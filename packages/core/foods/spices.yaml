@@ -165,10 +165,10 @@ turmeric:
 curry-powder:
   contains: []
   en: curry powder | mild curry powder, hot curry powder, Madras curry powder, curry
-  es: curry en polvo m > curry m | curri, polvo de curry
-  pt: curry em pó m > curry m
-  pt-PT: caril em pó m > caril m | pó de caril
-  fr: curry en poudre m > curry m | poudre de curry, curry Madras
+  es: curry en polvo m > curry m | curri, polvo de curry, curry
+  pt: curry em pó m > curry m | curry
+  pt-PT: caril em pó m > caril m | pó de caril, caril
+  fr: curry en poudre m > curry m | poudre de curry, curry Madras, curry, cari
   fr-CA: poudre de cari f > cari m
   de: Currypulver n ^Curry | Curry, Currygewürz
   it: curry in polvere m > curry m | curry

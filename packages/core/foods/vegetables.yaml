@@ -96,7 +96,7 @@ leek:
 tomato:
   contains: []
   pieceG: 120
-  en: tomato/tomatoes | vine tomatoes, plum tomatoes, Roma tomatoes, beef tomatoes, beefsteak tomatoes, salad tomatoes, heirloom tomatoes
+  en: tomato/tomatoes | vine tomatoes, plum tomatoes, Roma tomatoes, beef tomatoes, beefsteak tomatoes, salad tomatoes, heirloom tomatoes, toms
   es: tomate/tomates m | tomate pera, tomate de rama, tomate en rama, tomate de ensalada, tomate perita, tomate chonto, tomate raf, tomate rojo
   es-MX: jitomate/jitomates m | jitomate saladet, jitomate bola, jitomate guaje
   pt: tomate/tomates m | tomate italiano, tomate caqui, tomate chucha, tomate rama, tomate débora, tomate carmem
@@ -206,7 +206,7 @@ sweet-potato:
   es-419: camote/camotes m
   es-AR: batata/batatas f
   es-CO: batata/batatas f
-  pt: batata-doce/batatas-doces f
+  pt: batata-doce/batatas-doces f = batata-doce f
   fr: patate douce/patates douces f
   de: Süßkartoffel/Süßkartoffeln f | Batate
   it: patata dolce/patate dolci f | patata americana, patate americane, batata
@@ -218,7 +218,7 @@ cassava:
   en-US: yuca
   es: yuca/yucas f | guacamote
   es-AR: mandioca/mandiocas f
-  pt: mandioca/mandiocas f | aipim, macaxeira
+  pt: mandioca/mandiocas f = mandioca f | aipim, macaxeira
   fr: manioc m | racine de manioc
   de: Maniok m | Cassava, Yuca, Maniokwurzel
   it: manioca f | cassava, yuca
@@ -228,7 +228,7 @@ yam:
   safety: cook
   en: yam/yams = yam | white yam, puna yam, African yam
   es: ñame/ñames m
-  pt: cará/carás m | inhame-da-costa
+  pt: cará/carás m = cará m | inhame-da-costa
   pt-PT: inhame africano/inhames africanos m
   fr: igname/ignames f
   de: Yamswurzel/Yamswurzeln f ^Yams | Yams
@@ -239,7 +239,7 @@ taro:
   safety: cook
   en: taro | eddoes, dasheen, cocoyam, taro root, malanga
   es: malanga/malangas f | taro, yautía, pituca
-  pt: inhame/inhames m | taro
+  pt: inhame/inhames m = inhame m | taro
   fr: taro/taros m | macabo
   de: Taro m | Tarowurzel, Eddo
   it: taro m | colocasia
@@ -250,7 +250,7 @@ arracacha:
   sold: [BR, CO, PE]
   en: arracacha | Peruvian parsnip
   es: arracacha/arracachas f | apio criollo, zanahoria blanca
-  pt: mandioquinha/mandioquinhas f | batata-baroa, batata-salsa
+  pt: mandioquinha/mandioquinhas f = mandioquinha f | batata-baroa, batata-salsa
   fr: arracacha/arracachas f
   de: Arakacha f | Arracacha
   it: arracacha f
@@ -325,7 +325,7 @@ beetroot:
   es-MX: betabel/betabeles m
   es-CL: betarraga/betarragas f
   es-PE: beterraga/beterragas f
-  pt: beterraba/beterrabas f | beterraba cozida
+  pt: beterraba/beterrabas f = beterraba f | beterraba cozida
   fr: betterave/betteraves f | betterave rouge, betterave cuite
   de: rote Bete/rote Bete f > rote Bete f ^Rote-Bete- | Rote Beete
   de-AT: rote Rübe/rote Rüben f ^Rote-Rüben- | Rohnen
@@ -488,7 +488,7 @@ bell-pepper:
   alike: true
   pieceG: 160
   en: bell pepper/bell peppers | peppers, sweet pepper, mixed peppers, orange pepper, mini peppers, orange bell pepper
-  en-AU: capsicum/capsicums
+  en-AU: capsicum/capsicums = capsicum
   es: pimiento/pimientos m | pimiento morrón, pimiento dulce, pimientos tricolor
   es-MX: pimiento morrón/pimientos morrones m > pimiento/pimientos m | chile morrón
   es-AR: morrón/morrones m | ají morrón
@@ -730,7 +730,7 @@ zucchini:
   es-AR: zucchini/zucchinis m | zapallito largo
   es-CL: zapallo italiano/zapallos italianos m
   es-PE: zapallito italiano/zapallitos italianos m
-  pt: abobrinha/abobrinhas f | abobrinha italiana, abobrinha verde
+  pt: abobrinha/abobrinhas f = abobrinha f | abobrinha italiana, abobrinha verde
   pt-PT: curgete/curgetes f | courgette
   fr: courgette/courgettes f | courgette jaune
   de: Zucchini/Zucchini f
@@ -773,7 +773,7 @@ eggplant:
   en-US: eggplant/eggplants = eggplant | Japanese eggplant, Chinese eggplant
   en-AU: eggplant/eggplants | Japanese eggplant, Chinese eggplant
   es: berenjena/berenjenas f
-  pt: berinjela/berinjelas f
+  pt: berinjela/berinjelas f = berinjela f
   pt-PT: beringela/beringelas f
   fr: aubergine/aubergines f
   de: Aubergine/Auberginen f | Eierfrucht
@@ -786,14 +786,14 @@ scarlet-eggplant:
   sold: [BR]
   en: garden egg/garden eggs | African eggplant, jiló
   es: berenjena africana/berenjenas africanas f
-  pt: jiló/jilós m
+  pt: jiló/jilós m = jiló m
   fr: aubergine africaine/aubergines africaines f
   de: afrikanische Aubergine/afrikanische Auberginen f ^Auberginen
   it: melanzana rossa/melanzane rosse f
 cucumber:
   contains: []
   pieceG: 300
-  en: cucumber/cucumbers = cucumber | English cucumber, Persian cucumber, Lebanese cucumber, mini cucumber
+  en: cucumber/cucumbers = cucumber | English cucumber, Persian cucumber, Lebanese cucumber, mini cucumber, cukes
   es: pepino/pepinos m | pepino holandés, pepino cohombro
   pt: pepino/pepinos m | pepino japonês, pepino caipira
   fr: concombre/concombres m = concombre m
@@ -879,7 +879,7 @@ chayote:
   en-AU: choko/chokos = choko
   es: chayote/chayotes m | güisquil, papa del aire
   es-CO: guatila/guatilas f | cidra papa
-  pt: chuchu/chuchus m
+  pt: chuchu/chuchus m = chuchu m
   fr: chayote/chayotes f | christophine
   de: Chayote/Chayoten f
   it: chayote/chayote m | zucchina spinosa
@@ -899,7 +899,7 @@ west-indian-gherkin:
   sold: [BR]
   en: maxixe/maxixes | bur cucumber
   es: pepino antillano/pepinos antillanos m
-  pt: maxixe/maxixes m
+  pt: maxixe/maxixes m = maxixe m
   fr: concombre des Antilles/concombres des Antilles m
   de: Antillengurke/Antillengurken f
   it: cetriolo delle Antille/cetrioli delle Antille m
@@ -908,7 +908,8 @@ okra:
   pieceG: 12
   en: okra | bhindi, okro
   es: okra f | quimbombó, ocra, molondrón
-  pt: quiabo/quiabos m
+  pt: quiabo m
+  pt-PT: quiabo/quiabos m
   fr: gombo/gombos m | okra
   de: Okraschote/Okraschoten f ^Okra | Okra
   it: okra f | gombo
@@ -1089,7 +1090,7 @@ collard-greens:
 broccoli:
   contains: []
   pieceG: 400
-  en: broccoli | broccoli florets, calabrese, broccoli crown
+  en: broccoli | broccoli florets, calabrese, broccoli crown, broc
   es: brócoli/brócolis m | brécol, bróculi
   pt: brócolis m | brócolis ninja, brócolis japonês
   pt-PT: brócolos mp
@@ -1465,7 +1466,8 @@ pea:
   es: guisante/guisantes m | guisantes congelados, guisantes finos
   es-419: arveja/arvejas f | alverjas, arvejitas
   es-MX: chícharo/chícharos m
-  pt: ervilha/ervilhas f | ervilha congelada, ervilha fresca
+  pt: ervilha/ervilhas f = ervilha f | ervilha congelada, ervilha fresca
+  pt-PT: ervilha/ervilhas f
   fr: petit pois/petits pois m | petits pois surgelés, pois verts, pois
   de: Erbse/Erbsen f | TK-Erbsen, grüne Erbsen, junge Erbsen, Tiefkühlerbsen, Erbsen aus der Dose
   it: pisello/piselli m | pisellini, piselli surgelati
@@ -1477,7 +1479,8 @@ snow-pea:
   es: tirabeque/tirabeques m | bisaltos
   es-MX: chícharo chino/chícharos chinos m
   es-PE: holantao m
-  pt: ervilha-torta/ervilhas-tortas f
+  pt: ervilha-torta/ervilhas-tortas f = ervilha-torta f
+  pt-PT: ervilha-torta/ervilhas-tortas f
   fr: pois gourmand/pois gourmands m | pois mange-tout
   fr-CA: pois mange-tout/pois mange-tout m
   de: Zuckerschote/Zuckerschoten f | Kaiserschoten
@@ -1549,7 +1552,8 @@ broad-bean:
   en: broad bean/broad beans | baby broad beans
   en-US: fava bean/fava beans | favas
   es: haba/habas f | habitas, habas tiernas, habas verdes
-  pt: fava/favas f | fava verde
+  pt: fava/favas f = fava f | fava verde
+  pt-PT: fava/favas f
   fr: fève/fèves f | févettes
   fr-CA: gourgane/gourganes f
   de: dicke Bohne/dicke Bohnen f ^Bohnen | Saubohnen, Ackerbohnen, Puffbohnen
@@ -1579,7 +1583,7 @@ sweetcorn:
   pt: milho-verde m > milho m | milho, milho em lata, milho em conserva
   pt-PT: milho doce m > milho m
   fr: maïs doux m > maïs m | maïs, maïs en grains, maïs en boîte
-  fr-CA: maïs en grains m > maïs m
+  fr-CA: maïs en grains m > maïs m | blé d'Inde en canne, blé d'Inde en grains, blé d'Inde en conserve, maïs en canne
   de: Mais m | Zuckermais, Maiskörner, Dosenmais, Gemüsemais, Mais aus der Dose
   de-AT: Mais m | Kukuruz
   de-CH: Maiskörner p > Mais m

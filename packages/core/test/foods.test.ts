@@ -45,6 +45,40 @@ describe("an entry", () => {
   });
 
   test.each([
+    ["wilted lettuce", "en", "lettuce"],
+    ["the end of the bottle of ketchup", "en", "ketchup"],
+    ["snags", "en-AU", "sausage"],
+    ["lechuga mustia", "es", "lettuce"],
+    ["cenoura murcha", "pt", "carrot"],
+    ["pão de ontem", "pt", "bread"],
+    ["bananes trop mûres", "fr", "banana"],
+    ["fond de ketchup", "fr-CA", "ketchup"],
+    ["fond de volaille", "fr", "chicken-stock"],
+    ["blé d'inde en canne", "fr-CA", "sweetcorn"],
+    ["curry", "fr", "curry-powder"],
+    ["tomates en canne", "fr-CA", "canned-tomato"],
+    ["schrumpelige Äpfel", "de", "apple"],
+    ["carote mosce", "it", "carrot"],
+    ["crosta di parmigiano", "it", "parmesan-rind"],
+  ])("%s in %s, as people say it, is %s", (entry, locale, id) => {
+    expect(foodOf(entry, locale)).toBe(id);
+  });
+
+  test.each([
+    ["last night's rice", "en", "cooked-rice"],
+    ["pollo de ayer", "es", "cooked-chicken"],
+    ["papas que sobraron", "es-MX", "boiled-potato"],
+    ["macarrão que sobrou", "pt", "cooked-pasta"],
+    ["un restant de poulet", "fr-CA", "cooked-chicken"],
+    ["Reis von gestern", "de", "cooked-rice"],
+    ["pollo avanzato", "it", "cooked-chicken"],
+    ["leftover raw chicken", "en", "chicken"],
+    ["restant de poulet cru", "fr", "chicken"],
+  ])("the leftover %s in %s is %s", (entry, locale, id) => {
+    expect(foodOf(entry, locale)).toBe(id);
+  });
+
+  test.each([
     ["laundry detergent", "en"],
     ["baby oil", "en"],
     ["soap", "en"],
