@@ -35,7 +35,7 @@ slots:
   flavour:
     pick: 0-1
     role: core
-    from: { cocoa: "25 g, sifted, as powder", instant-coffee: "2 tsp, as powder", coffee: "espresso or coffee 4 tbsp, cold", dulce-de-leche: "120 g, as sweetened", chocolate-spread: "120 g, as sweetened" }
+    from: { cocoa: "25 g, sifted, as powder", instant-coffee: "2 tsp, as powder", coffee: "espresso or coffee 4 tbsp, strong-cold", dulce-de-leche: "120 g, as sweetened", chocolate-spread: "120 g, as sweetened" }
   body:
     pick: 0-1
     usually: 1

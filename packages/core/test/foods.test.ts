@@ -73,6 +73,8 @@ describe("an entry", () => {
     ["Reis von gestern", "de", "cooked-rice"],
     ["pollo avanzato", "it", "cooked-chicken"],
     ["leftover raw chicken", "en", "chicken"],
+    ["frango cru do dia anterior", "pt", "chicken"],
+    ["rohes Hähnchen von gestern", "de", "chicken"],
     ["restant de poulet cru", "fr", "chicken"],
   ])("the leftover %s in %s is %s", (entry, locale, id) => {
     expect(foodOf(entry, locale)).toBe(id);

@@ -50,12 +50,16 @@ function labelled(lexicon: Lexicon, food: Food, labels: Diet[]): Product | undef
   return twin && labelled(lexicon, twin, labels);
 }
 
-/** "Kidney beans" are the cooked ones. Raw ones are another food, and poisonous until boiled. */
+/**
+ * "Kidney beans" and "yesterday's chicken" are the cooked ones. An entry that says raw means
+ * another food, which is not safe to eat as it is.
+ */
 function asItComes(lexicon: Lexicon, food: Food, words: string[], language: Language): Food {
-  if (food.group !== "pulses" || food.safety) return food;
+  const rawId = /^(?:cooked|boiled)-(.+)/.exec(food.id)?.[1];
+  if (!rawId && (food.group !== "pulses" || food.safety)) return food;
   const { uncookedStems } = lexicon.words(language);
   if (!words.some((word) => uncookedStems.has(stem(word, language)))) return food;
-  const dried = lexicon.food(`dried-${food.id}`);
+  const dried = lexicon.food(rawId ?? "") ?? lexicon.food(`dried-${food.id}`);
   return dried ?? (food.id.endsWith("bean") ? lexicon.food("dried-beans") : undefined) ?? food;
 }
 
