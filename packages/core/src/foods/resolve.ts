@@ -55,11 +55,11 @@ function labelled(lexicon: Lexicon, food: Food, labels: Diet[]): Product | undef
  * another food, which is not safe to eat as it is.
  */
 function asItComes(lexicon: Lexicon, food: Food, words: string[], language: Language): Food {
-  const rawId = /^(?:cooked|boiled)-(.+)/.exec(food.id)?.[1];
-  if (!rawId && (food.group !== "pulses" || food.safety)) return food;
+  const raw = lexicon.food(/^(?:cooked|boiled)-(.+)/.exec(food.id)?.[1] ?? "");
+  if (!raw && (food.group !== "pulses" || food.safety)) return food;
   const { uncookedStems } = lexicon.words(language);
   if (!words.some((word) => uncookedStems.has(stem(word, language)))) return food;
-  const dried = lexicon.food(rawId ?? "") ?? lexicon.food(`dried-${food.id}`);
+  const dried = raw ?? lexicon.food(`dried-${food.id}`);
   return dried ?? (food.id.endsWith("bean") ? lexicon.food("dried-beans") : undefined) ?? food;
 }
 
