@@ -10,10 +10,10 @@ import {
 } from "@finder/core";
 import { createGenerator, writeRecipe } from "@finder/engine";
 import { build } from "./build";
-import { compile, recipeFiles } from "./compile/compile";
+import { type Compiled, compile, recipeFiles } from "./compile/compile";
+import { lintEverything } from "./lint/everything";
 import { lint } from "./lint/lint";
 import { usualCases } from "./lint/plans";
-import { lintSpelling } from "./lint/spelling";
 import { TECHNIQUES_DIR } from "./paths";
 import { placeOf } from "./places";
 import { printRecipe } from "./print";
@@ -61,18 +61,21 @@ const requestsFor = (input: object): GenerateRequest[] =>
     }),
   );
 
-async function lintPaths(): Promise<void> {
+function lintPaths(): { compiled: Compiled; problems: Problem[] } {
   const paths = args.map((path) => resolve(path));
   const isAsked = (file: string): boolean =>
-    paths.length === 0 || paths.some((path) => file === path || file.startsWith(`${path}/`));
+    paths.some((path) => file === path || file.startsWith(`${path}/`));
   const compiled = compile(recipeFiles().filter(isAsked));
+  return { compiled, problems: lint(compiled).filter(({ file }) => isAsked(file)) };
+}
+
+async function check(): Promise<void> {
+  const { compiled, problems } = args.length > 0 ? lintPaths() : await lintEverything();
   const { foods, recipes } = compiled.cookbook;
   const count = (kind: string): number =>
     recipes.filter((it) => it.kind === kind && !it.variant).length;
   finish(
-    [...lint(compiled), ...(paths.length === 0 ? await lintSpelling(compiled) : [])].filter(
-      ({ file }) => isAsked(file),
-    ),
+    problems,
     `No problems in ${foods.length} foods, ${count("dish")} dishes and ${count("technique")} techniques`,
   );
 }
@@ -116,7 +119,7 @@ function answer(toInput: (text: string) => object): void {
 
 const COMMANDS: Record<string, () => void | Promise<void>> = {
   build: () => finish(build(), "Built the cookbook"),
-  lint: lintPaths,
+  lint: check,
   show,
   name: () => answer((dishName) => ({ mode: "dish", dishName })),
   pantry: () => answer((list) => ({ mode: "ingredients", ingredients: splitEntries(list) })),

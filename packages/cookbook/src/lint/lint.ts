@@ -38,26 +38,39 @@ function lintTitles({ titles }: Compiled, reportOn: (formula: Formula) => Report
   }
 }
 
-/** Every problem of a compiled cookbook. */
-export function lint(compiled: Compiled): Problem[] {
-  const { kitchen, cookbook, fileOf } = compiled;
-  const problems = [...compiled.problems];
-  const reportOn =
-    (formula: Formula): Report =>
-    (field, cause) => {
-      const where = formula.variant ? `${field}: variants.${formula.variant}` : field;
-      reporter(problems, fileOf.get(formula) as string)(where, cause);
-    };
+const reporterFor =
+  ({ fileOf }: Compiled, problems: Problem[]) =>
+  (formula: Formula): Report =>
+  (field, cause) => {
+    const where = formula.variant ? `${field}: variants.${formula.variant}` : field;
+    reporter(problems, fileOf.get(formula) as string)(where, cause);
+  };
 
+/** The problems of compiling, of the foods and tables, and between recipes. */
+export function lintShared(compiled: Compiled): Problem[] {
+  const { kitchen, fileOf } = compiled;
+  const problems = [...compiled.problems];
   lintTables(compiled, problems);
   lintFoods(kitchen, (food, field, cause) =>
     reporter(problems, fileOf.get(food) as string)(`${food.id}.${field}`, cause),
   );
-  lintTitles(compiled, reportOn);
-  for (const formula of cookbook.recipes) {
-    lintStructure(kitchen, formula, reportOn(formula));
-    lintText(kitchen, formula, reportOn(formula));
-    lintRendered(kitchen, formula, reportOn(formula));
+  lintTitles(compiled, reporterFor(compiled, problems));
+  return problems;
+}
+
+/** The problems that each recipe has by itself. */
+export function lintRecipes(compiled: Compiled): Problem[] {
+  const problems: Problem[] = [];
+  for (const formula of compiled.cookbook.recipes) {
+    const report = reporterFor(compiled, problems)(formula);
+    for (const check of [lintStructure, lintText, lintRendered])
+      check(compiled.kitchen, formula, report);
   }
   return problems;
 }
+
+/** Every problem of a compiled cookbook, but for spelling. */
+export const lint = (compiled: Compiled): Problem[] => [
+  ...lintShared(compiled),
+  ...lintRecipes(compiled),
+];
