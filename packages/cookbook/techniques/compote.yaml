@@ -85,7 +85,7 @@ de:
   serve: "Schmeckt warm oder kalt, pur oder zu {yogurt}."
 it:
   title: "Composta di {fruit}"
-  syrup: "In un pentolino portate a bollore {il water} con {il sweet+splash+spice+dried}."
+  syrup: "In una casseruola portate a bollore {il water} con {il sweet+splash+spice+dried}."
   stew: "Unite {il firm}[{?quince} e versate altra acqua, fino a metà altezza della frutta]. Coprite e cuocete a fuoco dolce per {time}, finché {firm=sarà tenero}. Se il fondo si asciuga troppo, aggiungete un goccio d'acqua."
   poach: "Aggiungete {il soft} e fate sobbollire per {time} senza coperchio."
   cool: "Assaggiate la composta e, se serve, dolcificatela ancora un po'. Schiacciate la frutta con una forchetta, oppure lasciatela così com'è, e fate intiepidire per {time}."

@@ -240,7 +240,7 @@ it:
   fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
   start: "Unite {il blend+aromatic+spice} e {blend+aromatic+spice=fatelo} soffriggere per un minuto, finché {blend+aromatic+spice=sprigiona/sprigionano} il profumo. Versate {il body+liquid}, poi portate a leggero bollore."
   braise: "Coprite e cuocete per {time} a fuoco basso, finché {il slow} {slow=è tenero} e ben {slow=cotto}. Se il fondo si asciuga troppo, aggiungete un po' d'acqua."
-  stew: "[{?grain}Mentre il riso cuoce, fate//Fate] sobbollire il curry senza coperchio per {time}, finché la salsa comincia ad addensarsi[ e {il meaty+mince} {meaty+mince=è} ben {meaty+mince=cotto}].[{!firm+slow} Se la salsa si restringe troppo, allungatela con un po' d'acqua.]"
+  stew: "[{?grain}Mentre il riso cuoce, fate//Fate] sobbollire il tutto senza coperchio per {time}, finché la salsa comincia ad addensarsi[ e {il meaty+mince} {meaty+mince=è} ben {meaty+mince=cotto}].[{!firm+slow} Se la salsa si restringe troppo, allungatela con un po' d'acqua.]"
   simmer: "Aggiungete {il firm}, coprite e cuocete a fuoco dolce per {time}, finché {firm=è} [{?green+medley}quasi ]{firm=tenero}. Se la salsa si restringe troppo, allungatela con un po' d'acqua."
   warm: "Unite {il green+medley}, riportate a bollore e cuocete per {time}, finché {green+medley=è tenero}."
   add: "Unite {il sea+ready} alla salsa e fate sobbollire per {time}[, finché {sea=è cotto}]."

@@ -269,7 +269,7 @@ es:
   eggs: "[{?sturdy}Mientras tanto, ]cuece {el boiled} en agua hirviendo durante {time}. {boiled=Pásalo} a agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
   sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y {seared=saltéalo}//Saltea {el seared}] con un poco {del oil} durante {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. {seared=Déjalo} enfriar un poco."
   dress: "Prepara el aliño en un bol grande: bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
-  top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}//. Sirve la ensalada].//Justo antes de servir, reparte por encima {el nut+herb}.]"
+  top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// justo antes de servir].//Justo antes de servir, reparte por encima {el nut+herb}.]"
   soften: "Masajea {el sturdy} con una pizca de {salt} y {sturdy=déjalo} reposar {time} para que {sturdy=se ablande/ablanden}."
   toss: "Añade al bol {el veg+extra+fruit+allium}. Mezcla con suavidad, prueba y ajusta el punto de sal."
   tips: ["Seca bien los ingredientes que laves y aliña la ensalada en el último momento para que no quede aguada.", "[{!allium+accent}Para darle más sabor, añade al aliño un poco de {onion.sg} en tiras finas o una cucharadita de {mustard}.]"]
@@ -309,7 +309,7 @@ it:
   eggs: "[{?sturdy}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
   sear: "[{?boneless-chicken+shrimp+tofu}Insaporite {il seared} con un pizzico di {salt} e {seared=rosolatelo}//Rosolate {il seared}] in padella con un filo di {oil} per {time} a fuoco vivace, {seared=girandolo} ogni tanto, finché [{?bacon+tofu+halloumi}{seared=sarà ben dorato}//{?shrimp}{seared=sarà rosato e ben cotto}//{seared=sarà dorato e ben cotto}]. {seared=Lasciatelo} intiepidire."
   dress: "Preparate il condimento: in un'insalatiera emulsionate [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
-  top: "[Distribuite sull'insalata {il protein+boiled+cheese}[, poi completate con {il nut+herb}//, poi servite].//Al momento di servire, completate l'insalata con {il nut+herb}.]"
+  top: "[Distribuite {il protein+boiled+cheese} sull'insalata[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate l'insalata con {il nut+herb}.]"
   soften: "Massaggiate {il sturdy} con un pizzico di {salt} e {sturdy=lasciatelo} ammorbidire per {time}."
   toss: "Unite al condimento {il veg+extra+fruit+allium}. Mescolate con delicatezza, poi assaggiate e regolate di sale."
   tips: ["Asciugate bene gli ingredienti dopo averli lavati e condite l'insalata solo all'ultimo momento, così non rilascerà acqua.", "[{!allium+accent}Per un'insalata più saporita, aggiungete al condimento un po' di {onion.sg} a fettine o un cucchiaino di {mustard}.]"]

@@ -172,7 +172,7 @@ pt:
   wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} em um wok ou frigideira. ]Adicione {o leafy} aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
   scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} em um wok ou frigideira. //{?hard+firm+quick+leafy}Empurre tudo para um lado. ]Despeje {o eggs} e mexa até {eggs=ficar firme}."
   toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} em um wok ou frigideira. ][Adicione {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie em fogo alto por {time}, soltando os grãos, até ficar tudo bem quente. [Junte {o soy-sauce+sauce} e misture. ]Prove e tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Guarde-o na geladeira no máximo uma hora depois de pronto e reaqueça-o apenas uma vez."]
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Depois de cozinhá-lo, não espere mais de uma hora para guardá-lo na geladeira, e reaqueça-o apenas uma vez."]
   serve: "Com {cucumber.sg} em rodelas e, se gostar, um pouco de molho picante."
 fr:
   title: "Riz sauté[ {au protein+veg}// {au eggs}]"
@@ -207,7 +207,7 @@ it:
   last: "[{!raw+seared+sea+hard+firm}Scaldate bene {il oil} in un wok o in una padella. ]Aggiungete {il quick} e cuocete per {time}."
   wilt: "[{!raw+seared+sea+hard+firm+quick}Scaldate bene {il oil} in un wok o in una padella. ][{?quick}Unite anche//Aggiungete] {il leafy} una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
   scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Scaldate bene {il oil} in un wok o in una padella. //{?hard+firm+quick+leafy}Spostate le verdure verso i bordi della padella. ]Versate {il eggs} e {eggs=strapazzatelo} finché {eggs=si rapprende/rapprendono}."
-  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Scaldate bene {il oil} in un wok o in una padella. ][Unite {il aromatic} e fate insaporire per un minuto. ]Aggiungete {il grain+protein} e fate saltare per {time} a fuoco alto, separando bene i chicchi, finché il tutto è ben caldo. [Condite con {il soy-sauce+sauce}. ]Assaggiate e regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Scaldate bene {il oil} in un wok o in una padella. ][Unite {il aromatic} e fate insaporire per un minuto. ]Mettete in padella {il grain+protein} e fate saltare per {time} a fuoco alto, separando bene i chicchi, finché il tutto è ben caldo. [Condite con {il soy-sauce+sauce}. ]Assaggiate e regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Il riso del giorno prima è l'ideale: mettetelo in frigorifero entro un'ora dalla cottura e riscaldatelo una volta sola."]
   serve: "Con qualche fettina di {cucumber.sg} e, se vi piace, un condimento piccante."
 pt-PT:
@@ -220,5 +220,5 @@ pt-PT:
   wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} num wok ou frigideira. ]Adicione {o leafy} aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
   scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} num wok ou frigideira. //{?hard+firm+quick+leafy}Afaste tudo para um lado. ]Deite {o eggs} e mexa até {eggs=ficar firme}."
   toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} num wok ou frigideira. ][Adicione {o aromatic} e mexa durante um minuto. ]Acrescente {o grain+protein} e salteie em lume forte durante {time}, soltando os bagos, até ficar tudo bem quente. [Junte {o soy-sauce+sauce} e envolva. ]Prove e tempere com {salt+pepper}.[ Termine com {o herb}.]"
-  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Guarde-o no frigorífico no máximo uma hora depois de pronto e não o reaqueça mais do que uma vez."]
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Depois de o cozer, não espere mais de uma hora para o guardar no frigorífico, e reaqueça-o apenas uma vez."]
   serve: "Com {cucumber.sg} em rodelas e, se gostar, um pouco de picante."

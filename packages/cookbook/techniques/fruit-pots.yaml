@@ -37,6 +37,8 @@ en:
   beat: "[{?juicy}Meanwhile, beat {the creamy+spice} with the rest of {the sweet}//Beat {the creamy+spice} with {the sweet}] until smooth.[{?quark+ricotta} Loosen with a splash of water if the mixture is stiff.]"
   layer: "Spoon the mixture into [{?single}a glass//glasses] in layers, alternating with {the fruit}[{?juicy} and any juices].[ Top with {the crunch}.]"
   tips: "{?juicy}The dessert can wait a few hours in the fridge. Add anything crunchy at the last moment."
+en-US:
+  title: "{fruit.sg} parfait with {creamy}"
 es:
   title: "Vasitos de {creamy} con [{!juicy}{fruit.sg}//{fruit}]"
   steep: "Mezcla {el juicy} con la mitad {del sweet} y deja macerar la fruta {time}."

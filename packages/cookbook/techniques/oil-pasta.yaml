@@ -154,7 +154,7 @@ en:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} to the pan] and cook for {time}, stirring now and then."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} to the pan] a handful at a time and stir until wilted and tender, about {time}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Heat {the oil} in a deep frying pan. ][{?firm+hard+quick+leafy}Stir in {the raw+seared+sea+ready+fishy+pulse} and heat through. //Stir in {the ready+fishy+pulse} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the topping+herb}.]"
-  tips: "Toss hard: the starch in the cooking water is what binds the sauce."
+  tips: "Toss well: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
 es:
   title: "{shape} con [{veg} y {raw.sg}//{raw.sg}//{protein+veg}//{briny}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{allium.sg}//{aromatic.sg}//{herb}//{oil}]"
@@ -192,7 +192,7 @@ fr:
   coat: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le hard}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny} dans la poêle] et faites-{hard|le|la|les|les} revenir {time} en remuant de temps en temps."
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} dans la poêle], puis laissez cuire {time} en remuant de temps en temps."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} dans la poêle] poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse}, puis laissez bien réchauffer. //Incorporez {le ready+fishy+pulse}, puis laissez bien réchauffer. ][{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy+ready+fishy+pulse}Versez-y {le shape}//Versez {le shape} dans la poêle] et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse}, puis laissez bien réchauffer. //Ajoutez {le ready+fishy+pulse}, puis laissez bien réchauffer. ][{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy+ready+fishy+pulse}Versez-y {le shape}//Versez {le shape} dans la poêle] et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
@@ -219,7 +219,7 @@ it:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?hard}Unite anche//Aggiungete] {il quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} in padella] e cuocete per {time}, mescolando ogni tanto."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} in padella] una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
   toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Scaldate {il oil} in una padella dai bordi alti. ][{?firm+hard+quick+leafy}Unite {il raw+seared+sea+ready+fishy+pulse} al condimento e fate scaldare bene. //Aggiungete {il ready+fishy+pulse} e fate scaldare bene. ]Versate {il shape} in padella e {shape=fatelo} saltare per un minuto, aggiungendo tanta acqua di cottura quanta ne serve per legare il tutto. Regolate di {salt+pepper}[, poi profumate con {il acid}].[ Completate con {il topping+herb}.]"
-  tips: "Fate saltare {il shape} con energia: è l'amido dell'acqua di cottura a legare il condimento."
+  tips: "Fate saltare bene {il shape} in padella: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Da portare subito in tavola, in piatti caldi."
 pt-PT:
   title: "{shape} [com {protein+veg}//com {briny}//{?cloves}com {garlic+oil}//{?topping}com {topping+pepper}//com {allium.sg}//com {oil}]"

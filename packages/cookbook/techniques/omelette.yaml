@@ -115,8 +115,8 @@ es:
   toss: "[{!raw+seared+sea+firm}Calienta la mitad {del oil} en una sartén antiadherente y saltea {el hard}//Incorpora {el hard}[{?raw+seared+sea}{!firm} a la sartén] y {hard=saltéalo}] unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y {hard=empiece} a dorarse."
   last: "[{!raw+seared+sea+firm+hard}Calienta la mitad {del oil} en una sartén antiadherente y cocina {el quick}//Agrega {el quick}[{?raw+seared+sea}{!firm+hard} a la sartén] y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
   wilt: "[{!raw+seared+sea+firm+hard+quick}Calienta la mitad {del oil} en una sartén antiadherente. ]Ve agregando {el leafy} poco a poco, a medida que {leafy=pierda/pierdan} volumen, con un chorrito de agua si la sartén está seca. {leafy=Cocínalo} unos {time} en total, hasta que {leafy=esté tierno} y no quede líquido."
-  set: "[{?firm+hard+quick+leafy}Pasa {el veg+base} a un plato. ][{?raw+seared+sea+firm+hard+quick+leafy}Limpia la sartén con papel de cocina y calienta un poco más de {oil}. //Calienta un poco de {oil} en una sartén antiadherente. ]Vierte [{?single}el huevo batido//el huevo batido que corresponda a una persona] y cocínalo a fuego medio durante {time}, llevando los bordes hacia el centro, hasta que cuaje."
-  fold: "[{?protein+veg+base+topping}Reparte [{?single}{el protein+veg+base+topping}//una parte {del protein+veg+base+topping}] sobre una mitad de la tortilla, dóblala//Dobla la tortilla por la mitad] y pásala a un plato caliente.[ Esparce {el herb} por encima.][{!single} Repite la operación hasta tener una tortilla por persona.]"
+  set: "[{?firm+hard+quick+leafy}Pasa {el veg+base} a un plato. ][{?raw+seared+sea+firm+hard+quick+leafy}Limpia la sartén con papel de cocina y calienta un poco más de {oil}. //Calienta un poco de {oil} en una sartén antiadherente. ]Vierte [{?single}el huevo batido//una porción de huevo batido] y cocínalo a fuego medio durante {time}, llevando los bordes hacia el centro, hasta que cuaje."
+  fold: "[{?protein+veg+base+topping}Pon [{?single}{el protein+veg+base+topping}//parte {del protein+veg+base+topping}] sobre una mitad de la tortilla, dóblala//Dobla la tortilla por la mitad] y pásala a un plato caliente.[ Esparce {el herb} por encima.][{!single} Repite la operación hasta tener una tortilla por persona.]"
   tips: "Dobla la tortilla cuando aún esté jugosa: terminará de cuajar en el plato."
   serve: "Con una ensalada verde."
 pt:
@@ -185,5 +185,5 @@ it:
   serve: "Con un'insalata verde."
 es-419:
   title: "Omelette[{?protein}{?veg} de {veg} con [{sea+ready}//{protein.sg}]//{?raw+seared} de {protein+veg+topping.sg}// de {protein+veg+topping}// de {base.sg}// con {herb}// clásico]"
-  fold: "[{?protein+veg+base+topping}Reparte [{?single}{el protein+veg+base+topping}//una parte {del protein+veg+base+topping}] sobre una mitad del omelette, dóblalo//Dobla el omelette por la mitad] y pásalo a un plato caliente.[ Esparce {el herb} por encima.][{!single} Repite el procedimiento hasta tener un omelette por persona.]"
+  fold: "[{?protein+veg+base+topping}Pon [{?single}{el protein+veg+base+topping}//parte {del protein+veg+base+topping}] sobre una mitad del omelette, dóblalo//Dobla el omelette por la mitad] y pásalo a un plato caliente.[ Esparce {el herb} por encima.][{!single} Repite el procedimiento hasta tener un omelette por persona.]"
   tips: "Dobla el omelette cuando aún esté jugoso: terminará de cuajar en el plato."

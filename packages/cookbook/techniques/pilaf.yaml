@@ -217,7 +217,7 @@ it:
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Una volta messo il coperchio non mescolate più: così i chicchi resteranno ben separati.", "{?single}Una sola porzione si asciuga in fretta: usate una casseruola piccola, ben coperta, e se serve aggiungete un goccio d'acqua."]
   serve: "[{?protein}Con un'insalata verde.//Come contorno, per accompagnare uno stufato o delle verdure al forno.]"
 pt-PT:
-  title: "[{grain} de {sea.sg}[ com {veg}]//{grain} com {protein+veg}//{grain} com {tomatoes.sg}//{grain} com {fruit+topping}//{grain} com {aromatic+spice}//Pilaf de {grain}]"
+  title: "[{?rice+paella-rice+short-grain-rice+brown-rice}{grain} de {sea.sg}[ com {veg}]//{grain} com {protein+veg}//{grain} com {tomatoes.sg}//{grain} com {fruit+topping}//{grain} com {aromatic+spice}//Pilaf de {grain}]"
   brown: "Aqueça {o oil} num tacho. Aloure {o meaty+cured} durante {time}, mexendo de vez em quando."
   fry: "[{!meaty+cured}Aqueça {o oil} num tacho. ]Junte {o firm} e refogue em lume médio durante {time}."
   toast: "[{!meaty+cured+firm}Aqueça {o oil} num tacho. ]Adicione {o grain+aromatic+spice} e refogue durante um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe levantar fervura."

@@ -68,7 +68,7 @@ en:
   title: "[{?veg}{?meat}{veg+meat.sg}//{veg+meat+cheese.sg}] quiche"
   blind: "Grease a {pan 26} tart tin with [{?cooked}a little of ]{the oil}, line it with {the pastry} and prick the base. Cover with baking paper and baking beans and bake for {time}. Uncover and bake for another {time2}."
   crisp: "Meanwhile, fry {the fried} in a dry frying pan for {time}, until lightly crisp. Lift out."
-  soften: "[{!fried}Meanwhile, heat//Heat] the remaining {oil} in [{?fried}the same pan//a frying pan] and cook {the cooked} over a medium heat for {time}, until tender. [{?broccoli+pumpkin+eggplant+fennel+kale}Add a splash of water and a lid for the first half of the time, then uncover and let//Let] any liquid cook away."
+  soften: "[{!fried}Meanwhile, heat//Heat] the remaining {oil} in [{?fried}the same pan//a frying pan] and cook {the cooked} over a medium heat for {time}, until tender. [{?broccoli+pumpkin+eggplant+fennel+kale}Add a splash of water and keep the pan covered for the first half of the time, then uncover and let//Let] any liquid cook away."
   wilt: "Cook {the leafy} with a splash of water in a covered pan for {time}, until wilted. Drain, cool a little and squeeze dry."
   fill: "Whisk {the egg} with {the dairy} and season with {salt+pepper+spice}. Spread {the veg+meat+cheese} over the base and pour the mixture on top."
   bake: "Bake for {time}, until golden[{?salmon+shrimp}, cooked through] and just set in the centre. Leave to rest for {time2} before slicing."

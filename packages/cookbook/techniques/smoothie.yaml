@@ -99,7 +99,7 @@ fr:
   load: "Mettez {le base} dans le blender, puis ajoutez {le fruit+mild+green+flavour+body+spice}."
   blend: "Mixez {time} à pleine puissance, jusqu'à obtenir une texture bien lisse. Si le smoothie est trop épais, allongez-le avec un peu d'eau froide."
   taste: "[Ajoutez {le sweet} selon votre goût et mixez encore quelques secondes. //Goûtez et sucrez si besoin. ]Servez aussitôt."
-  tips: ["[{!icy}Pour un smoothie plus épais et plus frais, congelez les fruits à l'avance, coupés en morceaux.]", "{!single}Ne remplissez pas le blender à plus des deux tiers : procédez en plusieurs fois si nécessaire."]
+  tips: ["[{!icy}Pour un smoothie plus épais et plus frais, congelez les fruits à l'avance.]", "{!single}Ne remplissez pas le blender à plus des deux tiers : procédez en plusieurs fois si nécessaire."]
 fr-CA:
   title: "Smoothie {au fruit+mild+flavour+green}"
   blend: "Mélangez {time} à puissance maximale, jusqu'à obtenir une texture bien lisse. Si le smoothie est trop épais, ajoutez un peu d'eau froide."

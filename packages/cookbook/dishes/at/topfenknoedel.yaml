@@ -44,10 +44,10 @@ fr:
 de:
   title: Topfenknödel
   aka: [Quarkklöße, Topfennockerl]
-  mix: "{Den quark+egg+semolina+zest+salt} mit der halben Menge {sugar} glatt rühren."
-  poach: "Mit nassen Händen Knödel von {5 cm} formen und in leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen."
-  toast: "{Den crumbs} {im butter} {time} goldbraun rösten. Den Rest {sugar}[ und {den cinnamon}] zugeben und die abgetropften Knödel darin wälzen."
-  serve: "Mit {plum~röster}."
+  mix: "{Den quark+egg+semolina+zest+salt} mit der Hälfte {vom sugar} glatt rühren."
+  poach: "Aus der Masse mit nassen Händen Knödel von etwa {5 cm} Durchmesser formen und in leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen."
+  toast: "{Den crumbs} {im butter} {time} goldbraun rösten. Den Rest {vom sugar}[ und {den cinnamon}] zugeben und die abgetropften Knödel darin wälzen."
+  serve: "Dazu passt {plum~röster}."
 it:
   title: Canederli dolci di quark
   aka: [canederli di ricotta]

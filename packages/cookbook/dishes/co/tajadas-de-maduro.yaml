@@ -19,6 +19,10 @@ es:
   cut: "Pela {el plantain} y {plantain=córtalo} al sesgo en tajadas largas de {1 cm} de grosor."
   fry: "Calienta {el oil} a fuego medio y fríe las tajadas por tandas, dándoles la vuelta una vez, hasta que estén blandas y con los bordes bien dorados. Escúrrelas sobre papel de cocina."
   tips: "Deja madurar {el plantain} hasta que la cáscara esté casi negra."
+es-MX:
+  title: "Plátanos machos fritos"
+  cut: "Pela {el plantain} y {plantain=córtalo} en diagonal, en rebanadas largas de {1 cm} de grosor."
+  fry: "Calienta {el oil} en una sartén a fuego medio y fríe las rebanadas, por tandas si hace falta, volteándolas una vez, hasta que estén suaves y con los bordes bien dorados. Escúrrelas sobre papel absorbente."
 pt:
   title: Tajadas colombianas
   cut: "Descasque {o plantain} e {plantain=corte-o} na diagonal, em fatias compridas com {1 cm} de espessura."

@@ -26,7 +26,7 @@ es:
   tips: "No lleva agua: si queda muy espeso, añade más {tomato.sg}."
 pt:
   title: Salmorejo
-  puree: "Triture {o tomato}, coe sobre {o bread} e deixe amolecer por {time2}."
+  puree: "Triture {o tomato}, passe o purê por uma peneira sobre {o bread} e deixe amolecer por {time2}."
   blend: "Triture de novo com {o garlic+salt} por {time}, juntando {o oil} em fio, até ter um creme liso e espesso."
   cool: "Leve à geladeira por {time} e sirva em tigelas[, com {o egg+ham} por cima]."
   tips: "O salmorejo não leva água: se ficar muito grosso, junte mais {tomato.sg}."

@@ -49,9 +49,9 @@ de:
   tips: "Die Mousse enthält rohe {egg.pl} und sollte innerhalb eines Tages gegessen werden. Für Kleinkinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
 it:
   title: Mousse al cioccolato
-  melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire. Incorporate i tuorli {del egg}."
+  melt: "Fondete {il chocolate} a bagnomaria e {chocolate=fatelo} intiepidire. Rompete {il egg} separando i tuorli dagli albumi, poi incorporate i tuorli {al chocolate}."
   whip: "Montate gli albumi a neve morbida con {il salt+sugar}."
-  fold: "Ammorbidite il cioccolato con un terzo della spuma, poi incorporate il resto dal basso verso l'alto. Dividete in coppette."
+  fold: "Ammorbidite il cioccolato con un terzo del composto montato a neve, poi incorporate il resto mescolando dal basso verso l'alto. Distribuite la mousse nelle coppette."
   tips: "La mousse contiene {egg.pl} crude: consumatela entro un giorno e, se la servite a bambini, donne incinte o persone fragili, sceglietele pastorizzate."
 variants:
   vegan:

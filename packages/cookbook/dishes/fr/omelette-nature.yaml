@@ -40,7 +40,7 @@ fr:
   title: "Omelette nature"
   aka: [omelette baveuse, omelette roulée, omelette aux fines herbes]
   beat: "Battez {le egg} à la fourchette avec {le chives+salt+pepper}."
-  stir: "Préparez une omelette par personne. Pour chacune, faites chauffer une part {du butter} à feu moyen dans une petite poêle antiadhésive. Versez une portion {de egg.pl} battus et remuez vivement en secouant la poêle, jusqu'à ce qu'ils commencent à prendre tout en restant crémeux."
+  stir: "Faites chauffer {le butter} à feu moyen dans une petite poêle antiadhésive ; si vous êtes plusieurs, procédez en plusieurs fois, à raison d'une omelette par personne. Versez {le egg.pl} battus et remuez vivement en secouant la poêle, jusqu'à ce qu'ils commencent à prendre tout en restant crémeux."
   roll: "Étalez l'omelette et laissez prendre le dessous sans coloration. Inclinez la poêle, roulez l'omelette et renversez-la sur l'assiette."
   tips: "Arrêtez la cuisson quand l'omelette est encore baveuse : elle finira de cuire dans l'assiette."
 de:

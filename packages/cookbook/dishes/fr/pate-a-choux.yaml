@@ -42,7 +42,7 @@ pt-PT:
   bake: "Leve ao forno durante {time}, até os choux ficarem crescidos, dourados e firmes. Deixe-os arrefecer sobre uma grelha."
   tips: "Não abra o forno antes de a massa dourar, senão os choux abatem."
 fr:
-  title: Pâte à choux et chouquettes
+  title: "Pâte à choux"
   panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, versez {le flour} d'un coup, puis desséchez la pâte {time2} à feu moyen en remuant, jusqu'à ce qu'elle forme une boule."
   beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte soit brillante et forme un bec en tombant de la spatule."
   pipe: "À la poche à douille, dressez des choux de {3 cm}, bien espacés, sur des plaques tapissées de papier cuisson.[ Pour des chouquettes, parsemez-les {de pearl}.]"

@@ -14,7 +14,7 @@ en:
   title: Crispy roast potatoes
   aka: [roast potatoes]
   parboil: "Boil {the potato} in salted water for {time}, until the edges soften. Drain, leave to steam dry for {time2} and shake hard to roughen the surfaces."
-  coat: "Heat {the fat} in a large roasting tin in the oven until shimmering. Carefully add the pieces and turn to coat, leaving space between them."
+  coat: "Heat {the fat} in a large roasting tin in the oven until shimmering. Carefully add {the potato} and turn to coat, leaving space between the pieces."
   roast: "Roast for {time}, turning twice, until deep golden and crunchy.[ Add {the rosemary} when you turn them for the second time.] Sprinkle with {the salt}."
   tips: "Floury varieties give the thickest crust."
 es:

@@ -57,7 +57,7 @@ de:
 it:
   title: "Scaloppine al limone"
   aka: [scaloppine di pollo al limone, scaloppine di vitello]
-  dust: "Battete {il meat} fino a uno spessore di {5 mm}, {meat=conditelo} con {il salt} e {meat=passatelo} {nel flour}, eliminando l'eccesso."
+  dust: "Se serve, tagliate {il meat} in modo da ottenere delle scaloppine. Battetele fino a uno spessore di {5 mm}, conditele con {il salt} e passatele {nel flour}, eliminando l'eccesso."
   fry: "Rosolate le scaloppine in più riprese {nel oil} con metà {del butter}, a fuoco vivace, {time} per lato, finché sono dorate e cotte. Tenetele da parte."
   sauce: "Deglassate con {il lemon+water} e unite il resto {del butter}. Rigirate la carne nella salsa finché si addensa[ e cospargete con {il parsley}]."
   tips: "Infarinate all'ultimo momento, o la superficie diventa collosa."

@@ -34,7 +34,7 @@ pt-PT:
 fr:
   title: "Citronnade maison"
   aka: [citronnade, limonade]
-  syrup: "Faites chauffer {le sugar} {time} avec un verre {de water}, jusqu'à dissolution complète. Laissez refroidir ce sirop {time2}."
+  syrup: "Faites chauffer {le sugar} {time} avec un quart {du water}, jusqu'à dissolution complète. Laissez refroidir ce sirop {time2}."
   mix: "Filtrez le jus {du lemon} dans une carafe, ajoutez le sirop et le reste de l'eau, bien froide.[ Ajoutez {le ice+mint}.]"
   tips: "Pour une citronnade plus parfumée, faites infuser quelques zestes dans le sirop chaud."
 de:
