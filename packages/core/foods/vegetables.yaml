@@ -319,18 +319,33 @@ swede:
 beetroot:
   contains: []
   pieceG: 130
-  en: beetroot/beetroot | cooked beetroot, red beets, golden beets
+  en: beetroot/beetroot | red beets, golden beets
   en-US: beet/beets
-  es: remolacha/remolachas f | remolacha cocida
+  es: remolacha/remolachas f
   es-MX: betabel/betabeles m
   es-CL: betarraga/betarragas f
   es-PE: beterraga/beterragas f
-  pt: beterraba/beterrabas f = beterraba f | beterraba cozida
-  fr: betterave/betteraves f | betterave rouge, betterave cuite
+  pt: beterraba/beterrabas f = beterraba f
+  fr: betterave/betteraves f | betterave rouge
   de: rote Bete/rote Bete f > rote Bete f ^Rote-Bete- | Rote Beete
   de-AT: rote Rübe/rote Rüben f ^Rote-Rüben- | Rohnen
   de-CH: Rande/Randen f
   it: barbabietola/barbabietole f | rapa rossa, rape rosse
+cooked-beetroot:
+  contains: []
+  pieceG: 100
+  en: cooked beetroot/cooked beetroot > beetroot | boiled beetroot, precooked beetroot, vacuum-packed beetroot
+  en-US: cooked beet/cooked beets > beet/beets | boiled beets, roasted beets, canned beets
+  es: remolacha cocida/remolachas cocidas f > remolacha f | remolacha hervida
+  es-MX: betabel cocido/betabeles cocidos m > betabel m
+  es-CL: betarraga cocida/betarragas cocidas f > betarraga f
+  es-PE: beterraga cocida/beterragas cocidas f > beterraga f | beterraga sancochada
+  pt: beterraba cozida/beterrabas cozidas f > beterraba f
+  fr: betterave cuite/betteraves cuites f > betterave/betteraves f | betterave rouge cuite, betterave sous vide
+  de: gekochte rote Bete/gekochte rote Bete f > rote Bete f ^Rote-Bete- | vorgegarte Rote Bete, vorgekochte Rote Bete, gekochte Rote Beete
+  de-AT: gekochte rote Rübe/gekochte rote Rüben f > rote Rübe/rote Rüben f ^Rote-Rüben- | gekochte Rohnen
+  de-CH: gekochte Rande/gekochte Randen f > Rande/Randen f
+  it: barbabietola cotta/barbabietole cotte f > barbabietola/barbabietole f | barbabietola precotta, barbabietole precotte, barbabietole lesse, rape rosse cotte
 celeriac:
   contains: []
   pieceG: 600
