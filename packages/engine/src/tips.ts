@@ -11,16 +11,19 @@ const MOST_EXTRAS = 3;
 const LARGE_BATCH = 1.4;
 const SMALL_BATCH = 0.7;
 
-const IN_BATCHES = /\bbatch|at a time|one by one|\brepeat\b|\b(?:per|each) (?:person|serving)/i;
+const IN_BATCHES =
+  /\bbatch|(?<!handful )at a time|one by one|\brepeat\b|\b(?:per|each) (?:person|serving)/i;
 
-/** The steps that fry in one pan, and whether a tin is sized. English stands for all languages. */
-const vesselsOf = memo(({ text }: Formula) => {
-  const steps = Object.entries(text.en?.steps ?? {});
-  const isInBatches = steps.some(([, step]) => IN_BATCHES.test(step));
-  const fries = (step: string): boolean => !isInBatches && /\b(?:frying pan|wok)\b/.test(step);
+/** The steps whose English speaks of each thing. English stands for all languages. */
+const stepsSaying = memo(({ text }: Formula) => {
+  const matching = (words: RegExp): Set<string> =>
+    new Set(
+      Object.entries(text.en?.steps ?? {}).flatMap(([id, step]) => (words.test(step) ? [id] : [])),
+    );
   return {
-    frying: new Set(steps.flatMap(([id, step]) => (fries(step) ? [id] : []))),
-    hasTin: steps.some(([, step]) => step.includes("{pan ")),
+    pan: matching(/\b(?:frying pan|wok)\b/),
+    batches: matching(IN_BATCHES),
+    tin: matching(/\{pan /),
   };
 });
 
@@ -36,20 +39,23 @@ function batchTip(plan: Plan, { place, batch }: Scope, servings: number): string
   if (count > 1) return phrases.joints.replace("%", String(count));
 
   const steps = stepsOf(plan);
-  const { frying, hasTin } = vesselsOf(plan.formula);
+  const says = (thing: "pan" | "batches" | "tin"): boolean =>
+    steps.some(({ id }) => stepsSaying(plan.formula)[thing].has(id));
   const isLarge = batch > LARGE_BATCH;
   if (steps.some(({ temps }) => temps.length > 0)) {
-    return isLarge || (batch < SMALL_BATCH && hasTin) ? phrases.otherTime : undefined;
+    return isLarge || (batch < SMALL_BATCH && says("tin")) ? phrases.otherTime : undefined;
   }
-  const crowds = isLarge && servings > 4 && !hasTin && steps.some(({ id }) => frying.has(id));
+  const crowds = isLarge && servings > 4 && says("pan") && !says("tin") && !says("batches");
   return crowds ? phrases.crowdedPan : undefined;
 }
 
 /** The tips that the generator adds to a recipe's own: on its size, and on what the cook lacks. */
 export function addedTips(plan: Plan, scope: Scope, servings: number): string[] {
-  const extras = plan.extras
-    .slice(0, MOST_EXTRAS)
-    .map((choice) => inFull(mention(plan.formula, choice, scope.place, 1)));
+  const extras = plan.extras.slice(0, MOST_EXTRAS).map((choice) => {
+    const mentioned = mention(plan.formula, choice, scope.place, 1);
+    // One of a thing would need an article: "cinnamon", not "cinnamon stick".
+    return choice.item.unit === null && !mentioned.plural ? mentioned : inFull(mentioned);
+  });
   return [
     scope.reword(batchTip(plan, scope, servings) ?? ""),
     writeSentence(PHRASES[scope.place.language].extras, { ...scope, foods: () => extras }),

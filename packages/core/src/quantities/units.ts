@@ -57,6 +57,10 @@ const UNIT_NAMES = {
   sheet: forms(
     "sheet/sheets, lámina/láminas, feuille/feuilles, folha/folhas, Blatt/Blätter, foglio/fogli",
   ),
+  // A sheet of pastry as it is sold, rolled up.
+  roll: forms(
+    "sheet/sheets, lámina/láminas, rouleau/rouleaux, rolo/rolos, Rolle/Rollen, rotolo/rotoli",
+  ),
   handful: forms(
     "handful/handfuls, puñado/puñados, poignée/poignées, punhado/punhados, Handvoll, manciata/manciate",
   ),
