@@ -7,7 +7,7 @@ items:
   potato: or waxy-potato 400 g, core, peeled, matchsticks, keep
   egg: 4, core, beaten
   ham: 100 g, strips
-  onion: 0.5, sliced-thin
+  onion: 80 g, sliced-thin
   pea: 60 g, optional
   oil: 250 ml
   salt: to-taste

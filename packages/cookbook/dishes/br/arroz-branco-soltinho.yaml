@@ -8,7 +8,7 @@ aka: [arroz soltinho, arroz branco soltinho]
 items:
   rice: 300 g, core
   oil: 1.5 tbsp
-  onion: 0.5, optional, chopped-fine
+  onion: 80 g, optional, chopped-fine
   garlic: 2 clove, chopped-fine
   water: 650 ml, boiling
   salt: 1 tsp

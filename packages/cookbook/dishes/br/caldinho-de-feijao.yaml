@@ -7,7 +7,7 @@ items:
   beans: black-bean or pinto-bean 600 g, core, drained
   stock: vegetable-stock 650 ml
   bacon: 100 g, optional, diced-small
-  onion: 1, chopped
+  onion: 120 g, chopped
   garlic: 3 clove, minor, chopped
   oil: 1 tbsp
   green: spring-onion 2, optional, sliced-thin

@@ -9,7 +9,7 @@ items:
   water: 1.8 l
   bay: bay-leaf 2, optional
   oil: 2 tbsp
-  onion: 1, chopped-fine
+  onion: 150 g, chopped-fine
   garlic: 4 clove, chopped-fine
   salt: 1.5 tsp
 steps: { soak: "8h, of beans", boil: 10 + 60, fry: 6, finish: 10 }

@@ -13,7 +13,7 @@ items:
 steps: { trim: 3, blend: 2 }
 en:
   title: Brazilian lemonade
-  trim: "Quarter {the lime}, unpeeled. Cut away the ends and the white core, which are bitter."
+  trim: "Quarter {the lime}, unpeeled. Cut away the ends and the bitter white core."
   blend: "Pulse the pieces in a blender with {the water+sugar} for just a few seconds, then strain.[ Stir in {the condensed}.] Pour over {the ice} and serve at once, since the drink turns bitter if left to stand."
 es:
   title: Limonada brasileña

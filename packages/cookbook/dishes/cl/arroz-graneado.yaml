@@ -7,7 +7,7 @@ aka: [arroz graneado]
 items:
   rice: 300 g, core
   garlic: 2 clove, chopped-fine
-  carrot: 0.5, optional, grated
+  carrot: 60 g, optional, grated
   water: 600 ml, boiling
   oil: 2 tbsp
   salt: 1 tsp

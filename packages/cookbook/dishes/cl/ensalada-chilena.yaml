@@ -5,7 +5,7 @@ prep: 10
 aka: [ensalada chilena, ensalada a la chilena]
 items:
   tomato: 4, core, ripe, keep
-  onion: 1, core, sliced-thin
+  onion: 160 g, core, sliced-thin
   cilantro: 5 sprig, minor, chopped
   chilli: green-chilli 1, minor, seeded-chopped
   oil: 3 tbsp

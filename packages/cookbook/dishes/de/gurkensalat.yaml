@@ -5,7 +5,7 @@ prep: 5
 aka: [Gurkensalat]
 items:
   cucumber: 2, core, sliced-thin
-  onion: 0.5, optional, chopped-fine
+  onion: 60 g, optional, chopped-fine
   dill: 0.5 bunch, chopped
   vinegar: 3 tbsp
   oil: 2 tbsp

@@ -6,7 +6,7 @@ prep: 8
 aka: [Kartoffelpuffer, Reibekuchen]
 items:
   potato: 1 kg, core, peeled-grated
-  onion: 1, grated
+  onion: 120 g, grated
   egg: 2, optional
   flour: or potato-starch 3 tbsp
   salt: 1 tsp

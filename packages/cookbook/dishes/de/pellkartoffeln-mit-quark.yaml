@@ -7,7 +7,7 @@ items:
   potato: 1.2 kg, core, scrubbed
   quark: or greek-yogurt 500 g, core
   milk: 80 ml, optional
-  onion: 0.5, optional, chopped-fine
+  onion: 60 g, optional, chopped-fine
   chives: or parsley 1 bunch, chopped
   oil: linseed-oil 3 tbsp, optional
   salt: 1 tsp

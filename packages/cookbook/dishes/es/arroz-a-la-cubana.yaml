@@ -18,7 +18,7 @@ en:
   title: "Arroz a la cubana"
   aka: [Cuban-style rice]
   cook: "Fry {the garlic} in a little of {the oil}. Stir in {the rice}, add {the water+salt}, cover and cook gently for {time}. Rest for {time2}."
-  fry: "Warm {the sauce}. In the remaining {oil},[ brown {the banana}, then] fry {the egg} until the whites are set and lacy."
+  fry: "Warm {the sauce}. In the remaining {oil},[ brown {the banana}, then] fry {the egg} until set and lacy at the edges."
   plate: "For each serving, pack some of {the rice} into a cup and turn it out onto a plate. Spoon {the sauce} over the top and add {the egg+banana}."
   tips: "Wet the cup so that the rice turns out cleanly."
 es:

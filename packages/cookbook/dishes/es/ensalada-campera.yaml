@@ -8,7 +8,7 @@ items:
   potato: waxy-potato or potato 700 g, core, peeled-chunks
   tomato: 2, core, chunks
   pepper: green-pepper 1, diced
-  onion: 0.5, sliced-thin
+  onion: 80 g, sliced-thin
   tuna: 160 g, optional, drained
   egg: 2, optional, hard-boiled, quartered
   olive: 60 g, optional

@@ -12,13 +12,13 @@ items:
 steps: { melt: 8, whip: 4, fold: 3, chill: 4h }
 en:
   title: Chocolate mousse
-  melt: "Melt {the chocolate} over barely simmering water and cool until just warm. Beat in the {egg.sg} yolks."
+  melt: "Melt {the chocolate} over barely simmering water and cool until just warm. Separate {the egg} and beat the yolks into {the chocolate}."
   whip: "Whisk the whites with {the salt+sugar} to soft, glossy peaks."
   fold: "Beat a third of the foam into the chocolate to loosen it, then gently fold in the rest. Spoon into glasses."
   tips: "It is not cooked: eat it within a day, and use pasteurised {egg.pl} for young children and anyone pregnant or frail."
 es:
   title: Mousse de chocolate
-  melt: "Funde {el chocolate} al baño maría y déjalo entibiar. Incorpora las yemas {del egg}."
+  melt: "Funde {el chocolate} al baño maría y déjalo entibiar. Separa las claras de las yemas {del egg} y mezcla las yemas con {el chocolate}."
   whip: "Bate las claras con {el salt+sugar} hasta que formen picos suaves y brillantes."
   fold: "Mezcla un tercio de las claras batidas con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte la mousse en vasos."
   tips: "Como esta mousse no se cocina, consúmela en el plazo de un día. Si es para niños, embarazadas o personas de salud delicada, usa {egg.pl} pasteurizados."

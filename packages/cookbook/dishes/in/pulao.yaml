@@ -2,6 +2,7 @@ home: [IN, PK, GB, BD, NP]
 family: rice
 classic: true
 serves: 4
+least: 2
 prep: 3
 aka: [pulao, pilau, pilaf, pulav, matar pulao, veg pulao]
 items:

@@ -7,7 +7,7 @@ items:
   bread: 300 g, core, stale
   tomato: 600 g, core, chunks
   cucumber: 1, optional, half-moons
-  onion: red-onion 1, sliced-thin
+  onion: red-onion 100 g, sliced-thin
   basil: 1 handful, optional, torn
   vinegar: red-wine-vinegar 3 tbsp, minor
   oil: olive-oil 6 tbsp

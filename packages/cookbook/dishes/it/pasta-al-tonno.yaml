@@ -7,7 +7,7 @@ items:
   pasta: spaghetti or pasta 360 g, core
   tuna: 220 g, core, drained, keep
   tomato: canned-tomato or passata 400 g
-  onion: 0.5, chopped-fine
+  onion: 80 g, chopped-fine
   caper: 1 tbsp, optional, rinsed
   chilli: chilli-flakes 1 pinch, optional
   parsley: 3 sprig, optional, chopped

@@ -8,9 +8,9 @@ items:
   beans: borlotti-bean or white-bean 500 g, core, drained
   pasta: soup-pasta or short-pasta 200 g, core
   pork: pancetta or bacon 70 g, optional, diced
-  onion: 1, chopped-fine
-  carrot: 1, optional, chopped-fine
-  celery: 1 stalk, optional, chopped-fine
+  onion: 120 g, chopped-fine
+  carrot: 80 g, optional, chopped-fine
+  celery: 60 g, optional, chopped-fine
   tomato: passata or canned-tomato 150 g
   rosemary: 1 sprig, optional
   oil: olive-oil 4 tbsp

@@ -6,9 +6,9 @@ aka: [pasta e patate, pasta patate e provola]
 items:
   pasta: short-pasta 280 g, core
   potato: 600 g, core, peeled-diced
-  onion: 1, chopped-fine
-  carrot: 1, optional, chopped-fine
-  celery: 1 stalk, optional, chopped-fine
+  onion: 120 g, chopped-fine
+  carrot: 80 g, optional, chopped-fine
+  celery: 60 g, optional, chopped-fine
   pork: pancetta 70 g, optional, diced
   paste: tomato-paste 1 tbsp, minor
   cheese: scamorza or provolone 150 g, optional, diced

@@ -7,7 +7,7 @@ items:
   flour: 350 g, core
   fat: lard or olive-oil 55 g
   water: 170 ml, lukewarm
-  soda: baking-soda 0.25 tsp, optional
+  soda: baking-soda 2 pinch, optional
   salt: 1 tsp
   ham: parma-ham 120 g, optional
   cheese: stracchino 160 g, optional

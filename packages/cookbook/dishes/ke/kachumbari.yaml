@@ -5,7 +5,7 @@ prep: 8
 aka: [kachumbari]
 items:
   tomato: 4, core, diced
-  onion: red-onion 1, core, sliced-thin
+  onion: red-onion 120 g, core, sliced-thin
   hot: green-chilli 1, optional, chopped-fine
   cilantro: 15 g, chopped
   lime: lime-juice or lemon-juice 2 tbsp

@@ -2,6 +2,7 @@ home: [MX]
 family: drink
 classic: true
 serves: 4
+least: 2
 prep: 1
 aka: [café de olla]
 items:

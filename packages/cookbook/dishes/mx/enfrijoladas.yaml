@@ -6,7 +6,7 @@ aka: [enfrijoladas]
 items:
   tortilla: corn-tortilla 12, core
   beans: black-bean or pinto-bean 500 g, core, drained
-  onion: 1, minor, sliced-thin
+  onion: 120 g, minor, sliced-thin
   garlic: 1 clove, minor
   chipotle: chipotle-in-adobo 15 g, optional
   cheese: fresh-cheese or feta 150 g, optional, crumbled

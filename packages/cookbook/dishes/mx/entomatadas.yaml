@@ -7,7 +7,7 @@ aka: [entomatadas]
 items:
   tortilla: corn-tortilla 12, core
   tomato: 700 g, core
-  onion: 0.5
+  onion: 80 g
   garlic: 1 clove
   chilli: serrano-chilli 1, optional
   cheese: fresh-cheese or feta 200 g, crumbled

@@ -6,7 +6,7 @@ prep: 4
 aka: [frijoles refritos, refritos]
 items:
   beans: pinto-bean or black-bean 600 g, core, drained
-  onion: 0.5, minor, chopped-fine
+  onion: 80 g, minor, chopped-fine
   fat: lard or oil 3 tbsp, minor
   water: 200 ml
   cheese: fresh-cheese or cotija 40 g, optional, crumbled

@@ -6,10 +6,10 @@ prep: 8
 aka: [guacamole, guac]
 items:
   avocado: 3, core, ripe
-  onion: 0.5, minor, chopped-fine
+  onion: 50 g, minor, chopped-fine
   chilli: serrano-chilli or chilli 1, optional, chopped-fine
   cilantro: 1 handful, optional, chopped
-  tomato: 1, optional, seeded-chopped, keep
+  tomato: 120 g, optional, seeded-chopped, keep
   lime: or lemon 1, minor
   salt: 0.5 tsp
 steps: { pound: 2, mash: 2, finish: 1 }

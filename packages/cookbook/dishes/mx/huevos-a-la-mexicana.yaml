@@ -6,7 +6,7 @@ aka: [huevos a la mexicana]
 items:
   egg: 4, core
   tomato: 2, core, diced-small
-  onion: 0.5, chopped-fine
+  onion: 60 g, chopped-fine
   chilli: serrano-chilli or chilli 1, chopped-fine
   oil: 1 tbsp
   salt: 0.25 tsp

@@ -8,7 +8,7 @@ items:
   tortilla: corn-tortilla 4, core
   tomato: 3, core
   chilli: serrano-chilli or chilli 1
-  onion: 0.25, minor, chopped-rough
+  onion: 40 g, minor, chopped-rough
   garlic: 1 clove, minor
   oil: 3 tbsp
   salt: 0.5 tsp

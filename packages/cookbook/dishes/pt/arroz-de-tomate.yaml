@@ -6,7 +6,7 @@ aka: [arroz de tomate malandrinho, arroz malandrinho, arroz de tomate]
 items:
   rice: short-grain-rice or paella-rice or rice 250 g, core
   tomato: or canned-tomato 450 g, core, chopped
-  onion: 1, chopped-fine
+  onion: 120 g, chopped-fine
   garlic: 2 clove, minor, chopped-fine
   bay: bay-leaf 1, optional
   oil: olive-oil 3 tbsp

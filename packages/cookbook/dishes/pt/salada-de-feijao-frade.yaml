@@ -7,7 +7,7 @@ items:
   beans: black-eyed-pea 600 g, core, drained-rinsed
   tuna: 200 g, optional, drained
   egg: 3, optional
-  onion: 1, chopped-fine
+  onion: 100 g, chopped-fine
   parsley: 4 tbsp, minor, chopped
   oil: olive-oil 5 tbsp
   vinegar: 2 tbsp

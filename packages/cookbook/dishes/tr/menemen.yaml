@@ -8,7 +8,7 @@ items:
   egg: 4, core
   tomato: 3, core, peeled-diced, keep
   bell: green-pepper or bell-pepper 1, diced-small
-  onion: 0.5, optional, chopped-fine
+  onion: 80 g, optional, chopped-fine
   oil: olive-oil or butter 2 tbsp
   flakes: chilli-flakes 0.5 tsp, optional
   salt: 0.5 tsp

@@ -21,8 +21,8 @@ en:
   aka: [beef burger, homemade burgers]
   shape: "Without kneading, shape {the beef} into one patty per person, {15 mm} thick, and press a dimple into the centre of each. Season the outside with {the salt+pepper}."
   toast: "Toast the cut sides of {the bun} in a heavy frying pan and set aside."
-  fry: "Heat {the oil} over a high heat and sear the patties for {time}. Flip, top with {the cheese}, cover and cook over a medium heat for {time2}, until cooked through with no pink inside.[{?single}// If the pan will not hold everything in one layer, work in batches.]"
-  build: "Spread {the bun} with {the ketchup} and fill with the patties[, adding {the lettuce+tomato+gherkin}]."
+  fry: "Heat {the oil} over a high heat and sear the meat for {time}. Flip, top with {the cheese}, cover and cook over a medium heat for {time2}, until cooked through with no pink inside.[{?single}// If the pan will not hold everything in one layer, work in batches.]"
+  build: "Spread {the bun} with {the ketchup} and fill with the meat[, adding {the lettuce+tomato+gherkin}]."
   tips: "Choose meat that is about one-fifth fat, and never press the patties as they cook."
 es:
   title: Hamburguesa clásica con queso
@@ -58,7 +58,7 @@ de:
   shape: "Aus {dem beef} ohne Kneten pro Person ein {15 mm} dickes Patty formen und die Mitte eindrücken. Außen mit {dem salt+pepper} würzen."
   toast: "{Den bun} auf den Schnittflächen in einer schweren Pfanne rösten und herausnehmen."
   fry: "{Den oil} stark erhitzen und die Pattys {time} anbraten. Wenden, mit {dem cheese} belegen und zugedeckt bei mittlerer Hitze {time2} braten, bis sie durchgegart sind.[{?single}// Passt nicht alles nebeneinander in die Pfanne, portionsweise braten.]"
-  build: "{Den bun} mit {dem ketchup} bestreichen und mit den Pattys[ sowie {dem lettuce+tomato+gherkin}] belegen."
+  build: "{Den bun} mit {dem ketchup} bestreichen und mit dem Fleisch[ sowie {dem lettuce+tomato+gherkin}] belegen."
   tips: "Nicht zu mageres Fleisch nehmen und beim Braten nie flach drücken."
 it:
   title: Cheeseburger classico

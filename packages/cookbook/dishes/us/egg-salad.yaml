@@ -8,7 +8,7 @@ items:
   egg: 8, core
   mayo: mayonnaise 80 g, core
   mustard: 2 tsp, minor
-  celery: 1 stalk, optional, diced-small
+  celery: 60 g, optional, diced-small
   chives: 2 tbsp, optional, chopped
   salt: to-taste
   pepper: to-taste

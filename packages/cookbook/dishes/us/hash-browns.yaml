@@ -5,10 +5,10 @@ prep: 7
 aka: [hash browns, hashbrowns]
 items:
   potato: 500 g, core, peeled-grated
-  onion: 0.5, optional, grated
+  onion: 60 g, optional, grated
   salt: 0.5 tsp
   pepper: to-taste
-  oil: 3 tbsp
+  oil: 2 tbsp
 steps: { wring: 5, fry: 7 + 6 }
 en:
   title: Diner hash browns
@@ -37,6 +37,8 @@ fr:
   wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire. {potato=Essorez-le} fortement dans un torchon[ avec {le onion}], puis assaisonnez {de salt+pepper} et mélangez bien le tout."
   fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez-y la préparation en une couche de {1 cm} et laissez dorer {time} sans y toucher. Coupez la galette en parts, retournez-les et poursuivez la cuisson {time2}."
   tips: "Plus vous essorez les pommes de terre, plus la croûte croustille."
+fr-CA:
+  title: Galettes de pommes de terre rissolées
 de:
   title: Hash Browns
   wring: "{Den potato} abspülen, bis das Wasser klar bleibt. {Den potato+onion} in einem Tuch kräftig ausdrücken und mit {dem salt+pepper} mischen."

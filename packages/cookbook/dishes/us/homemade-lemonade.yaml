@@ -13,7 +13,7 @@ items:
 steps: { syrup: 3 + 10, mix: 2 }
 en:
   title: "Homemade lemonade"
-  syrup: "Warm {the sugar} with some of {the water} for {time}, until dissolved. Cool for {time2}."
+  syrup: "Warm {the sugar} with a quarter of {the water} for {time}, until dissolved. Cool for {time2}."
   mix: "Strain the {lemon.sg} juice into a jug and stir in the syrup and the remaining water, which should be very cold.[ Add {the ice+mint}.]"
   tips: "Steep a few strips of zest in the hot syrup for more aroma."
 es:
@@ -25,11 +25,11 @@ es:
 pt:
   title: "Limonada caseira"
   aka: [limonada]
-  syrup: "Aqueça {o sugar} com um copo {do water} por {time}, até dissolver. Deixe esfriar por {time2}."
+  syrup: "Aqueça {o sugar} com um quarto {do water} por {time}, até dissolver. Deixe esfriar por {time2}."
   mix: "Coe o suco {do lemon} para uma jarra e misture-o com a calda e o restante da água, bem gelada.[ Junte {o ice+mint}.]"
   tips: "Para dar mais aroma, ponha algumas tiras da casca {do lemon} na calda ainda quente."
 pt-PT:
-  syrup: "Aqueça {o sugar} com um copo {do water} durante {time}, até se dissolver. Deixe arrefecer durante {time2}."
+  syrup: "Aqueça {o sugar} com um quarto {do water} durante {time}, até se dissolver. Deixe arrefecer durante {time2}."
   mix: "Coe o sumo {do lemon} para um jarro e misture-o com a calda e o resto da água, bem gelada.[ Junte {o ice+mint}.]"
 fr:
   title: "Citronnade maison"
@@ -40,12 +40,12 @@ fr:
 de:
   title: "Hausgemachte Zitronenlimonade"
   aka: [Limonade, Zitronenlimonade]
-  syrup: "Ein Glas {vom water} abnehmen und mit {dem sugar} {time} erwärmen, bis ein klarer Sirup entsteht. {time2} abkühlen lassen."
+  syrup: "Ein Viertel {vom water} abnehmen und mit {dem sugar} {time} erwärmen, bis ein klarer Sirup entsteht. {time2} abkühlen lassen."
   mix: "Den Saft {vom lemon} in einen Krug seihen und mit dem Sirup und dem übrigen, sehr kalten Wasser verrühren.[ {Den ice+mint} zugeben.]"
   tips: "Für mehr Aroma etwas {lemon~schale} im heißen Sirup ziehen lassen."
 it:
   title: "Limonata fatta in casa"
   aka: [limonata]
-  syrup: "Scaldate {il sugar} con un bicchiere di {water} per {time}, fino a ottenere uno sciroppo limpido. Fate raffreddare per {time2}."
+  syrup: "Scaldate {il sugar} con un quarto {del water} per {time}, fino a ottenere uno sciroppo limpido. Fate raffreddare per {time2}."
   mix: "Filtrate il succo {del lemon} in una caraffa e unite lo sciroppo e il resto dell'acqua, ben fredda.[ Aggiungete {il ice+mint}.]"
   tips: "Qualche scorza nello sciroppo caldo dà più profumo."
