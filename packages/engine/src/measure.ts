@@ -113,8 +113,6 @@ function measureIn(value: number, unit: Unit | null, food: Food, country: string
     }
     case "slice":
       return { quantity: toStep(value, 1), unit: COLD_CUTS.includes(food.group) ? "rasher" : unit };
-    case "sheet":
-      return { quantity: toStep(value, 1), unit: (food.pieceG ?? 0) >= 200 ? "roll" : unit };
     case "clove":
       return { quantity: toStep(value, value < 0.6 ? 0.5 : 1), unit };
     default: {
