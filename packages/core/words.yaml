@@ -89,7 +89,7 @@ es:
     remojado, salvaje, temporada, tipo, mustio, mustia, marchito, marchita, lacio, lacia, pocho,
     pocha, pasado, pasada, arrugado, arrugada, magullado, magullada, blandito, blandita, demasiado,
     ayer, anoche, día, anterior, que, sobró, sobraron, quedó, queda, último, última, final, fondo,
-    culín, restito, empezado, empezada
+    culo, culín, restito, empezado, empezada
   homonyms: >-
     dorada, doradas, dorado, dorados, pasta, masa, crema, bonito, mero, tostada, tostadas, caramelo,
     jugo, zumo, hielo, corazón, pecho, lomo, paleta, aguja, falda, semillas, dulces, cocido, raya,

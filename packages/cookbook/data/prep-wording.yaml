@@ -2,12 +2,19 @@
 # or file names of packages/core/foods. The first entry that fits and has the language wins.
 
 chopped:
+  - { for: [cherry-tomato], en: quartered, es: en cuartos, pt: "{x=cortado} em quatro", fr: "{x=coupé} en quatre", de: geviertelt, it: "{x=tagliato} in quarti" }
+  - { for: [green-bean, runner-bean], en: cut into short lengths, de: in Stücken }
   - { for: [chives], fr: "{x=ciselé}" }
   - { for: [onion, spring-onion, garlic, chilli, ginger, spinach], fr: "{x=haché}", it: "{x=tritato}" }
   - { for: [vegetables, fruit, mushrooms, meat, fish, seafood, charcuterie], fr: en morceaux, it: a pezzetti }
 chopped-rough:
+  - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
+  - { for: [spinach], fr: "grossièrement {x=haché}" }
   - { for: [vegetables, fruit, mushrooms, meat, fish, seafood, charcuterie], fr: en gros morceaux, it: a pezzi }
 sliced:
+  - { for: [chanterelle, wild-mushroom, pioppino, morel], en: "cleaned, large ones halved", es: "{x=limpio} y, si hace falta, por la mitad", pt: "{x=limpo} e, se preciso, ao meio", fr: "{x=nettoyé} et {x=coupé} en deux au besoin", de: "geputzt, große halbiert", it: "{x=pulito} e, se serve, {x=tagliato} a metà" }
+  - { for: [shimeji, enoki], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }
+  - { for: [oyster-mushroom], en: torn into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
   - { for: [roasted-pepper], en: cut into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
   - { for: [pork-loin], es: en filetes }
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
@@ -25,6 +32,10 @@ sliced:
   - { for: [okra], es: en rodajas, pt: em rodelas, fr: en rondelles, it: a rondelle }
   - { for: [apricot, peach, nectarine, plum], de: in Spalten }
 sliced-thin:
+  - { for: [apple, pear], fr: "{x=coupé} en fines tranches" }
+  - { for: [chanterelle, wild-mushroom, pioppino, morel], en: "cleaned, large ones halved", es: "{x=limpio} y, si hace falta, por la mitad", pt: "{x=limpo} e, se preciso, ao meio", fr: "{x=nettoyé} et {x=coupé} en deux au besoin", de: "geputzt, große halbiert", it: "{x=pulito} e, se serve, {x=tagliato} a metà" }
+  - { for: [shimeji, enoki], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }
+  - { for: [oyster-mushroom], en: torn into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
   - { for: [carrot, cucumber, radish], pt: em rodelas finas }
   - { for: [onion], es: en juliana fina, es-419: en tiras finas, fr: "finement {x=émincé}", it: "{x=affettato} finemente", de: in feinen Streifen }
   - { for: [leek, spring-onion, chilli], es: en rodajas finas, pt: em rodelas finas, fr: "finement {x=émincé}", it: a rondelle sottili, de: in feinen Ringen }
@@ -32,6 +43,7 @@ sliced-thin:
   - { for: [cheeses, charcuterie], es: en lonchas finas, es-419: en rebanadas finas, es-AR: en fetas finas }
   - { for: [shallot], fr: "finement {x=émincé}" }
 wedges:
+  - { for: [new-potato, andean-yellow-potato], en: quartered, es: en cuartos, pt: "{x=cortado} em quatro", fr: "{x=coupé} en quatre", de: geviertelt, it: "{x=tagliato} in quarti" }
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 diced:
   # Lardons come diced.
@@ -78,6 +90,7 @@ for-batter:
 pulled:
   - { for: [meat], es-MX: "{x=deshebrado}" }
 chunks:
+  - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
   - { for: [garlic-chives, spring-onion, green-bean, runner-bean, asparagus], en: cut into short lengths, fr: en tronçons, de: in Stücken }
 washed:
   - { for: [tomatillo], en: husked and rinsed, es: "sin cáscara y {x=lavado}", pt: "sem a palha e {x=lavado}", fr: "sans l'enveloppe et {x=rincé}", de: ohne Hülle und gewaschen, it: "senza involucro e {x=lavato}", pt-PT: "sem a casca e {x=lavado}" }
@@ -94,6 +107,8 @@ for-topping:
 chopped-fine:
   - { for: [chives], fr: "finement {x=ciselé}" }
 peeled-diced:
+  - { for: [new-potato, andean-yellow-potato], en: scrubbed and quartered, es: "{x=lavado} y en cuartos", pt: "{x=lavado} e {x=cortado} em quatro", fr: "{x=brossé} et {x=coupé} en quatre", de: abgebürstet und geviertelt, it: "{x=lavato} e {x=tagliato} in quarti" }
+  - { for: [cassava], en: "peeled, cored and diced", es: "{x=pelado}, sin la vena y en dados", pt: "{x=descascado}, sem o fio central e em cubos", fr: "{x=épluché}, sans la fibre centrale et en dés", de: "geschält, ohne Mittelfaser und gewürfelt", it: "{x=sbucciato}, senza la fibra centrale e a dadini" }
   - { for: [tomato], pt-PT: "{x=pelado} e em cubos" }
 cored:
   - { for: [apple, pear, quince], fr: "{x=épépiné}" }
@@ -105,7 +120,7 @@ torn:
   - { for: [cheeses], es: en trozos, pt: em pedaços }
 pounded:
   - { for: [thin-beef-steak], en: pounded flat }
-  - { for: [turkey-breast], pt: em bifes finos }
+  - { for: [turkey-breast, pork-loin], en: sliced and pounded thin, es: en filetes aplanados, pt: em bifes finos, fr: en tranches aplaties, de: in Scheiben geschnitten und flach geklopft, it: a fette battute }
 cold:
   - { for: [coffee, espresso, boiled-potato, mashed-potato, cooked-rice, cooked-quinoa, cooked-pasta, stocks], pt: "{x=frio}" }
 seeded-chopped:
@@ -121,8 +136,18 @@ bite-size:
 patted-dry:
   - { for: [tofu], es: "bien {x=escurrido}" }
 halved:
-  - { for: [shimeji], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }
+  - { for: [chanterelle, wild-mushroom, pioppino, morel], en: "cleaned, large ones halved", es: "{x=limpio} y, si hace falta, por la mitad", pt: "{x=limpo} e, se preciso, ao meio", fr: "{x=nettoyé} et {x=coupé} en deux au besoin", de: "geputzt, große halbiert", it: "{x=pulito} e, se serve, {x=tagliato} a metà" }
+  - { for: [portobello], en: cut into chunks, es: en trozos, pt: em pedaços, fr: en morceaux, de: in groben Stücken, it: a pezzi }
+  - { for: [shimeji, enoki], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }
 shaved:
   - { for: [zucchini, carrot, cucumber, asparagus], es: en láminas finas, pt: em fitas, fr: en rubans, it: a nastri sottili }
 peeled-chunks:
+  # Small potatoes stay peeled here, because mash uses this prep.
+  - { for: [new-potato, andean-yellow-potato], en: peeled and halved, es: "{x=pelado} y por la mitad", pt: "{x=descascado} e {x=cortado} ao meio", fr: "{x=épluché} et {x=coupé} en deux", de: geschält und halbiert, it: "{x=sbucciato} e {x=tagliato} a metà" }
   - { for: [cassava], en: "peeled, cored and cut into chunks", es: "{x=pelado}, sin la vena y en trozos", pt: "{x=descascado}, sem o fio central e em pedaços", fr: "{x=épluché}, sans la fibre centrale et en morceaux", de: "geschält, ohne Mittelfaser und in Stücken", it: "{x=sbucciato}, senza la fibra centrale e a pezzi" }
+quartered:
+  - { for: [chanterelle, wild-mushroom, pioppino, morel], en: "cleaned, large ones halved", es: "{x=limpio} y, si hace falta, por la mitad", pt: "{x=limpo} e, se preciso, ao meio", fr: "{x=nettoyé} et {x=coupé} en deux au besoin", de: "geputzt, große halbiert", it: "{x=pulito} e, se serve, {x=tagliato} a metà" }
+  - { for: [shimeji, enoki], en: pulled apart, es: "{x=separado}", pt: "{x=separado}", fr: "{x=séparé}", de: zerpflückt, it: "{x=separato}" }
+  - { for: [oyster-mushroom], en: torn into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
+skinless:
+  - { for: [fish], en: skinned }

@@ -435,6 +435,29 @@ es-AR:
   papel para hornear: papel manteca
   añade: agrega
   sazona: condimenta
+  sazónalo: condiméntalo
+  sazónala: condiméntala
+  sazónalos: condiméntalos
+  sazónalas: condiméntalas
+  sazonarlo: condimentarlo
+  sazonarla: condimentarla
+  añadir: agregar
+  añadirlo: agregarlo
+  añadirla: agregarla
+  añadirle: agregarle
+  añadiendo: agregando
+  añadas: agregues
+  añades: agregas
+  añádelo: agrégalo
+  añádela: agrégala
+  añádelos: agrégalos
+  añádelas: agrégalas
+  añádele: agrégale
+  añádeles: agrégales
+  dale la vuelta: dale vuelta
+  dales la vuelta: dales vuelta
+  dándole la vuelta: dándole vuelta
+  dándoles la vuelta: dándoles vuelta
   sándwich caliente: tostado
   un sándwich caliente: un tostado
   el fregadero: la pileta
@@ -1081,6 +1104,8 @@ de-CH:
   ausgerollt: ausgewallt
   ausgerollten: ausgewallten
   Schneebesen: Schwingbesen
+  raspeln: raffeln
+  geraspelt: geraffelt
   Pürierstab: Stabmixer
   Frischhaltefolie: Klarsichtfolie
   Küchenpapier: Haushaltpapier

@@ -102,7 +102,7 @@ chicken-breast:
   fr: blanc de poulet/blancs de poulet m > poulet m | filet de poulet, filets de poulet, escalope de poulet, escalopes de poulet, aiguillettes de poulet, suprême de poulet, blanc de volaille
   fr-CA: poitrine de poulet/poitrines de poulet f > poulet m
   de: Hähnchenbrustfilet/Hähnchenbrustfilets n > Hähnchen n | Hähnchenbrust, Hähnchenbrüste, Hähnchenfilet, Hühnerbrust, Hühnchenbrust, Hähnchenschnitzel, Hähncheninnenfilet
-  de-AT: Hühnerbrustfilet/Hühnerbrustfilets n > Hühnerfleisch n ^Hühner | Hendlbrust, Hühnerfilet
+  de-AT: Hühnerbrustfilet/Hühnerbrustfilets n > Hühnerfleisch n = Hühnerbrust f ^Hühner | Hendlbrust, Hühnerfilet
   de-CH: Pouletbrust/Pouletbrüste f > Poulet n | Pouletbrüstli
   it: petto di pollo/petti di pollo m > pollo m | fettine di pollo, filetti di pollo, fesa di pollo
 chicken-thigh:
@@ -870,7 +870,7 @@ pork-chop:
   de: Schweinekotelett/Schweinekoteletts n | Kotelett, Stielkotelett, Schweinskotelett, Koteletts vom Schwein
   de-AT: Schweinskotelett/Schweinskoteletts n
   de-CH: Schweinskotelett/Schweinskoteletts n
-  it: braciola di maiale/braciole di maiale f | braciole, costolette di maiale
+  it: braciola di maiale/braciole di maiale f > braciola/braciole f = braciola di maiale/braciole di maiale f | braciole, costolette di maiale
 pork-loin:
   contains: [meat]
   safety: done

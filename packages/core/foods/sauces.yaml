@@ -376,6 +376,7 @@ mole-paste:
   it: pasta di mole f | mole poblano
 salsa:
   contains: []
+  cupG: 260
   en: tomato salsa > salsa | pico de gallo, salsa roja, taco sauce
   es: salsa mexicana f | pico de gallo
   es-MX: salsa roja f | salsa ranchera, salsa taquera

@@ -522,7 +522,7 @@ red-pepper:
   pieceG: 160
   en: red pepper/red peppers | romano pepper, sweet red pepper, pointed pepper
   en-US: red bell pepper/red bell peppers > bell pepper/bell peppers
-  en-AU: red capsicum/red capsicums > capsicum/capsicums
+  en-AU: red capsicum/red capsicums > capsicum/capsicums = capsicum
   es: pimiento rojo/pimientos rojos m > pimiento/pimientos m | pimiento morrón rojo
   es-AR: morrón rojo/morrones rojos m > morrón/morrones m
   es-CL: pimentón rojo/pimentones rojos m > pimentón/pimentones m
@@ -540,7 +540,7 @@ green-pepper:
   pieceG: 160
   en: green pepper/green peppers | cubanelle pepper
   en-US: green bell pepper/green bell peppers > bell pepper/bell peppers
-  en-AU: green capsicum/green capsicums > capsicum/capsicums
+  en-AU: green capsicum/green capsicums > capsicum/capsicums = capsicum
   es: pimiento verde/pimientos verdes m > pimiento/pimientos m | pimiento italiano, pimiento verde italiano, pimiento morrón verde
   es-AR: morrón verde/morrones verdes m > morrón/morrones m
   es-CL: pimentón verde/pimentones verdes m > pimentón/pimentones m
@@ -558,7 +558,7 @@ yellow-pepper:
   pieceG: 160
   en: yellow pepper/yellow peppers
   en-US: yellow bell pepper/yellow bell peppers > bell pepper/bell peppers
-  en-AU: yellow capsicum/yellow capsicums > capsicum/capsicums
+  en-AU: yellow capsicum/yellow capsicums > capsicum/capsicums = capsicum
   es: pimiento amarillo/pimientos amarillos m > pimiento/pimientos m
   es-AR: morrón amarillo/morrones amarillos m > morrón/morrones m
   es-CL: pimentón amarillo/pimentones amarillos m > pimentón/pimentones m
@@ -741,7 +741,7 @@ zucchini:
   en-US: zucchini/zucchini | zucchinis
   en-AU: zucchini/zucchini | zucchinis
   es: calabacín/calabacines m
-  es-MX: calabacita/calabacitas f | calabaza italiana
+  es-MX: calabacita/calabacitas f = calabacitas fp | calabaza italiana
   es-AR: zucchini/zucchinis m | zapallito largo
   es-CL: zapallo italiano/zapallos italianos m
   es-PE: zapallito italiano/zapallitos italianos m
@@ -784,9 +784,9 @@ eggplant:
   contains: []
   pieceG: 300
   safety: cook
-  en: aubergine/aubergines | brinjal, baby aubergine
+  en: aubergine/aubergines = aubergine | brinjal, baby aubergine
   en-US: eggplant/eggplants = eggplant | Japanese eggplant, Chinese eggplant
-  en-AU: eggplant/eggplants | Japanese eggplant, Chinese eggplant
+  en-AU: eggplant/eggplants = eggplant | Japanese eggplant, Chinese eggplant
   es: berenjena/berenjenas f
   pt: berinjela/berinjelas f = berinjela f
   pt-PT: beringela/beringelas f
@@ -844,6 +844,7 @@ butternut-squash:
   es-CO: ahuyama butternut/ahuyamas butternut f > ahuyama/ahuyamas f
   pt: abóbora-manteiga/abóboras-manteiga f > abóbora/abóboras f | abóbora butternut, abóbora paulista, abóbora de pescoço
   fr: courge butternut/courges butternut f > courge/courges f = courge butternut f | butternut, doubeurre
+  fr-CA: courge musquée/courges musquées f > courge/courges f = courge musquée f
   de: Butternutkürbis/Butternutkürbisse m > Kürbis/Kürbisse m | Butternut, Butternusskürbis
   it: zucca butternut/zucche butternut f > zucca/zucche f | zucca violina
 red-kuri-squash:
@@ -890,6 +891,7 @@ spaghetti-squash:
 chayote:
   contains: []
   pieceG: 250
+  byWeight: true
   en: chayote/chayotes = chayote | chow chow, mirliton, christophene
   en-AU: choko/chokos = choko
   es: chayote/chayotes m | güisquil, papa del aire
@@ -971,7 +973,7 @@ nopal:
   pieceG: 80
   sold: [MX, US]
   en: cactus paddle/cactus paddles | nopales, nopal, nopalitos
-  es: nopal/nopales m | nopalitos
+  es: nopal/nopales m = nopales mp | nopalitos
   pt: folha de nopal/folhas de nopal f = nopal m | palma de cacto, nopal
   fr: nopal/nopals m | nopales, raquette de cactus
   de: Kaktusblatt/Kaktusblätter n | Nopal, Nopales
@@ -1524,6 +1526,7 @@ green-bean:
   pt: vagem f | vagem macarrão, vagens
   pt-PT: feijão-verde m
   fr: haricot vert/haricots verts m | haricots beurre, haricots verts extra-fins
+  fr-CA: haricot vert/haricots verts m | fèves vertes, fèves jaunes, petites fèves
   de: grüne Bohne/grüne Bohnen f > Bohne/Bohnen f = grüne Bohne/grüne Bohnen f ^Bohnen | Brechbohnen, Prinzessbohnen, Buschbohnen, Keniabohnen, Wachsbohnen
   de-AT: Fisole/Fisolen f
   it: fagiolino/fagiolini m | cornetti verdi, tegoline
@@ -1569,7 +1572,7 @@ broad-bean:
   es: haba/habas f | habitas, habas tiernas, habas verdes
   pt: fava/favas f = fava f | fava verde
   pt-PT: fava/favas f
-  fr: fève/fèves f | févettes
+  fr: fève/fèves f | févettes, fèves vertes
   fr-CA: gourgane/gourganes f
   de: dicke Bohne/dicke Bohnen f ^Bohnen | Saubohnen, Ackerbohnen, Puffbohnen
   it: fava/fave f | favette
