@@ -16,6 +16,7 @@ apart:
   - [chorizo, strong]
   - [mixed-herbs, parsley]
   - [eggplant, pea]
+  - [fish, chanterelle]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, greek, american, argentine, brazilian]
 items:
   pastry: shortcrust-pastry or puff-pastry 1 sheet, core
@@ -32,6 +33,7 @@ slots:
       leek: 500 g, sliced-thin, 10 min, as cooked
       spinach: or chard 400 g, washed, chopped-rough, as leafy
       mushroom: 400 g, sliced, 9 min, as cooked
+      chanterelle: 400 g, cleaned, 8 min, as cooked
       zucchini: 450 g, half-moons, 8 min, as cooked
       broccoli: or cauliflower 350 g, chopped-rough, 8 min, as cooked
       asparagus: 350 g, chunks, 5 min, as cooked

@@ -26,7 +26,7 @@ apart:
   - [paprika, smoked-paprika]
 palettes: [italian, french, spanish, portuguese, german, british, east-european, greek, levantine, maghreb, american, mexican, argentine, brazilian]
 items:
-  oil: olive-oil or oil 3 tbsp, minor
+  oil: olive-oil or oil 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:

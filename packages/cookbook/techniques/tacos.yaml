@@ -32,8 +32,12 @@ apart:
   - [mayonnaise, mushroom]
   - [mayonnaise, potato]
   - [chilli, chilli-powder]
+  - [ground-meat, usual]
+  - [ground-chicken, usual]
+  - [fresh-chorizo, usual]
+  - [mango, chanterelle]
+  - [mayonnaise, chanterelle]
 items:
-  oil: 2 tbsp, minor
   sour: lime 2, optional, wedges
   salt: to-taste
   pepper: to-taste
@@ -51,6 +55,9 @@ slots:
       sweet-potato: 600 g, diced-small, 15 min, as browned
       cauliflower: 600 g, chopped-rough, 12 min, as browned
       nopal: 500 g, strips, 12 min, as browned
+      chanterelle: 500 g, cleaned, 8 min, as browned
+  # Fatty fillings need less oil.
+  oil: { pick: 1, role: minor, from: { usual: oil 2 tbsp, light: oil 1 tbsp } }
   tortilla: { pick: 1, from: { corn-tortilla: 12, flour-tortilla: 8 } }
   veg: { pick: 0-2, usually: 1, from: { onion: "160 g, sliced-thin", bell-pepper: "250 g, strips", poblano: "250 g, strips", zucchini: "250 g, diced-small", sweetcorn: "180 g, drained" } }
   spice: { pick: 1-3, usually: 2, seasoning: true, use: [tacos-seasonings], from: { cumin: 1 tsp, garlic: "2 clove, chopped-fine", chipotle-in-adobo: "1 tbsp, chopped" } }

@@ -87,6 +87,7 @@ slots:
       tomato: 120 g, sliced-thin
       spinach: or rocket 30 g, washed
       mushroom: 150 g, sliced-thin, 5 min, as fried
+      chanterelle: 150 g, cleaned, 5 min, as fried
       onion: 80 g, sliced-thin, 5 min, as fried
       bell-pepper: 120 g, strips, 5 min, as fried
       zucchini: 150 g, sliced-thin, 4 min, as fried

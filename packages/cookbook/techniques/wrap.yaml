@@ -87,6 +87,7 @@ slots:
       chickpea: 400 g, drained-rinsed, as pulses
       black-bean: or kidney-bean or pinto-bean 400 g, drained-rinsed, as pulses
       mushroom: 450 g, sliced, 9 min, as juicy
+      chanterelle: 450 g, cleaned, 8 min, as juicy
       mozzarella: 250 g, sliced
       hummus: 240 g
   veg:
