@@ -18,6 +18,7 @@ apart:
   - [shell, brussels-sprout]
   - [asparagus, pumpkin]
   - [asparagus, cabbage]
+  - [asparagus, napa-cabbage]
   - [asparagus, eggplant]
   - [garlic, garlic-powder]
   - [chilli, chilli-flakes]
@@ -29,11 +30,14 @@ apart:
   - [mixed-vegetables, bell-pepper]
   - [mixed-vegetables, zucchini]
   - [mixed-vegetables, cabbage]
+  - [mixed-vegetables, napa-cabbage]
   - [mixed-vegetables, leek]
   - [mixed-vegetables, fennel]
   - [mixed-vegetables, eggplant]
   - [mixed-vegetables, poblano]
   - [pumpkin, potato]
+  - [pumpkin, new-potato]
+  - [pumpkin, andean-yellow-potato]
   - [pumpkin, turnip]
   - [rich, squid]
   - [protein, sesame-seed]
@@ -58,6 +62,7 @@ slots:
     from:
       white-fish: 600 g, 3 min, as fillet
       salmon: 600 g, 4 min, as fillet
+      monkfish: 600 g, sliced-thick, 3 min, as meaty
       red-mullet: 600 g, 2 min, as fillet
       skate: 800 g, 5 min, as fillet
       salt-cod: 600 g, desalted, 4 min, as salted
@@ -158,7 +163,7 @@ en:
   crisp: "Heat half of {the oil} in a non-stick frying pan. Fry {the root+boiled} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{!tender+hard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
   soften: "[{!root+boiled}Heat half of {the oil} in a non-stick frying pan. ]Add {the tender} and fry over a medium heat, stirring often, until tender, about {time}. Add a splash of water if anything sticks.[{!hard+quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
   toss: "[{!root+boiled+tender}Heat half of {the oil} in a non-stick frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned.[{!quick+leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
-  last: "[{!root+boiled+tender+hard}Heat half of {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then.[{!leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
+  last: "[{!root+boiled+tender+hard}Heat half of {the oil} in a non-stick frying pan. ]Add {the quick} and cook over a medium heat for {time}, stirring now and then[{?asparagus+pea}, until just tender].[{!leafy} Season with {salt+pepper}, transfer to a dish and keep warm.]"
   wilt: "[{!root+boiled+tender+hard+quick}Heat half of {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off. Season with {salt+pepper}, transfer to a dish and keep warm."
   season: "Pat {the protein} dry and season with [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Dust with {the flour} and shake off the excess.]"
   fry: "[{?veg+base}Wipe out the pan and heat the rest of {the oil}. //Heat {the oil} in a non-stick frying pan. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?meaty}just cooked through//easy to flake]. Transfer to a warm plate."
@@ -175,7 +180,7 @@ es:
   crisp: "Calienta la mitad {del oil} en una sartén antiadherente y saltea {el root+boiled} a fuego medio-alto unos {time}, removiendo solo de vez en cuando, hasta que {root+boiled=esté dorado}.[{!tender+hard+quick+leafy} Sazona con {salt+pepper}, pasa la guarnición a una fuente y mantenla caliente.]"
   soften: "[{!root+boiled}Calienta la mitad {del oil} en una sartén antiadherente y saltea {el tender}//Añade {el tender} y {tender=saltéalo}] a fuego medio unos {time}, removiendo a menudo, hasta que {tender=esté tierno}. Si {tender=se pega/pegan}, echa un chorrito de agua.[{!hard+quick+leafy} Sazona con {salt+pepper}, pasa la guarnición a una fuente y mantenla caliente.]"
   toss: "[{!root+boiled+tender}Calienta la mitad {del oil} en una sartén antiadherente y saltea {el hard}//Incorpora {el hard} y {hard=saltéalo}] unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y {hard=empiece} a dorarse.[{!quick+leafy} Sazona con {salt+pepper}, pasa la guarnición a una fuente y mantenla caliente.]"
-  last: "[{!root+boiled+tender+hard}Calienta la mitad {del oil} en una sartén antiadherente y cocina {el quick}//Agrega {el quick} y {quick=cocínalo}] durante {time}, removiendo de vez en cuando.[{!leafy} Sazona con {salt+pepper}, pasa la guarnición a una fuente y mantenla caliente.]"
+  last: "[{!root+boiled+tender+hard}Calienta la mitad {del oil} en una sartén antiadherente y cocina {el quick}//Agrega {el quick} y {quick=cocínalo}] a fuego medio durante {time}, removiendo de vez en cuando[{?asparagus+pea}, hasta que {quick=esté tierno}].[{!leafy} Sazona con {salt+pepper}, pasa la guarnición a una fuente y mantenla caliente.]"
   wilt: "[{!root+boiled+tender+hard+quick}Calienta la mitad {del oil} en una sartén antiadherente. ]Ve agregando {el leafy} poco a poco, a medida que {leafy=pierda/pierdan} volumen, con un chorrito de agua si la sartén está seca. {leafy=Cocínalo} unos {time} en total, hasta que {leafy=esté tierno} y no quede líquido. Sazona con {salt+pepper}, pasa la guarnición a una fuente y mantenla caliente."
   season: "Seca {el protein} con papel de cocina y {protein=sazónalo} con [{?salted}{pepper+spice}//{salt+pepper+spice}].[ {protein=Pásalo} por {el flour} y sacude el exceso.]"
   fry: "[{?veg+base}Limpia la sartén con papel de cocina y calienta el resto {del oil}. //Calienta {el oil} en una sartén antiadherente. ]Cocina {el protein} a fuego medio-alto, aproximadamente {time} por cada lado, hasta que {protein=esté dorado} y [{?meaty}en su punto//su carne se separe fácilmente con un tenedor]. {protein=Pásalo} a un plato caliente."
@@ -192,7 +197,7 @@ pt:
   crisp: "Aqueça metade {do oil} em uma frigideira antiaderente. Frite {o root+boiled} em fogo médio-alto por cerca de {time}, mexendo só de vez em quando, até {root+boiled=dourar}.[{!tender+hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e cubra para não esfriar.]"
   soften: "[{!root+boiled}Aqueça metade {do oil} em uma frigideira antiaderente. ]Junte {o tender} e refogue em fogo médio por cerca de {time}, mexendo com frequência, até {tender=ficar macio}. Se começar a grudar, pingue um pouco de água.[{!hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e cubra para não esfriar.]"
   toss: "[{!root+boiled+tender}Aqueça metade {do oil} em uma frigideira antiaderente. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e levemente {hard=dourado}.[{!quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e cubra para não esfriar.]"
-  last: "[{!root+boiled+tender+hard}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando.[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e cubra para não esfriar.]"
+  last: "[{!root+boiled+tender+hard}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o quick} e cozinhe em fogo médio por {time}, mexendo de vez em quando[{?asparagus+pea}, até {quick=ficar macio}].[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e cubra para não esfriar.]"
   wilt: "[{!root+boiled+tender+hard+quick}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o leafy} aos poucos, à medida que {leafy=for/forem} murchando, e pingue um pouco de água se a frigideira estiver seca. Cozinhe por cerca de {time} no total, até {leafy=ficar macio} e o líquido evaporar. Tempere com {salt+pepper}, passe para uma travessa e cubra para não esfriar."
   season: "Seque {o protein} com papel-toalha e {protein=tempere-o} com [{?salted}{pepper+spice}//{salt+pepper+spice}].[ {protein=Passe-o} {no flour} e sacuda o excesso.]"
   fry: "[{?veg+base}Limpe a frigideira com papel-toalha e aqueça o restante {do oil}. //Aqueça {o oil} em uma frigideira antiaderente. ]Frite {o protein} em fogo médio-alto por cerca de {time} de cada lado, até [{?meaty}{protein=dourar} por fora e {protein=ficar} no ponto//{protein=dourar} e a carne se soltar facilmente em lascas]. {protein=Passe-o} para um prato aquecido."
@@ -209,7 +214,7 @@ fr:
   crisp: "Faites chauffer la moitié {du oil} dans une poêle antiadhésive. Faites-y sauter {le root+boiled} environ {time} à feu assez vif, sans trop remuer, jusqu'à ce {root+boiled=qu'il soit doré}.[{!tender+hard+quick+leafy} Assaisonnez {de salt+pepper}, puis réservez au chaud dans un plat.]"
   soften: "[{!root+boiled}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le tender}, puis faites-{tender|le|la|les|les} revenir environ {time} à feu moyen, en remuant souvent, jusqu'à ce {tender=qu'il soit tendre}. Versez un filet d'eau si le fond de la poêle commence à attacher.[{!hard+quick+leafy} Assaisonnez {de salt+pepper}, puis réservez au chaud dans un plat.]"
   toss: "[{!root+boiled+tender}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le hard} et faites-{hard|le|la|les|les} sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}.[{!quick+leafy} Assaisonnez {de salt+pepper}, puis réservez au chaud dans un plat.]"
-  last: "[{!root+boiled+tender+hard}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le quick}, puis laissez cuire {time} en remuant de temps en temps.[{!leafy} Assaisonnez {de salt+pepper}, puis réservez au chaud dans un plat.]"
+  last: "[{!root+boiled+tender+hard}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le quick}, puis laissez cuire {time} à feu moyen, en remuant de temps en temps[{?asparagus+pea}, jusqu'à ce {quick=qu'il soit tendre}].[{!leafy} Assaisonnez {de salt+pepper}, puis réservez au chaud dans un plat.]"
   wilt: "[{!root+boiled+tender+hard+quick}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le leafy} poignée par poignée, avec un filet d'eau si la poêle est sèche. Laissez-{leafy|le|la|les|les} cuire environ {time} en tout, jusqu'à ce {leafy=qu'il soit tendre} et que le liquide se soit évaporé. Assaisonnez {de salt+pepper}, puis réservez au chaud dans un plat."
   season: "Épongez {le protein} avec du papier absorbant, puis assaisonnez-{protein|le|la|les|les} [{?salted}{de pepper+spice}//{de salt+pepper+spice}].[ Passez-{protein|le|la|les|les} dans {le flour} et tapotez-{protein|le|la|les|les} pour retirer l'excédent.]"
   fry: "[{?veg+base}Essuyez la poêle et faites-y chauffer le reste {du oil}. //Faites chauffer {le oil} dans une poêle antiadhésive. ]Saisissez {le protein} à feu assez vif, environ {time} par face, jusqu'à ce {protein=qu'il soit doré} et [{?meaty}tout juste {protein=cuit}//que la chair se détache facilement]. Réservez-{protein|le|la|les|les} sur une assiette chaude."
@@ -224,9 +229,9 @@ de:
   parboil: "{Den root} in kochendem Salzwasser {time} vorgaren.[{?hard} Mit einem Schaumlöffel herausheben und ausdampfen lassen.// Abgießen und ausdampfen lassen.]"
   blanch: "{Den hard} [{?root}im selben Wasser//in kochendem Salzwasser] etwa {time} bissfest garen und gut abtropfen lassen."
   crisp: "Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. {Den root+boiled} bei kräftiger Hitze etwa {time} braten und dabei nur ab und zu wenden, damit sich eine Kruste bildet.[{!tender+hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  soften: "[{!root+boiled}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den tender} hineingeben und bei mittlerer Hitze etwa {time} unter häufigem Wenden braten. Falls das Gemüse ansetzt, einen Schuss Wasser angießen.[{!hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  soften: "[{!root+boiled}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den tender} hineingeben und bei mittlerer Hitze etwa {time} unter häufigem Wenden braten. Falls etwas ansetzt, einen Schuss Wasser angießen.[{!hard+quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
   toss: "[{!root+boiled+tender}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den hard} [{!root+boiled+tender}hineingeben//in die Pfanne geben] und unter gelegentlichem Wenden etwa {time} braten, bis {hard|er|sie|es|sie} gar und leicht gebräunt {hard=ist/sind}.[{!quick+leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
-  last: "[{!root+boiled+tender+hard}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} [{!root+boiled+tender+hard}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten.[{!leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
+  last: "[{!root+boiled+tender+hard}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} [{!root+boiled+tender+hard}hineingeben//in die Pfanne geben] und bei mittlerer Hitze unter gelegentlichem Rühren {time}[{?asparagus+pea} bissfest] dünsten.[{!leafy} Mit {salt+pepper} würzen, herausnehmen und warm halten.]"
   wilt: "[{!root+boiled+tender+hard+quick}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den leafy} nach und nach [{!root+boiled+tender+hard+quick}hineingeben//in die Pfanne geben], zusammenfallen lassen und insgesamt etwa {time} dünsten. Bei Bedarf einen Schuss Wasser angießen und die Flüssigkeit zum Schluss verdampfen lassen. Mit {salt+pepper} würzen, herausnehmen und warm halten."
   season: "{Den protein} trocken tupfen und mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen.[ Dann {im flour} wenden und den Überschuss abklopfen.]"
   fry: "[{?veg+base}Die Pfanne auswischen und den Rest {vom oil} darin erhitzen. //{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den protein} bei kräftiger Hitze pro Seite etwa {time} goldbraun braten, bis [{?meaty}{protein|er|sie|es|sie} gerade gar {protein=ist/sind}//sich das Fleisch mit einer Gabel leicht zerteilen lässt]. Auf einen warmen Teller legen."
@@ -243,7 +248,7 @@ it:
   crisp: "Scaldate metà {del oil} in una padella antiaderente. Rosolate {il root+boiled} a fuoco vivace per circa {time}, mescolando solo ogni tanto, finché {root+boiled=è dorato}.[{!tender+hard+quick+leafy} Regolate di {salt+pepper}, poi trasferite il contorno in un piatto e tenetelo in caldo.]"
   soften: "[{!root+boiled}Scaldate metà {del oil} in una padella antiaderente. ]Unite {il tender} e {tender=cuocetelo} a fuoco medio per circa {time}, mescolando spesso, finché {tender=è tenero}. Se {tender=tende/tendono} ad attaccarsi, bagnate con un goccio d'acqua.[{!hard+quick+leafy} Regolate di {salt+pepper}, poi trasferite il contorno in un piatto e tenetelo in caldo.]"
   toss: "[{!root+boiled+tender}Scaldate metà {del oil} in una padella antiaderente. ]Unite {il hard} e {hard=fatelo} saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}.[{!quick+leafy} Regolate di {salt+pepper}, poi trasferite il contorno in un piatto e tenetelo in caldo.]"
-  last: "[{!root+boiled+tender+hard}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto.[{!leafy} Regolate di {salt+pepper}, poi trasferite il contorno in un piatto e tenetelo in caldo.]"
+  last: "[{!root+boiled+tender+hard}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete a fuoco medio per {time}, mescolando ogni tanto[{?asparagus+pea}, finché {quick=è tenero}].[{!leafy} Regolate di {salt+pepper}, poi trasferite il contorno in un piatto e tenetelo in caldo.]"
   wilt: "[{!root+boiled+tender+hard+quick}Scaldate metà {del oil} in una padella antiaderente. ][{?quick}Unite anche//Aggiungete] {il leafy} una manciata alla volta e {leafy=fatelo} appassire, bagnando con un goccio d'acqua se la padella è asciutta. Cuocete per circa {time} in tutto, finché {leafy=è tenero} e il liquido è evaporato. Regolate di {salt+pepper}, poi trasferite il contorno in un piatto e tenetelo in caldo."
   season: "Tamponate {il protein} con carta da cucina e {protein=insaporitelo} con [{?salted}{pepper+spice}//{salt+pepper+spice}].[ {protein=Passatelo} {nel flour}, eliminando l'eccesso.]"
   fry: "[{?veg+base}Pulite la padella e scaldatevi il resto {del oil}. //Scaldate {il oil} in una padella antiaderente. ]Cuocete {il protein} a fuoco vivace per circa {time} per lato, finché {protein=è dorato} e [{?meaty}{protein=cotto} al punto giusto//la polpa si sfalda facilmente]. {protein=Trasferitelo} su un piatto caldo."
@@ -260,7 +265,7 @@ pt-PT:
   crisp: "Aqueça metade {do oil} numa frigideira antiaderente. Salteie {o root+boiled} em lume médio-forte durante cerca de {time}, mexendo só de vez em quando, até {root+boiled=dourar}.[{!tender+hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e tape para não arrefecer.]"
   soften: "[{!root+boiled}Aqueça metade {do oil} numa frigideira antiaderente. ]Junte {o tender} e salteie em lume médio durante cerca de {time}, mexendo com frequência, até {tender=ficar macio}. Se começar a pegar ao fundo, deite um pouco de água.[{!hard+quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e tape para não arrefecer.]"
   toss: "[{!root+boiled+tender}Aqueça metade {do oil} numa frigideira antiaderente. ]Acrescente {o hard} e salteie durante cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ligeiramente {hard=dourado}.[{!quick+leafy} Tempere com {salt+pepper}, passe para uma travessa e tape para não arrefecer.]"
-  last: "[{!root+boiled+tender+hard}Aqueça metade {do oil} numa frigideira antiaderente. ]Adicione {o quick} e deixe cozinhar durante {time}, mexendo de vez em quando.[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e tape para não arrefecer.]"
+  last: "[{!root+boiled+tender+hard}Aqueça metade {do oil} numa frigideira antiaderente. ]Adicione {o quick} e deixe cozinhar em lume médio durante {time}, mexendo de vez em quando[{?asparagus+pea}, até {quick=ficar tenro}].[{!leafy} Tempere com {salt+pepper}, passe para uma travessa e tape para não arrefecer.]"
   wilt: "[{!root+boiled+tender+hard+quick}Aqueça metade {do oil} numa frigideira antiaderente. ]Adicione {o leafy} aos poucos, à medida que {leafy=for/forem} murchando, e deite um pouco de água se a frigideira estiver seca. Deixe cozinhar durante cerca de {time} no total, até {leafy=ficar macio} e o líquido evaporar. Tempere com {salt+pepper}, passe para uma travessa e tape para não arrefecer."
   season: "Seque {o protein} com papel de cozinha e {protein=tempere-o} com [{?salted}{pepper+spice}//{salt+pepper+spice}].[ {protein=Passe-o} {pelo flour} e sacuda o excesso.]"
   turn: "[{?veg+base}Limpe a frigideira com papel de cozinha e aqueça o resto {do oil}. //Aqueça {o oil} numa frigideira antiaderente. ]Salteie {o protein} em lume forte durante cerca de {time}, mexendo com frequência, até {protein=ficar} no ponto e ligeiramente {protein=dourado}. {protein=Passe-o} para um prato aquecido."

@@ -356,23 +356,28 @@ saute-side:
   bell-pepper: 600 g, strips, 10 min, as tender
   zucchini: 720 g, half-moons, 10 min, as tender
   potato: 900 g, peeled-diced, 7 min, as root
+  new-potato: 800 g, scrubbed, quartered, 8 min, as root
+  andean-yellow-potato: 800 g, scrubbed, halved, 8 min, as root
   boiled-potato: 700 g, sliced, as boiled
   green-bean: 500 g, trimmed, 5 min, as hard
+  runner-bean: 500 g, trimmed, bite-size, 5 min, as hard
   broccoli: 500 g, florets, 3 min, as hard
   cauliflower: 500 g, florets, 4 min, as hard
   asparagus: 500 g, trimmed, bite-size, 7 min, as quick
   spinach: 500 g, washed, 4 min, as leafy
   chard: 450 g, shredded, 7 min, as leafy
   kale: 300 g, shredded, 7 min, as leafy
+  collard-greens: 300 g, shredded, 3 min, as leafy
   cabbage: 500 g, shredded, 12 min, as tender
+  napa-cabbage: 500 g, shredded, 6 min, as tender
   brussels-sprout: 500 g, halved, 5 min, as hard
-  leek: 450 g, sliced-thin, 8 min, as tender
+  leek: 600 g, sliced-thin, 10 min, as tender
   fennel: 500 g, sliced-thin, 12 min, as tender
   artichoke: 6, pared-sliced, 5 min, as hard
   carrot: 500 g, peeled-sliced, 5 min, as hard
   turnip: 600 g, peeled-diced, 6 min, as root
   sweet-potato: 900 g, peeled-diced, 4 min, as root
-  pumpkin: 700 g, peeled-chunks, 3 min, as root
+  pumpkin: 700 g, peeled-diced, 3 min, as root
   tomato: 500 g, wedges, 4 min, as quick
   pea: 400 g, 5 min, as quick
   mixed-vegetables: 500 g, 3 min, as hard
