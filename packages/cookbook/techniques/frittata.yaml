@@ -65,7 +65,7 @@ apart:
   - [cabbage, plantain]
 palettes: [italian, spanish, french, portuguese, german, british, nordic, greek, levantine, american, mexican, argentine, brazilian]
 items:
-  oil: olive-oil or oil or butter 3 tbsp, minor
+  oil: olive-oil or oil or butter 2 tbsp, minor
   eggs: egg 8, core
   salt: to-taste
   pepper: to-taste

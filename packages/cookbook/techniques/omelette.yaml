@@ -32,7 +32,7 @@ apart:
   - [bell-pepper, roasted-pepper]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, japanese, chinese]
 items:
-  oil: olive-oil or oil or butter 3 tbsp, minor
+  oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -90,7 +90,7 @@ steps:
   last: quick, by-load, if quick
   wilt: leafy, by-load, if leafy
   set: 2-3
-  fold: 6
+  fold: 10, by-load
 en:
   aka: ["omelette", "omelet"]
   title: "[{?protein}{?veg}{protein+veg.sg}//{protein+veg+topping.sg}//{base.sg}//{herb.sg}//Classic] omelette"

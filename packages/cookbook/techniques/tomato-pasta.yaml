@@ -68,7 +68,7 @@ apart:
   - [blue-cheese, cilantro]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian]
 items:
-  oil: olive-oil or oil or butter 3 tbsp, minor
+  oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -148,9 +148,9 @@ steps:
   toss: 2
 en:
   title: "{?tomatoes}{shape}[ with {veg} and {raw.sg}// with {raw.sg}// with {protein+veg}] in tomato sauce"
-  sear: "Heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+stewed}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  sear: "Heat {the oil} in a deep frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+stewed}golden and cooked through//{?sea}just opaque//lightly browned].[{?raw+seared+sea+firm} Transfer to a plate.]"
   fry: "[{!raw+stewed+seared+sea}Heat {the oil} in a deep frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
-  sauce: "[{!raw+stewed+seared+sea+firm}Heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} to the pan] and stir for a minute. ]Add {the tomatoes+stewed+pulse+briny}[{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} to the pan] and simmer gently for {time}, stirring now and then, until thick.[{?single} Add a splash of water if the sauce gets too dry.] Season with {salt+pepper}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Heat {the oil} in a deep frying pan. ][Add {the cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} to the pan] and stir for a minute. ]Add [{?firm}{the tomatoes+stewed+pulse+briny}//{the tomatoes+pulse+briny}][{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} to the pan] and simmer gently for {time}, stirring now and then, until thick.[{?single} Add a splash of water if the sauce gets too dry.] Season with {salt+pepper}."
   blanch: "Meanwhile, bring a large pan of salted water to the boil. Cook {the hard} in it until just tender, about {time}, then lift out with a slotted spoon."
   boil: "[{!hard}Meanwhile, bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet. Save a cup of the cooking water, then drain."
   last: "Stir {the quick} into the sauce and cook for {time}."
@@ -160,9 +160,9 @@ en:
   serve: "With a crisp green salad."
 es:
   title: "{shape} en salsa de {tomato.sg}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
-  sear: "Calienta {el oil} en una sartén honda y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw+stewed}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}]. {protein=Resérvalo} en un plato."
+  sear: "Calienta {el oil} en una sartén honda y saltea {el protein} a fuego medio-alto durante {time}, hasta que [{?raw+stewed}{protein=esté dorado} y bien {protein=cocinado} por dentro//{?sea}{protein=cambie/cambien} de color//{protein=se dore/doren}].[{?raw+seared+sea+firm} {protein=Resérvalo} en un plato.]"
   fry: "[{!raw+stewed+seared+sea}Calienta {el oil} en una sartén honda y sofríe//En la misma sartén, sofríe] {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y {firm=empiece} a dorarse."
-  sauce: "[{!raw+stewed+seared+sea+firm}Calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} a la sartén] y remueve durante un minuto. ]Incorpora {el tomatoes+stewed+pulse+briny}[{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} a la sartén] y cocina a fuego suave durante {time}, removiendo de vez en cuando, hasta que la salsa espese.[{?single} Si se seca demasiado, añade un chorrito de agua.] Sazona con {salt+pepper}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Calienta {el oil} en una sartén honda. ][Añade {el cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} a la sartén] y remueve durante un minuto. ]Incorpora [{?firm}{el tomatoes+stewed+pulse+briny}//{el tomatoes+pulse+briny}][{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} a la sartén] y cocina a fuego suave durante {time}, removiendo de vez en cuando, hasta que la salsa espese.[{?single} Si se seca demasiado, añade un chorrito de agua.] Sazona con {salt+pepper}."
   blanch: "Mientras tanto, pon a hervir abundante agua con sal. Cuece {el hard} unos {time}, hasta que {hard=esté} en su punto, y {hard=sácalo} con una espumadera."
   boil: "[{!hard}Mientras tanto, pon a hervir abundante agua con sal. ]Cuece {el shape}[{?hard} en la misma agua] el tiempo mínimo que indique el paquete. {shape=Escúrrelo}, pero reserva antes una taza del agua de cocción."
   last: "Añade {el quick} a la salsa y {quick=cocínalo} durante {time}."
@@ -172,9 +172,9 @@ es:
   serve: "Con una ensalada verde."
 pt:
   title: "{shape} ao molho de tomate[ com {protein+veg}]"
-  sear: "Aqueça {o oil} em uma frigideira funda. Frite {o protein} em fogo médio-alto por {time}, até [{?raw+stewed}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve em um prato."
+  sear: "Aqueça {o oil} em uma frigideira funda. Frite {o protein} em fogo médio-alto por {time}, até [{?raw+stewed}{protein=dourar e ficar} bem {protein=cozido}//{?sea}{protein=ficar opaco}//{protein=dourar}].[{?raw+seared+sea+firm} Reserve em um prato.]"
   fry: "[{!raw+stewed+seared+sea}Aqueça {o oil} em uma frigideira funda. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo com frequência, até {firm=ficar macio} e levemente {firm=dourado}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} à frigideira] e mexa por um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny}[{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} à frigideira] e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho encorpar.[{?single} Se secar demais, pingue um pouco de água.] Tempere com {salt+pepper}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} em uma frigideira funda. ][Junte {o cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} à frigideira] e mexa por um minuto. ]Acrescente [{?firm}{o tomatoes+stewed+pulse+briny}//{o tomatoes+pulse+briny}][{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} à frigideira] e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho encorpar.[{?single} Se secar demais, pingue um pouco de água.] Tempere com {salt+pepper}."
   blanch: "Enquanto isso, ferva bastante água com sal em uma panela grande. Cozinhe {o hard} por cerca de {time}, até {hard=ficar macio}, e {hard=retire-o} com uma escumadeira."
   boil: "[{!hard}Enquanto isso, ferva bastante água com sal em uma panela grande. ]Cozinhe {o shape}[{?hard} na mesma água] pelo tempo mínimo indicado na embalagem. Escorra, reservando uma xícara da água do cozimento."
   last: "Junte {o quick} ao molho e cozinhe por {time}."
@@ -184,9 +184,9 @@ pt:
   serve: "Com uma salada verde."
 fr:
   title: "{shape}[ {au protein+veg}, sauce tomate// à la tomate]"
-  sear: "Faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+stewed}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}]. Réservez-{protein|le|la|les|les} sur une assiette."
+  sear: "Faites chauffer {le oil} dans une poêle à bords hauts. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+stewed}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} tout juste {protein=cuit}//{protein=qu'il soit doré}].[{?raw+seared+sea+firm} Réservez-{protein|le|la|les|les} sur une assiette.]"
   fry: "[{!raw+stewed+seared+sea}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?raw+stewed+seared+sea}Dans la même poêle, faites//Faites-y] revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} dans la poêle], puis faites revenir une minute en remuant. ][{?cloves+aromatic+melting+spice}Incorporez//Ajoutez] {le tomatoes+stewed+pulse+briny}[{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} dans la poêle], puis laissez mijoter {time} en remuant de temps en temps, jusqu'à ce que la sauce épaississe.[{?single} Si elle réduit trop, allongez-la d'un filet d'eau.] Assaisonnez {de salt+pepper}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Faites chauffer {le oil} dans une poêle à bords hauts. ][Ajoutez {le cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} dans la poêle], puis faites revenir une minute en remuant. ][{?cloves+aromatic+melting+spice}Incorporez//Ajoutez] [{?firm}{le tomatoes+stewed+pulse+briny}//{le tomatoes+pulse+briny}][{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} dans la poêle], puis laissez mijoter {time} en remuant de temps en temps, jusqu'à ce que la sauce épaississe.[{?single} Si elle réduit trop, allongez-la d'un filet d'eau.] Assaisonnez {de salt+pepper}."
   blanch: "Pendant ce temps, portez à ébullition une grande casserole d'eau salée. Faites-y cuire {le hard} environ {time}, jusqu'à ce {hard=qu'il soit} tout juste {hard=tendre}, puis retirez-{hard|le|la|les|les} à l'aide d'une écumoire."
   boil: "[{!hard}Pendant ce temps, portez à ébullition une grande casserole d'eau salée. ][{?hard}Dans la même eau, faites//Faites-y] cuire {le shape} en respectant le temps le plus court indiqué sur le paquet. Égouttez-{shape|le|la|les|les} en réservant une tasse d'eau de cuisson."
   last: "Ajoutez {le quick} à la sauce et laissez cuire {time}."
@@ -196,9 +196,9 @@ fr:
   serve: "Avec une salade verte."
 de:
   title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
-  sear: "{Den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+stewed}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen."
+  sear: "{Den oil} in einer tiefen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+stewed}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten].[{?raw+seared+sea+firm} Herausnehmen und beiseitestellen.]"
   fry: "[{!raw+stewed+seared+sea}{Den oil} in einer tiefen Pfanne erhitzen. ]{Den firm} [{!raw+stewed+seared+sea}darin//in derselben Pfanne] bei mittlerer Hitze etwa {time} unter Rühren braten, bis {firm|er|sie|es|sie} weich und leicht gebräunt {firm=ist/sind}."
-  sauce: "[{!raw+stewed+seared+sea+firm}{Den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+spice} [{?raw+stewed+seared+sea}{!firm}in die Pfanne geben//zugeben] und eine Minute unter Rühren anschwitzen. ]{Den tomatoes+stewed+pulse+briny} hinzufügen und die Sauce unter gelegentlichem Rühren {time} sanft einkochen lassen.[{?single} Wird sie zu dick, einen Schuss Wasser angießen.] Mit {salt+pepper} würzen."
+  sauce: "[{!raw+stewed+seared+sea+firm}{Den oil} in einer tiefen Pfanne erhitzen. ][{Den cloves+aromatic+melting+spice} [{?raw+stewed+seared+sea}{!firm}in die Pfanne geben//zugeben] und eine Minute unter Rühren anschwitzen. ][{?firm}{Den tomatoes+stewed+pulse+briny}//{Den tomatoes+pulse+briny}] hinzufügen und die Sauce unter gelegentlichem Rühren {time} sanft einkochen lassen.[{?single} Wird sie zu dick, einen Schuss Wasser angießen.] Mit {salt+pepper} würzen."
   blanch: "Inzwischen reichlich Salzwasser aufkochen. {Den hard} darin etwa {time} bissfest garen und mit einem Schaumlöffel herausheben."
   boil: "[{!hard}Inzwischen reichlich Salzwasser aufkochen. ]{Den shape} [{?hard}im selben Wasser//darin] nach Packungsangabe knapp gar kochen. Abgießen und dabei eine Tasse Kochwasser auffangen."
   last: "{Den quick} in die Sauce geben und {time} garen."
@@ -208,9 +208,9 @@ de:
   serve: "Dazu passt ein grüner Salat."
 it:
   title: "{shape} al pomodoro[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
-  sear: "Scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+stewed}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}]. {protein=Trasferitelo} in un piatto."
+  sear: "Scaldate {il oil} in una padella dai bordi alti. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+stewed}{protein=è dorato} e ben {protein=cotto}//{?sea}{protein=è cotto} al punto giusto//{protein=è dorato}].[{?raw+seared+sea+firm} {protein=Trasferitelo} in un piatto.]"
   fry: "[{!raw+stewed+seared+sea}Scaldate {il oil} in una padella dai bordi alti e fatevi//Nella stessa padella fate] cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e leggermente {firm=dorato}."
-  sauce: "[{!raw+stewed+seared+sea+firm}Scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} in padella] e fate insaporire per un minuto. ]Aggiungete {il tomatoes+stewed+pulse+briny}[{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} in padella] e lasciate restringere il sugo per {time} a fuoco dolce, mescolando ogni tanto.[{?single} Se si asciuga troppo, allungatelo con un goccio d'acqua.] Regolate di {salt+pepper}."
+  sauce: "[{!raw+stewed+seared+sea+firm}Scaldate {il oil} in una padella dai bordi alti. ][Unite {il cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} in padella] e fate insaporire per un minuto. ]Aggiungete [{?firm}{il tomatoes+stewed+pulse+briny}//{il tomatoes+pulse+briny}][{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} in padella] e lasciate restringere il sugo per {time} a fuoco dolce, mescolando ogni tanto.[{?single} Se si asciuga troppo, allungatelo con un goccio d'acqua.] Regolate di {salt+pepper}."
   blanch: "Intanto portate a bollore abbondante acqua salata e lessatevi {il hard} per circa {time}, finché {hard=è tenero} ma ancora {hard=sodo}. {hard=Prelevatelo} con una schiumarola."
   boil: "[{!hard}Intanto portate a bollore abbondante acqua salata e cuocetevi {il shape}//Nella stessa acqua cuocete {il shape}] per il tempo minimo indicato sulla confezione. {shape=Scolatelo}, tenendo da parte una tazza di acqua di cottura."
   last: "Unite {il quick} al sugo e cuocete per {time}."
@@ -220,8 +220,8 @@ it:
   serve: "Con un'insalata verde."
 pt-PT:
   title: "{shape}[ com {protein+veg} em// com] molho de tomate"
-  sear: "Aqueça {o oil} numa frigideira funda. Frite {o protein} em lume médio-forte durante {time}, até [{?raw+stewed}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}]. Reserve num prato."
-  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} numa frigideira funda. ][Junte {o cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} à frigideira] e mexa durante um minuto. ]Acrescente {o tomatoes+stewed+pulse+briny}[{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} à frigideira] e deixe cozinhar em lume brando durante {time}, mexendo de vez em quando, até o molho engrossar.[{?single} Se secar demasiado, deite um pouco de água.] Tempere com {salt+pepper}."
+  sear: "Aqueça {o oil} numa frigideira funda. Frite {o protein} em lume médio-forte durante {time}, até [{?raw+stewed}{protein=dourar e ficar} bem {protein=cozinhado}//{?sea}{protein=ficar opaco}//{protein=dourar}].[{?raw+seared+sea+firm} Reserve num prato.]"
+  sauce: "[{!raw+stewed+seared+sea+firm}Aqueça {o oil} numa frigideira funda. ][Junte {o cloves+aromatic+melting+spice}[{?raw+stewed+seared+sea}{!firm} à frigideira] e mexa durante um minuto. ]Acrescente [{?firm}{o tomatoes+stewed+pulse+briny}//{o tomatoes+pulse+briny}][{?raw+stewed+seared+sea}{!firm+cloves+aromatic+melting+spice} à frigideira] e deixe cozinhar em lume brando durante {time}, mexendo de vez em quando, até o molho engrossar.[{?single} Se secar demasiado, deite um pouco de água.] Tempere com {salt+pepper}."
   blanch: "Entretanto, ponha a ferver uma panela com bastante água e sal. Coza {o hard} durante cerca de {time}, até {hard=ficar tenro}, e {hard=retire-o} com uma escumadeira."
   boil: "[{!hard}Entretanto, ponha a ferver uma panela com bastante água e sal. ]Coza {o shape}[{?hard} na mesma água] durante o tempo mínimo indicado na embalagem. Escorra, reservando uma chávena da água da cozedura."
   last: "Junte {o quick} ao molho e deixe cozinhar durante {time}."
