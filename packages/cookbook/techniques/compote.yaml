@@ -36,7 +36,7 @@ steps: { syrup: 3, stew: "firm, if firm", poach: "soft, if soft", cool: 10 }
 en:
   title: "{fruit.sg} compote"
   syrup: "Bring {the water} to a simmer in a saucepan with {the sweet+splash+spice+dried}."
-  stew: "Add {the firm}[{?quince} with enough extra water to come halfway up], cover and cook gently for {time}, until tender, adding a splash of water if the pan gets dry."
+  stew: "Add {the firm}[{?quince} with enough extra water to come halfway up], cover and cook gently for {time}, until [{?soft}almost ]tender, adding a splash of water if the pan gets dry."
   poach: "Add {the soft} and simmer uncovered for {time}, stirring now and then, until soft and juicy."
   cool: "Taste and sweeten a little more if needed. Leave the fruit chunky or crush it with a fork, then let it cool for {time}."
   tips:
@@ -46,7 +46,7 @@ en:
 es:
   title: "Compota de {fruit}"
   syrup: "Pon en una olla {el water} con {el sweet+splash+spice+dried}. Calienta hasta que empiece a hervir."
-  stew: "Añade {el firm}[{?quince} y más agua, hasta cubrir la fruta a medias]. Tapa la olla y cuece {time} a fuego suave, hasta que {firm=esté tierno}. Si se evapora el líquido, vierte un chorrito de agua."
+  stew: "Añade {el firm}[{?quince} y más agua, hasta cubrir la fruta a medias]. Tapa la olla y cuece {time} a fuego suave, hasta que [{?soft}{firm=empiece/empiecen} a ablandarse//{firm=esté tierno}]. Si se evapora el líquido, vierte un chorrito de agua."
   poach: "Agrega {el soft} y {soft=cuécelo} {time} con la olla destapada, hasta que {soft=se ablande/ablanden}."
   cool: "Prueba la compota y endúlzala más si hace falta. Puedes dejar la fruta en trozos o aplastarla con un tenedor. Deja templar {time} antes de servir."
   tips: ["La compota se conserva cuatro días en la nevera y también se puede congelar.", "[{!spice}Para darle más aroma, añade una pizca de {cinnamon} o unas gotas de {vanilla}.]"]
@@ -54,7 +54,7 @@ es:
 pt:
   title: "Compota de {fruit.sg}"
   syrup: "Em uma panela, leve ao fogo {o water} com {o sweet+splash+spice+dried} e deixe ferver."
-  stew: "Junte {o firm}[{?quince} e mais água, até cobrir metade da fruta]. Tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}. Se a calda secar, acrescente um pouco de água."
+  stew: "Junte {o firm}[{?quince} e mais água, até cobrir metade da fruta]. Tampe e cozinhe em fogo baixo por {time}, até [{?soft}{firm=ficar} quase {firm=macio}//{firm=ficar macio}]. Se a calda secar, acrescente um pouco de água."
   poach: "Adicione {o soft} e cozinhe sem tampa por {time}, mexendo de vez em quando, até a fruta ficar macia e envolvida em calda."
   cool: "Prove e adoce mais um pouco, se precisar. Mantenha a fruta em pedaços ou amasse-a com um garfo. Deixe amornar por {time}."
   tips: ["A compota dura quatro dias na geladeira e pode ser congelada.", "[{!spice}Uma pitada de {cinnamon} ou algumas gotas de {vanilla} realçam o sabor.]"]
@@ -62,7 +62,7 @@ pt:
 pt-PT:
   title: "Compota rápida de {fruit.sg}"
   syrup: "Num tacho, leve ao fogo {o water} com {o sweet+splash+spice+dried} e deixe levantar fervura."
-  stew: "Junte {o firm}[{?quince} e mais água, até cobrir metade da fruta]. Tampe e deixe cozer em fogo baixo por {time}, até {firm=ficar macio}. Se a calda secar, acrescente um pouco de água."
+  stew: "Junte {o firm}[{?quince} e mais água, até cobrir metade da fruta]. Tampe e deixe cozer em fogo baixo por {time}, até [{?soft}{firm=ficar} quase {firm=macio}//{firm=ficar macio}]. Se a calda secar, acrescente um pouco de água."
   poach: "Adicione {o soft} e deixe cozer sem tampa por {time}, mexendo de vez em quando, até a fruta ficar macia e envolvida em calda."
   cool: "Prove e adoce mais um pouco, se precisar. Mantenha a fruta em pedaços ou esmague-a com um garfo. Deixe amornar por {time}."
   tips: ["A compota conserva-se quatro dias na geladeira e pode ser congelada.", "[{!spice}Uma pitada de {cinnamon} ou algumas gotas de {vanilla} realçam o sabor.]"]
@@ -78,7 +78,7 @@ fr:
 de:
   title: "{fruit~kompott}"
   syrup: "{Den water} mit {dem sweet+splash+spice+dried} in einem Topf aufkochen."
-  stew: "{Den firm} zugeben[{?quince} und so viel Wasser angießen, dass das Obst zur Hälfte bedeckt ist. Zugedeckt// und zugedeckt] bei schwacher Hitze {time} weich dünsten. Bei Bedarf etwas Wasser nachgießen."
+  stew: "{Den firm} zugeben[{?quince} und so viel Wasser angießen, dass das Obst zur Hälfte bedeckt ist. Zugedeckt// und zugedeckt] bei schwacher Hitze {time} [{?soft}fast ]weich dünsten. Bei Bedarf etwas Wasser nachgießen."
   poach: "{Den soft} [{?firm}untermischen//zugeben] und ohne Deckel {time} köcheln lassen, bis das Obst weich ist."
   cool: "Das Kompott probieren und bei Bedarf nachsüßen. Die Früchte nach Belieben stückig lassen oder mit einer Gabel zerdrücken. Vor dem Servieren {time} abkühlen lassen."
   tips: ["Das Kompott hält sich im Kühlschrank vier Tage und lässt sich gut einfrieren.", "[{!spice}Eine Prise {cinnamon} oder etwas {vanilla} rundet den Geschmack ab.]"]
@@ -86,7 +86,7 @@ de:
 it:
   title: "Composta di {fruit}"
   syrup: "In una casseruola portate a bollore {il water} con {il sweet+splash+spice+dried}."
-  stew: "Unite {il firm}[{?quince} e versate altra acqua, fino a metà altezza della frutta]. Coprite e cuocete a fuoco dolce per {time}, finché {firm=sarà tenero}. Se il fondo si asciuga troppo, aggiungete un goccio d'acqua."
+  stew: "Unite {il firm}[{?quince} e versate altra acqua, fino a metà altezza della frutta]. Coprite e cuocete a fuoco dolce per {time}, finché [{?soft}{firm=sarà} quasi {firm=tenero}//{firm=sarà tenero}]. Se il fondo si asciuga troppo, aggiungete un goccio d'acqua."
   poach: "Aggiungete {il soft} e fate sobbollire per {time} senza coperchio."
   cool: "Assaggiate la composta e, se serve, dolcificatela ancora un po'. Schiacciate la frutta con una forchetta, oppure lasciatela così com'è, e fate intiepidire per {time}."
   tips: ["La composta si conserva in frigorifero per quattro giorni e si può anche congelare.", "[{!spice}Per una composta più profumata, aggiungete un pizzico di {cinnamon} o un po' di {vanilla}.]"]

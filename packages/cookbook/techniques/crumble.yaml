@@ -32,7 +32,7 @@ slots:
       pear: 900 g, peeled-diced, 35 min
       rhubarb: 700 g, chunks, 35 min, as sour
       plum: 800 g, pitted, quartered, 35 min
-      peach: 800 g, wedges, 30 min
+      peach: 800 g, pitted, wedges, 30 min
       apricot: 800 g, pitted, quartered, 30 min
       blackberry: 600 g, 30 min
       blueberry: 600 g, 30 min

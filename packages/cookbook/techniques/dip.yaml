@@ -40,6 +40,7 @@ apart:
     [mayonnaise, sun-dried-tomato],
     [olive, harissa],
     [olive, sour-cream],
+    [mayonnaise, cooked-beetroot],
   ]
 items:
   oil: olive-oil or oil 2 tbsp, minor
@@ -59,6 +60,7 @@ slots:
       eggplant: 500 g, peeled-chunks, 35 min, as roasted
       bell-pepper: red-pepper 450 g, seeded, quartered, 35 min, as roasted
       beetroot: 350 g, peeled-diced, 40 min, as roasted
+      cooked-beetroot: 300 g, diced, as blended
       carrot: 400 g, peeled-chunks, 35 min, as roasted
       pumpkin: or sweet-potato 400 g, peeled-chunks, 30 min, as roasted
       zucchini: 500 g, chunks, 35 min, as roasted

@@ -31,7 +31,7 @@ slots:
   crunch: { pick: 0-1, usually: 1, role: minor, use: [dessert-nuts], from: { granola: or muesli 80 g, plain-biscuit: "or speculoos or amaretti 80 g, crumbled", oats: "50 g, toasted" } }
 steps: { steep: "10, if juicy", beat: "2, during", layer: 3 }
 en:
-  title: "{fruit.sg} pots with {creamy}"
+  title: "Layered {creamy} with [{!juicy}{fruit.sg}//{fruit}]"
   aka: [parfait]
   steep: "Toss {the juicy} with half of {the sweet} and leave for {time}."
   beat: "[{?juicy}Meanwhile, beat {the creamy+spice} with the rest of {the sweet}//Beat {the creamy+spice} with {the sweet}] until smooth.[{?quark+ricotta} Loosen with a splash of water if the mixture is stiff.]"
@@ -40,19 +40,19 @@ en:
 en-US:
   title: "{fruit.sg} parfait with {creamy}"
 es:
-  title: "Vasitos de {creamy} con [{!juicy}{fruit.sg}//{fruit}]"
+  title: "Crema de {creamy} con [{!juicy}{fruit.sg}//{fruit}]"
   steep: "Mezcla {el juicy} con la mitad {del sweet} y deja macerar la fruta {time}."
   beat: "[{?juicy}Mientras tanto, bate {el creamy+spice} con el resto {del sweet}//Bate {el creamy+spice} con {el sweet}] hasta obtener una crema lisa.[{?quark+ricotta} Si queda muy espesa, aligérala con un chorrito de agua.]"
   layer: "[{?single}Pon la crema en un vasito//Reparte la crema en vasitos], alternándola en capas con {el fruit}.[ Decora con {el crunch}.]"
   tips: "{?juicy}Este postre se conserva unas horas en la nevera. Si le pones algo crujiente, añádelo justo antes de servirlo."
 pt:
-  title: "Taças de {creamy} com {fruit.sg}"
+  title: "Creme de {creamy} com {fruit.sg}"
   steep: "Misture {o juicy} com metade {do sweet} e deixe descansar por {time}."
   beat: "[{?juicy}Enquanto isso, bata {o creamy+spice} com o restante {do sweet}//Bata {o creamy+spice} com {o sweet}], até obter um creme liso.[{?quark+ricotta} Se ficar muito espesso, junte um pouco de água.]"
   layer: "Monte [{?single}a taça//as taças], alternando camadas de creme com {o fruit}.[ Finalize com {o crunch}.]"
   tips: "{?juicy}A sobremesa pode ficar algumas horas na geladeira. Se usar uma cobertura crocante, junte-a só na hora de servir."
 fr:
-  title: "Verrines {de fruit} {au creamy}"
+  title: "Verrine {de fruit} {au creamy}"
   steep: "Mélangez {le juicy} avec la moitié {du sweet} et laissez macérer {time}."
   beat: "[{?juicy}Pendant ce temps, fouettez {le creamy+spice} avec le reste {du sweet}//Fouettez {le creamy+spice} avec {le sweet}] jusqu'à obtenir une crème lisse.[{?quark+ricotta} Si elle est trop épaisse, détendez-la avec un filet d'eau.]"
   layer: "Dans [{?single}une verrine//des verrines], disposez la crème en couches, en alternant avec {le fruit}.[ Parsemez {de crunch}.]"
@@ -65,7 +65,7 @@ de:
   layer: "Die Creme abwechselnd mit {dem fruit} in [{?single}ein Glas//Gläser] schichten.[ Zum Schluss mit {crunch} bestreuen.]"
   tips: "{?juicy}Das Dessert lässt sich einige Stunden im Voraus zubereiten und kalt stellen. Knusprige Zutaten erst kurz vor dem Servieren darüberstreuen."
 it:
-  title: "Coppette di {creamy} con [{!juicy}{fruit.sg}//{fruit}]"
+  title: "Crema di {creamy} con [{!juicy}{fruit.sg}//{fruit}]"
   steep: "Mescolate {il juicy} con metà {del sweet} e lasciate macerare per {time}."
   beat: "[{?juicy}Nel frattempo lavorate {il creamy+spice} con il resto {del sweet}//Lavorate {il creamy+spice} con {il sweet}] fino a ottenere una crema liscia.[{?quark+ricotta} Se è troppo soda, ammorbiditela con un goccio d'acqua.]"
   layer: "Disponete la crema a strati [{?single}in una coppetta//nelle coppette], alternandola con {il fruit}.[ Guarnite con {il crunch}.]"

@@ -27,7 +27,7 @@ slots:
       pear: 700 g, peeled-sliced
       plum: 700 g, pitted, halved
       apricot: 700 g, pitted, halved
-      peach: 700 g, wedges
+      peach: 700 g, pitted, wedges
       cherry: or sour-cherry 550 g, pitted
       fig: 550 g, quartered
       rhubarb: 550 g, chunks

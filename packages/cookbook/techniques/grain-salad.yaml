@@ -95,6 +95,18 @@ apart:
     [mixed-vegetables, radish],
     [mixed-vegetables, sweetcorn],
     [mixed-vegetables, delicate],
+    [bacon, halloumi],
+    [asian, ham],
+    [asian, bacon],
+    [basil, blue-cheese],
+    [tomato, cooked-beetroot],
+    [cooked-beetroot, bell-pepper],
+    [cooked-beetroot, antipasto],
+    [cooked-beetroot, pesto],
+    [mixed-vegetables, cooked-beetroot],
+    [short-pasta, sesame-seed],
+    [cooked-pasta, sesame-seed],
+    [tomato, peanut],
   ]
 palettes:
   [
@@ -166,6 +178,7 @@ slots:
       sun-dried-tomato: 80 g, chopped, as antipasto
       olive: 90 g, pitted, as antipasto
       radish: 200 g, sliced-thin
+      cooked-beetroot: 300 g, diced
   extra:
     {
       pick: 0-3,
@@ -176,6 +189,7 @@ slots:
           cucumber: "300 g, diced",
           chickpea: "240 g, drained-rinsed",
           black-bean: "or kidney-bean 240 g, drained-rinsed",
+          cooked-beetroot: "200 g, diced",
           pomegranate-seed: 90 g,
         },
     }
@@ -201,8 +215,8 @@ en:
   blanch: "[{?simmered+steeped}Meanwhile, ]boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
   eggs: "[{?simmered+steeped}{!blanched}Meanwhile, ]boil {the boiled} for {time}, cool in cold water, then peel and quarter."
   saute: "Fry {the sauteed} in a little of {the oil} over a high heat for {time}, until golden but still firm. Tip onto a plate to cool."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Meanwhile, ][{?boneless-chicken+shrimp+tofu}season {the seared} with {salt} and fry//fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
-  dress: "In a mixing bowl, whisk [{?seared+sauteed}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Meanwhile, ][{?boneless-chicken+shrimp+tofu}season {the seared} with {salt} and fry//fry {the seared}] in [{?bacon}a dry pan//a little of {the oil}] over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
+  dress: "In a mixing bowl, whisk [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
   top: "[Top with {the protein+boiled+cheese}[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
   cook: "Boil {the simmered} in plenty of salted water for about {time}, until just tender. Rinse under cold water and drain for {time2}."
   steep: "Put {the steeped} in a bowl and pour over the same volume of boiling salted water. Cover and leave for {time}, then fluff with a fork and spread out to cool for {time2}."
@@ -214,8 +228,8 @@ es:
   blanch: "[{?simmered+steeped}Mientras tanto, ]cuece {el blanched} en agua hirviendo con sal durante {time}, hasta que {blanched=esté tierno}. {blanched=Pásalo} por agua fría y {blanched=escúrrelo} bien."
   eggs: "[{?simmered+steeped}{!blanched}Mientras tanto, ]cuece {el boiled} en agua hirviendo durante {time}. {boiled=Pásalo} a agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
   saute: "Saltea {el sauteed} con un poco {del oil} durante {time} a fuego fuerte, hasta que {sauteed=esté dorado} pero aún al dente. {sauteed=Pásalo} a un plato y {sauteed=déjalo} enfriar."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Mientras tanto, ][{?boneless-chicken+shrimp+tofu}sazona {el seared} con {salt} y {seared=saltéalo}//saltea {el seared}] con un poco {del oil} durante {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. {seared=Déjalo} enfriar un poco."
-  dress: "Prepara el aliño en un bol grande: bate [{?seared+sauteed}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Mientras tanto, ][{?boneless-chicken+shrimp+tofu}sazona {el seared} con {salt} y {seared=saltéalo}//saltea {el seared}] [{?bacon}en una sartén sin grasa//con un poco {del oil}] durante {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. {seared=Déjalo} enfriar un poco."
+  dress: "Prepara el aliño en un bol grande: bate [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// justo antes de servir].//Justo antes de servir, reparte por encima {el nut+herb}.]"
   cook: "Cuece {el simmered} en abundante agua con sal durante {time}, hasta que {simmered=esté} al dente. {simmered=Pásalo} por agua fría y {simmered=déjalo} escurrir {time2}."
   steep: "Cubre {el steeped} con el mismo volumen de agua hirviendo con sal, {steeped=tápalo} y espera {time}. Suelta los granos con un tenedor y deja enfriar {time2}."
@@ -227,8 +241,8 @@ pt:
   blanch: "[{?simmered+steeped}Enquanto isso, ]cozinhe {o blanched} em água fervente com sal por {time}, até {blanched=ficar macio}. {blanched=passe-o} por água fria e escorra bem."
   eggs: "[{?simmered+steeped}{!blanched}Enquanto isso, ]cozinhe {o boiled} em água fervente por {time}. {boiled=passe-o} por água fria, {boiled=descasque-o} e {boiled=corte-o} em quartos."
   saute: "Salteie {o sauteed} em um pouco {do oil}, em fogo alto, por {time}, até {sauteed=dourar} sem {sauteed=amolecer}. {sauteed=passe-o} para um prato e deixe esfriar."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Enquanto isso, ][{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e {seared=salteie-o}//salteie {o seared}] em um pouco {do oil}, em fogo médio-alto, por {time}, virando de vez em quando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}{seared=ficar bem dourado}//{seared=ficar dourado} por fora e {seared=cozido} por dentro]. Deixe amornar."
-  dress: "Em uma tigela grande, misture bem [{?seared+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Enquanto isso, ][{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e {seared=salteie-o}//salteie {o seared}] em [{?bacon}uma frigideira sem gordura//um pouco {do oil}], em fogo médio-alto, por {time}, virando de vez em quando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}{seared=ficar bem dourado}//{seared=ficar dourado} por fora e {seared=cozido} por dentro]. Deixe amornar."
+  dress: "Em uma tigela grande, misture bem [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
   top: "[Distribua {o protein+boiled+cheese} sobre a salada[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, espalhe {o nut+herb} por cima.]"
   cook: "Cozinhe {o simmered} em bastante água com sal por cerca de {time}, até {simmered=ficar} al dente. {simmered=passe-o} por água fria e deixe escorrer por {time2}."
   steep: "Cubra {o steeped} com o mesmo volume de água fervente com sal, tampe e espere {time}. Solte os grãos com um garfo e deixe esfriar por {time2}."
@@ -240,8 +254,8 @@ fr:
   blanch: "[{?simmered+steeped}Pendant ce temps, ]plongez {le blanched} {time} dans une casserole d'eau bouillante salée. {blanched=Rafraîchissez-le} sous l'eau froide et {blanched=égouttez-le} bien."
   eggs: "[{?simmered+steeped}{!blanched}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante. {boiled=Passez-le} sous l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
   saute: "Dans une poêle, faites dorer {le sauteed} {time} à feu vif avec un peu {de oil} : {sauteed=il doit/doivent} rester un peu {sauteed=croquant}. {sauteed=Laissez-le} refroidir sur une assiette."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Pendant ce temps, ][{?boneless-chicken+shrimp+tofu}assaisonnez {le seared} d'une pincée {de salt}, puis {seared=faites-le} sauter//faites sauter {le seared}] {time} à la poêle dans un peu {de oil}, à feu assez vif, jusqu'à ce {seared=qu'il soit} [{?shrimp}{seared=rose} et {seared=opaque}//{?bacon+tofu+halloumi}bien {seared=doré}//{seared=cuit} à cœur]. Laissez tiédir."
-  dress: "Dans un saladier, fouettez [{?seared+sauteed}le reste {du oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Pendant ce temps, ][{?boneless-chicken+shrimp+tofu}assaisonnez {le seared} d'une pincée {de salt}, puis {seared=faites-le} sauter//faites sauter {le seared}] {time} à la poêle [{?bacon}sans matière grasse//dans un peu {de oil}], à feu assez vif, jusqu'à ce {seared=qu'il soit} [{?shrimp}{seared=rose} et {seared=opaque}//{?bacon+tofu+halloumi}bien {seared=doré}//{seared=cuit} à cœur]. Laissez tiédir."
+  dress: "Dans un saladier, fouettez [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}le reste {du oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} sur la salade[, puis parsemez {de nut+herb}//, puis servez].//Parsemez la salade {de nut+herb} au moment de servir.]"
   cook: "Faites cuire {le simmered} environ {time} dans un grand volume d'eau bouillante salée. {simmered=Rincez-le} à l'eau froide et {simmered=laissez-le} s'égoutter {time2}."
   steep: "Versez sur {le steeped} le même volume d'eau bouillante salée, couvrez et laissez gonfler {time}. {steeped=Égrainez-le} à la fourchette et {steeped=laissez-le} refroidir {time2}."
@@ -253,8 +267,8 @@ de:
   blanch: "[{?simmered+steeped}Inzwischen ]{den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
   eggs: "[{?simmered+steeped}{!blanched}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
   saute: "{Den sauteed} in etwas {oil} bei starker Hitze {time} goldbraun und bissfest braten. Auf einem Teller abkühlen lassen."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Inzwischen ]{den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
-  dress: "Für das Dressing [{?seared+sauteed}den Rest {vom oil}//{den oil}] in einer großen Schüssel mit {dem acid+creamy+accent} verquirlen. Mit {salt+pepper} würzen."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Inzwischen ]{den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ][{?bacon}in einer Pfanne ohne Fett//in etwas {oil}] bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
+  dress: "Für das Dressing [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}den Rest {vom oil}//{den oil}] in einer großen Schüssel mit {dem acid+creamy+accent} verquirlen. Mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} auf dem Salat anrichten[ und alles mit {nut+herb} bestreuen].//Mit {nut+herb} bestreuen und servieren.]"
   cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
   steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Mit einer Gabel auflockern und {time2} abkühlen lassen."
@@ -266,8 +280,8 @@ it:
   blanch: "[{?simmered+steeped}Nel frattempo ]cuocete {il blanched} in acqua bollente salata per {time}, poi {blanched=raffreddatelo} sotto l'acqua corrente e {blanched=scolatelo} bene."
   eggs: "[{?simmered+steeped}{!blanched}Nel frattempo ]fate rassodare {il boiled} in acqua bollente per {time}, poi {boiled=passatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
   saute: "Saltate {il sauteed} in padella con un filo di {oil} per {time} a fuoco vivace, finché {sauteed=sarà dorato} ma ancora {sauteed=sodo}. {sauteed=Fatelo} raffreddare su un piatto."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Nel frattempo ][{?boneless-chicken+shrimp+tofu}insaporite {il seared} con un pizzico di {salt} e {seared=rosolatelo}//rosolate {il seared}] in padella con un filo di {oil} per {time} a fuoco vivace, {seared=girandolo} ogni tanto, finché [{?bacon+tofu+halloumi}{seared=sarà ben dorato}//{?shrimp}{seared=sarà rosato e ben cotto}//{seared=sarà dorato e ben cotto}]. {seared=Lasciatelo} intiepidire."
-  dress: "Preparate il condimento: in un'insalatiera emulsionate [{?seared+sauteed}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Nel frattempo ][{?boneless-chicken+shrimp+tofu}insaporite {il seared} con un pizzico di {salt} e {seared=rosolatelo}//rosolate {il seared}] in padella [{?bacon}senza grassi//con un filo di {oil}] per {time} a fuoco vivace, {seared=girandolo} ogni tanto, finché [{?bacon+tofu+halloumi}{seared=sarà ben dorato}//{?shrimp}{seared=sarà rosato e ben cotto}//{seared=sarà dorato e ben cotto}]. {seared=Lasciatelo} intiepidire."
+  dress: "Preparate il condimento: in un'insalatiera emulsionate [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
   top: "[Distribuite {il protein+boiled+cheese} sull'insalata[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate l'insalata con {il nut+herb}.]"
   cook: "Lessate {il simmered} in abbondante acqua salata per circa {time}. {simmered=Scolatelo} al dente, {simmered=passatelo} sotto l'acqua fredda e {simmered=lasciatelo} sgocciolare per {time2}."
   steep: "Mettete {il steeped} in una ciotola, versate un pari volume di acqua bollente salata, coprite e lasciate gonfiare per {time}. {steeped=Sgranatelo} con una forchetta e {steeped=fatelo} raffreddare per {time2}."
@@ -277,8 +291,8 @@ it:
 pt-PT:
   title: "Salada de {grain} com [{?protein}{?cheese}{protein+cheese}//{protein+cheese+veg}]"
   eggs: "[{?simmered+steeped}{!blanched}Enquanto isso, ]coza {o boiled} em água fervente por {time}. {boiled=passe-o} por água fria, {boiled=descasque-o} e {boiled=corte-o} em quartos."
-  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Enquanto isso, ][{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e {seared=salteie-o}//salteie {o seared}] num fio de {oil}, em fogo médio-alto, por {time}, virando de vez em quando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}{seared=ficar bem dourado}//{seared=ficar dourado} por fora e {seared=cozinhado} por dentro]. Deixe amornar."
-  dress: "Em uma saladeira, misture bem [{?seared+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  sear: "[{?simmered+steeped}{!blanched+boiled+sauteed}Enquanto isso, ][{?boneless-chicken+shrimp+tofu}tempere {o seared} com {salt} e {seared=salteie-o}//salteie {o seared}] [{?bacon}numa frigideira sem gordura//num fio de {oil}], em fogo médio-alto, por {time}, virando de vez em quando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}{seared=ficar bem dourado}//{seared=ficar dourado} por fora e {seared=cozinhado} por dentro]. Deixe amornar."
+  dress: "Em uma saladeira, misture bem [{?boneless-chicken+shrimp+tofu+halloumi+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
   blanch: "[{?simmered+steeped}Enquanto isso, ]coza {o blanched} em água fervente com sal por {time}, até {blanched=ficar tenro}. {blanched=passe-o} por água fria e escorra bem."
   saute: "Salteie {o sauteed} em um fio de {oil}, em fogo alto, por {time}, até {sauteed=dourar} sem {sauteed=amolecer}. {sauteed=passe-o} para um prato e deixe esfriar."
   cook: "Coza {o simmered} em bastante água com sal por cerca de {time}, até {simmered=ficar} al dente. {simmered=passe-o} por água fria e deixe escorrer por {time2}."

@@ -9,7 +9,7 @@ apart:
     [lemon, chocolate-spread],
     [lemon, peanut-butter],
     [lemon, dulce-de-leche],
-    [peach, dark-chocolate],
+    [peach, chips],
     [peach, peanut-butter],
   ]
 items:
@@ -34,7 +34,7 @@ slots:
       raisin: 60 g
   flavour:
     pick: 0-1
-    from: { cocoa: "2 tbsp, as powder", dark-chocolate: "or milk-chocolate 70 g, chopped, as chips", ricotta: "or quark or cottage-cheese 125 g, as curd", oats: "30 g, as powder", desiccated-coconut: "3 tbsp, as powder", lemon: "lemon-zest 2 tsp, as curd" }
+    from: { cocoa: "2 tbsp, as powder", dark-chocolate: "or milk-chocolate 70 g, chopped, as chips", chocolate-chip: "70 g, as chips", ricotta: "or quark or cottage-cheese 125 g, as curd", oats: "30 g, as powder", desiccated-coconut: "3 tbsp, as powder", lemon: "lemon-zest 2 tsp, as curd" }
   spice: { pick: 0-2, seasoning: true, use: [dessert-spices] }
   topping:
     pick: 0-1

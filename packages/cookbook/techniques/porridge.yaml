@@ -9,9 +9,13 @@ apart:
     [peach, cocoa],
     [kiwi, cocoa],
     [dark-chocolate, apple],
+    [chocolate-chip, apple],
     [dark-chocolate, kiwi],
+    [chocolate-chip, kiwi],
     [dark-chocolate, mango],
+    [chocolate-chip, mango],
     [dark-chocolate, peach],
+    [chocolate-chip, peach],
     [peanut-butter, kiwi],
     [peanut-butter, mango],
     [peanut-butter, peach],
@@ -46,7 +50,7 @@ slots:
       raisin: or dried-cranberry 40 g, as several
       date: or prune or dried-apricot or dried-fig 50 g, chopped, as several
       apple-sauce: 120 g
-  flavour: { pick: 0-1, from: { cocoa: 1 tbsp, dark-chocolate: "or milk-chocolate 30 g, chopped", peanut-butter: or almond-butter 2 tbsp, desiccated-coconut: 2 tbsp } }
+  flavour: { pick: 0-1, from: { cocoa: 1 tbsp, dark-chocolate: "or milk-chocolate 30 g, chopped", chocolate-chip: 30 g, peanut-butter: or almond-butter 2 tbsp, desiccated-coconut: 2 tbsp } }
   spice: { pick: 0-2, seasoning: true, role: main, from: { cinnamon: 0.5 tsp, vanilla: 0.5 tsp, cardamom: 1 pinch } }
   sweet: { pick: 0-1, usually: 1, role: minor, use: [dessert-sweeteners], from: { honey: 1 tbsp, sugar: or brown-sugar 1 tbsp, jam: 2 tbsp } }
   rich: { pick: 0-1, role: minor, from: { yogurt: or quark 4 tbsp, cream: 3 tbsp, coconut-milk: 4 tbsp, butter: 15 g } }

@@ -70,13 +70,13 @@ en:
   load: "Put {the base} in a blender, then add {the fruit+mild+green+flavour+body+spice}."
   blend: "Blend on high for {time}, until completely smooth, adding a splash of cold water if it is too thick."
   taste: "[Sweeten to taste with {the sweet} and blend again briefly. //Taste and sweeten if needed. ]Serve straight away."
-  tips: ["[{!icy}Freeze the fruit in pieces first for a thicker, colder drink.]", "{!single}If the blender would be more than two-thirds full, work in batches."]
+  tips: ["[{!icy}Freeze the prepared fruit first for a thicker, colder drink.]", "{!single}If the blender would be more than two-thirds full, work in batches."]
 es:
   title: "Batido de {fruit+mild+flavour+green.sg}"
   load: "Pon {el base} en la batidora de vaso y añade {el fruit+mild+green+flavour+body+spice}."
   blend: "Tritura todo durante {time} a máxima potencia, hasta que no queden trozos. Si el batido queda demasiado espeso, agrega un chorrito de agua fría."
   taste: "[Endulza el batido al gusto con {el sweet} y tritura unos segundos más. //Prueba el batido y endúlzalo si hace falta. ]Sírvelo enseguida."
-  tips: ["[{!icy}Si congelas antes la fruta en trozos, la bebida quedará más espesa y fría.]", "{!single}No llenes el vaso más de dos tercios; si no cabe todo, hazlo por tandas."]
+  tips: ["[{!icy}Si congelas antes la fruta ya preparada, la bebida quedará más espesa y fría.]", "{!single}No llenes el vaso más de dos tercios; si no cabe todo, hazlo por tandas."]
 es-MX:
   title: "Licuado de {fruit+mild+flavour+green.sg}"
 es-AR:
@@ -89,11 +89,11 @@ pt:
   load: "Coloque {o base} no liquidificador e junte {o fruit+mild+green+flavour+body+spice}."
   blend: "Bata na velocidade máxima por {time}, até obter uma bebida homogênea. Se ficar grossa demais, junte um pouco de água fria."
   taste: "[Adoce a gosto com {o sweet} e bata mais alguns segundos. //Prove e adoce, se precisar. ]Sirva na hora."
-  tips: ["[{!icy}Para uma bebida mais cremosa e gelada, congele antes a fruta, cortada em pedaços.]", "{!single}Não encha mais de dois terços do liquidificador; se for preciso, bata em etapas."]
+  tips: ["[{!icy}Para uma bebida mais cremosa e gelada, congele antes a fruta já preparada.]", "{!single}Não encha mais de dois terços do liquidificador; se for preciso, bata em etapas."]
 pt-PT:
   title: "Batido de {fruit+mild+flavour+green.sg}"
   blend: "Triture na velocidade máxima por {time}, até obter uma bebida homogênea. Se ficar demasiado espessa, junte um pouco de água fria."
-  tips: ["[{!icy}Para uma bebida mais cremosa e fresca, congele antes a fruta, cortada em pedaços.]", "{!single}Não encha mais de dois terços do liquidificador; se for preciso, triture por partes."]
+  tips: ["[{!icy}Para uma bebida mais cremosa e fresca, congele antes a fruta já preparada.]", "{!single}Não encha mais de dois terços do liquidificador; se for preciso, triture por partes."]
 fr:
   title: "Smoothie {au fruit+mild+flavour+green.sg}"
   load: "Mettez {le base} dans le blender, puis ajoutez {le fruit+mild+green+flavour+body+spice}."
@@ -109,7 +109,7 @@ de:
   load: "{Den base} in den Mixer füllen, dann {den fruit+mild+green+flavour+body+spice} zugeben."
   blend: "Alles auf höchster Stufe {time} fein pürieren. Ist der Smoothie zu dickflüssig, etwas kaltes Wasser untermixen."
   taste: "[Nach Geschmack mit {dem sweet} süßen und noch einmal kurz mixen. //Probieren und bei Bedarf süßen. ]Den Smoothie sofort servieren."
-  tips: ["[{!icy}Wer das Obst vorher in Stücken einfriert, bekommt einen besonders cremigen, eiskalten Smoothie.]", "{!single}Den Mixer höchstens zu zwei Dritteln füllen und größere Mengen portionsweise pürieren."]
+  tips: ["[{!icy}Wer das vorbereitete Obst vorher einfriert, bekommt einen besonders cremigen, eiskalten Smoothie.]", "{!single}Den Mixer höchstens zu zwei Dritteln füllen und größere Mengen portionsweise pürieren."]
 it:
   title: "Frullato [{?orange+mandarin}{al fruit+mild+flavour+green.sg}//di {fruit+mild+flavour+green}]"
   load: "Mettete nel frullatore {il base}, poi unite {il fruit+mild+green+flavour+body+spice}."

@@ -116,6 +116,7 @@ baking-fruit:
 baking-flavours:
   cocoa: 35 g, as powder
   dark-chocolate: or milk-chocolate 100 g, chopped, as chips
+  chocolate-chip: 100 g, as chips
   white-chocolate: 100 g, chopped, as chips
   lemon: 2, zested, as citrus
   orange: 2, zested, as citrus
