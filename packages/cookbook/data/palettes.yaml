@@ -11,7 +11,7 @@ french:
   signature: [thyme, mustard]
   foods: [thyme, mustard, dijon-mustard, wholegrain-mustard, garlic, parsley, chives, tarragon, chervil, bay-leaf, bouquet-garni, herbes-de-provence, mixed-herbs, rosemary, sage, basil, nutmeg, espelette-pepper, lemon, lemon-juice, vinegar, white-wine, tomato-paste, caper]
 italian:
-  signature: [basil, garlic]
+  signature: [parsley, garlic]
   foods: [basil, garlic, oregano, parsley, rosemary, sage, thyme, marjoram, mixed-herbs, bay-leaf, mint, chilli, chilli-flakes, nutmeg, fennel-seed, saffron, lemon, lemon-juice, lemon-zest, vinegar, balsamic-vinegar, white-wine, tomato-paste, caper, garlic-powder]
 german:
   signature: [marjoram, chives]

@@ -19,10 +19,13 @@ apart:
   - [medley, green]
   - [coconut-milk, coconut-cream]
   - [mixed-vegetables, cabbage]
+  - [ginger, ginger-garlic-paste]
+  - [garlic, ginger-garlic-paste]
+  - [slow, little]
+  - [coconut-cream, little]
 fewest: 3
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor
-  liquid: water or stock 250 ml, minor
   base: onion or shallot 1, minor, chopped
   salt: to-taste
 slots:
@@ -64,9 +67,9 @@ slots:
     from:
       potato: 600 g, peeled-diced, 18 min, as firm
       cauliflower: 600 g, florets, 12 min, as firm
-      sweet-potato: 600 g, peeled-diced, 15 min, as firm
-      pumpkin: 600 g, peeled-diced, 15 min, as firm
-      eggplant: 600 g, cubed, 10 min, as fried
+      sweet-potato: 700 g, peeled-diced, 15 min, as firm
+      pumpkin: 800 g, peeled-diced, 15 min, as firm
+      eggplant: 500 g, cubed, 10 min, as fried
       carrot: 500 g, peeled-sliced, 18 min, as firm
       bell-pepper: 500 g, chunks, 10 min, as firm
       mushroom: 500 g, quartered, 8 min, as fried
@@ -145,6 +148,7 @@ slots:
       cashew: 40 g, toasted
       peanut: 40 g, toasted
   grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
+  liquid: { pick: 1, role: minor, from: { little: water or stock 150 ml, plenty: water or stock 300 ml } }
 steps:
   brown: 5, if meaty mince slow, during
   soften: 6, during, by-load

@@ -74,11 +74,11 @@ slots:
   crisp: { pick: 0-2, role: minor, from: { bacon: "120 g, diced, 6 min", onion: "2, sliced-thin, 15 min", garlic: "3 clove, sliced-thin, 2 min" } }
   spice: { pick: 0-1, seasoning: true, from: { nutmeg: 1 pinch, garlic-powder: 0.5 tsp, paprika: 0.5 tsp, cumin: 0.5 tsp } }
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
-steps: { boil: "firm + 5, if firm", add: "quick, if quick", fry: "crisp, if crisp, during", mash: 4, finish: 1 }
+steps: { boil: "firm + 5, if firm", add: "quick, if quick, during", fry: "crisp, if crisp, during", mash: 4, finish: 1 }
 en:
   title: "Mashed {veg}[ with {cheese+crisp}]"
   boil: "Cover {the firm} with cold salted water, bring to the boil and simmer for {time}, until completely tender."
-  add: "[{?firm}Add {the quick} to the same pan and cook//Cook {the quick} in boiling salted water] for {time}, until soft."
+  add: "[{?firm}Add {the quick} to the same pan for the last {time} of cooking.//Cook {the quick} in boiling salted water for {time}, until soft.]"
   fry: "Meanwhile, fry {the crisp} in a third of {the fat} over a medium heat for {time}, until golden and crisp at the edges."
   mash: "Drain {the veg}, saving some of the water, and leave to steam dry for a minute. Mash with [{?crisp}the rest of ]{the fat}[, then beat in {the dairy+cheese} over a low heat]. Loosen with the saved water as needed."
   finish: "Season with {salt+pepper+spice}.[ Top with {the crisp+herb}.]"
@@ -87,7 +87,7 @@ en:
 es:
   title: "Puré de {veg}[ con {cheese+crisp}]"
   boil: "Pon {el firm} en una olla y {firm=cúbrelo} con agua fría con sal. Lleva a ebullición y cuece durante {time}, hasta que {firm=esté} muy {firm=tierno}."
-  add: "[{?firm}Añade {el quick} a la misma olla y {quick=cuécelo}//Cuece {el quick} en agua hirviendo con sal] durante {time}."
+  add: "[{?firm}Añade {el quick} a la misma olla {time} antes del final de la cocción.//Cuece {el quick} en agua hirviendo con sal durante {time}.]"
   fry: "Mientras tanto, calienta un tercio {del fat} en una sartén y fríe {el crisp} a fuego medio durante {time}, hasta que {crisp=esté dorado}."
   mash: "Reserva un poco del agua de cocción, escurre {el veg} y espera un minuto a que {veg=suelte} el vapor. {veg=Aplástalo} con [{?crisp}el resto {del fat}//{el fat}] hasta obtener un puré[ y, a fuego suave, incorpora {el dairy+cheese}]. Si queda muy espeso, aligéralo con el agua reservada."
   finish: "Sazona el puré con {salt+pepper+spice}.[ Sírvelo con {el crisp+herb} por encima.]"
@@ -96,7 +96,7 @@ es:
 pt:
   title: "Purê de {veg}[ com {cheese+crisp}]"
   boil: "Em uma panela, cubra {o firm} com água fria e junte uma pitada de sal. Leve ao fogo e, quando ferver, cozinhe por {time}, até {firm=ficar} bem {firm=macio}."
-  add: "[{?firm}Acrescente {o quick} à mesma panela e cozinhe//Cozinhe {o quick} em água fervente com sal] por {time}."
+  add: "[{?firm}Quando faltarem {time} para o fim do cozimento, acrescente {o quick} à mesma panela.//Cozinhe {o quick} em água fervente com sal por {time}.]"
   fry: "Enquanto isso, aqueça um terço {do fat} em uma frigideira e frite {o crisp} em fogo médio por {time}, até {crisp=dourar}."
   mash: "Escorra {o veg}, reservando um pouco da água do cozimento, e deixe o vapor sair por um minuto. {veg=Amasse-o} com [{?crisp}o restante {do fat}//{o fat}].[ Em fogo baixo, incorpore {o dairy+cheese}.] Se o purê ficar muito firme, junte um pouco da água reservada."
   finish: "Tempere com {salt+pepper+spice}.[ Finalize com {o crisp+herb}.]"
@@ -105,14 +105,14 @@ pt:
 pt-PT:
   title: "Puré de {veg}[ com {cheese+crisp}]"
   boil: "Numa panela, cubra {o firm} com água fria e junte uma pitada de sal. Leve ao lume e, quando ferver, deixe cozer durante {time}, até {firm=ficar} bem {firm=tenro}."
-  add: "[{?firm}Acrescente {o quick} à mesma panela e deixe cozer//Coza {o quick} em água a ferver com sal] durante {time}."
+  add: "[{?firm}Quando faltarem {time} para o fim da cozedura, acrescente {o quick} à mesma panela.//Coza {o quick} em água a ferver com sal durante {time}.]"
   mash: "Escorra {o veg}, reservando um pouco da água da cozedura, e deixe o vapor sair durante um minuto. {veg=Reduza-o} a puré com [{?crisp}o resto {do fat}//{o fat}].[ Em lume brando, incorpore {o dairy+cheese}.] Se o puré ficar muito espesso, junte um pouco da água reservada."
   tips: ["Esmague {o veg} ainda {veg=quente} e junte o líquido aos poucos.", "{!firm}Para um purê mais liso, use um mixer."]
   serve: "Como acompanhamento de assados, estufados ou qualquer prato com molho."
 fr:
   title: "Purée {de veg}[ {au cheese+crisp}]"
   boil: "Mettez {le firm} dans une casserole et couvrez-{firm|le|la|les|les} d'eau froide salée. Portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
-  add: "[{?firm}Ajoutez {le quick} dans la casserole et laissez cuire//Faites cuire {le quick} à l'eau bouillante salée] {time}."
+  add: "[{?firm}Ajoutez {le quick} dans la casserole {time} avant la fin de la cuisson.//Faites cuire {le quick} à l'eau bouillante salée {time}.]"
   fry: "Pendant ce temps, faites chauffer un tiers {du fat} dans une poêle et faites-y dorer {le crisp} {time} à feu moyen."
   mash: "Égouttez {le veg} en réservant un peu d'eau de cuisson, puis laissez la vapeur s'échapper. Écrasez-{veg|le|la|les|les} avec [{?crisp}le reste {du fat}//{le fat}][, puis incorporez {le dairy+cheese} à feu doux]. Si la purée est trop épaisse, détendez-la avec l'eau réservée."
   finish: "Assaisonnez la purée {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
@@ -121,7 +121,7 @@ fr:
 de:
   title: "{veg~stampf}[ mit {cheese+crisp}]"
   boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} köcheln lassen, bis {firm|er|sie|es|sie} ganz weich {firm=ist/sind}."
-  add: "[{?firm}{Den quick} mit in den Topf geben und//{Den quick} in kochendem Salzwasser] {time} weich garen."
+  add: "[{?firm}{Den quick} {time} vor Ende der Garzeit mit in den Topf geben.//{Den quick} in kochendem Salzwasser {time} weich garen.]"
   fry: "Inzwischen {den crisp} in einem Drittel {vom fat} bei mittlerer Hitze {time} goldbraun braten."
   mash: "{Den veg} abgießen und dabei etwas Kochwasser auffangen. Kurz ausdampfen lassen, dann mit [{?crisp}dem Rest {vom fat}//{dem fat}] zerstampfen.[ Bei kleiner Hitze {den dairy+cheese} unterrühren.] Ist der Stampf zu fest, etwas von dem Kochwasser zugeben."
   finish: "Den Stampf mit {salt+pepper+spice} abschmecken[ und {den crisp+herb} darauf verteilen]."
@@ -130,7 +130,7 @@ de:
 it:
   title: "Purè di {veg}[ con {cheese+crisp}]"
   boil: "Mettete {il firm} in una pentola e {firm=copritelo} di acqua fredda salata. Portate a bollore e cuocete per {time}, finché {firm=è} molto {firm=tenero}."
-  add: "[{?firm}Aggiungete {il quick} nella stessa pentola e proseguite la cottura//Lessate {il quick} in acqua bollente salata] per {time}."
+  add: "[{?firm}A {time} dalla fine della cottura aggiungete {il quick} nella stessa pentola.//Lessate {il quick} in acqua bollente salata per {time}.]"
   fry: "Intanto rosolate {il crisp} in padella con un terzo {del fat} per {time} a fuoco medio, finché {crisp=è dorato}."
   mash: "Scolate {il veg}, tenendo da parte un po' di acqua di cottura, e {veg=lasciatelo} asciugare per un minuto. {veg=Schiacciatelo} e {veg=amalgamatelo} con [{?crisp}il resto {del fat}//{il fat}][, poi incorporate {il dairy+cheese} a fuoco basso]. Se il purè è troppo sodo, ammorbiditelo con l'acqua tenuta da parte."
   finish: "Insaporite il purè con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"

@@ -74,9 +74,15 @@ apart:
   - [sauerkraut, ground-lamb]
   - [sauerkraut, chestnut]
   - [sauerkraut, cooked-chestnut]
+  - [pork-belly, ample]
+  - [sausage, ample]
+  - [fresh-chorizo, ample]
+  - [smoked-sausage, ample]
+  - [ground-lamb, ample]
+  - [duck-leg, ample]
+  - [beef-short-rib, ample]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
-  oil: olive-oil or oil or butter 2 tbsp, minor
   base: onion or shallot 1, minor, chopped
   salt: to-taste
   pepper: to-taste
@@ -127,8 +133,10 @@ slots:
     pick: 1-2
     use: [simmer-veg]
     from:
-      potato: 700 g, peeled-chunks, 20 min, as firm
-      carrot: 400 g, peeled-sliced, 20 min, as firm
+      potato: 700 g, peeled-chunks, 15 min, as firm
+      carrot: 400 g, peeled-sliced, 15 min, as firm
+      pumpkin: 500 g, peeled-chunks, 12 min, as firm
+      sweet-potato: 500 g, peeled-chunks, 12 min, as firm
       mushroom: 350 g, quartered, 8 min, as fried
       eggplant: 400 g, cubed, 20 min, as firm
       okra: 300 g, trimmed, 15 min, as firm
@@ -149,7 +157,7 @@ slots:
     usually: 1
     use: [simmer-extra]
     from:
-      carrot: 2, peeled-sliced, 18 min, as firm
+      carrot: 2, peeled-sliced, 15 min, as firm
       mushroom: 150 g, quartered, 5 min, as fried
   tomatoes:
     pick: 0-1
@@ -191,6 +199,8 @@ slots:
       prune: 100 g
       dried-apricot: 100 g
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
+  # Fatty meat needs less oil.
+  oil: { pick: 1, role: minor, from: { ample: olive-oil or oil or butter 2 tbsp, scant: olive-oil or oil or butter 1 tbsp } }
 steps:
   brown: 8
   soften: 5, by-load
@@ -210,7 +220,7 @@ en:
   fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+red+tomatoes}, scrape the bottom of the pot and bring to the boil. Season with [{?salted}{pepper}//{salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Cover and simmer over a low heat for {time}, topping up with water if it gets dry.]"
-  simmer: "Add {the firm}, with a little water if the pot looks dry. Cover and simmer for {time}, until tender."
+  simmer: "Add {the firm}, with a little water if the pot looks dry. Cover and simmer for {time}, until almost tender."
   reduce: "[Stir in {the ready+accent}. ]Simmer uncovered for {time} or a little longer, until the sauce has reduced and {the protein} {protein=is/are} [{!brief+mince+mixed}tender and ]cooked through."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
@@ -225,7 +235,7 @@ es:
   fry: "Sube el fuego, incorpora {el fried} y {fried=saltéalo} durante {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   start: "[Añade {el aromatic+spice+flour} y remueve durante un minuto. ][Vierte {el wine} y deja que hierva dos minutos. ]Incorpora {el liquid+red+tomatoes}, raspa bien el fondo de la cazuela y lleva a ebullición. Sazona con [{?salted}{pepper}//{salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Tapa y cuece a fuego suave durante {time}; si la salsa se reduce demasiado, añade un poco de agua.]"
-  simmer: "Añade {el firm} y, si falta líquido, un poco de agua. Tapa y cuece a fuego suave durante {time}, hasta que {el firm} {firm=esté tierno}."
+  simmer: "Añade {el firm} y, si falta líquido, un poco de agua. Tapa y cuece a fuego suave durante {time}, hasta que {el firm} {firm=esté} casi {firm=tierno}."
   reduce: "[Incorpora {el ready+accent} y cuece//Cuece] con la cazuela destapada durante {time} o algo más, hasta que la salsa se reduzca y {el protein} {protein=esté} [{!brief+mince+mixed}{protein=tierno} y ]bien {protein=cocido}."
   greens: "Agrega {el green} y cuece durante {time}, hasta que {green=esté tierno}."
   last: "Echa {el quick} y cocina {time} más."
@@ -240,7 +250,7 @@ pt:
   fry: "Acrescente {o fried}, aumente o fogo e refogue por {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
   start: "[Adicione {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe ferver por dois minutos. ]Acrescente {o liquid+red+tomatoes}, raspe o fundo da panela e deixe levantar fervura. Tempere com [{?salted}{pepper}//{salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Tampe e cozinhe em fogo baixo por {time}, juntando um pouco de água se o molho começar a secar.]"
-  simmer: "Junte {o firm}, tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}. Se houver pouco líquido, acrescente um pouco de água."
+  simmer: "Junte {o firm}, tampe e cozinhe em fogo baixo por {time}, até {firm=ficar} quase {firm=macio}. Se houver pouco líquido, acrescente um pouco de água."
   reduce: "[Adicione {o ready+accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho reduzir e {o protein} {protein=ficar} bem {protein=cozido}[{!brief+mince+mixed} e {protein=macio}]."
   greens: "Acrescente {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Adicione {o quick} e cozinhe por {time}."
@@ -255,7 +265,7 @@ fr:
   fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
   start: "[Ajoutez {le aromatic+spice+flour}, puis faites revenir une minute en remuant. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid}[, incorporez {le red+tomatoes}], grattez le fond de la cocotte pour décoller les sucs et portez à ébullition. [{?salted}Ajoutez un peu {de pepper}//Assaisonnez {de salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire.]"
-  simmer: "Ajoutez {le firm}, avec un peu d'eau si nécessaire. Couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  simmer: "Ajoutez {le firm}, avec un peu d'eau si nécessaire. Couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit} presque {firm=tendre}."
   reduce: "[Incorporez {le ready+accent}. ]Poursuivez la cuisson à découvert pendant {time}, ou un peu plus, jusqu'à ce que la sauce ait réduit et que {le protein} {protein=soit/soient} [{!brief+mince+mixed}bien {protein=tendre}//{protein=cuit} à cœur]."
   greens: "Ajoutez {le green}, puis laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick}, puis laissez cuire {time}."
@@ -270,7 +280,7 @@ de:
   fry: "{Den fried} hinzufügen und bei starker Hitze {time} braten, bis {fried|er|sie|es|sie} leicht gebräunt {fried=ist/sind} und die Flüssigkeit verdampft ist."
   start: "[{Den aromatic+spice+flour} einrühren und eine Minute anschwitzen. ][Mit {dem wine} ablöschen und zwei Minuten einkochen lassen. ]{Den liquid} angießen[, dann {den red+tomatoes} hinzufügen]. Den Bratensatz vom Topfboden lösen und alles aufkochen. Mit [{?salted}{pepper}//{salt+pepper}] würzen."
   stew: "[{?brief+mince+mixed}{?firm}//{Den protein} zugedeckt bei kleiner Hitze {time} schmoren. Bei Bedarf etwas Wasser nachgießen.]"
-  simmer: "{Den firm} in den Topf geben und zugedeckt {time} köcheln lassen, bis {firm|er|sie|es|sie} weich {firm=ist/sind}. Fehlt Flüssigkeit, einen Schuss Wasser zugeben."
+  simmer: "{Den firm} in den Topf geben und zugedeckt {time} köcheln lassen, bis {firm|er|sie|es|sie} fast weich {firm=ist/sind}. Fehlt Flüssigkeit, einen Schuss Wasser zugeben."
   reduce: "[{Den ready+accent} untermischen. ]Alles ohne Deckel noch mindestens {time} köcheln lassen, bis die Sauce sämig wird und {der protein} [{!brief+mince+mixed}zart und ]durchgegart {protein=ist/sind}."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} unterrühren und {time} mitgaren."
@@ -285,7 +295,7 @@ it:
   fry: "Unite {il fried}, alzate la fiamma e {fried=fatelo} rosolare per {time}, finché {fried=ha/hanno} perso l'acqua e {fried=comincia/cominciano} a dorarsi."
   start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} e lasciate evaporare per un paio di minuti. ]Versate {il liquid+red+tomatoes}, staccate il fondo di cottura con un cucchiaio di legno e portate a bollore. Insaporite con [{?salted}{pepper}//{salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Coprite e cuocete per {time} a fuoco basso, aggiungendo un po' d'acqua se il fondo si asciuga troppo.]"
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}. Se serve, bagnate con un po' d'acqua."
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è} quasi {firm=tenero}. Se serve, bagnate con un po' d'acqua."
   reduce: "[Unite {il ready+accent}, poi proseguite//Proseguite] la cottura senza coperchio per {time} o poco più, finché il sugo si è ristretto e {il protein} {protein=è} [{!brief+mince+mixed}{protein=tenero} e ]ben {protein=cotto}."
   greens: "Unite {il green} e proseguite la cottura per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
@@ -301,7 +311,7 @@ pt-PT:
   fry: "Acrescente {o fried}, aumente o lume e salteie durante {time}, até {fried=perder/perderem} a água e {fried=começar/começarem} a dourar."
   start: "[Adicione {o aromatic+spice+flour} e mexa durante um minuto. ][Regue com {o wine} e deixe ferver durante dois minutos. ]Acrescente {o liquid+red+tomatoes}, raspe o fundo do tacho e deixe levantar fervura. Tempere com [{?salted}{pepper}//{salt+pepper}]."
   stew: "[{?brief+mince+mixed}{?firm}//Tape e deixe cozinhar em lume brando durante {time}, juntando um pouco de água se o molho começar a secar.]"
-  simmer: "Junte {o firm}, tape e deixe cozinhar em lume brando durante {time}, até {firm=ficar macio}. Se houver pouco líquido, acrescente um pouco de água."
+  simmer: "Junte {o firm}, tape e deixe cozinhar em lume brando durante {time}, até {firm=ficar} quase {firm=macio}. Se houver pouco líquido, acrescente um pouco de água."
   reduce: "[Adicione {o ready+accent}. ]Deixe apurar sem tampa durante {time} ou um pouco mais, até o molho reduzir e {o protein} {protein=ficar} bem {protein=cozinhado}[{!brief+mince+mixed} e {protein=tenro}]."
   greens: "Acrescente {o green} e deixe cozinhar durante {time}, até {green=ficar macio}."
   last: "Adicione {o quick} e deixe cozinhar durante {time}."
