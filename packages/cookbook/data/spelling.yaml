@@ -12,12 +12,12 @@ es: >-
   cuadraditos cuadritos cucharitas dangmyeon descongelación desgasifica desglasa desmecha dublineses
   ehuru especiada figurita flambea flanera flaneras fribourgeois fufu ganache gofrera golpecito
   gratinador gremolata grill halloween huesitos humedécete infusiona infusionar injera kebabs kulfis
-  ladoos licúa licúes limu lupuladas malsuka manchitas masajea moldecitos montoncitos nápoles néré
-  okonomiyakis paellera paelleras pamonhas paquetito parrillada pasapurés pastelito patanisca pegao
-  pescadería picadora pirotines pizzera precalentada precalienta procesadora puris pásale quítale
-  quítales rosquitas rouille roux russet sartencitas semicongelada socarrat tartaleta tartaletas
-  tikkis trancapecho vacherin valparaíso vaporera vasito vasitos waffle wafflera waflera wantanes
-  wrap yufka
+  ladoos licúa licúes limu lupuladas malsuka manchitas masajea medallones moldecitos montoncitos
+  nápoles néré okonomiyakis paellera paelleras pamonhas paquetito parrillada pasapurés pastelito
+  patanisca pegao pescadería picadora pirotines pizzera precalentada precalienta procesadora puris
+  pásale quítale quítales rosquitas rouille roux russet sartencitas semicongelada socarrat tartaleta
+  tartaletas tikkis trancapecho vacherin valparaíso vaporera vasito vasitos waffle wafflera waflera
+  wantanes wrap yufka
 pt: >-
   aerar antirrespingos antissalpicos atta caballo canelé chipas crocância crostinha dangmyeon ehuru
   estaladiça fribourgeois ganache grill halloween injera kebabs ladoos limu lupuladas malsouka

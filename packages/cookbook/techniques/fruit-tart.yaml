@@ -16,7 +16,7 @@ apart:
     [banana, blueberry],
   ]
 items:
-  pastry: shortcrust-pastry or sweet-pastry or puff-pastry 1 sheet
+  pastry: shortcrust-pastry or sweet-pastry or puff-pastry 1 roll
   sugar: or brown-sugar 80 g, minor
 slots:
   fruit:

@@ -19,7 +19,7 @@ apart:
   - [fish, chanterelle]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, greek, american, argentine, brazilian]
 items:
-  pastry: shortcrust-pastry or puff-pastry 1 sheet, core
+  pastry: shortcrust-pastry or puff-pastry 1 roll, core
   egg: 3
   dairy: cream or cooking-cream or creme-fraiche or sour-cream or milk or evaporated-milk or yogurt 250 ml
   oil: olive-oil or oil or butter 1 tbsp, minor

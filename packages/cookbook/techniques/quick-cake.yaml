@@ -45,9 +45,9 @@ apart:
     [lime, date],
     [mixed-spice, cardamom],
     [mixed-spice, strawberry],
-    [dark-chocolate, rhubarb],
-    [dark-chocolate, pineapple],
-    [dark-chocolate, peach],
+    [dark-chocolate, rhubarb], [chocolate-chip, rhubarb],
+    [dark-chocolate, pineapple], [chocolate-chip, pineapple],
+    [dark-chocolate, peach], [chocolate-chip, peach],
     [self-raising-flour, full-lift],
   ]
 items:

@@ -205,7 +205,7 @@ cinnamon-stick:
   es-MX: raja de canela/rajas de canela f > canela f | canela entera
   pt: pau de canela/paus de canela m > canela f | canela em pau, canela em rama
   fr: bâton de cannelle/bâtons de cannelle m > cannelle f | cannelle en bâton
-  de: Zimtstange/Zimtstangen f | Zimtrinde, Stangenzimt
+  de: Zimtstange/Zimtstangen f > Zimt m | Zimtrinde, Stangenzimt
   it: stecca di cannella/stecche di cannella f > cannella f | cannella in stecche, bastoncino di cannella
 nutmeg:
   contains: []
