@@ -125,7 +125,7 @@ en:
   braise: "Cover and simmer gently for {time}, until {the slow} {slow=is/are} tender and cooked through."
   simmer: "Add {the firm}, cover and simmer for {time}, until almost tender. Top up with hot water if the pot gets dry."
   beans: "Stir in {the pulse} and simmer for {time}[, until {the raw} {raw=is/are} cooked through]."
-  greens: "Add {the green} and simmer for {time}, until just tender."
+  greens: "Add {the green} and simmer for {time}, until just tender, topping up with hot water if the pot gets dry."
   last: "Add {the quick} and cook for {time}."
   finish: "Crush a few spoonfuls of {the pulse} against the side of the pot and simmer for {time} to thicken. [Return {the aside} to the pot and heat through. ][Remove {the bay}. ]Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+paprika} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]

@@ -264,7 +264,7 @@ pt:
   serve: "Com {bread} torrado."
 fr:
   title: "Soupe [{de pulse} {au protein+veg}//{de sea} {au veg}//{de veg}[ {au protein}// {au starch}]]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow+bony+cured} {time} à feu assez vif, en remuant[{?ground-meat+ground-chicken}, jusqu'à ce que la viande ne soit plus rosée]."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow+bony+cured} {time} à feu assez vif, en remuant[{?ground-meat+ground-chicken}, jusqu'à ce qu'il ne reste plus aucune trace rosée]."
   soften: "[{!meaty+slow+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base+sweated}, puis faites-{base+sweated|le|la|les|les} fondre {time} à feu moyen."
   fry: "Augmentez le feu, ajoutez {le fried}, puis faites-{fried|le|la|les|les} sauter {time}, jusqu'à ce {fried=qu'il soit} légèrement {fried=doré} et qu'il ne reste plus de liquide."
   start: "[Ajoutez {le aromatic+spice}, puis faites revenir une minute en remuant. ]Versez {le liquid}[, incorporez {le tomatoes}], ajoutez un peu {de salt} et portez à ébullition.[{!slow+bony+chewy+firm+green+medley+leafy}{?sweated+fried+tomatoes+meaty+cured} Laissez frémir {time}.]"

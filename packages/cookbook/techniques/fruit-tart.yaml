@@ -45,7 +45,7 @@ en:
   title: "{fruit.sg} tart"
   line: "Line a {pan 26} tart tin with {the pastry}, trim the edge and prick the base with a fork.[ Scatter with {the layer} to soak up the juices.]"
   fill: "Arrange {the fruit} on top in a tightly packed layer. Sprinkle with {the sugar+spice}[ and dot with {the dots}]."
-  bake: "Bake low in the oven for {time}, until the crust is deep golden and the fruit is tender."
+  bake: "Bake in the lower third of the oven for {time}, until the crust is deep golden and the fruit is tender."
   cool: "[Warm {the glaze} and brush it over the fruit. ]Leave to cool for {time} before slicing."
   tips: "Stand the tin on a preheated baking tray for a crisp base."
   serve: "Just warm, with {ice-cream}."

@@ -250,7 +250,7 @@ pt:
   tips: "{?simmered+steeped}Se fizer a salada com antecedência, guarde-a logo na geladeira e consuma-a até o dia seguinte. Antes de servir, regue com mais um fio de {oil}."
   serve: "Fria, na marmita ou em um piquenique."
 fr:
-  title: "Salade {de grain} [{?protein}{?cheese}{au protein+cheese}//{?blanched+antipasto}{au protein+veg+cheese}//{au protein} et {au veg.sg}//{au veg.sg} et {au cheese}//{au veg.sg}]"
+  title: "Salade {de grain} [{?protein}{?cheese}{au protein+cheese}//{?blanched+antipasto+tomato}{au protein+veg+cheese}//{au protein} et {au veg.sg}//{au veg.sg} et {au cheese}//{au veg.sg}]"
   blanch: "[{?simmered+steeped}Pendant ce temps, ]plongez {le blanched} {time} dans une casserole d'eau bouillante salée. {blanched=Rafraîchissez-le} sous l'eau froide et {blanched=égouttez-le} bien."
   eggs: "[{?simmered+steeped}{!blanched}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante. {boiled=Passez-le} sous l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
   saute: "Dans une poêle, faites dorer {le sauteed} {time} à feu vif avec un peu {de oil} : {sauteed=il doit/doivent} rester un peu {sauteed=croquant}. {sauteed=Laissez-le} refroidir sur une assiette."

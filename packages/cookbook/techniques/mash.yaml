@@ -115,9 +115,9 @@ fr:
   add: "[{?firm}Ajoutez {le quick} dans la casserole {time} avant la fin de la cuisson.//Faites cuire {le quick} à l'eau bouillante salée {time}.]"
   fry: "Pendant ce temps, faites chauffer un tiers {du fat} dans une poêle et faites-y dorer {le crisp} {time} à feu moyen."
   mash: "Égouttez {le veg} en réservant un peu d'eau de cuisson, puis laissez la vapeur s'échapper. Écrasez-{veg|le|la|les|les} avec [{?crisp}le reste {du fat}//{le fat}][, puis incorporez {le dairy+cheese} à feu doux]. Si la purée est trop épaisse, détendez-la avec l'eau réservée."
-  finish: "Assaisonnez la purée {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
+  finish: "Assaisonnez la purée {de salt+pepper+spice}.[ Répartissez {le crisp+herb} sur le dessus.]"
   tips: ["Écrasez les légumes pendant qu'ils sont encore bien chauds et ajoutez le liquide petit à petit.", "{!firm}Pour une purée plus lisse, utilisez un mixeur plongeant."]
-  serve: "En accompagnement d'un plat mijoté ou en sauce."
+  serve: "En accompagnement d'un mijoté ou d'un plat en sauce."
 de:
   title: "{veg~stampf}[ mit {cheese+crisp}]"
   boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} köcheln lassen, bis {firm|er|sie|es|sie} ganz weich {firm=ist/sind}."

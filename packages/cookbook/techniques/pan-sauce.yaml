@@ -71,7 +71,7 @@ es:
   brown: "Calienta {el oil} en una sartén y dora {el protein} a fuego medio-alto, {time} por cada lado. {protein=Resérvalo} en un plato."
   soften: "En la misma sartén, sofríe {el base} a fuego medio durante {time}."
   sauce: "[{!base}Pon la sartén a fuego medio. ][Añade {el aromatic} y remueve durante un minuto. ]Vierte {el liquid} y raspa el fondo de la sartén. [Agrega la ralladura y el zumo {del citrus} y deja//Agrega {el red} y deja//Deja] que la salsa se reduzca durante {time}[{?red}, hasta que espese]."
-  finish: "[Incorpora {el stirred+creamy+extra}. ]Devuelve {el protein} a la sartén y {protein=cocínalo} a fuego suave durante {time}, {protein=bañándolo} con la salsa, hasta que {protein=esté} bien {protein=hecho}. [Fuera del fuego, incorpora {el soured}. ]Si la salsa espesa demasiado, añade un chorrito de agua. Pruébala y ajusta el punto de {salt}.[ Esparce {el herb} por encima.][ Sirve con {el grain}.]"
+  finish: "[Incorpora {el stirred+creamy+extra}. ]Devuelve {el protein} a la sartén y {protein=cocínalo} a fuego suave durante {time}, {protein=bañándolo} con la salsa, hasta que {protein=esté} bien {protein=hecho}. [Fuera del fuego, incorpora {el soured}. ]Si la salsa se reduce demasiado, añade un chorrito de agua. Pruébala y ajusta el punto de {salt}.[ Esparce {el herb} por encima.][ Sirve con {el grain}.]"
   tips: "En los últimos minutos la salsa debe hervir muy suavemente, para que {el protein} no {protein=se reseque/resequen}."
   serve: "{!grain}Con arroz, o con {bread} para mojar."
 pt:

@@ -206,7 +206,7 @@ pt:
 fr:
   aka: ["pilaf"]
   title: "[{?rice+paella-rice+short-grain-rice+brown-rice}{grain} pilaf//Pilaf {de grain}][ {au protein+veg}// {au tomatoes.sg}// {au fruit+topping}// {au aromatic+spice.sg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} en remuant."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time}[{?chicken-pieces}, en retournant les morceaux de temps en temps// en remuant]."
   fry: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm}, puis faites-{firm|le|la|les|les} revenir {time} à feu moyen."
   toast: "[{!meaty+cured+firm}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le grain+aromatic+spice}, puis faites revenir une minute en remuant. Versez {le liquid}[, incorporez {le tomatoes+fruit}], assaisonnez {de salting+pepper}, puis portez à ébullition."
   simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être entièrement absorbé[ et {le meaty+sea} {meaty+sea=doit/doivent} être {meaty+sea=cuit} à cœur]."
@@ -225,7 +225,7 @@ de:
   serve: "[{?protein}Dazu passt ein grüner Salat.//Passt als Beilage zu Schmorgerichten oder Ofengemüse.]"
 it:
   aka: ["pilaf"]
-  title: "Pilaf di {grain}[ con {veg} e {cured.sg}// con {cured.sg}// con {veg} e {meaty}// con {protein+veg}// {al tomatoes.sg}// con {fruit+topping}// con {aromatic+spice}]"
+  title: "{grain} pilaf[ con {veg} e {cured.sg}// con {cured.sg}// con {veg} e {meaty}// con {protein+veg}// {al tomatoes.sg}// con {fruit+topping}// con {aromatic+spice}]"
   brown: "Scaldate {il oil} in una casseruola e rosolatevi {il meaty+cured} per {time} a fuoco medio, mescolando."
   fry: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Aggiungete {il firm} e {firm=fatelo} rosolare per {time} a fuoco medio, mescolando spesso."
   toast: "[{!meaty+cured+firm}Scaldate {il oil} in una casseruola. ]Unite {il grain}[ con {il aromatic+spice}] e fate tostare per un minuto, mescolando. Versate {il liquid}, [aggiungete {il tomatoes+fruit}, ]insaporite con {salting+pepper}, poi portate a bollore."

@@ -92,7 +92,7 @@ en:
   last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
   wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
   toss: "[Add {the aromatic} and stir for a minute. ][{?ready}Add {the protein}. //Return {the protein} to the pan. ]Pour in the sauce and toss for {time}, until everything is hot and well coated.[ Scatter with {the herb}.][ Serve with {the grain}.]"
-  tips: "Cut everything before you heat the pan: once you start, there is no time."
+  tips: "Cut everything up before you heat the pan: once you start, the cooking goes very quickly."
   serve: "{!grain}[{?protein}With steamed rice.//As a side dish, or with steamed rice as a light meal.]"
 es:
   title: "Wok de [{protein}[ con {veg}]//{veg}]"
@@ -140,14 +140,14 @@ fr:
 fr-CA:
   title: "Sauté [{de protein}[ {au veg}]//{de veg}]"
 de:
-  title: "[{protein}[ mit {veg}]//{veg}] aus dem Wok"
+  title: "[{?pork-escalope}Schweinefleisch[ mit {veg}]//{protein}[ mit {veg}]//{veg}] aus dem Wok"
   mix: "[{?grain}Inzwischen für//Für] die Sauce {den soy+sauce+starch+sweet} mit {dem water} verrühren."
-  sear: "Die Hälfte {vom oil} im Wok oder in einer Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]. Herausnehmen und beiseitestellen, dann den Rest {vom oil} erhitzen."
+  sear: "Die Hälfte {vom oil} im Wok oder in einer Pfanne stark erhitzen. [{?pork-escalope}Die Fleischstreifen darin {time} braten, bis sie gebräunt und durchgegart sind//{Den protein} darin {time} [{?raw}braten, bis {protein|er|sie|es|sie} gebräunt und durchgegart {protein=ist/sind}//{?sea}braten, bis {protein|er|sie|es|sie} gerade gar {protein=ist/sind}//anbraten]]. Herausnehmen und beiseitestellen, dann den Rest {vom oil} erhitzen."
   steam: "[{!raw+seared+sea}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den hard} unter Rühren kurz anbraten. Einen guten Schuss Wasser angießen und das Gemüse zugedeckt {time} bissfest dünsten. Dann den Deckel abnehmen und das Wasser verdampfen lassen.[{?firm} Das Gemüse herausnehmen und bei Bedarf noch etwas {oil} erhitzen.]"
   fry: "[{!raw+seared+sea+hard}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den firm} hineingeben und bei starker Hitze {time} unter ständigem Rühren braten. Falls das Gemüse ansetzt, einen Schuss Wasser angießen.[ Dann {den hard} wieder untermischen.]"
   last: "[{!raw+seared+sea+hard+firm}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den quick} zugeben und {time} unter Rühren braten."
   wilt: "[{!raw+seared+sea+hard+firm+quick}{Den oil} im Wok oder in einer Pfanne stark erhitzen. ]{Den leafy} nach und nach zugeben und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
-  toss: "[{Den aromatic} hinzufügen und eine Minute mitbraten. ][{Den protein} [{!ready}wieder ]untermischen. ]Die Sauce angießen und alles {time} schwenken, bis es heiß und gleichmäßig überzogen ist.[ Mit {herb} bestreuen[ und mit {dem grain} servieren].// Mit {dem grain} servieren.]"
+  toss: "[{Den aromatic} hinzufügen und eine Minute mitbraten. ][{?pork-escalope}Die Fleischstreifen wieder untermischen. //{Den protein} [{!ready}wieder ]untermischen. ]Die Sauce angießen und alles {time} schwenken, bis es heiß und gleichmäßig überzogen ist.[ Mit {herb} bestreuen[ und mit {dem grain} servieren].// Mit {dem grain} servieren.]"
   tips: "Am besten alle Zutaten schneiden und bereitstellen, bevor der Wok heiß ist, denn danach geht es sehr schnell."
   serve: "{!grain}[{?protein}Dazu passt Reis.//Schmeckt als Beilage oder mit Reis als leichtes Hauptgericht.]"
 it:

@@ -155,7 +155,7 @@ en:
   boil: "[{!hard}Meanwhile, bring a large pan of salted water to the boil. ]Cook {the shape}[{?hard} in the same water] for the shortest time on the packet. Save a cup of the cooking water, then drain."
   last: "Stir {the quick} into the sauce and cook for {time}."
   wilt: "Add {the leafy} to the sauce a handful at a time and stir until wilted and tender, about {time}."
-  toss: "[Stir in {the hard+raw+seared+sea+ready+fishy} and heat through. ]Toss {the shape} in the sauce for a minute, loosening it with a little of the cooking water if needed.[ Scatter with {the topping+herb}.]"
+  toss: "[Stir {the hard+raw+seared+sea+ready+fishy} into the sauce and heat through. Add {the shape} and toss for a minute, loosening the sauce//Toss {the shape} in the sauce for a minute, loosening it] with a little of the cooking water if needed.[ Scatter with {the topping+herb}.]"
   tips: ["{!cloves+aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "If the sauce tastes sharp, add a pinch of sugar and simmer a little longer."]
   serve: "With a crisp green salad."
 es:

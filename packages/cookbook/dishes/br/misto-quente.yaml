@@ -43,4 +43,4 @@ it:
   build: "Farcite {il bread} con {il ham+cheese} e spalmate {il butter} all'esterno."
   toast: "Dorate il toast in padella a fuoco medio-basso, {time} per lato, premendo."
   tips: "Se coprite la padella con un coperchio, {il cheese} fonde prima."
-pt-PT: { title: Tosta mista, build: "Recheie {o bread} com {o ham+cheese} e {bread=barre-o} por fora com {o butter}.", toast: "Aloure as tostas na frigideira em lume brando durante {time} de cada lado, pressionando-as, até o recheio derreter." }
+pt-PT: { title: Tosta mista, build: "Recheie {o bread} com {o ham+cheese} e {bread=barre-o} por fora com {o butter}.", toast: "Leve {o bread} {bread=recheado} à frigideira e {bread=aloure-o} em lume brando durante {time} de cada lado, pressionando com uma espátula, até o queijo derreter." }

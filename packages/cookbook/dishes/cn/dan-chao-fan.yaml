@@ -56,6 +56,6 @@ it:
   title: "Riso alla cantonese"
   aka: [riso cantonese, riso saltato con uova]
   scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza {egg=farlo} asciugare, e {egg=tenetelo} da parte."
-  fry: "Unite l'olio rimasto, poi {il rice+pea+ham}. Saltate {time}, rompendo i grumi, finché i chicchi sono sgranati e bollenti."
-  finish: "Rimettete {il egg}, unite {il salt} e versate {il soy} lungo la parete del wok. Saltate {time} con {il green}."
+  fry: "Unite l'olio rimasto, poi {il rice+pea+ham}. Saltate per {time}, rompendo i grumi, finché i chicchi sono sgranati e ben caldi."
+  finish: "Rimettete {il egg} nel wok, unite {il salt} e versate {il soy} lungo la parete. Aggiungete {il green} e saltate ancora per {time}."
   tips: "Il piatto riesce meglio con riso del giorno prima, raffreddato subito e tenuto in frigorifero."

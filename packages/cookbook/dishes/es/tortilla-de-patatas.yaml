@@ -28,7 +28,7 @@ es:
   poach: "Calienta {el oil} en una sartén antiadherente de {pan 24}. Añade {el potato+onion} y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que todo esté tierno sin dorarse."
   mix: "Escurre {el potato+onion} y guarda el aceite. Bate {el egg} con {el salt}, mézclalo todo y deja reposar {time}."
   set: "Calienta una cucharada del aceite en la misma sartén, vierte la mezcla y cuájala {time} a fuego medio-bajo, redondeando el borde con una espátula."
-  flip: "Dale la vuelta con un plato ancho y deslízala de nuevo en la sartén. Cuájala {time} más, hasta que el centro esté apenas firme."
+  flip: "Dale la vuelta a la tortilla con un plato ancho y deslízala de nuevo en la sartén. Cuájala {time} más, hasta que el centro esté apenas firme."
   tips: "Dale la vuelta a la tortilla sobre el fregadero y con un movimiento decidido."
   serve: "Templada, con {bread} y una ensalada de {tomato.sg}."
 es-419:

@@ -39,7 +39,7 @@ fr:
   title: "Fondant au chocolat"
   aka: [moelleux au chocolat, mi-cuit au chocolat, cœur coulant au chocolat]
   melt: "Graissez un ramequin par personne avec un peu {de butter}. Faites fondre le reste à feu doux avec {le chocolate}."
-  mix: "Fouettez {le egg} avec {le sugar}. Incorporez le mélange fondu et {le flour}, puis remplissez les ramequins aux trois quarts."
+  mix: "Fouettez {le egg} avec {le sugar}. Incorporez {le chocolate} {chocolate=fondu} et {le flour}, puis remplissez les ramequins aux trois quarts."
   bake: "Enfournez {time} : le bord doit être pris et le centre tremblotant. Attendez {time2} et démoulez."
   tips: "Tout se joue à une minute près : faites d'abord un essai avec un seul fondant si possible."
 de:

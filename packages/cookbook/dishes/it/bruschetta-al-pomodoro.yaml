@@ -46,9 +46,9 @@ de:
   title: "Bruschetta mit {tomato.pl}"
   aka: [Tomatenbruschetta]
   dress: "{Den tomato+basil} mit {dem salt} und der Hälfte {vom oil} mischen und {time} ziehen lassen."
-  toast: "{Den bread} in einer heißen Grillpfanne knusprig rösten und sofort mit {dem garlic} einreiben."
+  toast: "Die {bread~scheiben} in einer heißen Grillpfanne knusprig rösten und sofort mit {dem garlic} einreiben."
   top: "{Den tomato} etwas abtropfen lassen und auf den Scheiben verteilen. Mit dem übrigen Öl beträufeln und gleich servieren."
-  tips: "{Den bread} in dicke Scheiben schneiden, dann bleiben sie beim Rösten innen weich."
+  tips: "Die Scheiben nicht zu dünn schneiden, dann bleiben sie beim Rösten innen weich."
 it:
   title: "Bruschetta al pomodoro"
   dress: "Condite {il tomato+basil} con {il salt} e metà {del oil}. Lasciate insaporire per {time}."

@@ -24,7 +24,7 @@ es:
   aka: [polenta cremosa]
   whisk: "Hierve {el water} con {el salt} en una olla de fondo grueso. Añade {el polenta} en forma de lluvia, batiendo hasta que espese."
   cook: "Cuece {time} a fuego mínimo, removiendo bien cada pocos minutos, hasta que se despegue de las paredes y no esté arenosa. Añade agua hirviendo si se endurece."
-  finish: "[Incorpora {el butter+cheese}. ]Sírvela enseguida, o vuélcala sobre una tabla y córtala cuando esté firme."
+  finish: "[Incorpora {el butter+cheese}. ]Sirve {el polenta} enseguida, o {polenta=vuélcalo} sobre una tabla y {polenta=córtalo} cuando esté firme."
   tips: "Lo que sobre se corta al día siguiente y se dora a la plancha."
 pt:
   title: "Polenta italiana"

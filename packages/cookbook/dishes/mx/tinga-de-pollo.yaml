@@ -23,7 +23,7 @@ es:
   title: Tinga de pollo
   aka: [tostadas de tinga, tinga poblana]
   poach: "Cuece {el base} en agua {time}, hasta que la carne esté bien cocida. Deshébrala y guarda el caldo."
-  fry: "Sofríe {el onion} {time} en {el oil}, hasta que {onion=esté transparente}."
+  fry: "Calienta {el oil} en una sartén y sofríe {el onion} {time}, hasta que {onion=esté transparente}."
   blend: "Para la salsa, tritura {el tomato+chipotle+garlic+salt} con un cucharón del caldo."
   simmer: "Añade la salsa y {el base} a la sartén y cocina {time}, hasta que el guiso quede jugoso pero no caldoso."
   serve: "Sobre {corn-tortilla} tostadas, con {lettuce} y {avocado.sg}."

@@ -33,7 +33,7 @@ pt:
   aka: [rabanadas de Natal, rabanadas de leite, fatias paridas]
   warm: "Aqueça {o milk} com um terço {do sugar}[ e uma tira de casca {do lemon.sg}], sem ferver, e passe para um prato fundo."
   dip: "Corte {o bread} em fatias de {2 cm}. Mergulhe-as rapidamente {no milk}, deixe escorrer e passe-as {no egg}."
-  fry: "Frite poucas fatias de cada vez {no oil}, em fogo médio, por {time} de cada lado, até dourarem. Escorra em papel-toalha."
+  fry: "Aqueça {o oil} em uma frigideira e frite poucas fatias de cada vez, em fogo médio, por {time} de cada lado, até dourarem. Escorra em papel-toalha."
   coat: "Misture o resto {do sugar} com {o cinnamon} e passe as rabanadas nessa mistura."
   tips: "Com pão de dois dias, as fatias ensopam sem se desfazer."
 pt-PT:

@@ -41,7 +41,7 @@ pt-PT:
 fr:
   title: Brownie au chocolat
   melt: "Faites fondre {le chocolate+butter} à feu très doux et laissez tiédir. Chemisez un moule de {pan 20x20}."
-  whisk: "Fouettez {le egg+sugar} {time} pour les blanchir, puis ajoutez le mélange fondu."
+  whisk: "Fouettez {le egg+sugar} {time} pour les blanchir, puis ajoutez {le chocolate} {chocolate=fondu}."
   fold: "Incorporez {le flour+cocoa+salt+walnut} à la spatule, puis versez la pâte dans le moule."
   bake: "Enfournez pour {time} : le dessus doit être craquelé et la lame d'un couteau doit ressortir avec quelques miettes humides. Laissez refroidir le brownie {time2} avant de le découper."
   tips: "Fouettez jusqu'à ce que {le sugar} soit bien {sugar|dissous|dissoute|dissous|dissoutes} : c'est le secret d'une fine croûte brillante."

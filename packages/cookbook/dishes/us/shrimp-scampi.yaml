@@ -17,7 +17,7 @@ items:
 steps: { sear: 3-4, sauce: 4, finish: 1 }
 en:
   title: Shrimp scampi
-  sear: "Season {the shrimp} with {the salt} and sear in {the oil} over a high heat for {time}, turning once, until opaque. Lift out."
+  sear: "Season {the shrimp} with {the salt}. Heat {the oil} in a large frying pan and sear {the shrimp} over a high heat for {time}, turning once, until opaque. Transfer to a plate."
   sauce: "Lower the heat and stir {the garlic+chilli} in the pan until fragrant. Add {the wine} and boil down by half."
   finish: "Off the heat, swirl in {the butter}. Toss in {the shrimp+lemon+parsley}."
   serve: "Over {linguine}, or with {bread}."

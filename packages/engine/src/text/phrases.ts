@@ -59,7 +59,7 @@ export const PHRASES: Record<Language, Phrases> = {
       lactoseFree: "sin lactosa",
     },
     brand: "comprueba que {x=sea} %",
-    extras: "La receta completa lleva también {x}, pero así también queda bien.",
+    extras: "La receta completa lleva también {x}, aunque así queda igual de bien.",
     smallestBatch:
       "Esta es la cantidad mínima para que la receta salga bien. Da para unas % personas.",
     roundedUp:
