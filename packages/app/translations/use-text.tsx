@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { createContext, type ReactElement, type ReactNode, use } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { i18n } from "./i18n";
 
@@ -12,3 +12,12 @@ export function TextProvider({ children }: { children: ReactNode }): ReactElemen
 
 /** Translates a key into the current language. */
 export const useText = (): TFunction => use(TextContext);
+
+type CoveredProps = { children: ReactNode; when?: boolean };
+
+/** For what the language picker or another tab covers. It is relabelled just after what is seen. */
+export function Covered({ children, when = true }: CoveredProps): ReactElement {
+  const t = useText();
+  const later = useDeferredValue(t);
+  return <TextContext value={when ? later : t}>{children}</TextContext>;
+}

@@ -2,11 +2,13 @@ const LIGATURES: Record<string, string> = { ß: "ss", œ: "oe", æ: "ae", ø: "o
 
 /** Text without case or accents. */
 export const foldLetters = (text: string): string =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[ßœæøłı]/g, (letter) => LIGATURES[letter] ?? letter);
+  !/[\u0080-\uffff]/.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, "")
+        .replace(/[ßœæøłı]/g, (letter) => LIGATURES[letter] ?? letter);
 
 /** The words of a text, without case, accents or punctuation, for comparing what people type. */
 export const wordsOf = (text: string): string[] => foldLetters(text).match(/[\p{L}\d]+/gu) ?? [];

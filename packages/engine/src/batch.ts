@@ -1,19 +1,21 @@
 import type { Plan } from "./planning/plan";
 
+const EGGS = ["egg", "egg-yolk", "egg-white"];
 const SURFACE_PREPS = ["for-brushing", "for-coating"];
 
 /** How many times the written amounts to cook, for the servings asked for. */
 export function batchOf({ formula, choices }: Plan, servings: number): number {
   const batch = Math.max(servings, formula.least) / formula.serves;
+  if (formula.kind === "technique" && !formula.exact) return batch;
   const eggs = choices.find(
     ({ asked, item }) =>
-      /^egg(?:-yolk|-white)?$/.test(asked.id) &&
+      EGGS.includes(asked.id) &&
       item.unit === null &&
       !item.preps.some((prep) => SURFACE_PREPS.includes(prep)),
   )?.item.quantity;
   if (!eggs) return batch;
   // One egg binds meatballs for two, but would drown those for one.
-  if (!formula.exact) return Math.max(batch, formula.kind === "dish" ? 0.5 / eggs : 0);
+  if (!formula.exact) return Math.max(batch, 0.5 / eggs);
   // Rounding up early, because a little too much is better than a guest going short.
   return Math.max(1, Math.ceil(eggs * batch - 0.25)) / eggs;
 }

@@ -5,7 +5,7 @@ import { Keyboard, View } from "react-native";
 import { canGenerateAtom, modeAtom, submitFormAtom } from "../../atoms/cook-form";
 import { cookOptionsAtom } from "../../atoms/search-options";
 import { openResults } from "../../components/navigation";
-import { useText } from "../../translations/use-text";
+import { Covered, useText } from "../../translations/use-text";
 import { OptionsCard } from "../options/options-card";
 import { CountryControl, LanguageControl } from "../place/place-controls";
 import { OfflineNotice } from "../search/offline-notice";
@@ -60,10 +60,10 @@ export function CookScreen(): ReactElement {
   };
 
   const footer = (
-    <>
+    <Covered>
       {refusedOffline && <OfflineNotice />}
       <GenerateButton onPress={generate} />
-    </>
+    </Covered>
   );
 
   return (
@@ -85,7 +85,9 @@ export function CookScreen(): ReactElement {
             <PantryChips />
           </View>
         )}
-        <OptionsCard atom={cookOptionsAtom} />
+        <Covered>
+          <OptionsCard atom={cookOptionsAtom} />
+        </Covered>
       </ScreenBody>
     </Screen>
   );

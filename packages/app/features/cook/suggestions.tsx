@@ -1,4 +1,4 @@
-import { Card, Text, Touchable } from "@finder/ui";
+import { Card, Text } from "@finder/ui";
 import type { ReactElement } from "react";
 import { useText } from "../../translations/use-text";
 
@@ -6,20 +6,22 @@ export const MAX_SUGGESTIONS = 4;
 
 type SuggestionsProps = { names: string[]; onPick: (name: string) => void };
 
-/** Drawn at every key, so its rows are plain and keep their place while their names change. */
+/** Drawn at every key, so its rows are bare text and keep their place while their names change. */
 export function Suggestions({ names, onPick }: SuggestionsProps): ReactElement | null {
   const t = useText();
   if (names.length === 0) return null;
   return (
     <Card role="group" aria-label={t("cook.suggestions")}>
       {names.map((name, position) => (
-        <Touchable
+        <Text
           key={position}
-          className="justify-center px-3 py-2 active:bg-secondary"
+          role="button"
+          suppressHighlighting
+          className="min-h-11 px-3 py-2.5 text-left active:bg-secondary"
           onPress={() => onPick(name)}
         >
-          <Text>{name}</Text>
-        </Touchable>
+          {name}
+        </Text>
       ))}
     </Card>
   );

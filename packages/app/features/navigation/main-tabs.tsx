@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useText } from "../../translations/use-text";
+import { Covered, useText } from "../../translations/use-text";
 
 const TABS = [
   { route: "index", label: "tabs.cook", icon: "cooking-pot" },
@@ -25,7 +25,12 @@ function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 /** A browser stacks the tabs, so the Tab key would wander into the ones behind. */
 function TabScene({ children }: { children: ReactElement }): ReactElement {
-  return <View className={cn("flex-1", !useIsFocused() && "web:invisible")}>{children}</View>;
+  const isBehind = !useIsFocused();
+  return (
+    <View className={cn("flex-1", isBehind && "web:invisible")}>
+      <Covered when={isBehind}>{children}</Covered>
+    </View>
+  );
 }
 
 export function MainTabs(): ReactElement {
@@ -33,7 +38,11 @@ export function MainTabs(): ReactElement {
     <Tabs
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <MainTabBar {...props} />}
+      tabBar={(props) => (
+        <Covered>
+          <MainTabBar {...props} />
+        </Covered>
+      )}
     >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />

@@ -1,17 +1,24 @@
-import { LANGUAGES, type Language } from "@finder/core";
+import { LANGUAGES, type Language, memo } from "@finder/core";
 import { RadioRow, RowGroup } from "@finder/ui";
-import { useAtomValue, useSetAtom } from "jotai";
-import { memo, type ReactElement } from "react";
+import { atom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactElement, useMemo } from "react";
 import { changePlaceAtom } from "../../atoms/change-place";
 import { placeAtom } from "../../atoms/preferences";
 import { LANGUAGE_NAMES } from "../../translations/language-names";
 import { useText } from "../../translations/use-text";
 
 type LanguagePickerProps = { onPicked?: () => void };
-type OptionProps = LanguagePickerProps & { language: Language; checked: boolean };
 
-// A language's own name never changes, so a switch redraws only two of these.
-const Option = memo(function Option({ language, checked, onPicked }: OptionProps) {
+// A language's own name never changes, so a switch redraws only two of the rows.
+const isCurrentAtom = memo((language: Language) =>
+  atom((get) => get(placeAtom).language === language),
+);
+
+function Option({
+  language,
+  onPicked,
+}: LanguagePickerProps & { language: Language }): ReactElement {
+  const checked = useAtomValue(isCurrentAtom(language));
   const changePlace = useSetAtom(changePlaceAtom);
   const pick = (): void => {
     changePlace({ language });
@@ -25,22 +32,21 @@ const Option = memo(function Option({ language, checked, onPicked }: OptionProps
       onPress={pick}
     />
   );
-});
+}
 
 /** The interface changes language at the tap. */
 export function LanguagePicker({ onPicked }: LanguagePickerProps): ReactElement {
   const t = useText();
-  const current = useAtomValue(placeAtom).language;
+  const options = useMemo(
+    () =>
+      LANGUAGES.map((language) => (
+        <Option key={language} language={language} onPicked={onPicked} />
+      )),
+    [onPicked],
+  );
   return (
     <RowGroup role="radiogroup" aria-label={t("place.language")}>
-      {LANGUAGES.map((language) => (
-        <Option
-          key={language}
-          language={language}
-          checked={language === current}
-          onPicked={onPicked}
-        />
-      ))}
+      {options}
     </RowGroup>
   );
 }

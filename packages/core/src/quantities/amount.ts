@@ -2,7 +2,9 @@ import type { Language, Place } from "../locale";
 import { memo } from "../memo";
 
 export const twoFigures = (value: number): number =>
-  Number.isInteger(value) && value < 100 ? value : Number(value.toPrecision(2));
+  Number.isInteger(value) && (value < 100 || (value < 1000 && value % 10 === 0))
+    ? value
+    : Number(value.toPrecision(2));
 
 /** The spec's formula. It always starts from the stored amount, so rounding never piles up. */
 export const scaleQuantity = (quantity: number, baseServings: number, servings: number): number =>

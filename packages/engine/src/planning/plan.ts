@@ -50,7 +50,9 @@ export const namesOf = ({ item, slot }: Choice): (string | undefined)[] => [
   item.tag,
 ];
 
-const isNamed = (choice: Choice, key: string): boolean => namesOf(choice).includes(key);
+// As `namesOf`, without building the list: planning asks this more than anything else.
+const isNamed = ({ item, slot }: Choice, key: string): boolean =>
+  item.key === key || slot === key || item.tag === key;
 
 export const chosenFor = (choices: readonly Choice[], key: string): Choice[] =>
   choices.filter((choice) => isNamed(choice, key));

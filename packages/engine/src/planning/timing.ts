@@ -10,7 +10,10 @@ const ROASTING_CELSIUS = 160;
 
 function rangeOf(duration: Duration, choices: readonly Choice[]): Range {
   if (typeof duration !== "string") return duration;
-  const slowest = Math.max(0, ...chosenFor(choices, duration).map(({ item }) => item.minutes ?? 0));
+  const slowest = chosenFor(choices, duration).reduce(
+    (most, { item }) => Math.max(most, item.minutes ?? 0),
+    0,
+  );
   return [slowest, slowest];
 }
 
