@@ -2,6 +2,7 @@
 # or file names of packages/core/foods. The first entry that fits and has the language wins.
 
 chopped:
+  - { for: [chocolate-chip], en: "", es: "", pt: "", fr: "", de: "", it: "" }
   - { for: [cherry-tomato], en: quartered, es: en cuartos, pt: "{x=cortado} em quatro", fr: "{x=coupé} en quatre", de: geviertelt, it: "{x=tagliato} in quarti" }
   - { for: [green-bean, runner-bean], en: cut into short lengths, de: in Stücken }
   - { for: [chives], fr: "{x=ciselé}" }
@@ -101,6 +102,7 @@ leaves:
   - { for: [rosemary], de: nur die Nadeln }
   - { for: [cabbage], en: leaves separated, es: con las hojas separadas, pt: com as folhas separadas, de: in Blätter zerteilt, it: a foglie intere }
 grated:
+  - { for: [cremoso-cheese], en: cubed, es: en cubos, pt: em cubos, fr: "{x=coupé} en cubes", de: in Würfel geschnitten, it: a cubetti }
   - { for: [desiccated-coconut], en: "", es: "", pt: "", fr: "", de: "", it: "" }
 for-topping:
   - { for: [puff-pastry], en: for the top, es: para tapar, de: zum Abdecken }
@@ -151,3 +153,5 @@ quartered:
   - { for: [oyster-mushroom], en: torn into strips, es: en tiras, pt: em tiras, fr: en lanières, de: in Streifen, it: a listarelle }
 skinless:
   - { for: [fish], en: skinned }
+very-ripe:
+  - { for: [plantain], es-CO: con la cáscara casi negra }

@@ -83,6 +83,7 @@ slots:
       tomato: 300 g, diced, 4 min, as quick
       artichoke-heart: 200 g, quartered, 2 min, as quick
       sweetcorn: 200 g, drained, 2 min, as quick
+      brussels-sprout: 350 g, quartered, 10 min, as firm
   # The sauce needs one of these. With garlic here, an onion goes to `base`.
   allium:
     pick: 0-1

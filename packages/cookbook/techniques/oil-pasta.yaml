@@ -84,6 +84,7 @@ slots:
       canned-clam: 150 g, drained, as fishy
       canned-mussel: 150 g, drained, as fishy
       cured-ham: 100 g, strips, as ready
+      speck: 100 g, strips, 2 min, as seared
       salami: 100 g, diced, 2 min, as seared
       tuna: 240 g, drained, as fishy
       cooked-shrimp: 250 g, shelled, as fishy
@@ -95,7 +96,7 @@ slots:
       cabbage: 400 g, shredded, 12 min, as firm
       radicchio: 250 g, shredded, 5 min, as firm
       tomato: 400 g, diced, 5 min, as quick
-      rocket: 100 g, washed, 1 min, as quick
+      rocket: 100 g, washed, as peppery
       sun-dried-tomato: 80 g, strips, 1 min, as quick
       broad-bean: 200 g, shelled, 4 min, as hard
   # The sauce needs one of these. With garlic here, an onion goes to `base`.
@@ -156,7 +157,7 @@ en:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} to the pan] and cook for {time}, stirring now and then."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Meanwhile, heat {the oil} in a deep frying pan. ]Add {the leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} to the pan] a handful at a time and stir until wilted and tender, about {time}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Keep the frying pan warm over a very low heat. ]Cook {the shape} in the boiling water for the shortest time on the packet. Save a cup of the cooking water, then drain."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Heat {the oil} in a deep frying pan. ][{?firm+hard+quick+leafy}Stir in {the raw+seared+sea+ready+fishy+pulse} and heat through. //Stir in {the ready+fishy+pulse} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the topping+herb}.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Heat {the oil} in a deep frying pan. ][{?firm+hard+quick+leafy}Stir in {the raw+seared+sea+ready+fishy+pulse} and heat through. //Stir in {the ready+fishy+pulse} and heat through. ]Add {the shape} and toss for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the peppery+topping+herb}.]"
   tips: "Toss well: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
 es:
@@ -170,7 +171,7 @@ es:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Mientras tanto, calienta {el oil} en una sartén honda y cocina {el quick}//Agrega {el quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} a la sartén] y {quick=cocínalo}] durante {time}, removiendo de vez en cuando."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Mientras tanto, calienta {el oil} en una sartén honda. ]Ve agregando {el leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} a la sartén] poco a poco y {leafy=saltéalo} unos {time}, hasta que {leafy=esté tierno}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Deja la sartén al fuego mínimo. ]Cuece {el shape} en el agua hirviendo el tiempo mínimo que indique el paquete. {shape=Escúrrelo}, pero reserva antes una taza del agua de cocción."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Calienta {el oil} en una sartén honda. ][{?firm+hard+quick+leafy}Incorpora {el raw+seared+sea+ready+fishy+pulse} y deja que {raw+seared+sea+ready+fishy+pulse=se caliente/calienten} bien. //Incorpora {el ready+fishy+pulse} y deja que {ready+fishy+pulse=se caliente/calienten} bien. ]Echa {el shape} en la sartén y remueve durante un minuto, añadiendo el agua de cocción necesaria para ligar la salsa. Sazona con {salt+pepper+acid}.[ Sirve con {el topping+herb} por encima.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Calienta {el oil} en una sartén honda. ][{?firm+hard+quick+leafy}Incorpora {el raw+seared+sea+ready+fishy+pulse} y deja que {raw+seared+sea+ready+fishy+pulse=se caliente/calienten} bien. //Incorpora {el ready+fishy+pulse} y deja que {ready+fishy+pulse=se caliente/calienten} bien. ]Echa {el shape} en la sartén y remueve durante un minuto, añadiendo el agua de cocción necesaria para ligar la salsa. Sazona con {salt+pepper+acid}.[ Sirve con {el peppery+topping+herb} por encima.]"
   tips: "Al final, remueve bien: el almidón del agua de cocción es lo que liga la salsa."
   serve: "Enseguida, en platos calientes."
 pt:
@@ -184,7 +185,7 @@ pt:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} à frigideira] e cozinhe por {time}, mexendo de vez em quando."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Enquanto isso, aqueça {o oil} em uma frigideira funda. ]Adicione {o leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} à frigideira] aos poucos e refogue por cerca de {time}, até {leafy=murchar e ficar macio}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Mantenha a frigideira em fogo bem baixo. ]Cozinhe {o shape} na água fervente pelo tempo mínimo indicado na embalagem. Escorra, reservando uma xícara da água do cozimento."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} em uma frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Passe {o shape} para a frigideira, junte um pouco da água reservada e misture por um minuto, até se formar um molho leve. Tempere com {salt+pepper+acid}.[ Finalize com {o topping+herb}.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} em uma frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Passe {o shape} para a frigideira, junte um pouco da água reservada e misture por um minuto, até se formar um molho leve. Tempere com {salt+pepper+acid}.[ Finalize com {o peppery+topping+herb}.]"
   tips: "Misture bem no final: é o amido da água do cozimento que dá liga ao molho."
   serve: "Sirva na hora, em pratos aquecidos."
 fr:
@@ -198,7 +199,7 @@ fr:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} dans la poêle], puis laissez cuire {time} en remuant de temps en temps."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Pendant ce temps, faites chauffer {le oil} dans une poêle à bords hauts. ]Ajoutez {le leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} dans la poêle] poignée par poignée et faites-{leafy|le|la|les|les} cuire environ {time} en remuant, jusqu'à ce {leafy=qu'il soit tendre}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Gardez la poêle sur feu très doux. ]Faites cuire {le shape} dans l'eau bouillante en respectant le temps le plus court indiqué sur le paquet. Égouttez-{shape|le|la|les|les} en réservant une tasse d'eau de cuisson."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse}, puis laissez bien réchauffer. //Ajoutez {le ready+fishy+pulse}, puis laissez bien réchauffer. ][{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy+ready+fishy+pulse}Versez-y {le shape}//Versez {le shape} dans la poêle] et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Faites chauffer {le oil} dans une poêle à bords hauts. ][{?firm+hard+quick+leafy}Incorporez {le raw+seared+sea+ready+fishy+pulse}, puis laissez bien réchauffer. //Ajoutez {le ready+fishy+pulse}, puis laissez bien réchauffer. ][{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy+ready+fishy+pulse}Versez-y {le shape}//Versez {le shape} dans la poêle] et mélangez pendant une minute, en ajoutant juste assez d'eau de cuisson pour lier la sauce. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de peppery+topping+herb}.]"
   tips: "Mélangez bien : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
@@ -212,7 +213,7 @@ de:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den quick} [{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}hineingeben//in die Pfanne geben] und unter gelegentlichem Rühren {time} dünsten."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Inzwischen {den oil} in einer tiefen Pfanne erhitzen. ]{Den leafy} nach und nach [{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick}in die Pfanne geben//zugeben] und unter Rühren etwa {time} dünsten, bis {leafy|er|sie|es|sie} zusammengefallen {leafy=ist/sind}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Die Pfanne bei kleinster Hitze warm halten. ]{Den shape} im siedenden Wasser nach Packungsangabe knapp gar kochen. Abgießen und dabei eine Tasse Kochwasser auffangen."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}{Den oil} in einer tiefen Pfanne erhitzen. ][{?firm+hard+quick+leafy}{Den raw+seared+sea+ready+fishy+pulse} untermischen und heiß werden lassen. //{Den ready+fishy+pulse} zugeben und heiß werden lassen. ]{Den shape} hinzufügen und eine Minute in der Pfanne schwenken. Dabei so viel Kochwasser angießen, dass eine sämige Sauce entsteht. Mit {salt+pepper+acid} abschmecken[ und mit {topping+herb} bestreuen]."
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}{Den oil} in einer tiefen Pfanne erhitzen. ][{?firm+hard+quick+leafy}{Den raw+seared+sea+ready+fishy+pulse} untermischen und heiß werden lassen. //{Den ready+fishy+pulse} zugeben und heiß werden lassen. ]{Den shape} hinzufügen und eine Minute in der Pfanne schwenken. Dabei so viel Kochwasser angießen, dass eine sämige Sauce entsteht. Mit {salt+pepper+acid} abschmecken[ und mit {peppery+topping+herb} bestreuen]."
   tips: "Die Pfanne gut schwenken, damit sich Fett und Kochwasser zu einer Sauce verbinden."
   serve: "Am besten sofort auf vorgewärmten Tellern servieren."
 it:
@@ -226,7 +227,7 @@ it:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?hard}Unite anche//Aggiungete] {il quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} in padella] e cuocete per {time}, mescolando ogni tanto."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Intanto scaldate {il oil} in una padella dai bordi alti. ][{?quick}Unite anche//Aggiungete] {il leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} in padella] una manciata alla volta e {leafy=cuocetelo} per circa {time}, mescolando, finché {leafy=è tenero}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Tenete la padella sul fuoco al minimo. ]Cuocete {il shape} nell'acqua bollente per il tempo minimo indicato sulla confezione. {shape=Scolatelo}, tenendo da parte una tazza di acqua di cottura."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Scaldate {il oil} in una padella dai bordi alti. ][{?firm+hard+quick+leafy}Unite {il raw+seared+sea+ready+fishy+pulse} al condimento e fate scaldare bene. //Aggiungete {il ready+fishy+pulse} e fate scaldare bene. ]Versate {il shape} in padella e {shape=fatelo} saltare per un minuto, aggiungendo tanta acqua di cottura quanta ne serve per legare il tutto. Regolate di {salt+pepper}[, poi profumate con {il acid}].[ Completate con {il topping+herb}.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Scaldate {il oil} in una padella dai bordi alti. ][{?firm+hard+quick+leafy}Unite {il raw+seared+sea+ready+fishy+pulse} al condimento e fate scaldare bene. //Aggiungete {il ready+fishy+pulse} e fate scaldare bene. ]Versate {il shape} in padella e {shape=fatelo} saltare per un minuto, aggiungendo tanta acqua di cottura quanta ne serve per legare il tutto. Regolate di {salt+pepper}[, poi profumate con {il acid}].[ Completate con {il peppery+topping+herb}.]"
   tips: "Fate saltare bene {il shape} in padella: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Da portare subito in tavola, in piatti caldi."
 pt-PT:
@@ -238,5 +239,5 @@ pt-PT:
   last: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o quick}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard} à frigideira] e deixe cozinhar durante {time}, mexendo de vez em quando."
   wilt: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick}Entretanto, aqueça {o oil} numa frigideira funda. ]Adicione {o leafy}[{?raw+seared+sea}{!firm+cloves+aromatic+melting+briny+hard+quick} à frigideira] aos poucos e salteie durante cerca de {time}, até {leafy=murchar e ficar macio}."
   boil-fresh: "[{?raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Mantenha a frigideira em lume muito brando. ]Coza {o shape} na água a ferver durante o tempo mínimo indicado na embalagem. Escorra, reservando uma chávena da água da cozedura."
-  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} numa frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Passe {o shape} para a frigideira, junte um pouco da água reservada e envolva durante um minuto, até se formar um molho leve. Tempere com {salt+pepper+acid}.[ Termine com {o topping+herb}.]"
+  toss: "[{!raw+seared+sea+firm+cloves+aromatic+melting+briny+hard+quick+leafy}Aqueça {o oil} numa frigideira funda. ][{?firm+hard+quick+leafy}Acrescente {o raw+seared+sea+ready+fishy+pulse} e deixe aquecer bem. //Acrescente {o ready+fishy+pulse} e deixe aquecer bem. ]Passe {o shape} para a frigideira, junte um pouco da água reservada e envolva durante um minuto, até se formar um molho leve. Tempere com {salt+pepper+acid}.[ Termine com {o peppery+topping+herb}.]"
   tips: "Envolva bem no final: é o amido da água da cozedura que liga o molho."

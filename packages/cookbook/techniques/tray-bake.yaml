@@ -132,6 +132,7 @@ slots:
       eggplant: 700 g, chunks, 15 min, as firm
       cauliflower: 700 g, florets, as tender
       napa-cabbage: 600 g, wedges, as tender
+      savoy-cabbage: 600 g, wedges, as tender
       artichoke: 8, pared-quartered, 10 min, as firm
       bell-pepper: 600 g, chunks, as tender
       zucchini: 720 g, chunks, as tender

@@ -59,7 +59,7 @@ spring-onion:
   pt: cebolinha/cebolinhas f > cebolinha f | cebolinha verde
   pt-PT: cebola nova/cebolas novas f | ceboleto
   fr: oignon nouveau/oignons nouveaux m | cébette, cive, oignon botte
-  fr-CA: oignon vert/oignons verts m
+  fr-CA: oignon vert/oignons verts m | échalote verte, échalotes vertes
   de: Frühlingszwiebel/Frühlingszwiebeln f | Lauchzwiebel, Bundzwiebel
   de-AT: Jungzwiebel/Jungzwiebeln f
   it: cipollotto/cipollotti m | cipollotto fresco

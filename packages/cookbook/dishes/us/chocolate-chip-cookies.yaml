@@ -12,7 +12,7 @@ items:
   flour: or gluten-free-flour 190 g, core
   soda: baking-soda 0.5 tsp, minor
   salt: 0.5 tsp
-  chips: chocolate-chip or dark-chocolate 170 g, core
+  chips: chocolate-chip or dark-chocolate 170 g, core, chopped
 steps: { heat-oven: 180C, cream: 3, mix: 3, bake: 10-12 + 5 }
 en:
   title: Chocolate chip cookies
