@@ -22,7 +22,7 @@
         display: flex;
       }
       /* Inset, since cards clip what lies outside them. */
-      [tabindex]:focus-visible {
+      :is(button, [tabindex]):focus-visible {
         outline: 2px solid hsl(var(--ring));
         outline-offset: -2px;
       }

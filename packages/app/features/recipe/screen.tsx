@@ -41,16 +41,16 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
             <ServingsRow value={servings} onChange={setServings} />
             <IngredientList recipe={recipe} servings={servings} />
           </RowGroup>
+          {recipe.ingredients.some(({ fromPantry }) => fromPantry) && (
+            <Fact icon="circle-check" tone="accent-foreground">
+              {t("recipe.have")}
+            </Fact>
+          )}
           {servings !== recipe.baseServings && (
             <Fact icon="info">
               {t("recipe.writtenFor", {
                 people: t("counts.people", { count: recipe.baseServings }),
               })}
-            </Fact>
-          )}
-          {recipe.ingredients.some(({ fromPantry }) => fromPantry) && (
-            <Fact icon="circle-check" tone="accent-foreground">
-              {t("recipe.have")}
             </Fact>
           )}
         </Section>
