@@ -78,10 +78,10 @@ test("the keyboard alone gets from an empty form to a saved recipe", async ({ ap
   }
 
   await tabTo(app.field);
-  await keyboard.type("rice");
-  await tabTo(page.getByRole("group").getByRole("button", { name: "rice", exact: true }));
+  await keyboard.type("onio");
+  await tabTo(page.getByRole("group").getByRole("button", { name: "onions", exact: true }));
   await keyboard.press("Enter");
-  await expect(app.button("Remove rice")).toBeVisible();
+  await expect(app.button("Remove onions")).toBeVisible();
   await tabTo(app.control("Diet"));
   await keyboard.press("Enter");
   await tabTo(page.getByRole("switch").first());
