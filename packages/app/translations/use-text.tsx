@@ -1,5 +1,6 @@
+import { afterPaint } from "@finder/ui";
 import type { TFunction } from "i18next";
-import { createContext, type ReactElement, type ReactNode, use, useDeferredValue } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { i18n } from "./i18n";
 
@@ -18,6 +19,8 @@ type CoveredProps = { children: ReactNode; when?: boolean };
 /** For what the language picker or another tab covers. It is relabelled just after what is seen. */
 export function Covered({ children, when = true }: CoveredProps): ReactElement {
   const t = useText();
-  const later = useDeferredValue(t);
+  // Not `useDeferredValue`, whose render the picker's slide can put off for a second.
+  const [later, setLater] = useState(() => t);
+  useEffect(() => afterPaint(() => setLater(() => t)), [t]);
   return <TextContext value={when ? later : t}>{children}</TextContext>;
 }
