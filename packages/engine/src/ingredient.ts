@@ -77,17 +77,13 @@ export function writeIngredient(
     writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject) ?? "";
   const nameFor = (plural: boolean): string =>
     withoutUnitWord(productName(product, plural && !piece, scope), amount, product.food, place);
+  const plainName = nameFor(several);
   // A counted name changes with the servings on the phone, and its adjective would not follow.
   const adjective = count ? undefined : item.preps.find((id) => joinsName(id, product.food));
   const described =
     adjective &&
-    withAdjective(
-      kitchen,
-      nameFor(several),
-      prepText(adjective, about(noun, several, scope)),
-      place,
-    );
-  const name = described || nameFor(several);
+    withAdjective(kitchen, plainName, prepText(adjective, about(noun, several, scope)), place);
+  const name = described || plainName;
 
   // Half a tomato is not halved again.
   const wanted = item.preps.filter((id) => !(id.startsWith("halved") && (count ?? 1) < 1));

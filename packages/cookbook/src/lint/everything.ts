@@ -5,7 +5,7 @@ import type { Problem } from "../problems";
 import { lintShared } from "./lint";
 import { lintSpelling } from "./spelling";
 
-// Each process holds its own food indexes, at about 400 MB.
+// Each process holds its own copy of the food indexes.
 const MOST_PROCESSES = 4;
 
 const lintApart = (files: string[]): Promise<Problem[]> =>

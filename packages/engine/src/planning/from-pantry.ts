@@ -20,11 +20,12 @@ export function createPantryPlanner(kitchen: Kitchen) {
   const estimate = createEstimator(kitchen);
 
   function find(situation: Situation, { maxMinutes, servings, exclude }: Limits): Plan[] {
+    const limit = maxMinutes === null ? undefined : { maxMinutes, servings };
     const inTime = ({ minutes }: Candidate): boolean => minutes <= (maxMinutes ?? Infinity);
     const planOut = (formula: Formula): Candidate[] => {
       const plans =
         formula.kind === "technique"
-          ? planTechnique(situation, formula, { limit: { maxMinutes, servings }, shopping: false })
+          ? planTechnique(situation, formula, { limit, shopping: false })
           : [planItems(situation, formula) ?? []].flat();
       return plans.map((plan) => assess(situation, plan, servings)).filter(inTime);
     };

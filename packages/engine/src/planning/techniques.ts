@@ -9,7 +9,7 @@ const MOST_LEADS = 3;
 
 type Options = {
   /** The time limit, and the servings that it is for. */
-  limit?: { maxMinutes: number | null; servings: number };
+  limit?: { maxMinutes: number; servings: number };
   /** The foods come from a dish name, so the rest is bought as the recipe usually has it. */
   shopping: boolean;
 };
@@ -76,8 +76,8 @@ function fillInTime(
   options: Options,
 ): Plan | undefined {
   const plan = fillSlots(situation, base, held, style, options.shopping);
-  const { maxMinutes = null, servings = 0 } = options.limit ?? {};
-  if (!plan || maxMinutes === null || minutesOf(plan, servings) <= maxMinutes) return plan;
+  const { limit } = options;
+  if (!plan || !limit || minutesOf(plan, limit.servings) <= limit.maxMinutes) return plan;
   const slowest = Math.max(0, ...held.flat().map(({ item }) => item.minutes ?? 0));
   if (slowest === 0) return undefined;
   const quicker = held.map((fillers) => fillers.filter(({ item }) => item.minutes !== slowest));

@@ -7,6 +7,7 @@ import {
   twoFigures,
   usesImperial,
 } from "@finder/core";
+import { joinList } from "./articles";
 
 type Word = "second" | "minute" | "hour" | "day" | "inch";
 
@@ -63,8 +64,6 @@ const figure = (value: number): string =>
 
 const DAY = 24 * 60;
 
-const AND: Partial<Record<Language, string>> = { es: " y ", pt: " e ", it: " e " };
-
 function inUnit(range: number[], unit: Word, scale: number, language: Language): string {
   const figures = range.map((minutes) => figure(minutes * scale));
   return `${figures.join("–")} ${word(unit, (range.at(-1) ?? 0) * scale, language)}`;
@@ -74,11 +73,9 @@ function inUnit(range: number[], unit: Word, scale: number, language: Language):
 function onTheClock(minutes: number, language: Language): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   if (language === "fr") return rest ? `${hours} h ${String(rest).padStart(2, "0")}` : `${hours} h`;
-  const parts = [
-    inUnit([hours], "hour", 1, language),
-    rest && inUnit([rest], "minute", 1, language),
-  ];
-  return parts.filter(Boolean).join(AND[language] ?? " ");
+  const parts = [inUnit([hours], "hour", 1, language)];
+  if (rest) parts.push(inUnit([rest], "minute", 1, language));
+  return ["en", "de"].includes(language) ? parts.join(" ") : joinList(parts, language);
 }
 
 export function formatDuration([from, to]: [number, number], language: Language): string {
